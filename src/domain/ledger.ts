@@ -1,0 +1,72 @@
+import { type Batch, type Reading, stepOf } from './batch';
+import { sgOfBrix } from './brewing-maths';
+import { DAY_MS, hasTime, instantOf, offsetOf } from './time';
+import { toStored } from './units';
+
+function placeInTime({ takenAt, role }: Reading, offset: string): number {
+  if (takenAt === null) return role === 'og' ? -Number.MAX_SAFE_INTEGER : Number.MAX_SAFE_INTEGER;
+  if (hasTime(takenAt)) return instantOf(takenAt);
+  // A reading with only a date opens that day on the batch's own clock; an FG closes it.
+  return instantOf(`${takenAt}T${role === 'fg' ? '23:59:59' : '00:00:00'}${offset}`);
+}
+
+// Batches are never changed in place, so a long ledger is sorted once however many views read it.
+const sorted = new WeakMap<Reading[], Reading[]>();
+
+/** The readings in time order. Ties keep their entry order. */
+export function ledgerOf({ readings }: Pick<Batch, 'readings'>): Reading[] {
+  let ledger = sorted.get(readings);
+  if (!ledger) {
+    const timed = readings.find(({ takenAt }) => takenAt !== null && hasTime(takenAt));
+    const offset = timed?.takenAt ? offsetOf(timed.takenAt) : 'Z';
+    ledger = readings
+      .map((reading, entry) => ({ reading, entry, place: placeInTime(reading, offset) }))
+      .sort((a, b) => a.place - b.place || a.entry - b.entry)
+      .map(({ reading }) => reading);
+    sorted.set(readings, ledger);
+  }
+  return ledger;
+}
+
+export function isLongAfterPitch(batch: Batch, { takenAt }: Reading): boolean {
+  const pitchedAt = stepOf(batch, 'pitch')?.stampedAt;
+  return !!pitchedAt && !!takenAt && instantOf(takenAt) - instantOf(pitchedAt) > DAY_MS;
+}
+
+/** The reading marked OG, else the first one, unless that cannot be the OG. */
+export function ogReadingOf(batch: Batch): Reading | undefined {
+  const marked = batch.readings.find(({ role }) => role === 'og');
+  if (marked) return marked;
+  const first = ledgerOf(batch)[0];
+  if (!first || first.role === 'fg') return undefined;
+  // By then alcohol bends the light, so the Brix says nothing of the original wort.
+  return first.refractometer && isLongAfterPitch(batch, first) ? undefined : first;
+}
+
+/** The reading marked FG, else the latest one of a packaged batch, unless that is the OG. */
+export function fgReadingOf(batch: Batch): Reading | undefined {
+  const marked = batch.readings.find(({ role }) => role === 'fg');
+  if (marked || (!batch.packaging && batch.stage !== 'packaged')) return marked;
+  const latest = ledgerOf(batch).at(-1);
+  return latest === ogReadingOf(batch) ? undefined : latest;
+}
+
+/** Works out each Brix reading's gravity from the OG as it now stands. With no OG they stay. */
+export function followOg(batch: Batch): Batch {
+  if (!batch.readings.some(({ refractometer }) => refractometer)) return batch;
+  const ogReading = ogReadingOf(batch);
+  if (!ogReading) return batch;
+
+  const gravityOf = ({ sg, refractometer }: Reading, og?: number): number =>
+    refractometer ? toStored(sgOfBrix(refractometer.brix, refractometer.wortFactor, og), 'SG') : sg;
+  const ledger = ledgerOf(batch);
+  const wort = new Set(ledger.slice(0, ledger.indexOf(ogReading) + 1));
+  const og = gravityOf(ogReading);
+  return {
+    ...batch,
+    readings: batch.readings.map((reading) => {
+      const sg = gravityOf(reading, wort.has(reading) ? undefined : og);
+      return sg === reading.sg ? reading : { ...reading, sg };
+    }),
+  };
+}

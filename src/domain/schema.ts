@@ -1,0 +1,151 @@
+import { type } from 'arktype';
+
+import {
+  CONTAINERS,
+  fitsIn,
+  METHODS,
+  NAME_LIMIT,
+  NOTE_LIMIT,
+  PRIMINGS,
+  ROLES,
+  STAGES,
+  STEP_KINDS,
+  TOP_RATING,
+} from './batch';
+import { CALIBRATIONS } from './brewing-maths';
+import { INSTRUMENTS, WORT_FACTOR_RANGE } from './settings';
+import { isDay, isMoment } from './time';
+import {
+  GRAVITY_UNITS,
+  isWithin,
+  SG_RANGE,
+  TEMP_RANGE_C,
+  TEMP_UNITS,
+  UNITS,
+  VOLUME_UNITS,
+  WEIGHT_UNITS,
+} from './units';
+
+const excerpt = (text: string): string =>
+  text.length > 40 ? `${text.length} characters long` : JSON.stringify(text);
+
+const textThatIs = (expected: string, test: (text: string) => boolean) =>
+  type.string.narrow((text, ctx) => test(text) || ctx.reject({ expected, actual: excerpt(text) }));
+
+const numberThatIs = (expected: string, test: (value: number) => boolean) =>
+  type.number.narrow(
+    (value, ctx) => test(value) || ctx.reject({ expected, actual: String(value) }),
+  );
+
+const id = textThatIs('1 to 64 letters, digits, "-" or "_"', (text) => /^[\w-]{1,64}$/.test(text));
+const name = textThatIs(
+  `1 to ${NAME_LIMIT} characters`,
+  (text) => text.trim() !== '' && fitsIn(text, NAME_LIMIT),
+);
+const note = textThatIs('at most 10,000 characters', (text) => fitsIn(text, NOTE_LIMIT));
+const day = textThatIs('a date such as 2026-03-02', isDay);
+const moment = textThatIs('a time such as 2026-03-02T20:40:00+01:00', isMoment);
+const momentOrDay = textThatIs(
+  'a time such as 2026-03-02T20:40:00+01:00, or a date',
+  (text) => isMoment(text) || isDay(text),
+);
+
+const sg = type.number.narrow((value, ctx) => {
+  if (!isWithin(value, SG_RANGE)) {
+    return ctx.reject({ expected: '0.990 to 1.200', actual: String(value) });
+  }
+  return (
+    Math.round(value * 1000) / 1000 === value ||
+    ctx.reject({ expected: 'given to at most three decimals', actual: String(value) })
+  );
+});
+const tempC = numberThatIs('−5 to 105', (value) => isWithin(value, TEMP_RANGE_C));
+const amount = numberThatIs('0 or more', (value) => value >= 0 && Number.isFinite(value));
+const count = numberThatIs('a whole number', (value) => Number.isSafeInteger(value) && value >= 0);
+const rating = numberThatIs(
+  `a whole number from 1 to ${TOP_RATING}`,
+  (value) => Number.isInteger(value) && value >= 1 && value <= TOP_RATING,
+);
+const wortFactor = numberThatIs('0.9 to 1.2', (value) => isWithin(value, WORT_FACTOR_RANGE));
+
+const typed = type({
+  text: textThatIs('a number such as "12.0"', (text) => /^-?\d{1,9}(\.\d{1,9})?$/.test(text)),
+  unit: type.enumerated(...UNITS),
+});
+
+const step = type({
+  id,
+  batchId: id,
+  kind: type.enumerated(...STEP_KINDS),
+  'stampedAt?': moment.or('null'),
+  'note?': note.or('null'),
+});
+
+const reading = type({
+  id,
+  batchId: id,
+  takenAt: momentOrDay.or('null'),
+  sg,
+  'tempC?': tempC.or('null'),
+  'note?': note.or('null'),
+  role: type.enumerated(...ROLES),
+  // Of the value read off the instrument: `hydrometer.rawSg` where there is one, else `sg`.
+  'sgTyped?': typed.or('null'),
+  'tempTyped?': typed.or('null'),
+  'hydrometer?': type({ rawSg: sg, calibration: type.enumerated(...CALIBRATIONS) }).or('null'),
+  'refractometer?': type({ brix: amount, wortFactor }).or('null'),
+});
+
+const packaging = type({
+  batchId: id,
+  container: type.enumerated(...CONTAINERS, null),
+  'count?': count.or('null'),
+  priming: type.enumerated(...PRIMINGS, null),
+  'primingGrams?': amount.or('null'),
+  'primingTyped?': typed.or('null'),
+  packagedAt: day.or('null'),
+  'readyOn?': day.or('null'),
+  'notes?': note.or('null'),
+});
+
+const tasting = type({
+  id,
+  batchId: id,
+  tastedOn: day,
+  'rating?': rating.or('null'),
+  'note?': note.or('null'),
+});
+
+/** An optional field may be absent or null. A required one is null only where an import lacked it. */
+export const batchSchema = type({
+  id,
+  name,
+  'style?': note.or('null'),
+  method: type.enumerated(...METHODS, null),
+  'volumeL?': amount.or('null'),
+  'volumeTyped?': typed.or('null'),
+  'targetOg?': sg.or('null'),
+  'targetOgTyped?': typed.or('null'),
+  'notes?': note.or('null'),
+  stage: type.enumerated(...STAGES),
+  'brewedOn?': day.or('null'),
+  createdAt: moment,
+  updatedAt: moment,
+  'deletedAt?': moment.or('null'),
+  steps: step.array(),
+  // In entry order, which breaks ties between readings at the same instant.
+  readings: reading.array(),
+  'packaging?': packaging.or('null'),
+  'tastings?': tasting.array().or('null'),
+});
+
+export const settingsSchema = type({
+  tempUnit: type.enumerated(...TEMP_UNITS),
+  clock24: 'boolean',
+  gravityUnit: type.enumerated(...GRAVITY_UNITS),
+  volumeUnit: type.enumerated(...VOLUME_UNITS),
+  weightUnit: type.enumerated(...WEIGHT_UNITS),
+  instrument: type.enumerated(...INSTRUMENTS),
+  calibration: type.enumerated(...CALIBRATIONS),
+  wortFactor,
+});

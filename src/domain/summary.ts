@@ -1,0 +1,40 @@
+import type { Batch, Stage } from './batch';
+import { type Figures, figuresOf } from './figures';
+import { ledgerOf } from './ledger';
+import { type Day, daysBetween } from './time';
+
+/** All that a list shows of a batch, so that no list has to read the batches themselves. */
+export interface Summary {
+  id: string;
+  name: string;
+  style: string | null;
+  stage: Stage;
+  figures: Figures;
+  /** Days from the first to the last of the equal readings that end the ledger. */
+  steadyDays: number;
+  readyOn: Day | null;
+  readingCount: number;
+}
+
+function steadyDaysOf(batch: Batch): number {
+  const ledger = ledgerOf(batch);
+  const latest = ledger.at(-1);
+  let since = latest?.takenAt;
+  for (let index = ledger.length - 2; latest && ledger[index]?.sg === latest.sg; index--) {
+    since = ledger[index]?.takenAt ?? since;
+  }
+  return since && latest?.takenAt ? daysBetween(since, latest.takenAt) : 0;
+}
+
+export function summaryOf(batch: Batch): Summary {
+  return {
+    id: batch.id,
+    name: batch.name,
+    style: batch.style ?? null,
+    stage: batch.stage,
+    figures: figuresOf(batch),
+    steadyDays: steadyDaysOf(batch),
+    readyOn: batch.packaging?.readyOn ?? null,
+    readingCount: batch.readings.length,
+  };
+}

@@ -1,0 +1,90 @@
+import { format } from 'date-fns/format';
+
+/** An instant with the offset in which it was recorded: `2026-03-02T20:40:00+01:00`. */
+export type Moment = string;
+/** A calendar date, which never passes through a time zone: `2026-03-02`. */
+export type Day = string;
+/** What a clock on the wall showed, to the minute: `2026-03-02T20:40`. */
+export type WallClock = string;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const DATE = String.raw`\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])`;
+const TIME = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
+const DAY_PATTERN = new RegExp(`^${DATE}$`);
+const MOMENT_PATTERN = new RegExp(
+  String.raw`^${DATE}T${TIME}(?::[0-5]\d(?:\.\d{1,9})?)?(?:Z|[+-]${TIME})$`,
+);
+
+// Engines roll 30 February over into March instead of refusing it.
+function isOnTheCalendar(text: string): boolean {
+  const dayOfMonth = Number(text.slice(8, 10));
+  return dayOfMonth <= 28 || new Date(dayOf(text)).getUTCDate() === dayOfMonth;
+}
+
+export function isDay(text: string): boolean {
+  return DAY_PATTERN.test(text) && isOnTheCalendar(text);
+}
+
+export function isMoment(text: string): boolean {
+  return MOMENT_PATTERN.test(text) && isOnTheCalendar(text);
+}
+
+export function hasTime(when: Moment | Day): boolean {
+  return when.length > 10;
+}
+
+/** Milliseconds since 1970. A plain date counts from its midnight in UTC. */
+export function instantOf(when: Moment | Day): number {
+  return Date.parse(when);
+}
+
+/** The date on the clock that recorded it, so the same on every phone. */
+export function dayOf(when: Moment | Day): Day {
+  return when.slice(0, 10);
+}
+
+/** Days since 1970. */
+export function dayNumber(when: Moment | Day): number {
+  return instantOf(dayOf(when)) / DAY_MS;
+}
+
+export function daysBetween(from: Moment | Day, to: Moment | Day): number {
+  return dayNumber(to) - dayNumber(from);
+}
+
+export function addDays(day: Day, days: number): Day {
+  return dayOf(new Date(instantOf(day) + days * DAY_MS).toISOString());
+}
+
+/** The instant as this device's clock shows it. */
+export function momentAt(instant: Date | number): Moment {
+  return format(instant, "yyyy-MM-dd'T'HH:mm:ssxxx");
+}
+
+export function offsetOf(moment: Moment): string {
+  return moment.endsWith('Z') ? 'Z' : moment.slice(-6);
+}
+
+/** A moment shows on the clock that recorded it; one in UTC shows on this device's. */
+export function wallClockOf(moment: Moment): WallClock {
+  return (offsetOf(moment) === 'Z' ? momentAt(instantOf(moment)) : moment).slice(0, 16);
+}
+
+/** Sets the clock of a moment. One recorded abroad stays on its own clock. */
+export function withWallClock(original: Moment | Day | null, clock: WallClock): Moment {
+  if (original !== null && hasTime(original)) {
+    if (wallClockOf(original) === clock) return original;
+    const offset = offsetOf(original);
+    const abroad = offset !== 'Z' && offset !== offsetOf(momentAt(instantOf(original)));
+    if (abroad) return `${clock}:00${offset}`;
+  }
+  return momentAt(new Date(`${clock}:00`));
+}
+
+/** `2026-03-02T19:40:00Z`, with milliseconds only where there are some. */
+export function inUtc(moment: Moment): Moment {
+  return new Date(instantOf(moment)).toISOString().replace('.000Z', 'Z');
+}

@@ -1,0 +1,45 @@
+import type { Container, Method, Priming, Stage, StepKind } from './batch';
+
+export const UNKNOWN = '—';
+
+export const STAGE_NAMES: Record<Stage, string> = {
+  planned: 'Planned',
+  brewing: 'Brewing',
+  fermenting: 'Fermenting',
+  packaged: 'Packaged',
+  archived: 'Archived',
+};
+
+export const METHOD_NAMES: Record<Method, string> = {
+  extract: 'Extract',
+  partial: 'Partial',
+  allgrain: 'All-grain',
+};
+
+export const STEP_NAMES: Record<StepKind, string> = {
+  mash: 'Mash',
+  sparge: 'Sparge',
+  boil: 'Boil',
+  chill: 'Chill',
+  pitch: 'Pitch',
+  clean: 'Clean',
+};
+
+export const CONTAINER_NAMES: Record<Container, string> = {
+  bottles: 'Bottles',
+  keg: 'Keg',
+  cans: 'Cans',
+  other: 'Other',
+};
+
+export const PRIMING_NAMES: Record<Priming, string> = {
+  sugar: 'Sugar',
+  co2: 'Forced CO₂',
+  none: 'None',
+};
+
+/** "1 batch", "12 batches". */
+export function counted(count: number, noun: string): string {
+  if (count === 1) return `1 ${noun}`;
+  return `${count} ${noun}${noun.endsWith('ch') ? 'es' : 's'}`;
+}
