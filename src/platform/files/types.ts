@@ -1,0 +1,21 @@
+export interface OutgoingFile {
+  /** With its extension, from which iOS takes the type. */
+  name: string;
+  mimeType: string;
+  /** Text is written as UTF-8. */
+  content: string | Uint8Array;
+}
+
+/** Its size is known before its bytes are read, so that a huge file can be refused at once. */
+export interface PickedFile {
+  name: string;
+  size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+export interface Files {
+  /** Opens the share sheet, or downloads in a browser. Neither says whether the file was saved. */
+  share(file: OutgoingFile): Promise<void>;
+  /** Null when the brewer closes the picker. */
+  pick(): Promise<PickedFile | null>;
+}
