@@ -1,0 +1,73 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { appId } from './app-ids.json';
+import { version } from './package.json';
+
+const PAPER = '#F6F0E4';
+const INK = '#261D14';
+const CELLAR = '#16120E';
+
+// Apple asks why these are read. React Native, Expo's modules and SQLite do, for the app's own use.
+const REQUIRED_REASONS = {
+  UserDefaults: 'CA92.1',
+  FileTimestamp: 'C617.1',
+  DiskSpace: 'E174.1',
+  SystemBootTime: '35F9.1',
+};
+
+const config: ExpoConfig = {
+  name: 'Batch Log',
+  slug: 'batch-log',
+  scheme: 'batchlog',
+  version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: appId,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyTrackingDomains: [],
+      NSPrivacyCollectedDataTypes: [],
+      NSPrivacyAccessedAPITypes: Object.entries(REQUIRED_REASONS).map(([category, reason]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: [reason],
+      })),
+    },
+  },
+  android: {
+    package: appId,
+    allowBackup: false,
+    // Files come and go through the system's picker and share sheet, which need no permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: INK,
+    },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-iap',
+    'expo-localization',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-light.png',
+        imageWidth: 200,
+        backgroundColor: PAPER,
+        dark: { image: './assets/splash-dark.png', backgroundColor: CELLAR },
+      },
+    ],
+  ],
+};
+
+export default config;
