@@ -29,7 +29,7 @@ const PICTURES: Record<string, Picture> = {
   // Android masks all but the middle of these four.
   'adaptive-icon': { size: 1024, scale: 0.6, head: PAPER },
   'adaptive-icon-monochrome': { size: 1024, scale: 0.6, head: '#FFFFFF', beer: '#FFFFFF' },
-  'splash-light': { size: 800, scale: 0.8, head: INK },
+  'splash-light': { size: 800, scale: 0.8, head: AMBER },
   'splash-dark': { size: 800, scale: 0.8, head: PAPER },
 };
 

@@ -1,0 +1,1 @@
+export { proProductId as PRO_PRODUCT_ID } from '../../../app-ids.json';
