@@ -1,8 +1,10 @@
 import type { Batch, Stage } from '@/domain/batch';
 import type { Edit } from '@/domain/edits';
+import type { Progress } from '@/domain/progress';
 import type { Settings } from '@/domain/settings';
 import type { Summary } from '@/domain/summary';
-import type { Day } from '@/domain/time';
+import type { Day, Moment } from '@/domain/time';
+import type { Backup } from '@/formats/backup/read';
 
 export type BoardSort = 'newest' | 'name' | 'stage';
 export type FigureColumn = 'name' | 'og' | 'fg' | 'abv' | 'attenuation' | 'days';
@@ -18,6 +20,41 @@ export interface ListQuery {
 
 /** How long a deleted batch can be brought back. */
 export const UNDO_DELETE_MS = 10_000;
+
+/** A backup's text, which Restore's reader has read back. */
+export interface BackupFile {
+  text: string;
+  batchCount: number;
+  readingCount: number;
+  /** The names of the damaged batches that had to be left out. */
+  damaged: string[];
+}
+
+export type RestoreMode = 'merge' | 'replace';
+
+/** What each way of restoring would do, in batches. */
+export interface RestorePreview {
+  added: number;
+  updated: Record<RestoreMode, number>;
+  /** Only on the phone: Replace all removes them. */
+  removed: number;
+  newerOnPhone: number;
+}
+
+export type SnapshotReason = 'daily' | 'migration' | 'restore' | 'import' | 'goBack';
+
+export interface Snapshot {
+  id: number;
+  takenAt: Moment;
+  reason: SnapshotReason;
+  batchCount: number;
+}
+
+export interface ExportStatus {
+  exportedAt: Moment | null;
+  /** True after 30 days with changes that no backup holds, until it is dismissed for 30 more. */
+  needsReminder: boolean;
+}
 
 /** The brewer's log. Every write has committed, or changed nothing, when its promise settles. */
 export interface Log {
@@ -35,4 +72,26 @@ export interface Log {
   purge(): Promise<void>;
   settings(): Promise<Settings>;
   changeSettings(change: Partial<Settings>): Promise<Settings>;
+
+  /** Every batch in the order of adding, or the chosen ones. Damaged ones are left out and named. */
+  readAll(ids?: string[], progress?: Progress): Promise<{ batches: Batch[]; damaged: string[] }>;
+  exportBackup(progress?: Progress): Promise<BackupFile>;
+  /** Call it once a backup has been handed to the share sheet. */
+  markExported(): Promise<void>;
+  exportStatus(): Promise<ExportStatus>;
+  dismissReminder(): Promise<void>;
+
+  // These three are one transaction each, after a snapshot. `goBack` to that snapshot undoes them.
+  /** Adds each batch, or puts it in the place of the one with its id. */
+  import(batches: Batch[], progress?: Progress): Promise<Snapshot>;
+  restore(backup: Backup, mode: RestoreMode, progress?: Progress): Promise<Snapshot>;
+  goBack(snapshotId: number, progress?: Progress): Promise<Snapshot>;
+  previewRestore(backup: Backup, progress?: Progress): Promise<RestorePreview>;
+
+  /** Newest first. */
+  snapshots(): Promise<Snapshot[]>;
+  /** Does nothing if today has one, or if nothing has changed since the last snapshot. */
+  takeDailySnapshot(): Promise<void>;
+  clearSnapshots(): Promise<void>;
+  close(): Promise<void>;
 }

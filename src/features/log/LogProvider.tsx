@@ -1,0 +1,32 @@
+import { createContext, type ReactNode, use, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Log } from '@/store/types';
+
+import { deviceSetup } from './setup';
+import { useOpening } from './useOpening';
+
+const LogContext = createContext<Log | null>(null);
+
+/** Shows its children once the log is open. After an import or restore it refreshes every query. */
+export function LogProvider({ children }: { children: ReactNode }): ReactNode {
+  const [setup] = useState(deviceSetup);
+  const { open, trouble } = useOpening(setup);
+  if (trouble) throw trouble;
+  if (!open) return null;
+  return (
+    <LogContext value={open.log}>
+      <View style={styles.fill} onTouchStart={open.noteActivity} onPointerDown={open.noteActivity}>
+        {children}
+      </View>
+    </LogContext>
+  );
+}
+
+export function useLog(): Log {
+  const log = use(LogContext);
+  if (!log) throw new Error('useLog needs a LogProvider above it.');
+  return log;
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,177 @@
+import type { Batch } from '@/domain/batch';
+import { NO_PROGRESS } from '@/domain/progress';
+import { messageOf, Refusal } from '@/domain/refusal';
+import { instantOf } from '@/domain/time';
+
+import { importBatches, planRestore, restoreBackup } from './bulk';
+import { exportBackup, readAll } from './export';
+import { upgraderFor } from './migrate';
+import {
+  batchIn,
+  checked,
+  entryOf,
+  mapRows,
+  REMOVE_ALL,
+  type Row,
+  writeAll,
+  writeEntries,
+} from './rows';
+import type { Setup } from './setup';
+import {
+  clearSnapshots,
+  listSnapshots,
+  readSnapshot,
+  takeSnapshot,
+  takeSnapshotIfDue,
+} from './snapshots';
+import { type Database, numberFrom, transaction } from './sql';
+import {
+  dismissReminder,
+  exportStatus,
+  markExported,
+  noteChange,
+  readSettings,
+  writeSettings,
+} from './state';
+import { countByStage, listSummaries, removeSummaries } from './summaries';
+import { isDamage, notSaved, Trouble } from './trouble';
+import { type Log, type Snapshot, type SnapshotReason, UNDO_DELETE_MS } from './types';
+
+/** Hears of what the app has to act on. */
+export interface Watcher {
+  /** The file proved damaged after it had opened. */
+  onTrouble?(trouble: Trouble): void;
+}
+
+const GONE = 'This batch is no longer in the log.';
+
+async function getBatch(db: Database, id: string): Promise<Batch | null> {
+  const [batch] = await mapRows(db, [id], (row) => batchIn(row));
+  if (batch !== null) return batch ?? null;
+  throw new Refusal(
+    'This batch is damaged and cannot be read. The others are safe, and a snapshot in Settings may hold a sound copy.',
+  );
+}
+
+/** The log on an open connection. One queue orders all work, so no two transactions ever mix. */
+export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
+  const { env, firstSettings } = setup;
+  let last: Promise<unknown> = Promise.resolve();
+
+  function queued<T>(work: () => Promise<T>): Promise<T> {
+    const result = last.then(work);
+    last = result.catch((error: unknown) => {
+      if (isDamage(error)) watcher.onTrouble?.(new Trouble('damaged', messageOf(error)));
+    });
+    return result;
+  }
+
+  const write = <T>(work: () => Promise<T>): Promise<T> =>
+    queued(work).catch((error: unknown) => {
+      throw notSaved(error);
+    });
+
+  const commitChange = <T>(work: () => Promise<T>): Promise<T> =>
+    transaction(db, async () => {
+      const result = await work();
+      await noteChange(db, env.now());
+      return result;
+    });
+
+  const change = <T>(work: () => Promise<T>): Promise<T> => write(() => commitChange(work));
+
+  const wholesale = (
+    reason: SnapshotReason,
+    work: () => Promise<void>,
+    spare?: number,
+  ): Promise<Snapshot> =>
+    write(async () => {
+      const snapshot = await takeSnapshot(setup, db, reason, spare);
+      await commitChange(work);
+      return snapshot;
+    });
+
+  return {
+    list: (query, page) => queued(() => listSummaries(db, query, page)),
+    countByStage: () => queued(() => countByStage(db)),
+    get: (id) => queued(() => getBatch(db, id)),
+
+    add: (batch) =>
+      change(async () => {
+        if (await numberFrom(db, 'SELECT 1 FROM batches WHERE id = ?', [batch.id])) {
+          throw new Refusal('This batch is already in the log.');
+        }
+        await writeEntries(db, [entryOf(checked(batch))]);
+      }),
+
+    update: (id, edit) =>
+      change(async () => {
+        const stored = await getBatch(db, id);
+        if (!stored) throw new Refusal(GONE);
+        const batch = checked({ ...edit(stored), id, updatedAt: env.now() });
+        await writeEntries(db, [entryOf(batch)]);
+        return batch;
+      }),
+
+    delete: (id) =>
+      change(async () => {
+        const values = [instantOf(env.now()), id];
+        await db.query('UPDATE batches SET deleted_at = ? WHERE id = ?', values);
+        await removeSummaries(db, [id]);
+      }),
+
+    undelete: (id) =>
+      change(async () => {
+        const [row] = await db.query<Row>('SELECT id, json FROM batches WHERE id = ?', [id]);
+        if (!row) throw new Refusal(GONE);
+        await writeEntries(db, [{ ...row, batch: batchIn(row) }]);
+      }),
+
+    purge: () =>
+      write(async () => {
+        const latest = instantOf(env.now()) - UNDO_DELETE_MS;
+        await db.query('DELETE FROM batches WHERE deleted_at <= ?', [latest]);
+      }),
+
+    settings: () => queued(() => readSettings(db, firstSettings)),
+    changeSettings: (changed) =>
+      write(async () => {
+        const settings = { ...(await readSettings(db, firstSettings)), ...changed };
+        await writeSettings(db, settings);
+        return settings;
+      }),
+
+    readAll: (ids, progress = NO_PROGRESS) => queued(() => readAll(db, ids, progress)),
+    exportBackup: (progress = NO_PROGRESS) => queued(() => exportBackup(setup, db, progress)),
+    markExported: () => write(() => markExported(db, env.now())),
+    exportStatus: () => queued(() => exportStatus(db, env.now())),
+    dismissReminder: () => write(() => dismissReminder(db, env.now())),
+
+    import: (batches, progress = NO_PROGRESS) =>
+      wholesale('import', () => importBatches(db, batches, progress)),
+    restore: (backup, mode, progress = NO_PROGRESS) =>
+      wholesale('restore', () => restoreBackup(setup, db, { backup, mode }, progress)),
+    previewRestore: (backup, progress = NO_PROGRESS) =>
+      queued(async () => (await planRestore(db, backup, progress)).preview),
+
+    goBack(snapshotId, progress = NO_PROGRESS) {
+      const putBack = async (): Promise<void> => {
+        const contents = await readSnapshot(setup, snapshotId);
+        const { settings, toEntry } = upgraderFor(setup, contents);
+        await db.exec(REMOVE_ALL);
+        await writeAll(db, contents.rows, toEntry, progress);
+        await writeSettings(db, settings);
+      };
+      return wholesale('goBack', putBack, snapshotId);
+    },
+
+    snapshots: () => queued(() => listSnapshots(setup)),
+    takeDailySnapshot: () =>
+      write(async () => {
+        const isEmpty = !(await numberFrom(db, 'SELECT sum(count) FROM stage_counts'));
+        if (!isEmpty) await takeSnapshotIfDue(setup, db, 'daily');
+      }),
+    clearSnapshots: () => write(() => clearSnapshots(setup)),
+    close: () => queued(() => db.close()),
+  };
+}

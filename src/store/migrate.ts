@@ -1,0 +1,81 @@
+import type { Batch } from '@/domain/batch';
+import { NO_PROGRESS } from '@/domain/progress';
+import { messageOf, Refusal } from '@/domain/refusal';
+import type { Settings } from '@/domain/settings';
+import { describeFault, faultIn } from '@/formats/backup/faults';
+import {
+  stepsFrom,
+  type Upgrade,
+  upgradeBatch,
+  upgradeSettings,
+  versionAfter,
+} from '@/formats/backup/upgrades';
+
+import { batchIn, type Entry, entryOf, recordIn, type Row, writeAll } from './rows';
+import type { Setup } from './setup';
+import { type Contents, takeSnapshotIfDue } from './snapshots';
+import { chunksOf, type Database, marks, numberFrom, transaction } from './sql';
+import { readState, settingsOr, writeSettings } from './state';
+import { removeSummaries, RESET_SUMMARIES } from './summaries';
+import { isDamage, Trouble } from './trouble';
+
+/** A row that was damaged before is carried along. A sound one must come out sound, or it throws. */
+function upgradeRow(row: Row, steps: Upgrade[]): Entry {
+  const [first] = steps;
+  if (!first) return { ...row, batch: batchIn(row) };
+  const old = recordIn(row.json);
+  if (old?.id !== row.id || !first.accepts(old)) return { ...row, batch: null };
+  const batch = upgradeBatch(old, steps);
+  const fault = faultIn(batch);
+  if (fault) throw new Error(`The upgrade would have spoilt ${describeFault(fault, '', batch)}`);
+  return entryOf(batch as Batch);
+}
+
+/** How to bring a log, or a snapshot of one, up to the current schema. */
+export function upgraderFor(
+  { upgrades, firstSettings }: Setup,
+  old: Pick<Contents, 'version' | 'settings'>,
+): { settings: Settings; toEntry: (row: Row) => Entry } {
+  if (old.version > versionAfter(upgrades)) {
+    throw new Refusal('That snapshot is from a newer Batch Log, so update the app first.');
+  }
+  const steps = stepsFrom(old.version, upgrades);
+  return {
+    settings: settingsOr(firstSettings, upgradeSettings(recordIn(old.settings) ?? {}, steps)),
+    toEntry: (row) => upgradeRow(row, steps),
+  };
+}
+
+async function upgradeLog(setup: Setup, db: Database, version: number): Promise<void> {
+  const upgrader = upgraderFor(setup, { version, settings: (await readState(db)).settings });
+  const all = await db.query<{ id: string; deleted_at: number | null }>(
+    'SELECT id, deleted_at FROM batches',
+  );
+  await db.exec(RESET_SUMMARIES);
+  for (const ids of chunksOf(all.map(({ id }) => id))) {
+    const rows = await db.query<Row>(
+      `SELECT id, json FROM batches WHERE id IN (${marks(ids.length)})`,
+      ids,
+    );
+    await writeAll(db, rows, upgrader.toEntry, NO_PROGRESS);
+  }
+  if ((await numberFrom(db, 'SELECT count(*) FROM summaries')) !== all.length) {
+    throw new Error('The upgrade would have lost a batch.');
+  }
+  for (const { id, deleted_at: deletedAt } of all.filter((row) => row.deleted_at !== null)) {
+    await db.query('UPDATE batches SET deleted_at = ? WHERE id = ?', [deletedAt, id]);
+    await removeSummaries(db, [id]);
+  }
+  await writeSettings(db, upgrader.settings);
+  await db.exec(`PRAGMA user_version = ${versionAfter(setup.upgrades)}`);
+}
+
+/** After a snapshot, upgrades and checks every batch in one transaction with the version number. */
+export async function migrate(setup: Setup, db: Database, version: number): Promise<void> {
+  try {
+    await takeSnapshotIfDue(setup, db, 'migration');
+    await transaction(db, () => upgradeLog(setup, db, version));
+  } catch (error) {
+    throw new Trouble(isDamage(error) ? 'damaged' : 'migration', messageOf(error));
+  }
+}

@@ -1,0 +1,85 @@
+export type SqlValue = string | number | null;
+
+/** One SQLite connection. */
+export interface Database {
+  /** What another connection attaches it by. */
+  path: string;
+  /** Runs any number of statements that take no values. */
+  exec(sql: string): Promise<void>;
+  /** Runs one statement, and gives its rows if it has any. */
+  query<Row = never>(sql: string, values?: SqlValue[]): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+/** The place where this device keeps its databases. */
+export interface Disk {
+  /** Creates the file if there is none. */
+  open(name: string): Promise<Database>;
+  /** Keeps a closed file and its journal under another name, and frees the old name. */
+  setAside(name: string, newName: string): Promise<void>;
+}
+
+/** `?,?,?` */
+export function marks(count: number): string {
+  return Array<string>(count).fill('?').join();
+}
+
+/** Many rows to a statement, which is about nine times quicker than one each. */
+export function valuesOf(rows: SqlValue[][]): string {
+  return rows.map((row) => `(${marks(row.length)})`).join();
+}
+
+const ROWS_PER_STATEMENT = 200;
+
+export function chunksOf<T>(items: T[]): T[][] {
+  return Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, index) =>
+    items.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
+  );
+}
+
+export async function numberFrom(db: Database, sql: string, values?: SqlValue[]): Promise<number> {
+  const [row] = await db.query<Record<string, number | null>>(sql, values);
+  return Object.values(row ?? {})[0] ?? 0;
+}
+
+export async function transaction<T>(db: Database, work: () => Promise<T>): Promise<T> {
+  await db.exec('BEGIN');
+  try {
+    const result = await work();
+    await db.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After some errors, a full disk among them, SQLite has already rolled back and refuses this.
+    await db.exec('ROLLBACK').catch(() => {});
+    throw error;
+  }
+}
+
+// A commit reaches the disk before it is reported. Temporary files stay in memory, as the browser
+// has room for only six files.
+const DURABLE = 'PRAGMA synchronous = FULL; PRAGMA fullfsync = ON; PRAGMA temp_store = MEMORY';
+
+/** The connection is closed again if `prepare` throws. */
+export async function connect<T>(
+  disk: Disk,
+  name: string,
+  prepare: (db: Database) => Promise<T>,
+): Promise<T> {
+  const db = await disk.open(name);
+  try {
+    await db.exec(DURABLE);
+    return await prepare(db);
+  } catch (error) {
+    await db.close().catch(() => {});
+    throw error;
+  }
+}
+
+/** Connects for one piece of work. */
+export function using<T>(disk: Disk, name: string, work: (db: Database) => Promise<T>): Promise<T> {
+  return connect(disk, name, async (db) => {
+    const result = await work(db);
+    await db.close();
+    return result;
+  });
+}

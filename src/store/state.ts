@@ -1,0 +1,70 @@
+import { settingsSchema } from '@/domain/schema';
+import type { Settings } from '@/domain/settings';
+import { DAY_MS, instantOf, type Moment } from '@/domain/time';
+
+import { recordIn } from './rows';
+import type { Database } from './sql';
+import type { ExportStatus } from './types';
+
+const REMIND_AFTER_MS = 30 * DAY_MS;
+
+/** The log's one row about itself. */
+interface State {
+  settings: string;
+  /** Goes up with every change, which tells whether a snapshot is still current. */
+  revision: number;
+  exported_at: Moment | null;
+  /** The first change since the last export, or when the reminder was last dismissed. */
+  unexported_since: Moment | null;
+}
+
+export async function createState(db: Database, settings: Settings, now: Moment): Promise<void> {
+  await db.exec(`CREATE TABLE state (
+    settings TEXT NOT NULL, revision INTEGER NOT NULL, exported_at TEXT, unexported_since TEXT
+  )`);
+  // Counting from the clock, a recovered log shares no revision with the snapshots of the old one.
+  const values = [JSON.stringify(settings), instantOf(now)];
+  await db.query('INSERT INTO state (settings, revision) VALUES (?, ?)', values);
+}
+
+export async function readState(db: Database): Promise<State> {
+  const [state] = await db.query<State>('SELECT * FROM state');
+  if (!state) throw new Error('The log is malformed: its settings are gone.');
+  return state;
+}
+
+/** Damaged settings give way to the fallback: they must never keep the brewer from the log. */
+export function settingsOr(fallback: Settings, stored: object | null): Settings {
+  const settings = { ...fallback, ...stored };
+  return settingsSchema.allows(settings) ? settings : fallback;
+}
+
+export async function readSettings(db: Database, fallback: Settings): Promise<Settings> {
+  return settingsOr(fallback, recordIn((await readState(db)).settings));
+}
+
+export async function writeSettings(db: Database, settings: Settings): Promise<void> {
+  const json = JSON.stringify(settingsSchema.assert(settings));
+  await db.query('UPDATE state SET settings = ?, revision = revision + 1', [json]);
+}
+
+export async function noteChange(db: Database, now: Moment): Promise<void> {
+  await db.query(
+    'UPDATE state SET revision = revision + 1, unexported_since = coalesce(unexported_since, ?)',
+    [now],
+  );
+}
+
+export async function markExported(db: Database, now: Moment): Promise<void> {
+  await db.query('UPDATE state SET exported_at = ?, unexported_since = NULL', [now]);
+}
+
+export async function dismissReminder(db: Database, now: Moment): Promise<void> {
+  await db.query('UPDATE state SET unexported_since = ? WHERE unexported_since NOT NULL', [now]);
+}
+
+export async function exportStatus(db: Database, now: Moment): Promise<ExportStatus> {
+  const { exported_at: exportedAt, unexported_since: since } = await readState(db);
+  const needsReminder = since !== null && instantOf(now) - instantOf(since) >= REMIND_AFTER_MS;
+  return { exportedAt, needsReminder };
+}
