@@ -5,10 +5,11 @@ import type { Day } from '@/domain/time';
 import { symbolOf } from '@/domain/units';
 import { counted } from '@/domain/words';
 
-import { type Html, html } from './html';
+import { clamped, type Html, html } from './html';
 
 export const MOST_ROWS = 20;
 const MOST_COLUMNS = 3;
+const MOST_NOTE_LINES = 4;
 
 /** All the readings if they fit. Otherwise OG, FG, the first, the last and an even sample. */
 export function readingsOnSheet(batch: Batch): Reading[] {
@@ -45,12 +46,12 @@ function omissions(batch: Batch, shown: Reading[], hasNotes: boolean): string {
     .join(' ');
 }
 
-/** The ledger in up to three columns, and how many rows tall that makes it. */
+/** The ledger in up to three columns, and how many lines tall that makes it. */
 export function gravityTable(
   batch: Batch,
   display: Display,
   brewDate?: Day,
-): { section: Html; rows: number } {
+): { section: Html; lines: number } {
   const shown = readingsOnSheet(batch);
   const columns = Math.ceil(shown.length / MOST_ROWS);
   const rows = columns && Math.ceil(shown.length / columns);
@@ -60,9 +61,18 @@ export function gravityTable(
     [fgReadingOf(batch), 'FG'],
   ]);
 
-  const lines = shown.map((reading, index) => {
+  // Notes that need more than a line share the rows that the ledger leaves free.
+  const notes = shown.map((reading) =>
+    [display.correction(reading), reading.note].filter(Boolean).join(' · '),
+  );
+  const isLong = (note = ''): boolean => note.length > (columns === 1 ? 50 : 16);
+  const longNotes = hasNotes ? notes.filter(isLong).length : 0;
+  const extraLines =
+    longNotes && Math.min(MOST_NOTE_LINES - 1, Math.floor((MOST_ROWS - rows) / longNotes));
+
+  const entries = shown.map((reading, index) => {
     const correction = display.correction(reading);
-    const note = [correction, reading.note].filter(Boolean).join(' · ');
+    const note = clamped(notes[index], isLong(notes[index]) ? 1 + extraLines : 1);
     return html`<tr>
       <td class="when">${display.when(reading.takenAt, brewDate)}</td>
       <td><b>${!hasNotes && correction && '*'}${display.gravityNumber(reading)}</b></td>
@@ -86,7 +96,7 @@ export function gravityTable(
         </tr>
       </thead>
       <tbody>
-        ${lines.slice(column * rows, (column + 1) * rows)}
+        ${entries.slice(column * rows, (column + 1) * rows)}
       </tbody>
     </table>`;
 
@@ -99,5 +109,5 @@ export function gravityTable(
       ${columns ? tables : html`<p class="quiet">No readings yet.</p>`}
     </div>
   </section>`;
-  return { section, rows };
+  return { section, lines: rows + longNotes * extraLines };
 }

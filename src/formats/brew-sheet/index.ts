@@ -21,10 +21,10 @@ function page(batch: Batch, display: Display, today: Day): Html {
   return html`<article>
     ${heading(batch, figures, display)} ${figureStrip(figures, display, today)}
     <div class="row">
-      <section>${brewDay(batch, display, brewDate)}</section>
+      <section class="steps">${brewDay(batch, display, brewDate)}</section>
       <section>${curve(batch, display)} ${packagingDocket(batch, display)}</section>
     </div>
-    ${gravity.section} ${afterwords(batch, display, FEWEST_NOTE_LINES + MOST_ROWS - gravity.rows)}
+    ${gravity.section} ${afterwords(batch, display, FEWEST_NOTE_LINES + MOST_ROWS - gravity.lines)}
     <div class="blank">${BLANK_LINES}</div>
     <footer><span>Batch Log</span><span>As of ${display.day(today)}</span></footer>
   </article>`;

@@ -117,7 +117,7 @@ function tastingNotes(tastings: Tasting[], display: Display, lines: number): Htm
 }
 
 export function afterwords({ notes, tastings }: Batch, display: Display, lines: number): Html {
-  return html`<div class="row">
+  return html`<div class="row afterwords">
     <section>
       <h2>Notes</h2>
       ${clamped(notes, lines)}

@@ -1,6 +1,6 @@
 import { html } from './html';
 
-// Every block has a greatest height, in lines of 4.2 mm, and together they fit the page. The page
+// Every block has a greatest height, and together they fit the page. The page
 // is a little short of A4, so that no print engine's rounding starts a second one.
 // prettier-ignore
 export const STYLE = html`<style>
@@ -12,12 +12,12 @@ export const STYLE = html`<style>
     -webkit-print-color-adjust: exact; print-color-adjust: exact;
   }
   article {
-    width: 210mm; height: 294mm; margin: 0 auto; padding: 13mm 14mm 10mm;
+    width: 210mm; height: 294mm; margin: 0 auto; padding: 12mm 14mm 10mm;
     display: flex; flex-direction: column; gap: 4mm;
   }
   article + article { break-before: page }
   article > * { flex: none }
-  h1, .figures dd { font-family: Rockwell, Georgia, 'Noto Serif', serif; font-weight: 700 }
+  h1, .figures dd { font-family: Rockwell, 'Noto Serif', serif; font-weight: 700 }
   h1 { font-size: 26pt; line-height: 12mm }
   h1.long { font-size: 13pt; line-height: 6mm }
   h2, dt, .eyebrow { font-size: 7pt; font-weight: 700; text-transform: uppercase; color: #6b5c4a }
@@ -40,16 +40,17 @@ export const STYLE = html`<style>
   .figures > div + div { border-left: 0.2mm solid #d9ccb6 }
   .figures dd { font-size: 19pt; line-height: 9mm }
   .figures small { text-transform: none; font-size: inherit; font-weight: 400 }
-  .step { display: flex; gap: 2mm; padding: 0.8mm 0; box-shadow: 0 0.2mm #e4dac8 }
+  .steps { display: flex; flex-direction: column }
+  .step { display: flex; flex: auto; gap: 2mm; padding: 0.5mm 0; border-bottom: 0.2mm solid #e4dac8 }
   .step b { width: 13mm; flex: none }
   .step > div { flex: 1; min-width: 0 }
   .step p { display: flex; justify-content: space-between; white-space: nowrap }
   .step .clamp { font-size: 7.5pt; line-height: 3.5mm; color: #6b5c4a }
   svg { display: block; width: 100%; height: 42mm; font-size: 2.5px; fill: #6b5c4a }
   svg ~ h2 { margin-top: 2mm }
-  table { width: 100%; border-collapse: collapse; table-layout: fixed }
+  table { width: 100%; border-collapse: collapse; table-layout: fixed; line-height: 3.9mm }
   th { font-size: 6.5pt; color: #6b5c4a }
-  th, td { text-align: right; padding-left: 0.8mm }
+  th, td { text-align: right; vertical-align: top; padding-left: 0.8mm }
   tbody tr:nth-child(odd) { background: #f9f5ec }
   .when, .note { text-align: left }
   .note { padding-left: 3mm }
@@ -57,11 +58,13 @@ export const STYLE = html`<style>
   th.when { width: 42mm } th.gravity { width: 14mm } th.mark { width: 8mm }
   th.change { width: 13mm } th.temp { width: 17mm }
   .columns-2, .columns-3 { gap: 3mm; align-items: flex-start; font-size: 6.5pt }
-  .columns-2 th.when { width: 29mm } .columns-3 th.when { width: auto }
+  .columns-3 { gap: 2.5mm; font-size: 6.3pt }
+  .columns-2 th.when { width: 27mm } .columns-3 th.when { width: auto }
   .columns-2 th.gravity, .columns-3 th.gravity { width: 8mm }
-  .columns-2 th.mark, .columns-3 th.mark { width: 5.5mm }
+  .columns-2 th.mark, .columns-3 th.mark { width: 4.8mm }
   .columns-2 th.change, .columns-3 th.change { width: 9.6mm }
-  .columns-2 th.temp, .columns-3 th.temp { width: 10.5mm }
+  .columns-2 th.temp, .columns-3 th.temp { width: 10mm }
+  .afterwords { line-height: 3.9mm }
   .blank { flex: 1; min-height: 0; overflow: hidden; margin: -4mm 0 0 }
   .blank div { height: 8mm; border-bottom: 0.2mm solid #e4dac8 }
 </style>`;
