@@ -45,3 +45,8 @@ export function stepOf(batch: Batch, kind: StepKind): Step | undefined {
 export function fitsIn(text: string, limit: number): boolean {
   return text.length <= limit || (text.length <= limit * 2 && [...text].length <= limit);
 }
+
+export function planOf(batch: Batch): Plan {
+  const { name, style, method, volumeL, volumeTyped, targetOg, targetOgTyped, notes } = batch;
+  return { name, style, method, volumeL, volumeTyped, targetOg, targetOgTyped, notes };
+}

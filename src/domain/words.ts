@@ -1,4 +1,5 @@
 import type { Container, Method, Priming, Stage, StepKind } from './batch';
+import type { Instrument } from './settings';
 
 export const UNKNOWN = '—';
 
@@ -36,6 +37,11 @@ export const PRIMING_NAMES: Record<Priming, string> = {
   sugar: 'Sugar',
   co2: 'Forced CO₂',
   none: 'None',
+};
+
+export const INSTRUMENT_NAMES: Record<Instrument, string> = {
+  hydrometer: 'Hydrometer',
+  refractometer: 'Refractometer',
 };
 
 /** "1 batch", "12 batches". */

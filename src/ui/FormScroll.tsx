@@ -1,0 +1,51 @@
+import { createContext, type ReactElement, type RefObject, useContext, useRef } from 'react';
+import { ScrollView, type ScrollViewProps, View } from 'react-native';
+
+import { space } from './theme';
+
+const FocusedField = createContext<RefObject<View | null>>({ current: null });
+
+/** Where a field puts itself while it has the focus. */
+export const useFocusedField = (): RefObject<View | null> => useContext(FocusedField);
+
+/** Scrolls, and keeps the focused field and its message in sight when the keyboard takes room. */
+export function FormScroll({
+  children,
+  contentContainerStyle,
+  ...props
+}: ScrollViewProps): ReactElement {
+  const scroll = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const focused = useRef<View>(null);
+  const view = useRef({ top: 0, height: 0 });
+
+  const reveal = (): void => {
+    if (!content.current) return;
+    focused.current?.measureLayout(content.current, (_x, top, _width, height) => {
+      const y = Math.min(top, top + height + space.sm - view.current.height);
+      if (y > view.current.top) scroll.current?.scrollTo({ y });
+    });
+  };
+
+  return (
+    <ScrollView
+      ref={scroll}
+      keyboardShouldPersistTaps="handled"
+      // Lets a keyboard scroll a page that holds no control.
+      tabIndex={0}
+      scrollEventThrottle={32}
+      contentContainerStyle={{ flexGrow: 1 }}
+      onScroll={({ nativeEvent }) => (view.current.top = nativeEvent.contentOffset.y)}
+      onLayout={({ nativeEvent }) => {
+        view.current.height = nativeEvent.layout.height;
+        reveal();
+      }}
+      onContentSizeChange={reveal}
+      {...props}
+    >
+      <View ref={content} collapsable={false} style={[{ flexGrow: 1 }, contentContainerStyle]}>
+        <FocusedField value={focused}>{children}</FocusedField>
+      </View>
+    </ScrollView>
+  );
+}

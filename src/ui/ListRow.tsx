@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { type Glyph, Icon } from './Icon';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { Column, Row } from './layout';
+import { space, themed } from './theme';
+
+export interface ListRowProps {
+  label: string;
+  detail?: string;
+  icon?: Glyph;
+  /** A badge or an icon at the end of the row. */
+  trailing?: ReactNode;
+  danger?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+/** A ruled line that can be tapped, in a menu or a list of choices. */
+export function ListRow({
+  label,
+  detail,
+  icon,
+  trailing,
+  danger,
+  disabled,
+  onPress,
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const ink = danger ? 'danger' : disabled ? 'muted' : 'ink';
+  return (
+    <Tappable
+      aria-label={label}
+      accessibilityHint={detail}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {icon && <Icon glyph={icon} color={danger ? 'danger' : 'accentInk'} />}
+      <Column grow>
+        <Text variant="strong" color={ink}>
+          {label}
+        </Text>
+        {detail && (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+    </Tappable>
+  );
+}
+
+/** A line of a docket: what it is on the left, its value on the right. */
+export function Fact({ label, value }: { label: string; value: string }): ReactElement {
+  return (
+    <Row wrap style={useStyles().fact}>
+      <Text color="muted">{label}</Text>
+      <Text variant="strong">{value}</Text>
+    </Row>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    minHeight: 56,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  fact: { justifyContent: 'space-between', rowGap: 0 },
+}));

@@ -1,0 +1,145 @@
+import Diff from 'lucide-react-native/icons/diff';
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { IconButton } from '../Button';
+import { useFocusedField } from '../FormScroll';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { useColors } from '../theme';
+
+import { Field, type FieldProps, useFieldStyles } from './Field';
+
+interface Props
+  extends
+    FieldProps,
+    Pick<
+      TextInputProps,
+      | 'placeholder'
+      | 'autoFocus'
+      | 'multiline'
+      | 'inputMode'
+      | 'autoCapitalize'
+      | 'autoCorrect'
+      | 'onSubmitEditing'
+    > {
+  value: string;
+  onChange(text: string): void;
+  /** Large numerals, for the one figure that a sheet is about. */
+  hero?: boolean;
+  trailing?: ReactNode;
+}
+
+function InputBox({
+  label,
+  error,
+  onChange,
+  hero,
+  leading,
+  trailing,
+  onFocusChange,
+  ...input
+}: Omit<Props, 'hint'> & {
+  leading?: ReactNode;
+  onFocusChange?(isFocused: boolean): void;
+}): ReactElement {
+  const styles = useFieldStyles();
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const focusChanged = (next: boolean) => () => {
+    setIsFocused(next);
+    onFocusChange?.(next);
+  };
+  return (
+    <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
+      {leading && <View style={styles.leading}>{leading}</View>}
+      <TextInput
+        aria-label={label}
+        aria-invalid={!!error}
+        accessibilityHint={error ?? undefined}
+        autoComplete="off"
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.accentInk}
+        onChangeText={onChange}
+        onFocus={focusChanged(true)}
+        onBlur={focusChanged(false)}
+        style={[styles.input, hero && styles.hero, input.multiline && styles.multiline]}
+        {...input}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+export function TextField({ hint, ...props }: Props): ReactElement {
+  const field = useRef<View>(null);
+  const focusedRef = useFocusedField();
+  const onFocusChange = (isFocused: boolean): void => {
+    if (isFocused) focusedRef.current = field.current;
+    else if (focusedRef.current === field.current) focusedRef.current = null;
+  };
+  return (
+    <Field ref={field} label={props.label} hint={hint} error={props.error}>
+      <InputBox {...props} onFocusChange={onFocusChange} />
+    </Field>
+  );
+}
+
+/** `signed` adds a key for the minus sign, which the iPhone's decimal pad lacks. */
+export function NumberField({
+  unit,
+  signed,
+  ...props
+}: Props & { unit?: string; signed?: boolean }): ReactElement {
+  const styles = useFieldStyles();
+  const { value, onChange, label } = props;
+  const flipSign = (): void =>
+    onChange(/^\s*[-−]/.test(value) ? value.trim().slice(1) : `-${value.trim()}`);
+  return (
+    <TextField
+      inputMode="decimal"
+      autoCorrect={false}
+      trailing={
+        <>
+          {unit && (
+            <Text color="muted" style={styles.unit}>
+              {unit}
+            </Text>
+          )}
+          {signed && (
+            <IconButton
+              label={`Change the sign of ${label}`}
+              icon={Diff}
+              color="accentInk"
+              onPress={flipSign}
+            />
+          )}
+        </>
+      }
+      {...props}
+    />
+  );
+}
+
+export function SearchField(
+  props: Pick<Props, 'value' | 'onChange' | 'placeholder'>,
+): ReactElement {
+  return (
+    <InputBox
+      label="Search"
+      inputMode="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      leading={<Icon glyph={Search} size={20} color="muted" />}
+      trailing={
+        props.value !== '' && (
+          <IconButton label="Clear search" icon={X} onPress={() => props.onChange('')} />
+        )
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,150 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../Icon';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { Column } from '../layout';
+import { RADIUS, space, themed } from '../theme';
+
+import { Field, type FieldProps } from './Field';
+
+interface ChipProps {
+  label: string;
+  count?: number;
+  selected: boolean;
+  /** Shares the width of its row with its neighbours. */
+  fill?: boolean;
+  onPress(): void;
+}
+
+/** One of a set of choices. Put the set in a view with the role `radiogroup`. */
+export function Chip({ label, count, selected, fill, onPress }: ChipProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role="radio"
+      aria-label={label}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      style={[styles.chip, fill && styles.fill, selected && styles.selected]}
+    >
+      <Text variant="smallStrong" color={selected ? 'ink' : 'muted'} align="center">
+        {label}
+      </Text>
+      {count !== undefined && (
+        <Text variant="small" color={selected ? 'accentInk' : 'muted'}>
+          {count}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+interface ChoiceProps<T extends string> extends FieldProps {
+  /** Each value's label, in order. */
+  options: Record<T, string>;
+  value: T | null;
+  onChange(value: T): void;
+}
+
+export function ChoiceField<T extends string>({
+  options,
+  value,
+  onChange,
+  ...field
+}: ChoiceProps<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <Field {...field}>
+      <View role="radiogroup" aria-label={field.label} style={styles.group}>
+        {(Object.keys(options) as T[]).map((option) => (
+          <Chip
+            key={option}
+            fill
+            label={options[option]}
+            selected={option === value}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+interface CheckboxProps {
+  label: string;
+  detail?: string;
+  checked: boolean;
+  disabled?: boolean;
+  trailing?: ReactNode;
+  onChange(checked: boolean): void;
+}
+
+export function Checkbox({
+  label,
+  detail,
+  checked,
+  disabled,
+  trailing,
+  onChange,
+}: CheckboxProps): ReactElement {
+  return (
+    <Tappable
+      role="checkbox"
+      aria-label={label}
+      accessibilityHint={detail}
+      aria-checked={checked}
+      disabled={disabled}
+      onPress={() => onChange(!checked)}
+      style={useStyles().checkbox}
+    >
+      <Icon
+        glyph={checked ? SquareCheck : Square}
+        size={26}
+        color={checked ? 'accentInk' : disabled ? 'rule' : 'outline'}
+      />
+      <Column grow>
+        <Text variant={checked ? 'strong' : 'body'} color={disabled ? 'muted' : 'ink'}>
+          {label}
+        </Text>
+        {detail && (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        )}
+      </Column>
+      {trailing}
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm - 2 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: '100%',
+    gap: space.sm - 2,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
+  fill: { flexGrow: 1, paddingHorizontal: space.sm },
+  selected: {
+    borderColor: colors.accentInk,
+    backgroundColor: colors.accentWash,
+    boxShadow: `inset 0 0 0 1px ${colors.accentInk}`,
+  },
+  checkbox: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.xs,
+  },
+}));

@@ -1,0 +1,84 @@
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useMemo,
+  useState,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+export const SLIDE_MS = 180;
+
+interface Sheets {
+  /** Shows an element that renders a `Sheet`, in place of any that is open. */
+  open(sheet: ReactElement): void;
+  close(): void;
+}
+
+interface Entry {
+  key: number;
+  sheet: ReactElement;
+  isClosing: boolean;
+}
+
+const SheetsContext = createContext<Sheets | null>(null);
+const IsClosing = createContext(false);
+let lastKey = 0;
+
+export function useSheets(): Sheets {
+  const sheets = useContext(SheetsContext);
+  if (!sheets) throw new Error('useSheets needs a SheetHost above it');
+  return sheets;
+}
+
+export const useIsSheetClosing = (): boolean => useContext(IsClosing);
+
+// `inert` takes a browser's keyboard focus out of what `aria-hidden` hides. A phone ignores it.
+const outOfReach = (isOut: boolean): object => (isOut ? { 'aria-hidden': true, inert: true } : {});
+
+/**
+ * Draws sheets over the app, in its own window: a native modal on Android gets no keyboard
+ * events. Mount it below every provider that a sheet needs.
+ */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [entry, setEntry] = useState<Entry | null>(null);
+
+  const sheets = useMemo<Sheets>(
+    () => ({
+      open(sheet) {
+        Keyboard.dismiss();
+        setEntry({ key: ++lastKey, sheet, isClosing: false });
+      },
+      close() {
+        const key = lastKey;
+        Keyboard.dismiss();
+        setEntry((open) => open && { ...open, isClosing: true });
+        setTimeout(() => setEntry((open) => (open?.key === key ? null : open)), SLIDE_MS);
+      },
+    }),
+    [],
+  );
+
+  return (
+    <SheetsContext value={sheets}>
+      <View collapsable={false} style={styles.app} {...outOfReach(entry?.isClosing === false)}>
+        {children}
+      </View>
+      {entry && (
+        // It takes taps while it slides away, so the second tap of a double tap hits nothing.
+        <View key={entry.key} collapsable={false} style={StyleSheet.absoluteFill}>
+          <View
+            collapsable={false}
+            style={[styles.app, entry.isClosing && styles.leaving]}
+            {...outOfReach(entry.isClosing)}
+          >
+            <IsClosing value={entry.isClosing}>{entry.sheet}</IsClosing>
+          </View>
+        </View>
+      )}
+    </SheetsContext>
+  );
+}
+
+const styles = StyleSheet.create({ app: { flex: 1 }, leaving: { pointerEvents: 'none' } });
