@@ -9,7 +9,7 @@ import { space, themed, useIsCramped } from './theme';
 interface Props<T extends string> {
   tabs: readonly { value: T; label: string; icon: Glyph }[];
   selected: T;
-  onSelect(value: T): void;
+  onSelect(value: NoInfer<T>): void;
 }
 
 export function TabBar<T extends string>({ tabs, selected, onSelect }: Props<T>): ReactElement {

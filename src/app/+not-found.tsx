@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+
+import { NotFound } from '@/features/board/NotFound';
+
+export default function NotFoundRoute(): ReactElement {
+  return <NotFound title="Page not found" text="This link leads nowhere in Batch Log." />;
+}

@@ -1,0 +1,4 @@
+export { AppShell as default } from '@/features/shell/AppShell';
+
+// A link into the app still has the board behind it.
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,42 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Batch } from '@/domain/batch';
+import { confirmsName } from '@/domain/text';
+import { counted } from '@/domain/words';
+import { goBack } from '@/ui/Screen';
+import { TextField } from '@/ui/fields/TextField';
+import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
+import { showUndo } from '@/ui/toast';
+
+import { useWrites } from '../log/queries';
+
+export function DeleteSheet({ batch }: { batch: Batch }): ReactElement {
+  const { remove, undelete } = useWrites();
+  const [typed, setTyped] = useState('');
+
+  const confirm = async (): Promise<void> => {
+    await remove(batch.id);
+    goBack();
+    showUndo(`Deleted “${batch.name}”`, () => undelete(batch.id), batch.id);
+  };
+
+  return (
+    <ConfirmSheet
+      title="Delete batch"
+      text={`This deletes “${batch.name}” and its ${counted(batch.readings.length, 'reading')}. You have 10 seconds to undo it.`}
+      confirmLabel="Delete"
+      danger
+      disabled={!confirmsName(typed, batch.name)}
+      onConfirm={confirm}
+    >
+      <TextField
+        label="Batch name"
+        hint="Type the name to confirm."
+        autoFocus
+        autoCorrect={false}
+        value={typed}
+        onChange={setTyped}
+      />
+    </ConfirmSheet>
+  );
+}

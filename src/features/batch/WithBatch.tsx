@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import type { Batch } from '@/domain/batch';
+import { Page, Screen } from '@/ui/Screen';
+import { ErrorState, Loading } from '@/ui/states';
+
+import { NotFound } from '../board/NotFound';
+import { useBatch } from '../log/queries';
+
+/** Loads a route's batch, and stands in for its screen while there is none. */
+export function WithBatch({
+  id,
+  children,
+}: {
+  id: string;
+  children(batch: Batch): ReactElement;
+}): ReactElement {
+  const { data: batch, error, refetch } = useBatch(id);
+  if (batch) return children(batch);
+  if (batch === null) {
+    return (
+      <NotFound
+        title="Batch not found"
+        text="It may have been deleted, or the link is from another phone."
+      />
+    );
+  }
+  return (
+    <Screen title="Batch">
+      <Page>
+        {error ? (
+          <ErrorState title="This batch cannot be read" error={error} onRetry={refetch} />
+        ) : (
+          <Loading />
+        )}
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import FileInput from 'lucide-react-native/icons/file-input';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import Table from 'lucide-react-native/icons/table';
+import type { ReactElement } from 'react';
+
+import { MenuSheet } from '@/ui/sheet/MenuSheet';
+
+import { ProBadge } from '../pro/ProBadge';
+
+const PLACES = [
+  { label: 'Figures board', icon: Table, path: '/figures', trailing: <ProBadge /> },
+  { label: 'Compare', icon: ChartLine, path: '/compare', trailing: <ProBadge /> },
+  { label: 'Export', icon: Share, path: '/export' },
+  { label: 'Import', icon: FileInput, path: '/import' },
+  { label: 'Restore', icon: RotateCcw, path: '/restore', trailing: <ProBadge /> },
+  { label: 'Settings', icon: Settings, path: '/settings' },
+];
+
+export function BoardMenu(): ReactElement {
+  return (
+    <MenuSheet
+      title="Menu"
+      items={PLACES.map(({ path, ...item }) => ({ ...item, onPress: () => router.push(path) }))}
+    />
+  );
+}

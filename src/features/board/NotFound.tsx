@@ -1,0 +1,19 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/ui/Button';
+import { Page, Screen } from '@/ui/Screen';
+import { EmptyState } from '@/ui/states';
+
+export function NotFound({ title, text }: { title: string; text: string }): ReactElement {
+  return (
+    <Screen title="Batch Log">
+      <Page>
+        <EmptyState icon={SearchX} title={title} text={text}>
+          <Button label="Go to the board" onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      </Page>
+    </Screen>
+  );
+}

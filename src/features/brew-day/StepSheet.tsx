@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { type Batch, type Step, type StepKind, stepOf } from '@/domain/batch';
+import { changeStep } from '@/domain/edits';
+import { parseMoment, parseNote, readChanges, unlessBlank } from '@/domain/entry';
+import { wallClockOf } from '@/domain/time';
+import { STEP_NAMES } from '@/domain/words';
+import { env } from '@/platform/env';
+import { Button } from '@/ui/Button';
+import { TextField } from '@/ui/fields/TextField';
+import { FormSheet, useEntry } from '@/ui/form';
+import { useSheets } from '@/ui/sheet/SheetHost';
+
+import { TimeField } from '../log/date-fields';
+import { useWrites } from '../log/queries';
+
+export function StepSheet({ batch, kind }: { batch: Batch; kind: StepKind }): ReactElement {
+  const { close } = useSheets();
+  const { edit } = useWrites();
+  const { stampedAt = null, note } = stepOf(batch, kind) ?? {};
+  const initial = { time: stampedAt ? wallClockOf(stampedAt) : '', note: note ?? '' };
+  const entry = useEntry(
+    initial,
+    (values) =>
+      readChanges<typeof initial, Step>(values, initial, {
+        time: (clock) => ({
+          stampedAt: unlessBlank(clock, () => parseMoment(clock, stampedAt, env.now())),
+        }),
+        note: (text) => ({ note: parseNote(text) }),
+      }),
+    ({ changes }) => edit(batch.id, changeStep(kind, changes, env)).then(close),
+  );
+  const hasTime = entry.values.time !== '';
+
+  return (
+    <FormSheet title={STEP_NAMES[kind]} entry={entry}>
+      <TimeField
+        label="Time"
+        {...entry.field('time', stampedAt && !hasTime ? 'Save will clear this stamp.' : null)}
+      />
+      <TextField label="Note" multiline {...entry.field('note')} />
+      {hasTime && (
+        <Button label="Clear stamp" kind="danger" onPress={() => entry.set('time', '')} />
+      )}
+    </FormSheet>
+  );
+}

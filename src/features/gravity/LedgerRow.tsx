@@ -1,0 +1,128 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Reading } from '@/domain/batch';
+import { hasTime } from '@/domain/time';
+import { symbolOf } from '@/domain/units';
+import { Badge } from '@/ui/Badge';
+import { Icon } from '@/ui/Icon';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { Column, Row } from '@/ui/layout';
+import { space, themed, useIsCramped } from '@/ui/theme';
+
+import { useDisplay, useToday } from '../log/DisplayProvider';
+
+const CHEVRON = 16;
+
+interface Props {
+  reading: Reading;
+  previous?: Reading;
+  onPress(): void;
+}
+
+export function LedgerHead(): ReactElement {
+  const styles = useStyles();
+  const { gravityUnit } = useDisplay().settings;
+  const isCramped = useIsCramped();
+  return (
+    <Row aria-hidden style={styles.head}>
+      {!isCramped && (
+        <Text variant="caps" color="muted" style={styles.when}>
+          Taken
+        </Text>
+      )}
+      <Text variant="caps" color="muted">
+        {symbolOf(gravityUnit)}
+      </Text>
+      <Text variant="caps" color="muted" style={[styles.change, isCramped && styles.when]}>
+        Change
+      </Text>
+    </Row>
+  );
+}
+
+export function LedgerRow({ reading, previous, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const display = useDisplay();
+  const today = useToday();
+  const isCramped = useIsCramped();
+  const { takenAt, role, note } = reading;
+  const change = display.change(previous, reading);
+  const marker = role !== 'none' && role.toUpperCase();
+  const temperature = display.temperature(reading);
+  const correction = display.correction(reading);
+  const detail = [takenAt && hasTime(takenAt) && display.time(takenAt), temperature].filter(
+    Boolean,
+  );
+  const spoken = [
+    `Edit reading ${display.gravity(reading)}`,
+    marker,
+    previous && `change ${change}`,
+    display.when(takenAt),
+    temperature,
+    correction,
+    note,
+  ];
+
+  const when = (
+    <Column grow={!isCramped}>
+      <Row wrap style={styles.day}>
+        <Text variant="strong">{takenAt ? display.day(takenAt, today) : display.when(null)}</Text>
+        {marker && <Badge tone="accent" label={marker} />}
+      </Row>
+      {detail.length > 0 && (
+        <Text variant="small" color="muted">
+          {detail.join(' · ')}
+        </Text>
+      )}
+    </Column>
+  );
+
+  return (
+    <Tappable aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+      <Row>
+        {!isCramped && when}
+        <Text variant="figure">{display.gravityNumber(reading)}</Text>
+        <Text variant="small" color="muted" style={[styles.change, isCramped && styles.when]}>
+          {change}
+        </Text>
+        <View style={styles.chevron}>
+          <Icon glyph={ChevronRight} size={CHEVRON} color="outline" />
+        </View>
+      </Row>
+      {isCramped && when}
+      {correction && (
+        <Text variant="small" color="muted" align="right">
+          {correction}
+        </Text>
+      )}
+      {!!note && (
+        <Text variant="small" numberOfLines={4}>
+          {note}
+        </Text>
+      )}
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  head: {
+    paddingRight: CHEVRON,
+    paddingBottom: space.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.outline,
+  },
+  row: {
+    justifyContent: 'center',
+    minHeight: 58,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  when: { flex: 1 },
+  day: { rowGap: 0 },
+  change: { minWidth: 58, flexShrink: 0, textAlign: 'right' },
+  chevron: { marginLeft: -space.xs, marginRight: -space.xs },
+}));

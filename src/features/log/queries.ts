@@ -1,0 +1,89 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import type { Batch, Stage } from '@/domain/batch';
+import type { Edit } from '@/domain/edits';
+import type { Summary } from '@/domain/summary';
+import { buzzSaved } from '@/platform/haptics';
+import type { ListQuery } from '@/store/types';
+
+import { useLog } from './LogProvider';
+
+const PAGE_SIZE = 40;
+const LISTS = 'lists';
+const batchKey = (id: string): string[] => ['batch', id];
+
+/** `data` is null for a batch that does not exist. */
+export function useBatch(id: string): UseQueryResult<Batch | null> {
+  const log = useLog();
+  return useQuery({ queryKey: batchKey(id), queryFn: () => log.get(id) });
+}
+
+export interface Summaries {
+  /** The pages read so far; undefined until the first one is in. */
+  summaries: Summary[] | undefined;
+  error: Error | null;
+  loadMore(): void;
+  retry(): void;
+}
+
+/** While a new query loads, the last one's rows stay, so that a list never blinks. */
+export function useSummaries(query: ListQuery): Summaries {
+  const log = useLog();
+  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
+    queryKey: [LISTS, query],
+    queryFn: ({ pageParam }) => log.list(query, { offset: pageParam, limit: PAGE_SIZE }),
+    initialPageParam: 0,
+    getNextPageParam: (page, _pages, offset) =>
+      page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
+    placeholderData: keepPreviousData,
+    // A list that is no longer shown would come back stale, and with all its pages to read again.
+    gcTime: 0,
+  });
+  return {
+    summaries: useMemo(() => data?.pages.flat(), [data]),
+    error,
+    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    retry: () => void refetch(),
+  };
+}
+
+export function useStageCounts(): Record<Stage, number> | undefined {
+  const log = useLog();
+  return useQuery({ queryKey: [LISTS, 'counts'], queryFn: () => log.countByStage() }).data;
+}
+
+interface Writes {
+  add(batch: Batch): Promise<void>;
+  edit(id: string, edit: Edit): Promise<void>;
+  remove(id: string): Promise<void>;
+  undelete(id: string): Promise<void>;
+}
+
+/** Each write commits first, and only then changes what the screens show. */
+export function useWrites(): Writes {
+  const log = useLog();
+  const client = useQueryClient();
+  return useMemo(() => {
+    const committed = (id: string, batch: Batch | null): void => {
+      client.setQueryData(batchKey(id), batch);
+      void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'batch' });
+      buzzSaved();
+    };
+    return {
+      add: (batch) => log.add(batch).then(() => committed(batch.id, batch)),
+      edit: async (id, edit) => committed(id, await log.update(id, edit)),
+      remove: (id) => log.delete(id).then(() => committed(id, null)),
+      async undelete(id) {
+        await log.undelete(id);
+        committed(id, await log.get(id));
+      },
+    };
+  }, [log, client]);
+}

@@ -1,0 +1,68 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+
+import type { Batch, Packaging } from '@/domain/batch';
+import { removePackaging } from '@/domain/edits';
+import { daysInTank, figuresOf } from '@/domain/figures';
+import { CONTAINER_NAMES, PRIMING_NAMES, UNKNOWN } from '@/domain/words';
+import { IconButton } from '@/ui/Button';
+import { Fact } from '@/ui/ListRow';
+import { Heading, Text } from '@/ui/Text';
+import { Card, Row } from '@/ui/layout';
+import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
+import { useSheets } from '@/ui/sheet/SheetHost';
+import { space } from '@/ui/theme';
+
+import { useDisplay, useToday } from '../log/DisplayProvider';
+import { useWrites } from '../log/queries';
+
+interface Props {
+  batch: Batch;
+  packaging: Packaging;
+  onEdit(): void;
+}
+
+const listed = (...parts: (string | null | undefined)[]): string =>
+  parts.filter(Boolean).join(', ') || UNKNOWN;
+
+export function Docket({ batch, packaging, onEdit }: Props): ReactElement {
+  const display = useDisplay();
+  const { open } = useSheets();
+  const { edit } = useWrites();
+  const { container, count, priming, packagedAt, readyOn, notes } = packaging;
+  const { days } = daysInTank(figuresOf(batch), useToday());
+
+  const askToRemove = (): void =>
+    open(
+      <ConfirmSheet
+        title="Remove packaging"
+        text="This erases the docket. Stamps, readings and tasting notes stay, and the stage follows them."
+        confirmLabel="Remove"
+        danger
+        onConfirm={() => edit(batch.id, removePackaging)}
+      />,
+    );
+
+  return (
+    <Card gap="sm">
+      <Row style={{ gap: 0, marginTop: -space.md, marginRight: -space.md }}>
+        <Heading style={{ flex: 1 }}>Docket</Heading>
+        <IconButton label="Remove packaging" icon={Trash} color="muted" onPress={askToRemove} />
+        <IconButton label="Edit packaging" icon={Pencil} color="accentInk" onPress={onEdit} />
+      </Row>
+      <Fact
+        label="Container"
+        value={listed(container && CONTAINER_NAMES[container], count?.toString())}
+      />
+      <Fact
+        label="Priming"
+        value={listed(priming && PRIMING_NAMES[priming], display.priming(packaging))}
+      />
+      <Fact label="Packaged" value={listed(packagedAt && display.day(packagedAt))} />
+      <Fact label="Ready to drink" value={listed(readyOn && display.day(readyOn))} />
+      <Fact label="Days in tank" value={listed(days?.toString())} />
+      {!!notes && <Text selectable>{notes}</Text>}
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { type Batch, TOP_RATING } from '@/domain/batch';
+import { daysBetween } from '@/domain/time';
+import { Button } from '@/ui/Button';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { Stars } from '@/ui/fields/rating';
+import { Row, Section } from '@/ui/layout';
+import { useSheets } from '@/ui/sheet/SheetHost';
+
+import { useDisplay } from '../log/DisplayProvider';
+
+import { TastingSheet } from './TastingSheet';
+
+export function Tastings({ batch }: { batch: Batch }): ReactElement {
+  const display = useDisplay();
+  const { open } = useSheets();
+  const tastings = [...(batch.tastings ?? [])].sort((a, b) => daysBetween(b.tastedOn, a.tastedOn));
+
+  return (
+    <Section title="Tasting notes">
+      {tastings.length === 0 && <Text color="muted">Open one, and note how it turned out.</Text>}
+      {tastings.map((tasting) => {
+        const { id, rating, note } = tasting;
+        const day = display.day(tasting.tastedOn);
+        const spoken = [
+          `Edit tasting of ${day}`,
+          rating && `${rating} of ${TOP_RATING} stars`,
+          note,
+        ];
+        return (
+          <Tappable
+            key={id}
+            aria-label={spoken.filter(Boolean).join(', ')}
+            onPress={() => open(<TastingSheet batchId={batch.id} tasting={tasting} />)}
+          >
+            <Row wrap style={{ justifyContent: 'space-between' }}>
+              <Text variant="strong">{day}</Text>
+              {!!rating && <Stars rating={rating} />}
+            </Row>
+            {!!note && <Text>{note}</Text>}
+          </Tappable>
+        );
+      })}
+      <Button
+        label="Add tasting note"
+        kind="secondary"
+        icon={Plus}
+        onPress={() => open(<TastingSheet batchId={batch.id} />)}
+      />
+    </Section>
+  );
+}

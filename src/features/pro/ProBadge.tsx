@@ -1,0 +1,11 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+
+import { Badge } from '@/ui/Badge';
+
+import { usePro } from './ProProvider';
+
+/** Marks what leads to the paywall. */
+export function ProBadge(): ReactElement | null {
+  return usePro().isPro ? null : <Badge label="Pro" tone="wash" icon={Lock} />;
+}

@@ -1,0 +1,53 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { SheetHost } from '@/ui/sheet/SheetHost';
+import { useColors } from '@/ui/theme';
+import { Toasts } from '@/ui/toast';
+import { useAppFonts } from '@/ui/use-app-fonts';
+
+import { DisplayProvider } from '../log/DisplayProvider';
+import { LogProvider } from '../log/LogProvider';
+import { ProProvider } from '../pro/ProProvider';
+
+// The log is local: a query needs no network, fails for good, and is stale only after a write.
+const LOCAL = { networkMode: 'always', retry: false } as const;
+const newQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: { queries: { ...LOCAL, staleTime: Infinity }, mutations: LOCAL },
+  });
+
+/** Everything that the screens stand on. */
+export function AppShell(): ReactElement {
+  const [client] = useState(newQueryClient);
+  const { ground } = useColors();
+  const hasFonts = useAppFonts();
+
+  return (
+    <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor: ground }}>
+      <StatusBar style="auto" />
+      <QueryClientProvider client={client}>
+        <ProProvider>
+          <LogProvider>
+            <DisplayProvider>
+              <SheetHost>
+                {hasFonts && (
+                  <Stack
+                    screenOptions={{
+                      headerShown: false,
+                      contentStyle: { backgroundColor: ground },
+                    }}
+                  />
+                )}
+                <Toasts />
+              </SheetHost>
+            </DisplayProvider>
+          </LogProvider>
+        </ProProvider>
+      </QueryClientProvider>
+    </GestureHandlerRootView>
+  );
+}

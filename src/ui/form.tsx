@@ -1,0 +1,114 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type PathValue,
+  useForm,
+  useWatch,
+} from 'react-hook-form';
+
+import type { Errors } from '@/domain/entry';
+
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { Sheet } from './sheet/Sheet';
+import { type Action, useAction } from './use-action';
+
+interface Saving {
+  isDirty: boolean;
+  isValid: boolean;
+  save: Action<[]>;
+}
+
+export interface Entry<Values, Draft> extends Saving {
+  values: Values;
+  /** What the values mean, worked out again on every keystroke. */
+  draft: Draft;
+  set<Key extends keyof Values>(key: Key, value: Values[Key]): void;
+  /** Props for a field. A required one that is still blank gets its rule as a hint, not in red. */
+  field<Key extends keyof Values>(
+    key: Key,
+    hint?: string | null,
+  ): {
+    value: Values[Key];
+    onChange(value: Values[Key]): void;
+    error?: string;
+    hint?: string | null;
+  };
+}
+
+/** A form whose rules are one pure function. A failed save keeps the input. */
+export function useEntry<Values extends FieldValues, Draft extends { errors: Errors<Values> }>(
+  initial: Values,
+  read: (values: Values) => Draft,
+  commit: (draft: Draft) => Promise<unknown>,
+): Entry<Values, Draft> {
+  const { control, setValue, getFieldState, formState } = useForm<Values>({
+    defaultValues: initial as DefaultValues<Values>,
+  });
+  const values = useWatch({ control }) as Values;
+  const draft = read(values);
+  const isValid = Object.keys(draft.errors).length === 0;
+  const action = useAction(() => commit(draft));
+
+  const set: Entry<Values, Draft>['set'] = (key, value) =>
+    setValue(String(key) as Path<Values>, value as PathValue<Values, Path<Values>>, {
+      shouldDirty: true,
+      shouldTouch: true,
+    });
+
+  return {
+    values,
+    draft,
+    set,
+    isValid,
+    isDirty: formState.isDirty,
+    save: { ...action, run: () => isValid && action.run() },
+    field(key, hint) {
+      const error = draft.errors[key];
+      const isUnstarted =
+        values[key] === '' && !getFieldState(String(key) as Path<Values>, formState).isTouched;
+      const message = isUnstarted ? { hint: error ?? hint } : { hint, error };
+      return { value: values[key], onChange: (value) => set(key, value), ...message };
+    },
+  };
+}
+
+export function SaveButton({
+  entry,
+  label = 'Save',
+}: {
+  entry: Saving;
+  label?: string;
+}): ReactElement {
+  const { run, isBusy, failure } = entry.save;
+  return (
+    <>
+      {failure && <Notice tone="error" text={`Not saved. ${failure}`} />}
+      <Button label={label} disabled={!entry.isValid} busy={isBusy} onPress={run} />
+    </>
+  );
+}
+
+export function FormSheet({
+  title,
+  entry,
+  saveLabel,
+  children,
+}: {
+  title: string;
+  entry: Saving;
+  saveLabel?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <Sheet
+      title={title}
+      hasUnsavedInput={entry.isDirty}
+      footer={<SaveButton entry={entry} label={saveLabel} />}
+    >
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+
+import { ConfirmSheet } from './ConfirmSheet';
+import { useSheets } from './SheetHost';
+
+/** For a form on a screen. Guards Back, and gives the same guard for the form's own Cancel. */
+export function useAskBeforeLeaving(hasUnsavedInput: boolean): (leave: () => void) => void {
+  const navigation = useNavigation();
+  const { open } = useSheets();
+
+  const askFirst = (leave: () => void): void => {
+    if (!hasUnsavedInput) return leave();
+    open(
+      <ConfirmSheet
+        title="Discard what you entered?"
+        text="It has not been saved."
+        confirmLabel="Discard"
+        danger
+        onConfirm={leave}
+      />,
+    );
+  };
+
+  usePreventRemove(hasUnsavedInput, ({ data }) => askFirst(() => navigation.dispatch(data.action)));
+  return askFirst;
+}
