@@ -8,7 +8,7 @@ import { FILE_LIMIT_BYTES } from '@/formats/limits';
 
 import {
   batchIn,
-  checked,
+  checkedEntryOf,
   entryOf,
   liveIds,
   mapRows,
@@ -53,7 +53,7 @@ export async function importBatches(
   const share = others.length / (others.length + 3 * batches.length || 1);
   await mapRows(db, others, (row) => void batchIn(row, ids), partOf(progress, 0, share));
   await withinLimit(db, () =>
-    writeAll(db, batches, (batch) => entryOf(checked(batch, ids)), partOf(progress, share, 1)),
+    writeAll(db, batches, (batch) => checkedEntryOf(batch, ids), partOf(progress, share, 1)),
   );
 }
 

@@ -8,8 +8,7 @@ import { exportBackup, readAll } from './export';
 import { upgraderFor } from './migrate';
 import {
   batchIn,
-  checked,
-  entryOf,
+  checkedEntryOf,
   mapRows,
   REMOVE_ALL,
   type Row,
@@ -101,16 +100,16 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
         if (await numberFrom(db, 'SELECT 1 FROM batches WHERE id = ?', [batch.id])) {
           throw new Refusal('This batch is already in the log.');
         }
-        await writeEntries(db, [entryOf(checked(batch))]);
+        await writeEntries(db, [checkedEntryOf(batch)]);
       }),
 
     update: (id, edit) =>
       change(async () => {
         const stored = await getBatch(db, id);
         if (!stored) throw new Refusal(GONE);
-        const batch = checked({ ...edit(stored), id, updatedAt: env.now() });
-        await writeEntries(db, [entryOf(batch)]);
-        return batch;
+        const entry = checkedEntryOf({ ...edit(stored), id, updatedAt: env.now() });
+        await writeEntries(db, [entry]);
+        return entry.batch;
       }),
 
     delete: (id) =>

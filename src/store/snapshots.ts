@@ -36,6 +36,8 @@ export interface Contents {
 
 function withSnapshots<T>(setup: Setup, work: (db: Database) => Promise<T>): Promise<T> {
   return using(setup.disk, FILE, async (db) => {
+    // With the vacuum below, this leaves no trace of a snapshot that is removed.
+    await db.exec('PRAGMA secure_delete = FAST');
     if ((await numberFrom(db, 'PRAGMA user_version')) === 0) {
       await db.exec('PRAGMA auto_vacuum = FULL');
       await transaction(db, () => db.exec(CREATE));

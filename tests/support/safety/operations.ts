@@ -1,0 +1,145 @@
+import { createHash } from 'node:crypto';
+import { join } from 'node:path';
+
+import { archive, changeStep, saveReading } from '@/domain/edits';
+import { batchSchema } from '@/domain/schema';
+import { openLog } from '@/store/open';
+
+import { connectTo, testDisk, testSetup } from '../sqlite';
+
+/** A step that changes the shape of every batch, reading and setting. */
+export const RESHAPE = {
+  accepts: (batch) => batchSchema.allows(batch),
+  batch: (old) => ({
+    ...old,
+    vessel: 'bucket',
+    readings: old.readings.map((reading) => ({ ...reading, source: 'hand' })),
+  }),
+  settings: (old) => ({ ...old, theme: 'system' }),
+};
+
+/** The same batch in every process, with `readings` readings. */
+export function numberedBatch(number, readings = 20) {
+  const id = `batch${number}`;
+  const at = (hour) => new Date(Date.UTC(2020, 0, 1 + (number % 2000), hour)).toISOString();
+  return {
+    id,
+    name: `Porter ${number}`,
+    method: 'allgrain',
+    stage: 'fermenting',
+    createdAt: at(0),
+    updatedAt: at(1),
+    steps: ['mash', 'sparge', 'boil', 'chill', 'pitch', 'clean'].map((kind, hour) => ({
+      id: `${id}${kind}`,
+      batchId: id,
+      kind,
+      stampedAt: at(hour),
+    })),
+    readings: Array.from({ length: readings }, (_, index) => ({
+      id: `${id}reading${index}`,
+      batchId: id,
+      takenAt: at(6 + index * 12),
+      sg: (1060 - (index % 50)) / 1000,
+      tempC: 19.5,
+      role: index === readings - 1 && index > 0 ? 'fg' : 'none',
+    })),
+  };
+}
+
+export function numberedBatches(from, count, readings) {
+  return Array.from({ length: count }, (_, index) => numberedBatch(from + index, readings));
+}
+
+const backupOf = (batches) => ({ batches, settings: { tempUnit: 'F' } });
+const longNote = 'Krausen is high. '.repeat(550);
+const reading = {
+  id: 'new',
+  batchId: 'batch1',
+  takenAt: null,
+  sg: 1.01,
+  role: 'fg',
+  note: longNote,
+};
+
+/** Everything that writes, in an order in which each can follow the one before. */
+export function operationsOn(size) {
+  return Object.entries({
+    create: async (_log, setup) => (await openLog(setup)).close(),
+    import: (log) => log.import(numberedBatches(1, size)),
+    add: (log) => log.add(numberedBatch(0, 100)),
+    reading: (log) => log.update('batch1', saveReading(reading)),
+    stamp: (log, { env }) =>
+      log.update('batch2', changeStep('boil', { stampedAt: env.now() }, env)),
+    settings: (log) => log.changeSettings({ gravityUnit: 'P' }),
+    snapshot: (log) => log.takeDailySnapshot(),
+    delete: (log) => log.delete('batch1'),
+    undelete: (log) => log.undelete('batch1'),
+    archive: (log) => log.update('batch1', archive),
+    'delete for good': (log) => log.delete('batch2'),
+    purge: (log) => log.purge(),
+    merge: (log) => log.restore(backupOf(numberedBatches(size / 2, size, 30)), 'merge'),
+    replace: (log) => log.restore(backupOf(numberedBatches(size, size * 3, 30)), 'replace'),
+    'go back': (log) => log.goBack(3),
+    'mark exported': (log) => log.markExported(),
+    'clear snapshots': (log) => log.clearSnapshots(),
+    migrate: async (_log, setup) => (await openLog({ ...setup, upgrades: [RESHAPE] })).close(),
+  }).map(([name, run], index) => ({
+    name,
+    /** Opens the log if the operation needs it open, and gives the operation to run. */
+    async ready(disk) {
+      const setup = testSetup({ disk });
+      setup.env.time = `2026-03-${String(index + 1).padStart(2, '0')}T12:00:00+01:00`;
+      const log = ['create', 'migrate'].includes(name) ? null : await openLog(setup);
+      return { run: () => run(log, setup), close: async () => log?.close() };
+    },
+  }));
+}
+
+export async function perform(operation, folder) {
+  const { run, close } = await operation.ready(testDisk(folder));
+  await run();
+  await close();
+}
+
+export function digestOf(value) {
+  return createHash('sha1').update(JSON.stringify(value)).digest('hex');
+}
+
+function inspect(folder, name, read) {
+  const db = connectTo(join(folder, name));
+  try {
+    const integrity = db.pragma('integrity_check', { simple: true });
+    if (integrity !== 'ok') throw new Error(`${name}: ${integrity}`);
+    return db.pragma('user_version', { simple: true }) === 0 ? null : read(db);
+  } finally {
+    db.close();
+  }
+}
+
+/** Digests of all that the log's file holds and of its live batches, read without the store. */
+export function stateOf(folder) {
+  const state = inspect(folder, 'log.db', (db) => ({
+    whole: digestOf([
+      db.pragma('user_version'),
+      ...['batches', 'summaries', 'stage_counts', 'state'].map((table) =>
+        db.prepare(`SELECT * FROM ${table} ORDER BY 1`).all(),
+      ),
+    ]),
+    live: digestOf(
+      db.prepare('SELECT json FROM batches WHERE deleted_at IS NULL ORDER BY rowid').all(),
+    ),
+  }));
+  return state ?? { whole: 'none', live: 'none' };
+}
+
+/** The digest of each snapshot's batches, to compare with a state's `live`. */
+export function snapshotsIn(folder) {
+  const digests = inspect(folder, 'snapshots.db', (db) => {
+    const rows = db.prepare(
+      'SELECT json FROM members JOIN copies ON key = copy WHERE snapshot = ? ORDER BY place',
+    );
+    const ids = db.prepare('SELECT id FROM snapshots').pluck().all();
+    return ids.map((id) => digestOf(rows.all(id)));
+  });
+  return digests ?? [];
+}
