@@ -26,6 +26,9 @@ import {
   WEIGHT_UNITS,
 } from './units';
 
+// An edit clears a field with undefined, which JSON then leaves out.
+const UNSET = 'null | undefined';
+
 const excerpt = (text: string): string =>
   text.length > 40 ? `${text.length} characters long` : JSON.stringify(text);
 
@@ -77,8 +80,8 @@ const step = type({
   id,
   batchId: id,
   kind: type.enumerated(...STEP_KINDS),
-  'stampedAt?': moment.or('null'),
-  'note?': note.or('null'),
+  'stampedAt?': moment.or(UNSET),
+  'note?': note.or(UNSET),
 });
 
 const reading = type({
@@ -86,57 +89,57 @@ const reading = type({
   batchId: id,
   takenAt: momentOrDay.or('null'),
   sg,
-  'tempC?': tempC.or('null'),
-  'note?': note.or('null'),
+  'tempC?': tempC.or(UNSET),
+  'note?': note.or(UNSET),
   role: type.enumerated(...ROLES),
   // Of the value read off the instrument: `hydrometer.rawSg` where there is one, else `sg`.
-  'sgTyped?': typed.or('null'),
-  'tempTyped?': typed.or('null'),
-  'hydrometer?': type({ rawSg: sg, calibration: type.enumerated(...CALIBRATIONS) }).or('null'),
-  'refractometer?': type({ brix: amount, wortFactor }).or('null'),
+  'sgTyped?': typed.or(UNSET),
+  'tempTyped?': typed.or(UNSET),
+  'hydrometer?': type({ rawSg: sg, calibration: type.enumerated(...CALIBRATIONS) }).or(UNSET),
+  'refractometer?': type({ brix: amount, wortFactor }).or(UNSET),
 });
 
 const packaging = type({
   batchId: id,
   container: type.enumerated(...CONTAINERS, null),
-  'count?': count.or('null'),
+  'count?': count.or(UNSET),
   priming: type.enumerated(...PRIMINGS, null),
-  'primingGrams?': amount.or('null'),
-  'primingTyped?': typed.or('null'),
+  'primingGrams?': amount.or(UNSET),
+  'primingTyped?': typed.or(UNSET),
   packagedAt: day.or('null'),
-  'readyOn?': day.or('null'),
-  'notes?': note.or('null'),
+  'readyOn?': day.or(UNSET),
+  'notes?': note.or(UNSET),
 });
 
 const tasting = type({
   id,
   batchId: id,
   tastedOn: day,
-  'rating?': rating.or('null'),
-  'note?': note.or('null'),
+  'rating?': rating.or(UNSET),
+  'note?': note.or(UNSET),
 });
 
 /** An optional field may be absent or null. A required one is null only where an import lacked it. */
 export const batchSchema = type({
   id,
   name,
-  'style?': note.or('null'),
+  'style?': note.or(UNSET),
   method: type.enumerated(...METHODS, null),
-  'volumeL?': amount.or('null'),
-  'volumeTyped?': typed.or('null'),
-  'targetOg?': sg.or('null'),
-  'targetOgTyped?': typed.or('null'),
-  'notes?': note.or('null'),
+  'volumeL?': amount.or(UNSET),
+  'volumeTyped?': typed.or(UNSET),
+  'targetOg?': sg.or(UNSET),
+  'targetOgTyped?': typed.or(UNSET),
+  'notes?': note.or(UNSET),
   stage: type.enumerated(...STAGES),
-  'brewedOn?': day.or('null'),
+  'brewedOn?': day.or(UNSET),
   createdAt: moment,
   updatedAt: moment,
-  'deletedAt?': moment.or('null'),
+  'deletedAt?': moment.or(UNSET),
   steps: step.array(),
   // In entry order, which breaks ties between readings at the same instant.
   readings: reading.array(),
-  'packaging?': packaging.or('null'),
-  'tastings?': tasting.array().or('null'),
+  'packaging?': packaging.or(UNSET),
+  'tastings?': tasting.array().or(UNSET),
 });
 
 export const settingsSchema = type({

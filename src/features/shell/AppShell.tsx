@@ -27,7 +27,7 @@ export function AppShell(): ReactElement {
   const hasFonts = useAppFonts();
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, overflow: 'hidden', backgroundColor: ground }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
       <StatusBar style="auto" />
       <QueryClientProvider client={client}>
         <ProProvider>

@@ -37,7 +37,10 @@ export function schemaFault(schema: Type, value: unknown): Fault | null {
   const first = [...errors].reduce((best, error) =>
     placeOf(value, error.path[0]) < placeOf(value, best.path[0]) ? error : best,
   );
-  const expected = first.expected.replace(/\s*◦\s*/g, ' ').trim();
+  const expected = first.expected
+    .replace(/\s*◦\s*/g, ' ')
+    .replace(', undefined', '')
+    .trim();
   return {
     path: [...first.path].map((key) => `.${String(key)}`).join(''),
     problem: `must be ${expected}, is ${shown(valueAt(value, first.path))}`,

@@ -90,6 +90,9 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
             animationConfigs={SLIDE}
             backgroundComponent={Background}
             handleComponent={Handle}
+            // Otherwise it clips itself, and a browser scrolls it askew to reach a focused field.
+            detached
+            enableOverDrag={false}
             enableContentPanningGesture={false}
             enablePanDownToClose={!hasUnsavedInput}
             onClose={() => isClosing || close()}

@@ -6,7 +6,7 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 export const SLIDE_MS = 180;
 
@@ -36,6 +36,9 @@ export const useIsSheetClosing = (): boolean => useContext(IsClosing);
 
 // `inert` takes a browser's keyboard focus out of what `aria-hidden` hides. A phone ignores it.
 const outOfReach = (isOut: boolean): object => (isOut ? { 'aria-hidden': true, inert: true } : {});
+
+// Unlike `hidden`, `clip` keeps a browser from scrolling to a sheet that is still sliding in.
+const CLIPPED = Platform.select<object>({ web: { overflow: 'clip' } });
 
 /**
  * Draws sheets over the app, in its own window: a native modal on Android gets no keyboard
@@ -67,7 +70,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
       </View>
       {entry && (
         // It takes taps while it slides away, so the second tap of a double tap hits nothing.
-        <View key={entry.key} collapsable={false} style={StyleSheet.absoluteFill}>
+        <View key={entry.key} collapsable={false} style={[StyleSheet.absoluteFill, CLIPPED]}>
           <View
             collapsable={false}
             style={[styles.app, entry.isClosing && styles.leaving]}
