@@ -1,7 +1,7 @@
 import type { Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 
-import { DEPTH_LIMIT } from '../limits';
+import { DEPTH_LIMIT, tooDeep } from '../limits';
 
 const PIECE_LENGTH = 256 * 1024;
 // A backup spends more characters than this on each value. Denser text, such as `[{},{},…]`,
@@ -60,11 +60,7 @@ class Scan {
         }
       } else if (code === OPEN_LIST || code === OPEN_OBJECT) {
         values++;
-        if (++depth > DEPTH_LIMIT) {
-          throw new Refusal(
-            `This file is nested more than ${DEPTH_LIMIT} deep, which is the limit.`,
-          );
-        }
+        if (++depth > DEPTH_LIMIT) throw tooDeep();
         if (depth === 2 && code === OPEN_LIST && text.startsWith('"batches"', this.lastString)) {
           if (cuts.length > 0) throw new Refusal('batches: must be given once, is given twice');
           this.isInBatches = true;
@@ -85,13 +81,13 @@ export async function outlineOf(text: string, progress: Progress): Promise<Outli
   while (scan.at < text.length) {
     scan.advance();
     if (scan.values > VALUES_ALWAYS_ALLOWED + scan.at / LEAST_CHARACTERS_PER_VALUE) {
-      throw new Refusal('This file holds far more values than a Batch Log backup of its size can.');
+      throw new Refusal('This file holds far more values than a brew log of its size can.');
     }
     await progress(Math.min(1, scan.at / text.length));
   }
   if (scan.depth > 0) {
     throw new Refusal(
-      'This backup is incomplete: the file stops before its end. Copy or export it again.',
+      'This file is incomplete: it stops before its end. Copy or export it again.',
     );
   }
   const [first, ...rest] = scan.cuts;

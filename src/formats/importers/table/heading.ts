@@ -1,0 +1,85 @@
+import { folded } from '@/domain/text';
+
+import type { DateOrder } from '../values/dates';
+import { type FileUnit, unitNamed } from '../values/numbers';
+import { lookup } from '../values/words';
+
+import { type Field, fieldsTitled } from './fields';
+
+/** What a column's title says, once its unit and qualifier are taken off: "Est. OG (°P)". */
+export interface Heading {
+  title: string;
+  /** The rest of the title: "og". */
+  subject: string;
+  fields: Map<Field, number>;
+  unit?: FileUnit;
+  qualifier?: 'estimate' | 'measured';
+  dateOrder?: DateOrder;
+  isUtc: boolean;
+}
+
+const qualifierNamed = lookup({
+  estimate:
+    'est, estimate, estimated, target, targets, expected, exp, predicted, planned, plan, projected, proj, calc, calculated, theoretical, goal, soll, ziel, geplant, geplante, geplanter, erwartet, erwartete, berechnet, geschätzt, doel, verwacht, verwachte, beoogd, beoogde, berekend, berekende, geschat, gepland',
+  measured:
+    'measured, meas, actual, actuals, act, corrected, hydrometer, ist, gemessen, gemessene, gemessener, gemeten, werkelijk, werkelijke',
+});
+
+const DATE_PATTERN =
+  /\b(dd?|tt|mm?|yyyy|jjjj)[./-](dd?|mm?)[./-](yy|yyyy|jj|jjjj|dd|tt)\b|hh:mm(:ss)?/g;
+const ORDER_BY_INITIAL: Record<string, DateOrder> = { d: 'dmy', t: 'dmy', m: 'mdy' };
+
+/** The field of a title that is nothing but a unit, such as "°P". */
+const SUBJECT_OF_UNIT: Partial<Record<FileUnit, string>> = {
+  SG: 'sg',
+  P: 'gravity',
+  Bx: 'gravity',
+  C: 'temp',
+  F: 'temp',
+  L: 'volume',
+  usGal: 'volume',
+  impGal: 'volume',
+};
+
+export function headingOf(title: string): Heading {
+  const text = folded(
+    title
+      .slice(0, 100)
+      .replace('º', '°')
+      .replace(/([a-z])([A-Z])/g, '$1 $2'),
+  );
+  const words = text
+    .replace(DATE_PATTERN, ' ')
+    .replace(/(@|\bat\b|\bbei\b)? ?\d+ ?°? ?[cf]\b/g, ' ')
+    .replace(/\b([ofs])\. ?g\b/g, '$1g')
+    .replace(/\b(us|uk|imp|imperial)\.? (gal)/g, '$1$2')
+    .replace(/(\w) ?#/g, '$1 number')
+    .split(/[^\p{L}\d]+/u)
+    .filter(Boolean);
+
+  const heading: Heading = { title, subject: '', fields: new Map(), isUtc: words.includes('utc') };
+  heading.dateOrder = ORDER_BY_INITIAL[text.match(DATE_PATTERN)?.[0]?.charAt(0) ?? ''];
+  let withSg = '';
+  for (const word of words) {
+    const [unit, qualifier] = [unitNamed(word), qualifierNamed(word)];
+    if (unit) heading.unit = heading.unit && unit === 'SG' ? heading.unit : unit;
+    else if (qualifier)
+      heading.qualifier = heading.qualifier === 'estimate' ? 'estimate' : qualifier;
+    else if (!/^(in|deg|degrees|utc|local)$/.test(word)) heading.subject += word;
+    if (unit === 'SG') withSg = `${heading.subject}sg`;
+  }
+  // "SG" is a unit in "OG (SG)", and part of the name in "Start SG" and "SG eind".
+  const subjects = [
+    heading.subject || (heading.unit && SUBJECT_OF_UNIT[heading.unit]),
+    withSg,
+    withSg && `sg${heading.subject}`,
+  ];
+  const known = subjects.find((subject) => subject && fieldsTitled(subject).size > 0);
+  if (known && (heading.subject === '' || known !== 'sg')) heading.fields = fieldsTitled(known);
+  return heading;
+}
+
+/** Whether a cell above or below a title only adds to it, as "°P" and "Target" do. */
+export function isRemark({ subject, unit, qualifier, dateOrder }: Heading): boolean {
+  return subject === '' && Boolean(unit ?? qualifier ?? dateOrder);
+}

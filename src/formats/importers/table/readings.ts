@@ -1,0 +1,91 @@
+import type { Gravity } from '@/domain/figures';
+import { DAY_MS, instantOf } from '@/domain/time';
+
+import { addGravity } from '../draft';
+import type { Inquiry } from '../inquiry';
+import type { Draft, DraftReading } from '../types';
+
+import { notesIn } from './batch-cells';
+import type { Cells } from './cells';
+import type { Row } from './tables';
+
+/** A row of a table of readings. One that gives no reading may still have a note to keep. */
+export interface Entry {
+  row: Row;
+  reading?: DraftReading;
+  note?: string;
+}
+
+// A month of silence and then a far higher gravity is the same recipe, brewed again.
+const REBREW_GAP_MS = 30 * DAY_MS;
+const REBREW_RISE = 0.015;
+
+export function entryOf(row: Row, cells: Cells, inquiry: Inquiry): Entry {
+  const rows = [row];
+  const notes = notesIn(cells, 'note', rows);
+  const gravity = cells.sg(rows);
+  if (!gravity) {
+    const temperature = cells.labelled('temperature', rows);
+    if (!cells.text('sg', rows) && temperature.length > 0) {
+      inquiry.report(row.place, 'It has a temperature but no gravity, so it is not a reading.');
+    }
+    const note = notes.length > 0 ? [cells.text('takenAt', rows), ...notes].filter(Boolean) : [];
+    return { row, note: note.join(': ') || undefined };
+  }
+  const takenAt = cells.when('takenAt', row, notes) ?? null;
+  const temperature = cells.temperature(rows, notes);
+  const role = cells.role(rows, notes) ?? 'none';
+  const [tempC, tempTyped] = [temperature?.stored, temperature?.typed];
+  const note = notes.join('\n') || undefined;
+  return { row, reading: { takenAt, ...gravity, tempC, tempTyped, note, role } };
+}
+
+const timeOf = (entry?: Entry): number =>
+  entry?.reading?.takenAt ? instantOf(entry.reading.takenAt) : NaN;
+
+/** Readings on one date keep their entry order, so a file that runs backwards is turned round. */
+export function isNewestFirst(groups: Entry[][]): boolean {
+  let direction = 0;
+  for (const entries of groups) {
+    const times = entries.map(timeOf).filter((time) => !Number.isNaN(time));
+    direction += Math.sign((times.at(-1) ?? 0) - (times[0] ?? 0));
+  }
+  return direction < 0;
+}
+
+/** Parts the entries under one name into a list for each time that it was brewed. */
+export function brewsAmong(entries: Entry[]): Entry[][] {
+  const dated = entries.filter((entry) => !Number.isNaN(timeOf(entry)));
+  dated.sort((a, b) => timeOf(a) - timeOf(b));
+  const brewOf = new Map<Entry, number>();
+  let count = 0;
+  dated.forEach((entry, at) => {
+    const before = dated[at - 1];
+    const rise = (entry.reading?.sg ?? 0) - (before?.reading?.sg ?? 0);
+    if (timeOf(entry) - timeOf(before) > REBREW_GAP_MS && rise > REBREW_RISE) count++;
+    brewOf.set(entry, count);
+  });
+  const brews = Array.from({ length: count + 1 }, (): Entry[] => []);
+  let brew = 0;
+  for (const entry of entries) brews[(brew = brewOf.get(entry) ?? brew)]?.push(entry);
+  return brews;
+}
+
+/** An OG or FG column marks the reading with that gravity, or adds one where there is none. */
+export function markGravity(
+  draft: Draft,
+  role: 'og' | 'fg',
+  gravity: Gravity,
+  doubt?: string,
+): void {
+  const marked = draft.readings.find((reading) => reading.role === role);
+  if (marked) {
+    if (marked.sg !== gravity.sg)
+      draft.notes.push(`${role.toUpperCase()}: ${gravity.sg.toFixed(3)}`);
+    return;
+  }
+  const equal = draft.readings.filter(({ sg, role: held }) => sg === gravity.sg && held === 'none');
+  const reading = role === 'og' ? equal[0] : equal.at(-1);
+  if (reading) reading.role = role;
+  else addGravity(draft, role, gravity, doubt);
+}

@@ -1,0 +1,106 @@
+import { type Inquiry, quoted } from '../inquiry';
+import { type Topic, TOPICS } from '../types';
+import { type GravityUnit, type Quantity, quantityIn, scaleOf } from '../values/numbers';
+
+import type { Column } from './columns';
+
+type Answer<On extends Topic> = (typeof TOPICS)[On][number];
+
+const UNIT_NAMES: Record<string, string> = {
+  SG: 'SG',
+  P: 'Plato',
+  points: 'Points (50 is 1.050)',
+  C: '°C',
+  F: '°F',
+  L: 'Litres',
+  usGal: 'US gallons',
+  impGal: 'Imperial gallons',
+};
+
+/** No wort is this strong in Plato, and few are this weak in points. */
+const PLATO_AT_MOST = 30;
+/** Titles that say Plato without naming it. */
+const EXTRACT = /^(stamm?w|stw|(scheinbarer)?restextra|(end)?extrakt|(original|final)extract)/;
+
+function ask<On extends Topic>(
+  inquiry: Inquiry,
+  topic: On,
+  column: Column,
+  likely?: Answer<On>,
+): Answer<On> {
+  const values: readonly Answer<On>[] = TOPICS[topic];
+  return inquiry.ask({
+    key: `${column.key}:${topic}`,
+    topic,
+    text: `What unit is ${quoted(column.title)} in? It has values such as ${quoted(column.values[0] ?? '')}.`,
+    options: values.map((value) => ({ value, label: UNIT_NAMES[value] ?? value })),
+    answer: likely,
+  });
+}
+
+const quantitiesOf = ({ values }: Column): Quantity[] => values.flatMap((v) => quantityIn(v) ?? []);
+
+/** The numbers that do not carry their own unit, smallest first. */
+const bareOf = (column: Column): Quantity[] =>
+  quantitiesOf(column)
+    .filter(({ unit, value }) => !unit && value !== 0)
+    .sort((a, b) => a.value - b.value);
+
+const middleOf = (sorted: Quantity[]): number => sorted[sorted.length >> 1]?.value ?? 0;
+
+/** What most of a column's values look like. One "12" among SGs is a slip, not a unit. */
+function scaleOfColumn(column: Column): 'SG' | 'other' | undefined {
+  const scales = bareOf(column).flatMap((quantity) => scaleOf(quantity) ?? []);
+  if (scales.length === 0) return undefined;
+  return scales.filter((scale) => scale === 'SG').length * 2 >= scales.length ? 'SG' : 'other';
+}
+
+function namedGravityUnit(column: Column): GravityUnit | undefined {
+  const unit = column.unit ?? quantitiesOf(column).find((quantity) => quantity.unit)?.unit;
+  return TOPICS.gravity.find((one) => one === unit);
+}
+
+/** `others` are the table's other gravity columns, which settle one whose values could be either. */
+export function gravityUnitOf(column: Column, others: Column[], inquiry: Inquiry): GravityUnit {
+  const scale = scaleOfColumn(column);
+  const named = namedGravityUnit(column);
+  const bare = bareOf(column);
+  if (bare.length === 0 && column.unit !== 'Bx') return named ?? 'SG';
+  if (named && column.unit && (!scale || (scale === 'SG') === (named === 'SG'))) return named;
+  if (column.unit) return ask(inquiry, 'gravity', column);
+  if (scale === 'SG') return 'SG';
+
+  const besideSg = others.some((other) => scaleOfColumn(other) === 'SG');
+  const besideOther = others.some((other) => scaleOfColumn(other) === 'other');
+  if (!scale && !besideOther) return 'SG';
+  if (EXTRACT.test(column.subject)) return 'P';
+  const family = [column, ...others];
+  const couldBePlato = family.every(
+    (one) => middleOf(bareOf(one)) <= PLATO_AT_MOST && one.unit !== 'Bx',
+  );
+  return ask(inquiry, 'gravity', column, couldBePlato && !besideSg && scale ? 'P' : undefined);
+}
+
+export function temperatureUnitOf(column: Column, inquiry: Inquiry): Answer<'temperature'> {
+  if (column.unit === 'C' || column.unit === 'F') return column.unit;
+  const bare = bareOf(column);
+  // Beer ferments below 32 °C and above 45 °F. Between them lie both kveik and lagering.
+  if (middleOf(bare) < 32) return 'C';
+  const isFahrenheit = middleOf(bare) > 45 && (bare[0]?.value ?? 0) >= 28;
+  return ask(inquiry, 'temperature', column, isFahrenheit ? 'F' : undefined);
+}
+
+export function volumeUnitOf(column: Column, all: Column[], inquiry: Inquiry): Answer<'volume'> {
+  if (column.unit === 'L' || column.unit === 'impGal') return column.unit;
+  const inGallons =
+    column.unit === 'usGal' || quantitiesOf(column).some(({ unit }) => unit === 'usGal');
+  const bare = bareOf(column);
+  if (!inGallons && bare.length === 0) return 'L';
+  // Few home batches reach 15 gallons, and those who brew in Plato or °C measure in litres.
+  const isMetric = all.some(({ unit, subject }) => unit === 'C' || EXTRACT.test(subject));
+  let likely: Answer<'volume'> | undefined;
+  if (inGallons) likely = 'usGal';
+  else if (middleOf(bare) > 15 || isMetric) likely = 'L';
+  else if (all.some(({ unit }) => unit === 'F')) likely = 'usGal';
+  return ask(inquiry, 'volume', column, likely);
+}

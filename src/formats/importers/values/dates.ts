@@ -1,0 +1,177 @@
+import { folded } from '@/domain/text';
+import { type Day, isDay, isMoment, type Moment, momentAt, withWallClock } from '@/domain/time';
+
+import { clockOfSerial } from '../../workbook/cells';
+import { type Inquiry, type Parser, quoted, Unreadable } from '../inquiry';
+
+import { lookup } from './words';
+
+export type DateOrder = 'dmy' | 'mdy' | 'ymd';
+
+/** A date as it is spelt: three numbers, whose order the spelling may leave open. */
+interface Spelling {
+  numbers: string[];
+  order?: DateOrder;
+  /** `T20:40:00`, with an offset if it has one. */
+  time?: string;
+}
+
+const monthNamed = lookup({
+  1: 'jan, january, januar, januari, jän, jänner',
+  2: 'feb, february, februar, februari',
+  3: 'mar, march, märz, maerz, mrz, maart, mrt',
+  4: 'apr, april',
+  5: 'may, mai, mei',
+  6: 'jun, june, juni',
+  7: 'jul, july, juli',
+  8: 'aug, august, augustus',
+  9: 'sep, sept, september',
+  10: 'oct, october, okt, oktober',
+  11: 'nov, november',
+  12: 'dec, december, dez, dezember',
+});
+
+const WEEKDAY =
+  /^(mon|tue|wed|thu|fri|sat|sun|mo|di|mi|do|fr|sa|so|ma|wo|vr|za|zo|[a-z]+(day|tag|dag|woch)|tues|thurs?)\b[., ]*/;
+const TIME =
+  /(?:^|[t ,]+(?:at |um |om )?)(\d{1,2})(?::(\d\d)(?::(\d\d)(\.\d{1,9})?)?|(?= ?[ap]\.?m))(?: ?([ap])\.?m\.?| ?uu?h?r)? ?(z|utc|gmt|(?:utc|gmt)?[+-]\d\d(?::?\d\d)?)?$/;
+const NUMBERS = /^(\d{4}|\d\d?)[./ -] ?(\d\d?)[./ -] ?(\d{4}|\d\d?)\.?$/;
+const DAY_MONTH_YEAR = /^(\d\d?)(?:st|nd|rd|th)?[./ -]*(?:of )?([a-z]+)[.,/' -]*(\d{4}|\d\d)$/;
+const MONTH_DAY_YEAR = /^([a-z]+)[./ -]*(\d\d?)(?:st|nd|rd|th)?[.,/' -]+(\d{4}|\d\d)$/;
+
+const twoDigits = (number: number | string): string => String(number).padStart(2, '0');
+
+/** "+01:00" for "UTC+01:00" or "+0100", and "Z" for "UTC". */
+export function offsetIn(text: string): string | undefined {
+  if (/^(z|utc|gmt)$/i.test(text)) return 'Z';
+  const [, hours, minutes = '00'] = /^(?:utc|gmt)?([+-]\d\d):?(\d\d)?$/i.exec(text) ?? [];
+  return hours && `${hours}:${minutes}`;
+}
+
+function timeOf(match: RegExpExecArray): string {
+  const [, hours, minutes = '00', seconds = '00', fraction = '', half, zone = ''] = match;
+  const isOnTheDial = half && Number(hours) <= 12;
+  const hour = isOnTheDial ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
+  return `T${twoDigits(hour)}:${minutes}:${seconds}${fraction}${offsetIn(zone) ?? ''}`;
+}
+
+export function isTimeOfDay(text: string): boolean {
+  return text.length < 30 && TIME.exec(folded(text))?.index === 0;
+}
+
+/** A spreadsheet's serial date, seconds or milliseconds since 1970, or 20240209, as ISO text. */
+function isoOfNumber(text: string): string | undefined {
+  if (/^(19|20)\d{6}$/.test(text)) return text.replace(/(....)(..)(..)/, '$1-$2-$3');
+  const number = /^\d+([.,]\d+)?$/.test(text) ? Number(text.replace(',', '.')) : 0;
+  if (number >= 20_000 && number < 80_000) {
+    return clockOfSerial(number).slice(0, Number.isInteger(number) ? 10 : 19);
+  }
+  const milliseconds = number < 1e11 ? number * 1000 : number;
+  return milliseconds >= 6e11 && milliseconds < 5e12 ? momentAt(milliseconds) : undefined;
+}
+
+function spellingOf(cell: string): Spelling | undefined {
+  if (cell.length > 60) return undefined;
+  const text = folded(isoOfNumber(cell) ?? cell).replace(WEEKDAY, '');
+  const clock = TIME.exec(text);
+  const date = clock ? text.slice(0, clock.index) : text;
+  const time = clock ? timeOf(clock) : undefined;
+
+  const numbers = NUMBERS.exec(date)?.slice(1);
+  if (numbers) return { numbers, time, order: numbers[0]?.length === 4 ? 'ymd' : undefined };
+  const dayFirst = DAY_MONTH_YEAR.exec(date);
+  const named = (dayFirst ?? MONTH_DAY_YEAR.exec(date))?.slice(1);
+  return (
+    named && {
+      numbers: named.map((part) => monthNamed(part) ?? part),
+      order: dayFirst ? 'dmy' : 'mdy',
+      time,
+    }
+  );
+}
+
+function dayIn({ numbers, order }: Spelling, columnOrder: DateOrder, today: Day): Day | undefined {
+  const part = (letter: string): string => numbers[(order ?? columnOrder).indexOf(letter)] ?? '';
+  let year = Number(part('y'));
+  if (part('y').length === 2) year += year + 2000 > Number(today.slice(0, 4)) + 5 ? 1900 : 2000;
+  const day = `${year}-${twoDigits(part('m'))}-${twoDigits(part('d'))}`;
+  return year >= 1950 && year < 2200 && isDay(day) ? day : undefined;
+}
+
+/** A time with no offset takes the one given, or else this phone's on that date. */
+export function whenParser(order: DateOrder, today: Day, offset = ''): Parser<Moment | Day> {
+  return (cell) => {
+    const spelling = spellingOf(cell);
+    if (!spelling) return new Unreadable('is not a date with a day, month and year');
+    const day = dayIn(spelling, order, today);
+    if (!day) return new Unreadable('is not a date on the calendar');
+    const { time } = spelling;
+    if (!time) return day;
+    if (isMoment(day + time)) return day + time;
+    if (offset && isMoment(day + time + offset)) return day + time + offset;
+    if (!isMoment(`${day}${time}Z`)) return new Unreadable('has no such time of day');
+    const local = withWallClock(null, day + time.slice(0, 6));
+    return local.slice(0, 17) + time.slice(7, 9) + local.slice(19);
+  };
+}
+
+interface Evidence {
+  /** The orders that no date rules out. Empty when dates contradict each other. */
+  orders: DateOrder[];
+  /** A date that reads differently in two orders. */
+  example?: string;
+  dotted: boolean;
+}
+
+export function evidenceOf(cells: string[], today: Day): Evidence {
+  let orders: DateOrder[] = ['dmy', 'mdy', 'ymd'];
+  let example: string | undefined;
+  let dotted = true;
+  // The time of day says nothing of the order, and without it a long log has few distinct dates.
+  for (const cell of new Set(cells.map((text) => text.replace(/[t ,]+\d\d?:.*/i, '')))) {
+    const spelling = spellingOf(cell);
+    if (!spelling || spelling.order) continue;
+    const candidates: DateOrder[] = /\d\d-\d\d-\d\d$/.test(cell)
+      ? ['dmy', 'mdy', 'ymd']
+      : ['dmy', 'mdy'];
+    const fitting = candidates.filter((order) => dayIn(spelling, order, today));
+    if (fitting.length === 0) continue;
+    orders = orders.filter((order) => fitting.includes(order));
+    dotted &&= cell.includes('.');
+    if (new Set(fitting.map((order) => dayIn(spelling, order, today))).size > 1) example ??= cell;
+    else if (orders.length === 0) example ??= cell;
+  }
+  return { orders, example, dotted };
+}
+
+const ORDER_NAMES: Record<DateOrder, string> = {
+  dmy: 'Day first',
+  mdy: 'Month first',
+  ymd: 'Year first',
+};
+
+/** Settles a column by its own dates, then by the rest of the file, and otherwise asks. */
+export function settleDateOrder(
+  column: Evidence,
+  file: Evidence[],
+  inquiry: Inquiry,
+  likely?: DateOrder,
+): DateOrder {
+  const [first = 'dmy'] = column.orders;
+  if (column.orders.length === 1 || !column.example) return first;
+  const shared = column.orders.filter((order) =>
+    file.every(({ orders }) => orders.includes(order)),
+  );
+  if (shared[0] && shared.length === 1) return shared[0];
+
+  const contradictory = column.orders.length === 0;
+  const orders: DateOrder[] = contradictory ? ['dmy', 'mdy'] : column.orders;
+  const guess = contradictory ? undefined : (likely ?? (column.dotted ? 'dmy' : undefined));
+  return inquiry.ask({
+    key: 'dates',
+    topic: 'dates',
+    text: `What comes first in dates such as ${quoted(column.example)}?`,
+    options: orders.map((value) => ({ value, label: ORDER_NAMES[value] })),
+    answer: orders.find((order) => order === guess),
+  });
+}

@@ -1,0 +1,15 @@
+import type { Progress } from '@/domain/progress';
+
+const ITEMS_BETWEEN_REPORTS = 50;
+
+/** Visits each item, and now and then reports progress, which lets the screen draw. */
+export async function eachPaced<Item>(
+  items: Item[],
+  progress: Progress,
+  visit: (item: Item, index: number) => void,
+): Promise<void> {
+  for (const [index, item] of items.entries()) {
+    visit(item, index);
+    if (index % ITEMS_BETWEEN_REPORTS === 0) await progress(index / items.length);
+  }
+}
