@@ -8,13 +8,13 @@ import { counted } from './words';
 const LEAST_STEADY_DAYS = 2;
 
 /** The facts for a card or a header: "Day 9", "Steady at 1.011 for 3 days", "Ready in 5 days". */
-export function glanceOf(summary: Summary, today: Day, display: Display): string[] {
+export function glanceOf(summary: Summary, today: Day, display: Display): string {
   const { stage, figures, steadyDays, readyOn } = summary;
   if (stage === 'packaged' && readyOn) {
     const wait = daysBetween(today, readyOn);
-    return [wait > 0 ? `Ready in ${counted(wait, 'day')}` : 'Ready'];
+    return wait > 0 ? `Ready in ${counted(wait, 'day')}` : 'Ready';
   }
-  if (stage !== 'fermenting') return [];
+  if (stage !== 'fermenting') return '';
 
   const facts: string[] = [];
   const { days } = daysInTank(figures, today);
@@ -22,5 +22,5 @@ export function glanceOf(summary: Summary, today: Day, display: Display): string
   if (steadyDays >= LEAST_STEADY_DAYS) {
     facts.push(`Steady at ${display.gravity(figures.latest)} for ${counted(steadyDays, 'day')}`);
   }
-  return facts;
+  return facts.join(' · ');
 }

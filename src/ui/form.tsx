@@ -26,7 +26,7 @@ export interface Entry<Values, Draft> extends Saving {
   /** What the values mean, worked out again on every keystroke. */
   draft: Draft;
   set<Key extends keyof Values>(key: Key, value: Values[Key]): void;
-  /** Props for a field. A required one that is still blank gets its rule as a hint, not in red. */
+  /** Props for a field. A required one that is still blank gets a hint, not an error. */
   field<Key extends keyof Values>(
     key: Key,
     hint?: string | null,
@@ -69,7 +69,7 @@ export function useEntry<Values extends FieldValues, Draft extends { errors: Err
       const error = draft.errors[key];
       const isUnstarted =
         values[key] === '' && !getFieldState(String(key) as Path<Values>, formState).isTouched;
-      const message = isUnstarted ? { hint: error ?? hint } : { hint, error };
+      const message = isUnstarted ? { hint: hint ?? error } : { hint, error };
       return { value: values[key], onChange: (value) => set(key, value), ...message };
     },
   };

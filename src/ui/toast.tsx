@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
@@ -9,7 +10,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { PAGE_WIDTH, RADIUS, space, TARGET, themed } from './theme';
 
-const UNDO_MS = 10_000;
+export const UNDO_MS = 10_000;
 const ABOVE_THE_MAIN_ACTION = 132;
 
 interface Props {
@@ -47,7 +48,7 @@ function show(topic: string, duration: number, props: Props): void {
   AccessibilityInfo.announceForAccessibility(props.message);
 }
 
-export function dismissToast(topic: string): void {
+function dismissToast(topic: string): void {
   const id = showing.get(topic);
   if (id !== undefined) toast.dismiss(id);
   showing.delete(topic);
@@ -85,6 +86,7 @@ export function Toasts(): ReactElement {
       position="bottom-center"
       offset={bottom + ABOVE_THE_MAIN_ACTION}
       gap={space.sm}
+      animation={{ enter: FadeIn, exit: FadeOut }}
       swipeToDismissDirection="left"
       // Below a sheet, where it cannot cover a field.
       fullWindowOverlay={false}

@@ -56,6 +56,7 @@ export function BatchHeader({ batch }: { batch: Batch }): ReactElement {
   const today = useToday();
   const summary = summaryOf(batch);
   const { og, ogIsMarked, fg, latest, abv, attenuation, warning } = summary.figures;
+  const glance = glanceOf(summary, today, display);
   const unit = display.settings.gravityUnit === 'P' ? ' °P' : '';
   const targetOg = display.targetOg(batch);
   const plan = [
@@ -70,11 +71,7 @@ export function BatchHeader({ batch }: { batch: Batch }): ReactElement {
       <Column gap="xs">
         <Row wrap style={styles.facts}>
           <StageBadge stage={batch.stage} />
-          {glanceOf(summary, today, display).map((fact) => (
-            <Text key={fact} variant="smallStrong">
-              {fact}
-            </Text>
-          ))}
+          {glance !== '' && <Text variant="smallStrong">{glance}</Text>}
         </Row>
         {plan.length > 0 && (
           <Text variant="small" color="muted" numberOfLines={3}>

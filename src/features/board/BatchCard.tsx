@@ -33,8 +33,8 @@ export const BatchCard = memo(function BatchCard({ summary, onAddReading }: Prop
   const gravity = figures.latest && display.gravity(figures.latest);
   const abv = figures.abv && `${display.percent(figures.abv)} ABV`;
   const warning = figures.warning && WARNINGS[figures.warning];
-  const facts = glanceOf(summary, today, display);
-  const spoken = [name, STAGE_NAMES[stage], ...about, gravity, abv, warning, ...facts];
+  const glance = glanceOf(summary, today, display);
+  const spoken = [name, STAGE_NAMES[stage], ...about, gravity, abv, warning, glance];
 
   return (
     <View style={styles.card}>
@@ -69,7 +69,7 @@ export const BatchCard = memo(function BatchCard({ summary, onAddReading }: Prop
         </View>
         <Row wrap style={styles.facts}>
           <StageBadge stage={stage} />
-          {facts.length > 0 && <Text variant="small">{facts.join(' · ')}</Text>}
+          {glance !== '' && <Text variant="small">{glance}</Text>}
         </Row>
       </Tappable>
       {stage === 'fermenting' && (

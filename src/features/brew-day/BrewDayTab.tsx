@@ -1,40 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { type Batch, type StepKind, stepOf } from '@/domain/batch';
-import { changeStep, undoStamp } from '@/domain/edits';
+import type { Batch } from '@/domain/batch';
 import { nextStepOf, timelineOf } from '@/domain/timeline';
-import { STEP_NAMES } from '@/domain/words';
-import { env } from '@/platform/env';
 import { Page } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Column, Section } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
-import { dismissToast, showError, showUndo } from '@/ui/toast';
 
-import { useWrites } from '../log/queries';
-
-import { RunningClock } from './RunningClock';
+import { ClockBar } from './ClockBar';
 import { StepRow } from './StepRow';
 import { StepSheet } from './StepSheet';
+import { useStamping } from './use-stamping';
 
 export function BrewDayTab({ batch, header }: { batch: Batch; header: ReactNode }): ReactElement {
   const { open } = useSheets();
-  const { edit } = useWrites();
+  const { stamp, undoable } = useStamping(batch);
   const next = nextStepOf(batch);
-
-  const stamp = (kind: StepKind): void => {
-    const change = changeStep(kind, { stampedAt: env.now() }, env);
-    const undo = (): Promise<void> => edit(batch.id, undoStamp(kind, batch.stage, env));
-    edit(batch.id, (stored) => (stepOf(stored, kind)?.stampedAt ? stored : change(stored))).then(
-      () => showUndo(`${STEP_NAMES[kind]} stamped`, undo, 'stamp'),
-      showError,
-    );
-  };
-
-  const editStep = (kind: StepKind): void => {
-    dismissToast('stamp');
-    open(<StepSheet batch={batch} kind={kind} />);
-  };
 
   return (
     <>
@@ -47,7 +28,7 @@ export function BrewDayTab({ batch, header }: { batch: Batch; header: ReactNode 
               row={row}
               isNext={row.kind === next}
               onStamp={() => stamp(row.kind)}
-              onEdit={() => editStep(row.kind)}
+              onEdit={() => open(<StepSheet batch={batch} kind={row.kind} />)}
             />
           ))}
         </Column>
@@ -57,7 +38,7 @@ export function BrewDayTab({ batch, header }: { batch: Batch; header: ReactNode 
           </Section>
         )}
       </Page>
-      <RunningClock batch={batch} />
+      <ClockBar batch={batch} undoable={undoable} />
     </>
   );
 }

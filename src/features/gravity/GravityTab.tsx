@@ -1,29 +1,23 @@
-import { FlashList } from '@shopify/flash-list';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
-import { ledgerOf } from '@/domain/ledger';
 import { Button } from '@/ui/Button';
 import { Footer, Page } from '@/ui/Screen';
 import { Column } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { EmptyState } from '@/ui/states';
-import { space } from '@/ui/theme';
 
-import { LedgerHead, LedgerRow } from './LedgerRow';
+import { Ledger } from './Ledger';
 import { OgDoubt } from './OgDoubt';
 import { ReadingSheet } from './ReadingSheet';
 
 export function GravityTab({ batch, header }: { batch: Batch; header: ReactNode }): ReactElement {
   const { open } = useSheets();
-  const ledger = ledgerOf(batch);
-
   return (
     <>
-      {ledger.length === 0 ? (
+      {batch.readings.length === 0 ? (
         <Page>
           {header}
           <EmptyState
@@ -33,25 +27,14 @@ export function GravityTab({ batch, header }: { batch: Batch; header: ReactNode 
           />
         </Page>
       ) : (
-        <FlashList
-          data={ledger}
-          keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={styles.list}
-          ListHeaderComponent={
+        <Ledger
+          batch={batch}
+          header={
             <Column gap="lg">
               {header}
               <OgDoubt batch={batch} />
-              <LedgerHead />
             </Column>
           }
-          renderItem={({ item, index }) => (
-            <LedgerRow
-              reading={item}
-              previous={ledger[index - 1]}
-              onPress={() => open(<ReadingSheet batch={batch} reading={item} />)}
-            />
-          )}
         />
       )}
       <Footer>
@@ -64,5 +47,3 @@ export function GravityTab({ batch, header }: { batch: Batch; header: ReactNode 
     </>
   );
 }
-
-const styles = StyleSheet.create({ list: { padding: space.lg } });

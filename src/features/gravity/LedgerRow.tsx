@@ -1,3 +1,4 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -22,24 +23,41 @@ interface Props {
   onPress(): void;
 }
 
-export function LedgerHead(): ReactElement {
+export function LedgerHead({
+  isNewestFirst,
+  onFlip,
+}: {
+  isNewestFirst: boolean;
+  onFlip(): void;
+}): ReactElement {
   const styles = useStyles();
   const { gravityUnit } = useDisplay().settings;
   const isCramped = useIsCramped();
+  const order = isNewestFirst ? 'Newest first' : 'Oldest first';
   return (
-    <Row aria-hidden style={styles.head}>
-      {!isCramped && (
-        <Text variant="caps" color="muted" style={styles.when}>
-          Taken
+    <Tappable
+      aria-label={order}
+      accessibilityHint="Reverses the order"
+      onPress={onFlip}
+      style={styles.head}
+    >
+      <Row gap="xs" grow>
+        <Text variant="caps" color="accentInk">
+          {order}
         </Text>
+        <Icon glyph={ArrowDownUp} size={13} color="accentInk" />
+      </Row>
+      {!isCramped && (
+        <>
+          <Text variant="caps" color="muted">
+            {symbolOf(gravityUnit)}
+          </Text>
+          <Text variant="caps" color="muted" style={styles.change}>
+            Change
+          </Text>
+        </>
       )}
-      <Text variant="caps" color="muted">
-        {symbolOf(gravityUnit)}
-      </Text>
-      <Text variant="caps" color="muted" style={[styles.change, isCramped && styles.when]}>
-        Change
-      </Text>
-    </Row>
+    </Tappable>
   );
 }
 
@@ -109,6 +127,9 @@ export function LedgerRow({ reading, previous, onPress }: Props): ReactElement {
 
 const useStyles = themed((colors) => ({
   head: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: space.sm,
     paddingRight: CHEVRON,
     paddingBottom: space.xs,
     borderBottomWidth: 1,

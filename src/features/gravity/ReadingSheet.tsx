@@ -64,6 +64,10 @@ export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Pro
   const { gravityUnit, tempUnit } = display.settings;
   const isBrix = values.instrument === 'refractometer';
   const isPlato = !isBrix && gravityUnit === 'P';
+  const example =
+    isBrix || isPlato
+      ? `Such as ${display.number(12.5)}`
+      : `Such as ${display.number('1.050')}, or just 1050`;
   const marker = (own: Role) => ({
     checked: values.role === own,
     onChange: (checked: boolean) => set('role', checked ? own : 'none'),
@@ -83,7 +87,7 @@ export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Pro
         unit={isBrix ? '°Bx' : isPlato ? symbolOf('P') : undefined}
         signed={isPlato}
         onSubmitEditing={entry.save.run}
-        {...field('gravity', howItReads(draft, display))}
+        {...field('gravity', howItReads(draft, display) ?? example)}
       />
       {draft.outcome?.isLikelySlip && (
         <Notice

@@ -67,7 +67,7 @@ export function PackagingForm({ batch, header, onDone, children }: Props): React
             <NumberField
               label="Priming sugar"
               unit={symbolOf(display.settings.weightUnit)}
-              {...field('sugar', sugar && `Reads as ${sugar}`)}
+              {...field('sugar', sugar ? `Reads as ${sugar}` : 'Needed when you prime with sugar.')}
             />
             <Button
               label="Work out the sugar"

@@ -61,15 +61,13 @@ export function PrimingSheet({
         label="Volume packaged"
         unit={symbolOf(volumeUnit)}
         autoFocus
-        {...field('volume')}
-        hint="What goes into the bottles, not what you brewed."
+        {...field('volume', 'What goes into the bottles, not what you brewed.')}
       />
       <NumberField
         label="Warmest temperature"
         unit={symbolOf(tempUnit)}
         signed
-        {...field('warmest')}
-        hint="The warmest that the beer got after it fermented."
+        {...field('warmest', 'The warmest that the beer got after it fermented.')}
       />
       <NumberField label="Target CO₂" unit="volumes" {...field('target')} />
       {draft.mayBurst && (

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '../Text';
-import { RADIUS, space, TARGET, themed, typeScale } from '../theme';
+import { fonts, RADIUS, space, TARGET, themed, typeScale } from '../theme';
 
 export interface FieldProps {
   label: string;
@@ -65,11 +65,7 @@ export const useFieldStyles = themed((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  hero: {
-    fontFamily: typeScale.hero.fontFamily,
-    fontSize: typeScale.hero.fontSize,
-    fontVariant: typeScale.hero.fontVariant,
-  },
+  hero: { fontFamily: fonts.sansBold, fontSize: typeScale.hero.fontSize },
   multiline: { minHeight: 76, maxHeight: 160, paddingTop: space.md, textAlignVertical: 'top' },
   unit: { flexShrink: 0, paddingRight: space.md },
   leading: { paddingLeft: space.md },

@@ -1,0 +1,71 @@
+import { useKeepAwake } from 'expo-keep-awake';
+import { useIsFocused } from 'expo-router';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { type ReactElement, useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Batch } from '@/domain/batch';
+import { duration } from '@/domain/display';
+import { DAY_MS } from '@/domain/time';
+import { runningStampOf } from '@/domain/timeline';
+import { STEP_NAMES } from '@/domain/words';
+import { Button } from '@/ui/Button';
+import { Footer } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { Column, Row } from '@/ui/layout';
+
+import type { Stamping } from './use-stamping';
+
+function StayAwake(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return null;
+}
+
+function stopwatch(ms: number): string {
+  return ms >= DAY_MS ? duration(ms) : new Date(ms).toISOString().slice(11, 19);
+}
+
+/**
+ * The time since the last stamp. While it runs and is in front, the screen stays awake.
+ * Undo is here and not in a toast, which would lie over the next Stamp button.
+ */
+export function ClockBar({
+  batch,
+  undoable,
+}: {
+  batch: Batch;
+  undoable: Stamping['undoable'];
+}): ReactElement | null {
+  const isFocused = useIsFocused();
+  const [now, setNow] = useState(Date.now);
+  const running = runningStampOf(batch, now);
+  const isTicking = isFocused && running !== null;
+
+  useEffect(() => {
+    if (!isTicking) return;
+    const timer = setInterval(() => setNow(Date.now()), 1_000);
+    return () => clearInterval(timer);
+  }, [isTicking]);
+
+  if (!running && !undoable) return null;
+  return (
+    <Footer>
+      {isTicking && <StayAwake />}
+      <Row wrap style={styles.bar}>
+        {running ? (
+          <Column accessible role="timer">
+            <Text variant="caps" color="muted">
+              Since {STEP_NAMES[running.kind]}
+            </Text>
+            <Text variant="title">{stopwatch(Math.max(0, now - running.instant))}</Text>
+          </Column>
+        ) : (
+          undoable && <Text role="status">{STEP_NAMES[undoable.kind]} stamped</Text>
+        )}
+        {undoable && <Button label="Undo" kind="quiet" icon={Undo2} onPress={undoable.undo} />}
+      </Row>
+    </Footer>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { justifyContent: 'space-between', rowGap: 0 } });
