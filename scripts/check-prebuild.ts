@@ -7,6 +7,7 @@ import { join, resolve } from 'node:path';
 import { DomUtils, parseDocument } from 'htmlparser2';
 
 import { appId } from '../app-ids.json';
+
 import { expoOffline } from './expo-offline';
 
 const project = mkdtempSync(join(tmpdir(), 'batch-log-prebuild-'));

@@ -91,6 +91,18 @@ export function gravityAxis(points: Point[], { settings, number }: Display): Axi
     : valueAxis(points, 4, number);
 }
 
-export function temperatureAxis(points: Point[], { number }: Display): Axis {
-  return valueAxis(points, 8, (value) => `${number(value)}°`);
+const DEGREE_STEPS = [1, 2, 3, 4, 5, 10, 15, 20, 30, 50, 100, 200];
+
+/** Has as many ticks as the axis that it faces, so that both read off the same ruled lines. */
+export function temperatureAxis(points: Point[], facing: Axis, { number }: Display): Axis {
+  const [low = 0, high = 0] = extent(points, ({ y }) => y);
+  const gaps = facing.ticks.length - 1;
+  const bottom = (step: number): number => Math.floor((low - 1) / step) * step;
+  const step = DEGREE_STEPS.find((each) => bottom(each) + gaps * each >= high)!;
+  const marks = facing.ticks.map((_, index) => bottom(step) + index * step);
+  return {
+    min: bottom(step),
+    max: bottom(step) + gaps * step,
+    ticks: marks.map((value) => ({ value, label: `${number(value)}°` })),
+  };
 }

@@ -103,3 +103,9 @@ export function daysInTank(
   const isNegative = days !== null && days < 0;
   return { days: isNegative ? null : days, isNegative };
 }
+
+/** Why any of the figures shows as unknown although its records are there. */
+export function warningsOf(figures: Figures, today: Day): string[] {
+  const warnings = figures.warning ? [WARNINGS[figures.warning]] : [];
+  return daysInTank(figures, today).isNegative ? [...warnings, NEGATIVE_DAYS_WARNING] : warnings;
+}

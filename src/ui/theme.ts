@@ -16,6 +16,9 @@ const light = {
   danger: '#A32A1C',
   dangerWash: '#F8E0D8',
   scrim: '#261D1480',
+  // The lines of a chart.
+  copper: '#B06800',
+  slate: '#23697A',
 };
 
 export type Colors = typeof light;
@@ -34,6 +37,8 @@ const dark: Colors = {
   danger: '#FF9A8A',
   dangerWash: '#3F1D17',
   scrim: '#000000B3',
+  copper: '#EDAA3A',
+  slate: '#7CC4D4',
 };
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
@@ -61,6 +66,7 @@ export const typeScale = {
   title: face(fonts.slab, 26, 32),
   figure: face(fonts.slab, 24, 28),
   heading: face(fonts.slab, 20, 25),
+  name: face(fonts.slab, 17, 21),
   body: face(fonts.sans, 16, 22),
   strong: face(fonts.sansBold, 16, 22),
   small: face(fonts.sans, 14, 19),

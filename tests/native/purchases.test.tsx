@@ -8,8 +8,14 @@ import { useStoreCatchUp } from '@/features/pro/useStoreCatchUp';
 
 import { fake, resetPurchases } from '../support/fake-billing';
 
-jest.mock('expo-iap/build/ExpoIapModule', () => require('../support/fake-billing').iapModule);
-jest.mock('expo-sqlite/kv-store', () => require('../support/fake-billing').keyValueModule);
+jest.mock(
+  'expo-iap/build/ExpoIapModule',
+  () => jest.requireActual('../support/fake-billing').iapModule,
+);
+jest.mock(
+  'expo-sqlite/kv-store',
+  () => jest.requireActual('../support/fake-billing').keyValueModule,
+);
 
 const UNREACHABLE = 'Store not reachable, try later';
 const isIos = Platform.OS === 'ios';

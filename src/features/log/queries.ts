@@ -25,6 +25,17 @@ export function useBatch(id: string): UseQueryResult<Batch | null> {
   return useQuery({ queryKey: batchKey(id), queryFn: () => log.get(id) });
 }
 
+/** The ones that exist, in the order asked for. */
+export function useBatches(ids: string[]): UseQueryResult<Batch[]> {
+  const log = useLog();
+  return useQuery({
+    queryKey: [LISTS, 'batches', ids],
+    queryFn: async () =>
+      (await Promise.all(ids.map((id) => log.get(id)))).filter((batch) => !!batch),
+    gcTime: 0,
+  });
+}
+
 export interface Summaries {
   /** The pages read so far; undefined until the first one is in. */
   summaries: Summary[] | undefined;

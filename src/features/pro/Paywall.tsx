@@ -1,9 +1,78 @@
-import type { ReactNode } from 'react';
-import { Button } from 'react-native';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Printer from 'lucide-react-native/icons/printer';
+import Table from 'lucide-react-native/icons/table';
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { useCheckout } from './useCheckout';
+import { Icon } from '@/ui/Icon';
+import { Page, Screen } from '@/ui/Screen';
+import { Heading, Text } from '@/ui/Text';
+import { Column, Row } from '@/ui/layout';
+import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
-export function Paywall(): ReactNode {
-  const { start } = useCheckout();
-  return <Button title="Buy" onPress={() => start('buy')} />;
+import { Checkout } from './Checkout';
+import { Vignette } from './Vignette';
+
+const FEATURES = [
+  {
+    icon: Table,
+    name: 'Figures board',
+    text: 'ABV, attenuation and days in tank in one sortable table.',
+  },
+  {
+    icon: ChartLine,
+    name: 'Compare',
+    text: 'Up to four batches side by side, with their curves overlaid.',
+  },
+  {
+    icon: Printer,
+    name: 'Brew sheet',
+    text: 'A whole batch on one A4 page, to print or share as a PDF.',
+  },
+  { icon: ArchiveRestore, name: 'Restore', text: 'Bring a JSON backup onto any phone.' },
+];
+
+export function Paywall(): ReactElement {
+  const styles = useStyles();
+  // In large text a pinned checkout would leave no room for what it sells.
+  const isCramped = useIsCramped();
+  const isTall = useWindowDimensions().height > 800;
+  return (
+    <Screen title="Batch Log Pro">
+      <Page footer={!isCramped && <Checkout />}>
+        {isTall && !isCramped && <Vignette />}
+        <Column gap="xs">
+          <Heading variant={isCramped ? 'heading' : 'title'}>See every batch at once</Heading>
+          <Text color="muted">Pay once. No subscription, no account.</Text>
+        </Column>
+        <Column gap="lg">
+          {FEATURES.map(({ icon, name, text }) => (
+            <Row key={name} gap="lg">
+              {!isCramped && (
+                <Column style={styles.stamp}>
+                  <Icon glyph={icon} size={24} color="accentInk" />
+                </Column>
+              )}
+              <Column grow>
+                <Text variant="strong">{name}</Text>
+                <Text variant="small" color="muted">
+                  {text}
+                </Text>
+              </Column>
+            </Row>
+          ))}
+        </Column>
+        <Text variant="small" color="muted" style={styles.promise}>
+          The log, import and export are always free.
+        </Text>
+        {isCramped && <Checkout />}
+      </Page>
+    </Screen>
+  );
 }
+
+const useStyles = themed((colors) => ({
+  stamp: { padding: space.md, borderRadius: RADIUS, backgroundColor: colors.accentWash },
+  promise: { paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.rule },
+}));

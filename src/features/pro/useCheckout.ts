@@ -6,12 +6,12 @@ import type { PurchaseResult } from '@/platform/purchases/types';
 
 import { usePro } from './ProProvider';
 
-export const UNREACHABLE = 'Store not reachable, try later';
-
 export interface Outcome {
   text: string;
   isProblem: boolean;
 }
+
+export const UNREACHABLE: Outcome = { text: 'Store not reachable, try later', isProblem: true };
 
 const OUTCOMES: Record<PurchaseResult | 'notOwned' | 'unreachable', Outcome | null> = {
   success: null,
@@ -22,7 +22,7 @@ const OUTCOMES: Record<PurchaseResult | 'notOwned' | 'unreachable', Outcome | nu
     isProblem: false,
   },
   notOwned: { text: 'This store account has no purchase of Pro.', isProblem: false },
-  unreachable: { text: UNREACHABLE, isProblem: true },
+  unreachable: UNREACHABLE,
 };
 
 type Action = 'buy' | 'restore';

@@ -13,6 +13,7 @@ import { useSheets } from '@/ui/sheet/SheetHost';
 import { showError } from '@/ui/toast';
 
 import { useChangeSettings, useDisplay } from '../log/DisplayProvider';
+import { ProSettings } from '../pro/ProSettings';
 
 import { WortFactorSheet } from './WortFactorSheet';
 
@@ -81,6 +82,7 @@ export function SettingsScreen(): ReactElement {
             Saved readings keep the calibration and factor that they were taken with.
           </Text>
         </Section>
+        <ProSettings />
         <Section title="About">
           <Fact label="App version" value={Constants.expoConfig?.version ?? UNKNOWN} />
           <Fact label="Data version" value={String(SCHEMA_VERSION)} />

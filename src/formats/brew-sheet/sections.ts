@@ -1,6 +1,6 @@
 import { type Batch, STEP_KINDS, stepOf, type Tasting, TOP_RATING } from '@/domain/batch';
 import { type Display, duration } from '@/domain/display';
-import { daysInTank, type Figures, NEGATIVE_DAYS_WARNING, WARNINGS } from '@/domain/figures';
+import { daysInTank, type Figures, warningsOf } from '@/domain/figures';
 import { type Day, instantOf } from '@/domain/time';
 import {
   CONTAINER_NAMES,
@@ -37,19 +37,15 @@ export function heading(batch: Batch, { brewDate }: Figures, display: Display): 
 }
 
 export function figureStrip(figures: Figures, display: Display, today: Day): Html {
-  const { days, isNegative } = daysInTank(figures, today);
+  const { days } = daysInTank(figures, today);
   const ogLabel = figures.og && !figures.ogIsMarked ? html`OG <small>first reading</small>` : 'OG';
-  const warnings = [
-    figures.warning && WARNINGS[figures.warning],
-    isNegative && NEGATIVE_DAYS_WARNING,
-  ];
   return html`<section>
     <dl class="row figures">
       ${fact(ogLabel, display.gravity(figures.og))} ${fact('FG', display.gravity(figures.fg))}
       ${fact('ABV', display.percent(figures.abv))}
       ${fact('Attenuation', display.percent(figures.attenuation))} ${fact('Days in tank', days)}
     </dl>
-    <div class="small">${clamped(warnings.filter(Boolean).join(' '), 1)}</div>
+    <div class="small">${clamped(warningsOf(figures, today).join(' '), 1)}</div>
   </section>`;
 }
 

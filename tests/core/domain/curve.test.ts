@@ -58,7 +58,8 @@ test('every axis holds its points, and every label says exactly its value', () =
   const cases = [
     [990, 1200, 1000, (points) => gravityAxis(points, metric)],
     [-26, 441, 10, (points) => gravityAxis(points, displayIn({ gravityUnit: 'P' }))],
-    [-50, 2210, 10, (points) => temperatureAxis(points, metric)],
+    [-50, 1050, 10, (points) => temperatureAxis(points, { ticks: Array(3).fill() }, metric)],
+    [230, 2210, 10, (points) => temperatureAxis(points, dayAxis(points), metric)],
     [0, 9000, 10, dayAxis],
   ];
   for (const [min, max, divisor, axisOf] of cases) {
@@ -66,7 +67,8 @@ test('every axis holds its points, and every label says exactly its value', () =
       const values = steps.map((step) => step / divisor);
       const axis = axisOf(values.map((value) => ({ x: value, y: value })));
       expect(values.every((value) => value >= axis.min && value <= axis.max)).toBe(true);
-      expect(axis.ticks.length).toBeGreaterThan(1);
+      expect(axis.ticks.length).toBeGreaterThan(2);
+      expect([axis.ticks[0].value, axis.ticks.at(-1).value]).toEqual([axis.min, axis.max]);
       for (const { value, label } of axis.ticks) {
         expect(Number(label.replace('−', '-').replace('°', ''))).toBeCloseTo(value, 9);
       }

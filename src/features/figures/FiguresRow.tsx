@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { warningsOf } from '@/domain/figures';
+import type { Summary } from '@/domain/summary';
+import { UNKNOWN } from '@/domain/words';
+import type { FigureColumn } from '@/store/types';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { space, themed } from '@/ui/theme';
+
+import { useDisplay, useToday } from '../log/DisplayProvider';
+
+import { WarningLine } from './WarningLine';
+import { FIGURE_COLUMNS } from './columns';
+import { useGrid } from './grid';
+
+export function FiguresRow({
+  summary: { id, name, figures },
+  sortedBy,
+}: {
+  summary: Summary;
+  sortedBy: FigureColumn;
+}): ReactElement {
+  const styles = useStyles();
+  const grid = useGrid();
+  const display = useDisplay();
+  const today = useToday();
+  const warnings = warningsOf(figures, today);
+  const cells = FIGURE_COLUMNS.map((cell) => ({
+    ...cell,
+    text: cell.textOf(figures, display, today),
+  }));
+  const spoken = cells.map(({ name, text }) => `${name} ${text === UNKNOWN ? 'unknown' : text}`);
+
+  return (
+    <Tappable
+      aria-label={[name, ...spoken, ...warnings].join(', ')}
+      onPress={() => router.push(`/batch/${id}`)}
+      style={[grid.row, styles.row]}
+    >
+      <View style={grid.name}>
+        <Text variant="name" numberOfLines={2}>
+          {name}
+        </Text>
+      </View>
+      {cells.map(({ column, text }) => (
+        <View key={column} style={grid.cell}>
+          <Text
+            variant={column === sortedBy ? 'smallStrong' : 'small'}
+            color={text === UNKNOWN ? 'muted' : column === sortedBy ? 'accentInk' : 'ink'}
+          >
+            {text}
+          </Text>
+        </View>
+      ))}
+      {warnings.map((warning) => (
+        <WarningLine key={warning} text={warning} />
+      ))}
+    </Tappable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: {
+    alignContent: 'center',
+    minHeight: 56,
+    rowGap: 2,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+}));

@@ -1,0 +1,28 @@
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+
+import { useTextScale } from '@/platform/text-scale';
+import { PAGE_WIDTH, space, TARGET, useIsCramped } from '@/ui/theme';
+
+const ONE_LINE_WIDTH = 385;
+
+/**
+ * The widths that the head and the rows share. On a narrow phone the name takes a line of its own,
+ * and in large text the figures wrap as well, so the table never scrolls sideways.
+ */
+export function useGrid(): Record<'row' | 'name' | 'cell', ViewStyle> {
+  const scale = Math.max(1, useTextScale());
+  const width = Math.min(useWindowDimensions().width, PAGE_WIDTH);
+  const isCramped = useIsCramped();
+  const row = {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingHorizontal: space.lg,
+  } as const;
+  if (width / scale >= ONE_LINE_WIDTH) {
+    const cell = { width: Math.max(TARGET * scale, width / 8), alignItems: 'flex-end' } as const;
+    return { row, name: { flex: 1 }, cell };
+  }
+  const cell = { width: isCramped ? '33%' : '20%', alignItems: 'flex-start' } as const;
+  return { row, name: { width: '100%' }, cell };
+}

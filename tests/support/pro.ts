@@ -1,0 +1,36 @@
+import { button, expect, radio } from './browser';
+
+/** Starts every page of this profile with Pro already bought. Call it before the page loads. */
+export function givePro(page) {
+  return page.addInitScript(() =>
+    localStorage.setItem('entitlement', '{"pro":true,"source":"purchase"}'),
+  );
+}
+
+/** Sets what the browser's stand-in store does next: `result`, `delayMs` and `owned`. */
+export function setStore(page, options) {
+  return page.evaluate(
+    (json) => localStorage.setItem('stand-in-store', json),
+    JSON.stringify({ delayMs: 0, ...options }),
+  );
+}
+
+/** Opens the board with Pro and these batches, put there through Restore. */
+export async function openWithPro(page, batches) {
+  await givePro(page);
+  await page.goto('/restore');
+  const backup = { schemaVersion: 1, exportedAt: '2026-04-01T12:00:00Z', batches };
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose file').click(),
+  ]);
+  await chooser.setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(JSON.stringify(backup)),
+  });
+  await radio(page, 'Merge').or(button(page, 'Merge')).click();
+  await button(page, 'Confirm').click();
+  await expect(button(page, 'Undo').first()).toBeVisible();
+  await page.goto('/');
+}
