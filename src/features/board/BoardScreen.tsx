@@ -20,6 +20,7 @@ import { ReadingSheet } from '../gravity/ReadingSheet';
 import { useLog } from '../log/LogProvider';
 import { useStageCounts, useSummaries } from '../log/queries';
 import { useStoreCatchUp } from '../pro/useStoreCatchUp';
+import { BackupReminder } from '../snapshots/BackupReminder';
 
 import { BatchCard } from './BatchCard';
 import { BoardFilters, type Filters } from './BoardFilters';
@@ -87,6 +88,7 @@ function Board({ onNewBatch }: { onNewBatch(): void }): ReactElement {
   const mayBeArchived = filters.stage === 'active' && counts.archived > 0;
   return (
     <View style={styles.board}>
+      <BackupReminder />
       <FlashList
         data={summaries}
         keyExtractor={({ id }) => id}

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Log } from '@/store/types';
 
+import { RecoveryScreen } from '../recovery/RecoveryScreen';
+
 import { deviceSetup } from './setup';
 import { useOpening } from './useOpening';
 
@@ -11,8 +13,8 @@ const LogContext = createContext<Log | null>(null);
 /** Shows its children once the log is open. After an import or restore it refreshes every query. */
 export function LogProvider({ children }: { children: ReactNode }): ReactNode {
   const [setup] = useState(deviceSetup);
-  const { open, trouble } = useOpening(setup);
-  if (trouble) throw trouble;
+  const { open, trouble, retry } = useOpening(setup);
+  if (trouble) return <RecoveryScreen trouble={trouble} setup={setup} onRetry={retry} />;
   if (!open) return null;
   return (
     <LogContext value={open.log}>

@@ -14,6 +14,7 @@ import { showError } from '@/ui/toast';
 
 import { useChangeSettings, useDisplay } from '../log/DisplayProvider';
 import { ProSettings } from '../pro/ProSettings';
+import { BackupSettings } from '../snapshots/BackupSettings';
 
 import { WortFactorSheet } from './WortFactorSheet';
 
@@ -83,6 +84,7 @@ export function SettingsScreen(): ReactElement {
           </Text>
         </Section>
         <ProSettings />
+        <BackupSettings />
         <Section title="About">
           <Fact label="App version" value={Constants.expoConfig?.version ?? UNKNOWN} />
           <Fact label="Data version" value={String(SCHEMA_VERSION)} />

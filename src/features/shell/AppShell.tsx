@@ -12,6 +12,7 @@ import { useAppFonts } from '@/ui/use-app-fonts';
 import { DisplayProvider } from '../log/DisplayProvider';
 import { LogProvider } from '../log/LogProvider';
 import { ProProvider } from '../pro/ProProvider';
+import { ScreenCrash } from '../recovery/CrashScreen';
 
 // The log is local: a query needs no network, fails for good, and is stale only after a write.
 const LOCAL = { networkMode: 'always', retry: false } as const;
@@ -36,6 +37,7 @@ export function AppShell(): ReactElement {
               <SheetHost>
                 {hasFonts && (
                   <Stack
+                    unstable_screenErrorBoundary={ScreenCrash}
                     screenOptions={{
                       headerShown: false,
                       contentStyle: { backgroundColor: ground },

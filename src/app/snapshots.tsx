@@ -1,0 +1,1 @@
+export { SnapshotsScreen as default } from '@/features/snapshots/SnapshotsScreen';

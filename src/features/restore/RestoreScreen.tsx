@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Undo from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { Page, Screen } from '@/ui/Screen';
+import { EmptyState, Progress } from '@/ui/states';
+
+import { Preview } from './Preview';
+import { useRestore } from './useRestore';
+import { outcomeOf } from './words';
+
+export function RestoreScreen(): ReactElement {
+  return (
+    <Screen title="Restore">
+      <Steps />
+    </Screen>
+  );
+}
+
+function Steps(): ReactElement {
+  const { chosen, restored, work, failure, choose, restore, undo } = useRestore();
+  const failed = failure && <Notice tone="error" text={failure} />;
+
+  if (work) {
+    return (
+      <Page key="work">
+        <EmptyState
+          icon={ArchiveRestore}
+          title="One moment"
+          text="Your log changes all at once, or not at all."
+        >
+          <Progress {...work} />
+        </EmptyState>
+      </Page>
+    );
+  }
+
+  if (restored) {
+    const footer = (
+      <>
+        <Button label="Undo" kind="secondary" icon={Undo} onPress={() => undo(restored)} />
+        <Button label="Go to the board" onPress={() => router.dismissTo('/')} />
+      </>
+    );
+    return (
+      <Page footer={footer}>
+        {failed}
+        <EmptyState
+          icon={CircleCheck}
+          title="Backup restored"
+          text={`${outcomeOf(restored.preview, restored.mode)}. The log as it was is kept under Snapshots in Settings.`}
+        />
+      </Page>
+    );
+  }
+
+  if (chosen) {
+    return (
+      <Page>
+        {failed}
+        <Preview chosen={chosen} onRestore={(mode) => restore(chosen, mode)} />
+        <Button label="Choose another file" kind="quiet" onPress={choose} />
+      </Page>
+    );
+  }
+
+  return (
+    <Page footer={<Button label="Choose file" icon={FolderOpen} onPress={choose} />}>
+      {failed}
+      <EmptyState
+        icon={ArchiveRestore}
+        title={failure ? 'Nothing was changed' : 'Restore a backup'}
+        text={
+          failure
+            ? 'That file cannot be restored. Your log is as it was.'
+            : 'Choose a JSON file that Export made, on this phone or another. You will see what it holds before anything changes.'
+        }
+      />
+    </Page>
+  );
+}

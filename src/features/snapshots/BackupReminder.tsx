@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, IconButton } from '@/ui/Button';
+import { Text } from '@/ui/Text';
+import { Column, Row } from '@/ui/layout';
+import { space } from '@/ui/theme';
+import { showError } from '@/ui/toast';
+
+import { useLog } from '../log/LogProvider';
+
+import { useExportStatus } from './useExportStatus';
+
+/** One quiet line, after 30 days with changes that no backup holds. */
+export function BackupReminder(): ReactElement | null {
+  const log = useLog();
+  const { data, refetch } = useExportStatus();
+  if (!data?.needsReminder) return null;
+  return (
+    <Row gap="xs" style={styles.line}>
+      <Column grow>
+        <Text variant="small" color="muted">
+          No backup in 30 days
+        </Text>
+      </Column>
+      <Button
+        label="Export"
+        name="Export a backup"
+        kind="quiet"
+        onPress={() => router.push('/export')}
+      />
+      <IconButton
+        label="Dismiss the backup reminder"
+        icon={X}
+        color="muted"
+        onPress={() => log.dismissReminder().then(() => refetch(), showError)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ line: { marginLeft: space.lg, marginRight: space.xs } });
