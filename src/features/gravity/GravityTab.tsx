@@ -9,6 +9,7 @@ import { Column } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { EmptyState } from '@/ui/states';
 
+import { GravityCurve } from './GravityCurve';
 import { Ledger } from './Ledger';
 import { OgDoubt } from './OgDoubt';
 import { ReadingSheet } from './ReadingSheet';
@@ -33,6 +34,7 @@ export function GravityTab({ batch, header }: { batch: Batch; header: ReactNode 
             <Column gap="lg">
               {header}
               <OgDoubt batch={batch} />
+              <GravityCurve batch={batch} />
             </Column>
           }
         />
