@@ -6,21 +6,25 @@ import { type Action, useAction } from './use-action';
 
 const DRAW_EVERY_MS = 80;
 
-/** An action that shows how far it has come, and pauses now and then so that the screen can draw. */
+/** Now and then shows how far work has come, and pauses it so that the screen can draw. */
+export function drawingProgress(show: (fraction: number) => void): Progress {
+  let drawnAt = Date.now();
+  return async (reached) => {
+    if (Date.now() - drawnAt < DRAW_EVERY_MS) return;
+    show(reached);
+    await new Promise((resume) => setTimeout(resume));
+    drawnAt = Date.now();
+  };
+}
+
+/** An action that shows how far it has come. */
 export function useLongAction<Args extends unknown[]>(
   work: (progress: Progress, ...args: Args) => Promise<unknown>,
 ): Action<Args> & { fraction: number } {
   const [fraction, setFraction] = useState(0);
   const action = useAction((...args: Args) => {
-    let drawnAt = Date.now();
-    const progress: Progress = async (reached) => {
-      if (Date.now() - drawnAt < DRAW_EVERY_MS) return;
-      setFraction(reached);
-      await new Promise((resume) => setTimeout(resume));
-      drawnAt = Date.now();
-    };
     setFraction(0);
-    return work(progress, ...args);
+    return work(drawingProgress(setFraction), ...args);
   });
   return { ...action, fraction };
 }

@@ -17,6 +17,7 @@ import { showError } from '@/ui/toast';
 
 import { NewBatchSheet } from '../batch/PlanSheet';
 import { ReadingSheet } from '../gravity/ReadingSheet';
+import { ArrivalsNotice } from '../import/ArrivalsNotice';
 import { useLog } from '../log/LogProvider';
 import { useStageCounts, useSummaries } from '../log/queries';
 import { useStoreCatchUp } from '../pro/useStoreCatchUp';
@@ -101,11 +102,14 @@ function Board({ onNewBatch }: { onNewBatch(): void }): ReactElement {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
-          <BoardFilters
-            filters={filters}
-            counts={{ ...counts, active: total - counts.archived }}
-            onChange={change}
-          />
+          <>
+            <ArrivalsNotice onShow={() => change({ stage: 'archived' })} />
+            <BoardFilters
+              filters={filters}
+              counts={{ ...counts, active: total - counts.archived }}
+              onChange={change}
+            />
+          </>
         }
         ListEmptyComponent={
           <EmptyState

@@ -28,7 +28,7 @@ export function addGravity(
 ): void {
   const takenAt = (role === 'og' ? draft.brewedOn : draft.packaging?.packagedAt) ?? null;
   const reading: DraftReading = { takenAt, ...gravity, role };
-  if (doubt) draft.doubts.push({ reading, reason: doubt });
+  if (doubt) draft.doubts.push({ key: `${role} ${gravity.sg}`, reading, reason: doubt });
   else draft.readings.push(reading);
 }
 

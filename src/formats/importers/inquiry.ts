@@ -28,7 +28,7 @@ export class Inquiry {
   ask<Value extends string>(question: Question<Value>): Value {
     const values = question.options.map(({ value }) => value);
     const given = this.choices.answers[question.key] ?? this.choices.answers[question.topic];
-    const answer = values.find((value) => value === given) ?? question.answer;
+    const answer = values.find((value) => value === given) ?? question.likely;
     if (!this.questions.some(({ key }) => key === question.key)) {
       this.questions.push({ ...question, answer });
     }

@@ -126,6 +126,7 @@ export async function readSource(
   const drafts = (await source.read(inquiry, progress)).map((draft) =>
     withinLimits(draft, inquiry),
   );
+  drafts.forEach(({ doubts }, at) => doubts.forEach((doubt) => (doubt.key += ` ${at}`)));
   const { columns, questions, problems } = inquiry;
   return { drafts, columns, questions, problems };
 }

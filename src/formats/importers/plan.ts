@@ -216,3 +216,16 @@ export async function planImport(
   });
   return plan;
 }
+
+/** Counts batches by outcome. `archived` is those that arrive archived, out of the board's sight. */
+export function tallyOf(
+  plan: Planned[],
+): Record<Planned['outcome'] | 'archived' | 'readings', number> {
+  const tally = { added: 0, updated: 0, unchanged: 0, archived: 0, readings: 0 };
+  for (const { batch, outcome, newReadings } of plan) {
+    tally[outcome]++;
+    tally.readings += newReadings;
+    if (outcome === 'added' && batch.stage === 'archived') tally.archived++;
+  }
+  return tally;
+}

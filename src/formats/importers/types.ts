@@ -9,6 +9,8 @@ export type DraftReading = Omit<Reading, 'id' | 'batchId'>;
 
 /** An OG or FG that may never have been measured. It is a reading only once the brewer ticks it. */
 export interface Doubt {
+  /** The same for the same value of the same batch, so that a tick outlasts other choices. */
+  key: string;
   reading: DraftReading;
   reason: string;
 }
@@ -48,6 +50,8 @@ export interface Question<Value extends string = string> {
   topic: Topic;
   text: string;
   options: { value: Value; label: string }[];
+  /** What the file suggests, if anything. */
+  likely?: Value;
   /** The brewer's answer, else the likely one. With neither, nothing can be imported yet. */
   answer?: Value;
 }

@@ -34,7 +34,7 @@ function ask<On extends Topic>(
     topic,
     text: `What unit is ${quoted(column.title)} in? It has values such as ${quoted(column.values[0] ?? '')}.`,
     options: values.map((value) => ({ value, label: UNIT_NAMES[value] ?? value })),
-    answer: likely,
+    likely,
   });
 }
 

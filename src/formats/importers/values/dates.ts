@@ -172,6 +172,6 @@ export function settleDateOrder(
     topic: 'dates',
     text: `What comes first in dates such as ${quoted(column.example)}?`,
     options: orders.map((value) => ({ value, label: ORDER_NAMES[value] })),
-    answer: orders.find((order) => order === guess),
+    likely: orders.find((order) => order === guess),
   });
 }

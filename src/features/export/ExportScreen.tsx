@@ -1,0 +1,132 @@
+import Archive from 'lucide-react-native/icons/archive';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import FileText from 'lucide-react-native/icons/file-text';
+import Share from 'lucide-react-native/icons/share';
+import { type ReactElement, useState } from 'react';
+
+import { type Batch, STAGES } from '@/domain/batch';
+import { counted } from '@/domain/words';
+import { Button } from '@/ui/Button';
+import { type Glyph, Icon } from '@/ui/Icon';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { Footer, Page, Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { Card, Column, Row, Section } from '@/ui/layout';
+import { Progress } from '@/ui/states';
+
+import { BatchPicker } from '../board/BatchPicker';
+import { useStageCounts } from '../log/queries';
+
+import type { Format } from './export-file';
+import { useExport } from './useExport';
+
+const NAMES_SHOWN = 5;
+
+function damageText(names: string[]): string {
+  const shown = names
+    .slice(0, NAMES_SHOWN)
+    .map((name) => `“${name}”`)
+    .join(', ');
+  const list = names.length > NAMES_SHOWN ? `${shown} and more` : shown;
+  return `Left out because of damage: ${counted(names.length, 'batch')} (${list}). The file holds the rest. A snapshot in Settings may have a sound copy.`;
+}
+
+/** With `batch`, the spreadsheets start out covering only that one. */
+export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
+  const counts = useStageCounts();
+  const total = counts && STAGES.reduce((sum, stage) => sum + counts[stage], 0);
+  const [chosen, setChosen] = useState(batch ? [batch.id] : []);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { run, isBusy, fraction, failure, damaged } = useExport();
+
+  if (isChoosing) {
+    const label = chosen.length > 0 ? `Use ${counted(chosen.length, 'batch')}` : 'Use all batches';
+    return (
+      <Screen title="Choose batches">
+        <BatchPicker selected={chosen} onChange={setChosen} />
+        <Footer>
+          <Button label={label} onPress={() => setIsChoosing(false)} />
+        </Footer>
+      </Screen>
+    );
+  }
+
+  let scope =
+    total === undefined || total === 1 ? 'The whole log' : `All ${counted(total, 'batch')}`;
+  if (chosen.length > 0) scope = `${counted(chosen.length, 'batch')} of ${total}`;
+  if (batch && chosen.join() === batch.id) scope = batch.name;
+
+  const formatRow = (format: Format, icon: Glyph, detail: string): ReactElement => (
+    <ListRow
+      label={format}
+      icon={icon}
+      detail={detail}
+      disabled={isBusy}
+      trailing={<Icon glyph={Share} size={20} color="muted" />}
+      onPress={() => run(format, chosen.length > 0 ? chosen : undefined)}
+    />
+  );
+
+  let status: ReactElement | undefined;
+  if (isBusy) status = <Progress label="Preparing the file" fraction={fraction} />;
+  else if (failure) status = <Notice tone="error" text={`The export failed. ${failure}`} />;
+  else if (damaged.length > 0) status = <Notice tone="warning" text={damageText(damaged)} />;
+
+  return (
+    <Screen title="Export">
+      <Page footer={status}>
+        {total === 0 && (
+          <Notice text="The log has no batches yet, so a file will hold only its headings." />
+        )}
+        <Section title="Spreadsheet">
+          <Card gap="xs">
+            <Text variant="caps" color="muted">
+              Covers
+            </Text>
+            <Text variant="heading">{scope}</Text>
+            {!!total && (
+              <Row wrap gap="lg">
+                <Button
+                  label="Choose batches"
+                  kind="quiet"
+                  style={FLUSH}
+                  onPress={() => setIsChoosing(true)}
+                />
+                {chosen.length > 0 && (
+                  <Button
+                    label="All batches"
+                    kind="quiet"
+                    style={FLUSH}
+                    onPress={() => setChosen([])}
+                  />
+                )}
+              </Row>
+            )}
+          </Card>
+          <Column>
+            {formatRow(
+              'Workbook',
+              FileSpreadsheet,
+              'Batches and readings for Excel, Numbers or LibreOffice',
+            )}
+            {formatRow('CSV', FileText, 'One row for each reading, for the club or any program')}
+          </Column>
+        </Section>
+        <Section title="Backup">
+          {formatRow(
+            'JSON',
+            Archive,
+            'The whole log and your settings, checked before it is shared',
+          )}
+          <Text variant="small" color="muted">
+            Keep it somewhere other than this phone. Exporting is always free; restoring a backup
+            needs Pro.
+          </Text>
+        </Section>
+      </Page>
+    </Screen>
+  );
+}
+
+const FLUSH = { paddingHorizontal: 0 };

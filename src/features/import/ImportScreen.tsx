@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import FileCode from 'lucide-react-native/icons/file-code';
+import FileInput from 'lucide-react-native/icons/file-input';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import { type ReactElement, useState } from 'react';
+
+import { openFile } from '@/formats/importers/open';
+import { IsBackup } from '@/formats/importers/refusals';
+import { files } from '@/platform/files';
+import { Button } from '@/ui/Button';
+import { type Glyph, Icon } from '@/ui/Icon';
+import { Notice } from '@/ui/Notice';
+import { Page, Screen } from '@/ui/Screen';
+import { Heading, Text } from '@/ui/Text';
+import { Card, Column, Row } from '@/ui/layout';
+import { Progress } from '@/ui/states';
+import { useLongAction } from '@/ui/use-long-action';
+
+import { PreviewScreen } from './PreviewScreen';
+import type { OpenedFile } from './usePreview';
+
+const KINDS: [icon: Glyph, name: string, detail: string][] = [
+  [FileSpreadsheet, 'Spreadsheets', 'CSV, TSV or .xlsx, with a row for each batch or each reading'],
+  [
+    FileCode,
+    'Other brewing apps',
+    'BeerXML from BeerSmith, Brewtarget and others, or a batch from Brewfather',
+  ],
+  [Thermometer, 'Floating hydrometers', 'A log saved from a Tilt, an iSpindel or a RAPT Pill'],
+];
+
+export function ImportScreen(): ReactElement {
+  const [opened, setOpened] = useState<OpenedFile>();
+  const [isBackup, setIsBackup] = useState(false);
+  const [reading, setReading] = useState<string>();
+
+  const choose = useLongAction(async (progress) => {
+    setReading(undefined);
+    const file = await files.pick();
+    if (!file) return;
+    setReading(file.name);
+    const source = await openFile(file, progress).catch((error: unknown) => {
+      setIsBackup(error instanceof IsBackup);
+      throw error;
+    });
+    setOpened({ name: file.name, source });
+  });
+
+  if (opened) return <PreviewScreen file={opened} onCancel={() => setOpened(undefined)} />;
+
+  const footer =
+    choose.isBusy && reading ? (
+      <Progress label={`Reading ${reading}`} fraction={choose.fraction} />
+    ) : (
+      <Button label="Choose file" icon={FileInput} onPress={choose.run} />
+    );
+  return (
+    <Screen title="Import">
+      {/* The key scrolls back to the top, where a refusal shows. */}
+      <Page key={choose.failure} footer={footer}>
+        {choose.failure ? (
+          <Column gap="sm">
+            <Heading>{reading ? `${reading} was not imported` : 'No file was opened'}</Heading>
+            <Notice tone={isBackup ? 'warning' : 'error'} text={choose.failure}>
+              {isBackup && (
+                <Button
+                  label="Go to Restore"
+                  kind="secondary"
+                  onPress={() => router.replace('/restore')}
+                />
+              )}
+            </Notice>
+          </Column>
+        ) : (
+          <Column gap="sm">
+            <Heading variant="title">Bring your history</Heading>
+            <Text color="muted">
+              Choose a file and see what is in it first. Nothing changes until you confirm, and an
+              estimate never becomes a reading.
+            </Text>
+          </Column>
+        )}
+        <Card gap="lg">
+          {KINDS.map(([icon, name, detail]) => (
+            <Row key={name} gap="lg">
+              <Icon glyph={icon} color="accentInk" />
+              <Column grow>
+                <Text variant="strong">{name}</Text>
+                <Text variant="small" color="muted">
+                  {detail}
+                </Text>
+              </Column>
+            </Row>
+          ))}
+        </Card>
+      </Page>
+    </Screen>
+  );
+}

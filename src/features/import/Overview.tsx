@@ -1,0 +1,90 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+
+import { counted } from '@/domain/words';
+import { type Planned, tallyOf } from '@/formats/importers/plan';
+import { nothingFound } from '@/formats/importers/refusals';
+import type { Findings } from '@/formats/importers/types';
+import { IconButton } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { Text } from '@/ui/Text';
+import { Card, Column, Row } from '@/ui/layout';
+import { space } from '@/ui/theme';
+
+import type { OpenedFile } from './usePreview';
+
+interface Props {
+  file: OpenedFile;
+  findings: Findings;
+  plan: Planned[];
+  onCancel(): void;
+  /** Goes at the foot of the card. */
+  children?: ReactElement | false;
+}
+
+const TIGHT = { paddingTop: space.sm, paddingRight: space.xs };
+
+function Count({ count, noun }: { count: number; noun: string }): ReactElement {
+  return (
+    <Column accessible aria-label={counted(count, noun)} role="group">
+      <Text variant="hero">{count}</Text>
+      <Text variant="caps" color="muted">
+        {counted(count, noun).replace(/^\d+ /, '')}
+      </Text>
+    </Column>
+  );
+}
+
+/** The file, and what importing it would add. */
+export function Overview({ file, findings, plan, onCancel, children }: Props): ReactElement {
+  const { added, updated, unchanged, readings } = tallyOf(plan);
+  const isSettled = findings.questions.every(({ answer }) => answer);
+  const doubts = findings.drafts.reduce((sum, draft) => sum + draft.doubts.length, 0);
+  const remarks = [
+    updated > 0 && `adds to ${counted(updated, 'batch')} of yours`,
+    unchanged > 0 && `${counted(unchanged, 'batch')} already here`,
+    doubts > 0 && counted(doubts, 'doubtful value'),
+    findings.problems.length > 0 && `${findings.problems.length} not read`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+
+  return (
+    <Column gap="md">
+      <Card gap="sm" style={TIGHT}>
+        <Row>
+          <Column grow>
+            <Text variant="caps" color="accentInk">
+              {file.source.kind}
+            </Text>
+            <Text variant="strong">{file.name}</Text>
+          </Column>
+          <IconButton label="Choose another file" icon={X} color="muted" onPress={onCancel} />
+        </Row>
+        {isSettled && plan.length > 0 && (
+          <>
+            <Row wrap gap="xl">
+              <Count count={added} noun="new batch" />
+              <Count count={readings} noun="new reading" />
+            </Row>
+            {remarks !== '' && (
+              <Text variant="small" color="muted">
+                {remarks.charAt(0).toUpperCase() + remarks.slice(1)}
+              </Text>
+            )}
+            {children}
+          </>
+        )}
+      </Card>
+      {plan.length === 0 && (
+        <Notice
+          tone="warning"
+          text={nothingFound(
+            findings.columns,
+            'If it is a brew log, say below what each column holds.',
+          )}
+        />
+      )}
+    </Column>
+  );
+}

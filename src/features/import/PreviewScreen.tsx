@@ -1,0 +1,109 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { Footer, Page, Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { ErrorState, Loading, Progress } from '@/ui/states';
+
+import { BatchPicker } from '../board/BatchPicker';
+import { useDisplay } from '../log/DisplayProvider';
+import { useStageCounts } from '../log/queries';
+
+import { Overview } from './Overview';
+import { SectionedList } from './SectionedList';
+import { sectionsOf } from './sections';
+import { useImport } from './useImport';
+import { type OpenedFile, usePreview } from './usePreview';
+
+const AT_THE_START = { alignSelf: 'flex-start', paddingHorizontal: 0 } as const;
+
+/** Shows what a file holds and lets the brewer correct it. Nothing is written before Import. */
+export function PreviewScreen({
+  file,
+  onCancel,
+}: {
+  file: OpenedFile;
+  onCancel(): void;
+}): ReactElement {
+  const display = useDisplay();
+  const hasBatches = Object.values(useStageCounts() ?? {}).some((count) => count > 0);
+  const preview = usePreview(file);
+  const writing = useImport(preview);
+  const [isChoosingBatch, setIsChoosingBatch] = useState(false);
+  const { findings, plan, error, into } = preview;
+
+  if (isChoosingBatch) {
+    const choose = (id?: string): void => {
+      preview.setInto(id);
+      setIsChoosingBatch(false);
+    };
+    return (
+      <Screen title="Add readings to">
+        <BatchPicker
+          selected={into ? [into] : []}
+          onChange={(ids) => choose(ids.at(-1))}
+          header={<Text color="muted">Tick the batch that these readings belong to.</Text>}
+        />
+        <Footer>
+          <Button label="Keep as its own batch" kind="secondary" onPress={() => choose()} />
+        </Footer>
+      </Screen>
+    );
+  }
+
+  if (error || !findings || !plan || writing.isBusy) {
+    const progress = writing.isBusy ? (
+      <Progress label="Importing" fraction={writing.fraction} />
+    ) : (
+      <Progress label={`Looking through ${file.name}`} fraction={preview.fraction} />
+    );
+    const failure = !writing.isBusy && error;
+    return (
+      <Screen title="Import">
+        <Page footer={!failure && progress}>
+          {failure ? (
+            <ErrorState title="This file cannot be imported" error={failure} onRetry={onCancel} />
+          ) : (
+            <Loading />
+          )}
+        </Page>
+      </Screen>
+    );
+  }
+
+  let obstacle: string | undefined;
+  if (findings.questions.some(({ answer }) => !answer)) obstacle = 'Answer to go on';
+  else if (plan.every(({ outcome }) => outcome === 'unchanged')) obstacle = 'Nothing new to import';
+  const canJoin =
+    hasBatches && findings.drafts.length === 1 && plan[0]?.batch.readings.length !== 0;
+
+  return (
+    <Screen title="Import">
+      <SectionedList
+        sections={sectionsOf(preview, findings, plan, display)}
+        header={
+          <Overview file={file} findings={findings} plan={plan} onCancel={onCancel}>
+            {canJoin && (
+              <Button
+                label={into ? 'Choose another batch' : 'Add to an existing batch'}
+                kind="quiet"
+                style={AT_THE_START}
+                onPress={() => setIsChoosingBatch(true)}
+              />
+            )}
+          </Overview>
+        }
+      />
+      <Footer>
+        {writing.failure && <Notice tone="error" text={writing.failure} />}
+        <Button
+          label={obstacle ?? 'Import'}
+          disabled={!!obstacle}
+          busy={preview.isWorking}
+          onPress={writing.run}
+        />
+      </Footer>
+    </Screen>
+  );
+}

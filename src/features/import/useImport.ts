@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+
+import { partOf } from '@/domain/progress';
+import { counted } from '@/domain/words';
+import { tallyOf } from '@/formats/importers/plan';
+import { buzzSaved } from '@/platform/haptics';
+import { showToast, showUndo } from '@/ui/toast';
+import { useLongAction } from '@/ui/use-long-action';
+
+import { useLog } from '../log/LogProvider';
+
+import { setArchivedArrivals } from './arrivals';
+import type { Preview } from './usePreview';
+
+/** Writes the previewed import in one transaction, then goes to the board with Undo on offer. */
+export function useImport({ finalPlan }: Preview): ReturnType<typeof useLongAction<[]>> {
+  const log = useLog();
+  const [isDone, setIsDone] = useState(false);
+
+  const action = useLongAction(async (progress) => {
+    const plan = await finalPlan(partOf(progress, 0, 0.3));
+    const changed = plan.filter(({ outcome }) => outcome !== 'unchanged').map(({ batch }) => batch);
+    const before = await log.import(changed, partOf(progress, 0.3, 1));
+    const { readings, archived } = tallyOf(plan);
+    buzzSaved();
+    setArchivedArrivals(archived);
+    showUndo(
+      `Imported ${counted(changed.length, 'batch')}, ${counted(readings, 'reading')}`,
+      async () => {
+        await log.goBack(before.id);
+        setArchivedArrivals(0);
+        showToast('Import undone');
+      },
+    );
+    setIsDone(true);
+  });
+
+  // An edit made between the plan and the write would be overwritten, so the brewer waits here.
+  usePreventRemove(action.isBusy, () => {});
+  const canLeave = isDone && !action.isBusy;
+  useEffect(() => void (canLeave && router.dismissTo('/')), [canLeave]);
+
+  return { ...action, isBusy: action.isBusy || isDone };
+}
