@@ -40,7 +40,10 @@ const phone = (platform) => {
     testMatch: ['<rootDir>/tests/native/**/*.test.ts?(x)'],
     transform: { '\\.mjs$': babel },
     resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/tests/support/hermes.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/hermes.js',
+      '<rootDir>/tests/support/native/fakes.tsx',
+    ],
   };
 };
 

@@ -14,6 +14,7 @@ function watch(context, baseURL, faults) {
 }
 
 export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern to see what is needed.
   faults: async ({}, provide) => {
     const faults = [];
     await provide(faults);

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import type { Batch } from '@/domain/batch';
@@ -14,9 +15,12 @@ export function WithBatch({
 }: {
   id: string;
   children(batch: Batch): ReactElement;
-}): ReactElement {
+}): ReactElement | null {
+  const isFocused = useIsFocused();
   const { data: batch, error, refetch } = useBatch(id);
   if (batch) return children(batch);
+  // The screen of a batch that was just deleted is sliding away.
+  if (!isFocused) return null;
   if (batch === null) {
     return (
       <NotFound

@@ -1,12 +1,11 @@
-import { displayFor } from '@/domain/display';
 import { daysInTank, figuresOf } from '@/domain/figures';
 import { ledgerOf } from '@/domain/ledger';
-import { DEFAULT_SETTINGS } from '@/domain/settings';
 
 import { cases, today } from '../../fixtures/figures.json';
 import { aBatch } from '../../support/batches';
+import { aDisplay } from '../../support/display';
 
-const display = displayFor(DEFAULT_SETTINGS, { tag: 'en-GB', decimalMark: '.' });
+const display = aDisplay();
 
 test.each(cases)('$why', ({ stage, pitchedAt, packagedAt, readings, expect: expected }) => {
   const batch = aBatch({

@@ -1,0 +1,51 @@
+import { nextStepOf, runningStampOf, timelineOf } from '@/domain/timeline';
+
+import { aBatch } from '../../support/batches';
+
+const at = (time) => `2026-03-02T${time}+01:00`;
+const warnings = (fields) =>
+  timelineOf(aBatch(fields)).flatMap(({ kind, jumpedAhead }) =>
+    jumpedAhead ? `${kind} before ${jumpedAhead}` : [],
+  );
+
+test('elapsed time runs from the stamp above, and agrees with the minutes shown', () => {
+  const stamps = { mash: at('09:00:50'), sparge: at('10:05:10'), chill: at('12:00:00') };
+  expect(timelineOf(aBatch({ stamps })).map(({ elapsed }) => elapsed)).toEqual([
+    null,
+    { ms: 65 * 60_000, since: 'mash' },
+    null,
+    { ms: 115 * 60_000, since: 'sparge' },
+    null,
+    null,
+  ]);
+});
+
+test('a step stamped before an earlier one is out of order, with no negative time', () => {
+  const stamps = { mash: at('10:00:00'), sparge: at('09:00:00') };
+  expect(warnings({ stamps })).toEqual(['sparge before mash']);
+  expect(timelineOf(aBatch({ stamps }))[1].elapsed).toBeNull();
+});
+
+test('skipping mash and sparge is out of order for all-grain, and fine for extract', () => {
+  const stamps = { boil: at('10:00:00'), chill: at('11:00:00') };
+  expect(warnings({ stamps, method: 'allgrain' })).toEqual(['boil before mash']);
+  expect(warnings({ stamps, method: 'extract' })).toEqual([]);
+});
+
+test.each([
+  [{ method: 'allgrain' }, 'mash'],
+  [{ method: 'extract' }, 'boil'],
+  [{ stamps: { boil: at('10:00:00') } }, 'chill'],
+  [{ stamps: { clean: at('10:00:00') } }, null],
+  [{ stage: 'archived' }, null],
+])('the next step of %j is %s', (fields, next) => expect(nextStepOf(aBatch(fields))).toBe(next));
+
+test('the clock runs from the latest stamp until brew day is over', () => {
+  const running = (stamps, now) => runningStampOf(aBatch({ stamps }), Date.parse(now))?.kind;
+  const nextDay = '2026-03-03T18:00:00+01:00';
+  expect(running({}, at('12:00:00'))).toBeUndefined();
+  expect(running({ mash: at('09:00:00'), boil: at('11:00:00') }, nextDay)).toBe('boil');
+  expect(running({ pitch: at('11:00:00') }, at('12:00:00'))).toBe('pitch');
+  expect(running({ pitch: at('11:00:00') }, nextDay)).toBeUndefined();
+  expect(running({ pitch: at('11:00:00'), clean: at('11:30:00') }, at('12:00:00'))).toBeUndefined();
+});
