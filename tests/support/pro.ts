@@ -1,4 +1,4 @@
-import { button, expect, radio } from './browser';
+import { button, expect } from './browser';
 
 /** Starts every page of this profile with Pro already bought. Call it before the page loads. */
 export function givePro(page) {
@@ -29,7 +29,7 @@ export async function openWithPro(page, batches) {
     mimeType: 'application/json',
     buffer: Buffer.from(JSON.stringify(backup)),
   });
-  await radio(page, 'Merge').or(button(page, 'Merge')).click();
+  await button(page, 'Merge').click();
   await button(page, 'Confirm').click();
   await expect(button(page, 'Undo').first()).toBeVisible();
   await page.goto('/');
