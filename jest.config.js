@@ -39,6 +39,8 @@ const phone = (platform) => {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/native/**/*.test.ts?(x)'],
     transform: { '\\.mjs$': babel },
+    testEnvironment: '<rootDir>/tests/support/native/environment.js',
+    setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: [
       '<rootDir>/tests/support/hermes.js',

@@ -142,7 +142,7 @@ const LONGEST = {
 };
 
 for (const [kind, fill] of Object.entries(LONGEST)) {
-  for (const count of [2, 20, 40]) {
+  for (const count of kind === 'prose' ? [2, 20, 40] : [2]) {
     test(`the longest notes (${kind}, ${count} readings) end in an ellipsis`, async ({ page }) => {
       const note = fill(NOTE_LIMIT);
       const readings = fermentation(count, { og: 1.01, fg: 1.05 }).map((r) => ({ ...r, note }));

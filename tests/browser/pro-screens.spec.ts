@@ -35,7 +35,7 @@ const namesOnScreen = (page) =>
   rows(page).evaluateAll((nodes) =>
     nodes
       .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((node) => node.ariaLabel.split(',')[0]),
+      .map((node) => node.firstChild.textContent),
   );
 
 const sortBy = (page, column) => page.getByRole('button', { name: `Sort by ${column}` }).click();
@@ -73,7 +73,7 @@ test('the figures board has every batch, sorts by each column and opens a row', 
   await openWithPro(page, cellar());
   await chooseFromMenu(page, 'Figures board');
   await expect(
-    button(page, 'Porter 10, OG 1.050, FG 1.010, ABV 5.3%, Attenuation 80%, Days in tank 14'),
+    button(page, 'Porter 10, OG 1.050, FG 1.010, ABV 5.3%, Attenuation 80%, Days in tank 14,'),
   ).toBeVisible();
   await expect(rows(page).filter({ hasText: 'Mixed up' })).toContainText(
     /FG is above OG.*ends before it starts/,
@@ -176,7 +176,7 @@ for (const [fault, cause] of Object.entries({
   'without WebGL': (page) =>
     page.evaluate(() => (HTMLCanvasElement.prototype.getContext = () => null)),
 })) {
-  test(`${fault}, the curve is given in words and the ledger works`, async ({ page }) => {
+  test(`${fault}, the curve is given in words and the ledger works`, async ({ page, faults }) => {
     await page.goto('/');
     await createBatch(page, 'Kölsch');
     await cause(page);
@@ -186,6 +186,8 @@ for (const [fault, cause] of Object.entries({
       page.getByText('The chart could not be drawn. Gravity curve: 1.048'),
     ).toBeVisible();
     await expect(shown(page, '−0.028')).toBeVisible();
+    // CanvasKit rejects a second promise, which it hands to no one, when its download fails.
+    if (faults[0]?.includes('fetching of the wasm failed')) faults.shift();
   });
 }
 

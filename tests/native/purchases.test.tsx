@@ -6,16 +6,7 @@ import { ProProvider, usePro } from '@/features/pro/ProProvider';
 import { useCheckout, useProduct } from '@/features/pro/useCheckout';
 import { useStoreCatchUp } from '@/features/pro/useStoreCatchUp';
 
-import { fake, resetPurchases } from '../support/fake-billing';
-
-jest.mock(
-  'expo-iap/build/ExpoIapModule',
-  () => jest.requireActual('../support/fake-billing').iapModule,
-);
-jest.mock(
-  'expo-sqlite/kv-store',
-  () => jest.requireActual('../support/fake-billing').keyValueModule,
-);
+import { fake } from '../support/fake-billing';
 
 const UNREACHABLE = 'Store not reachable, try later';
 const isIos = Platform.OS === 'ios';
@@ -64,7 +55,6 @@ async function buyPro() {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  resetPurchases();
 });
 
 test('no billing code runs until the board shows, and then it listens before it connects', async () => {

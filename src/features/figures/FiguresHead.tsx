@@ -39,6 +39,7 @@ export function FiguresHead({
     <View style={[grid.row, styles.head]}>
       {HEADS.map((head) => {
         const { column, name, short } = head;
+        const label = `Sort by ${headOf(name, head, display)}${name.startsWith(short) ? '' : ` (${short})`}`;
         const isSorted = column === order.column;
         const direction = order.descending ? 'descending' : 'ascending';
         // A figure starts with its highest, which is the one that a brewer looks for.
@@ -46,7 +47,7 @@ export function FiguresHead({
         return (
           <Tappable
             key={column}
-            aria-label={isSorted ? `Sort by ${name}, now ${direction}` : `Sort by ${name}`}
+            aria-label={isSorted ? `${label}, now ${direction}` : label}
             onPress={() => onChange({ column, descending })}
             style={[column === 'name' ? grid.name : grid.cell, styles.button]}
           >

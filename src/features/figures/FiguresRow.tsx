@@ -32,22 +32,19 @@ export function FiguresRow({
     ...cell,
     text: cell.textOf(figures, display, today),
   }));
-  const spoken = cells.map(({ name, text }) => `${name} ${text === UNKNOWN ? 'unknown' : text}`);
 
   return (
-    <Tappable
-      aria-label={[name, ...spoken, ...warnings].join(', ')}
-      onPress={() => router.push(`/batch/${id}`)}
-      style={[grid.row, styles.row]}
-    >
+    // A screen reader joins the labels of the cells, so each figure comes with its name.
+    <Tappable onPress={() => router.push(`/batch/${id}`)} style={[grid.row, styles.row]}>
       <View style={grid.name}>
-        <Text variant="name" numberOfLines={2}>
+        <Text aria-label={`${name},`} variant="name" numberOfLines={2}>
           {name}
         </Text>
       </View>
-      {cells.map(({ column, text }) => (
+      {cells.map(({ column, name: figure, text }) => (
         <View key={column} style={grid.cell}>
           <Text
+            aria-label={`${figure} ${text === UNKNOWN ? 'unknown' : text},`}
             variant={column === sortedBy ? 'smallStrong' : 'small'}
             color={text === UNKNOWN ? 'muted' : column === sortedBy ? 'accentInk' : 'ink'}
           >

@@ -1,0 +1,104 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { router } from 'expo-router';
+
+import { aBatch } from '../support/batches';
+import { fake } from '../support/fake-billing';
+import { fermentation } from '../support/fermentations';
+import { find, findText, launch, tap, wait } from '../support/native/app';
+import { phone } from '../support/native/phone';
+
+jest.mock('expo-print', () => ({
+  printAsync: jest.fn(async () => {}),
+  printToFileAsync: jest.fn(async ({ html }) => {
+    const { File, Paths } = jest.requireActual('expo-file-system');
+    const file = new File(Paths.cache, `${Math.random()}.pdf`);
+    file.create({ intermediates: true });
+    file.write(`%PDF ${html}`);
+    return { uri: file.uri };
+  }),
+}));
+
+const pale = aBatch({
+  name: 'Kölsch / 2',
+  readings: fermentation(3),
+  packaging: { packagedAt: '2026-03-16' },
+});
+const stout = aBatch({ name: 'Stout', readings: fermentation(2, { og: 1.07, days: 7 }) });
+
+/** Buys Pro at the Restore screen's paywall, restores the two batches, and goes to the path. */
+async function openWithPro(path) {
+  const backup = { schemaVersion: 1, exportedAt: '2026-04-01T12:00:00Z', batches: [pale, stout] };
+  phone.fileToPick = { name: 'backup.json', content: JSON.stringify(backup) };
+  await launch('/restore');
+  await findText('7,99 €');
+  expect(screen.queryByText(/Nothing is charged/)).toBeNull();
+  await tap('Buy');
+  await act(async () => fake.billing.pay());
+  for (const step of ['Choose file', 'Merge', 'Confirm']) await tap(step);
+  await find('Go to the board');
+  await act(async () => router.push(path));
+}
+
+test.each(['/figures', '/compare', '/restore', '/brew-sheet/any'])(
+  'a link to %s meets the paywall',
+  async (path) => {
+    await launch(path);
+    await find('Buy');
+    expect(screen.getByRole('heading', { name: 'Batch Log Pro' })).toBeVisible();
+  },
+);
+
+test('Pro and the figures board are there after a restart with no network', async () => {
+  await openWithPro('/');
+  fake.billing.network = 'offline';
+  await launch('/figures');
+  await find('ABV 5.3%,');
+  await tap('Stout,');
+  await find('Gravity');
+});
+
+test('Compare draws each batch from corner to corner of its own range', async () => {
+  await openWithPro('/compare');
+  for (const step of ['Kölsch / 2', 'Stout', 'Compare 2 batches']) await tap(step);
+  const chart = await find(/^Gravity over days.*Stout: 1\.070 on day 0, 1\.010 on day 7\.$/);
+
+  const layout = { x: 0, y: 0, width: 316, height: 116 };
+  fireEvent(chart.findAll(({ props }) => props.onLayout)[0], 'layout', { nativeEvent: { layout } });
+  await wait(100);
+
+  // Inside an inset of 8, the axes run from day 0 to 15 and from 1.080 down to 1.000.
+  const lines = chart.findAll(
+    ({ type, props }) => type === 'skPath' && props.strokeCap === 'round',
+  );
+  const ends = lines.map(({ props: { path } }) =>
+    [path.getPoint(0), path.getLastPt()].flatMap(({ x, y }) => [x, y]),
+  );
+  expect(ends).toEqual([
+    [8, 20.5, 148, 95.5],
+    [8, 45.5, 288, 95.5],
+  ]);
+});
+
+test('the brew sheet is printed and shared as an A4 PDF', async () => {
+  await openWithPro(`/brew-sheet/${pale.id}`);
+  await tap('Print');
+  const [{ html, width, height }] = printToFileAsync.mock.lastCall;
+  expect([width, height]).toEqual([595, 842]);
+  expect(html).toMatch(/Kölsch \/ 2.*5\.3%/s);
+  expect(printAsync).toHaveBeenLastCalledWith({ uri: expect.stringMatching(/\.pdf$/) });
+
+  await tap('Share PDF');
+  const [{ name, mimeType, bytes }] = phone.shared;
+  expect(name).toMatch(/^brew-sheet-kolsch-2-\d{4}-\d\d-\d\d\.pdf$/);
+  expect([mimeType, new TextDecoder().decode(bytes)]).toEqual(['application/pdf', `%PDF ${html}`]);
+
+  printAsync.mockRejectedValueOnce(
+    Object.assign(new Error('Cancelled'), { code: 'ERR_PRINT_INCOMPLETE' }),
+  );
+  await tap('Print');
+  expect(screen.queryByText(/could not be made/)).toBeNull();
+  printAsync.mockRejectedValueOnce(new Error('No print service'));
+  await tap('Print');
+  await findText('The brew sheet could not be made. No print service');
+});
