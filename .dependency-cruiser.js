@@ -20,7 +20,7 @@ module.exports = {
       name: 'core-runs-in-node',
       severity: 'error',
       from: { path: inLayers(['store', 'formats', 'domain']) },
-      to: { path: 'node_modules/[^/]*(/[^/]*)?(react|expo\\b)' },
+      to: { path: ['node_modules/.*react', 'node_modules/@?expo'] },
     },
     {
       name: 'no-node-on-a-phone',

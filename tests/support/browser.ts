@@ -44,6 +44,8 @@ export const radio = byRole('radio');
 export const checkbox = byRole('checkbox');
 export const tab = byRole('tab');
 export const heading = byRole('heading');
+export const figure = byRole('group');
+export const ledgerRows = (page) => page.getByRole('button', { name: /^Edit reading/ });
 export const sheet = (page) => page.getByRole('dialog');
 
 /** Text on the screen in front: the ones behind it stay in the page, hidden. */

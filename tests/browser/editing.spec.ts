@@ -1,0 +1,137 @@
+import {
+  addReading,
+  button,
+  chooseFromMenu,
+  createBatch,
+  expect,
+  figure,
+  heading,
+  ledgerRows,
+  radio,
+  saveSheet,
+  sheet,
+  shown,
+  tab,
+  test,
+  textbox,
+} from '../support/browser';
+
+const step = (page, name) => page.getByRole('button', { name: `Edit ${name}` });
+
+async function setStep(page, name, time) {
+  await step(page, name).click();
+  await page.getByLabel('Time', { exact: true }).fill(time);
+  await saveSheet(page);
+}
+
+test.beforeEach(async ({ page }) => {
+  await page.goto('/');
+  await createBatch(page, 'Porter');
+});
+
+test('a stamp can be undone, moved, noted and cleared', async ({ page }) => {
+  await button(page, 'Stamp Boil').click();
+  await button(page, 'Undo').click();
+  await expect(shown(page, 'Planned')).toBeVisible();
+
+  await setStep(page, 'Boil', '2026-03-02T11:00');
+  await setStep(page, 'Chill', '2026-03-02T10:00');
+  await expect(step(page, 'Chill')).toContainText('Out of order');
+
+  await step(page, 'Chill').click({ delay: 700 });
+  await page.getByLabel('Time', { exact: true }).fill('2099-01-01T10:00');
+  await expect(sheet(page).getByRole('alert')).toContainText('5 minutes in the future');
+  await button(page, 'Clear stamp').click();
+  await textbox(page, 'Note').fill('No-chill cube');
+  await saveSheet(page);
+  await expect(button(page, 'Stamp Chill')).toBeVisible();
+  await expect(step(page, 'Chill')).toHaveText('ChillNo-chill cube');
+  await expect(shown(page, 'Brewing')).toBeVisible();
+});
+
+test('a double tap saves one reading, and a deleted one can be undone', async ({ page }) => {
+  await tab(page, 'Gravity').click();
+  await button(page, 'Add reading').click();
+  await textbox(page, 'SG').fill('1050');
+  await button(page, 'Save').dblclick();
+  await expect(sheet(page)).toHaveCount(0);
+  await page.reload();
+  await expect(ledgerRows(page)).toHaveCount(1);
+
+  await ledgerRows(page).click();
+  await button(page, 'Delete reading').click();
+  await expect(heading(page, 'No readings yet')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(ledgerRows(page)).toHaveText([/1\.050/]);
+});
+
+test('a first reading from before the boil is questioned until the OG is marked', async ({
+  page,
+}) => {
+  await setStep(page, 'Boil', '2026-03-02T11:00');
+  await addReading(page, '1.041', { time: '2026-03-02T10:50' });
+  await addReading(page, '1.050', { time: '2026-03-02T12:30' });
+  await expect(figure(page, 'OG 1.041, first reading')).toBeVisible();
+  await button(page, 'Mark the OG').click();
+  await button(sheet(page), '1.050').click();
+  await expect(figure(page, 'OG 1.050')).toBeVisible();
+  await expect(button(page, 'Mark the OG')).toHaveCount(0);
+});
+
+test('unsaved input is kept until the brewer agrees to lose it', async ({ page }) => {
+  await chooseFromMenu(page, 'Edit');
+  await textbox(page, 'Style').fill('Baltic');
+  await page.keyboard.press('Escape');
+  await button(page, 'Keep editing').click();
+  await expect(textbox(page, 'Style')).toHaveValue('Baltic');
+  await button(page, 'Close').click();
+  await button(page, 'Discard').click();
+
+  await tab(page, 'Packaging').click();
+  await textbox(page, 'Count').fill('40');
+  await tab(page, 'Gravity').click();
+  await button(page, 'Back').click();
+  await button(sheet(page), 'Close').click();
+  await tab(page, 'Packaging').click();
+  await expect(textbox(page, 'Count')).toHaveValue('40');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expect(heading(page, 'Batch Log')).toBeVisible();
+});
+
+test('packaging can be edited and removed, and archiving keeps the FG', async ({ page }) => {
+  for (const sg of ['1.062', '1.014']) await addReading(page, sg);
+  await tab(page, 'Packaging').click();
+  await button(page, 'Save').click();
+  await button(page, 'Edit packaging').click();
+  await radio(page, 'Keg').click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Edit packaging')).toBeVisible();
+  await expect(shown(page, 'Keg')).toBeVisible();
+
+  await chooseFromMenu(page, 'Archive');
+  await expect(shown(page, 'Archived')).toBeVisible();
+  await expect(figure(page, 'ABV 6.3%')).toBeVisible();
+  await chooseFromMenu(page, 'Unarchive');
+  await button(page, 'Remove packaging').click();
+  await button(page, 'Remove').click();
+  await expect(shown(page, 'Fermenting')).toBeVisible();
+  await expect(figure(page, 'ABV unknown')).toBeVisible();
+});
+
+test('the focused field and Save stay in sight when a keyboard takes half the screen', async ({
+  page,
+}) => {
+  await chooseFromMenu(page, 'Edit');
+  await textbox(page, 'Notes').click();
+  await page.setViewportSize({ width: 320, height: 300 });
+  await expect(textbox(page, 'Notes')).toBeInViewport({ ratio: 0.99 });
+  await expect(button(page, 'Save')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('a link to a batch that does not exist says so', async ({ page }) => {
+  await page.goto('/batch/nothing');
+  await expect(heading(page, 'Batch not found')).toBeVisible();
+  await button(page, 'Go to the board').click();
+  await expect(page.getByRole('link')).toHaveText([/^Porter/]);
+});
