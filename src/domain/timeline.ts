@@ -8,8 +8,8 @@ export interface TimelineRow {
   isOptional: boolean;
   /** Since the stamped step above it. Null where there is none, or that one is later. */
   elapsed: { ms: number; since: StepKind } | null;
-  /** The step that should have been stamped before this one. */
-  jumpedAhead: StepKind | null;
+  /** Stamped before a step above it, or with a required one above it skipped. */
+  isOutOfOrder: boolean;
 }
 
 // Cleaning can wait until the evening, but a batch in the cellar is no longer being brewed.
@@ -22,7 +22,7 @@ export function timelineOf(batch: Batch): TimelineRow[] {
   const mashes = batch.method === 'partial' || batch.method === 'allgrain';
   const rows: TimelineRow[] = [];
   let previous: { kind: StepKind; minute: number } | null = null;
-  let skipped: StepKind | null = null;
+  let hasSkipped = false;
 
   for (const kind of STEP_KINDS) {
     const { stampedAt = null, note = null } = stepOf(batch, kind) ?? {};
@@ -33,21 +33,20 @@ export function timelineOf(batch: Batch): TimelineRow[] {
       note,
       isOptional,
       elapsed: null,
-      jumpedAhead: null,
+      isOutOfOrder: false,
     };
     if (stampedAt) {
       const minute = minuteOf(stampedAt);
-      const later = rows.find(
-        (above) => above.stampedAt && instantOf(above.stampedAt) > instantOf(stampedAt),
-      );
-      row.jumpedAhead = later?.kind ?? skipped;
+      row.isOutOfOrder =
+        hasSkipped ||
+        rows.some((above) => above.stampedAt && instantOf(above.stampedAt) > instantOf(stampedAt));
       if (previous && minute >= previous.minute) {
         row.elapsed = { ms: (minute - previous.minute) * MINUTE_MS, since: previous.kind };
       }
       previous = { kind, minute };
-      skipped = null;
+      hasSkipped = false;
     } else if (!isOptional) {
-      skipped ??= kind;
+      hasSkipped = true;
     }
     rows.push(row);
   }

@@ -5,17 +5,18 @@ import { TARGET } from './theme';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  pressedStyle?: ViewStyle;
 }
 
 const BIG_ENOUGH = { minHeight: TARGET, minWidth: TARGET };
 const PRESSED = { opacity: 0.6 };
 
 /** The base of every control: large enough for a wet thumb, and it shows the press. */
-export function Tappable({ style, ...props }: Props): ReactElement {
+export function Tappable({ style, pressedStyle = PRESSED, ...props }: Props): ReactElement {
   return (
     <Pressable
       role="button"
-      style={({ pressed }) => [BIG_ENOUGH, style, pressed && PRESSED]}
+      style={({ pressed }) => [BIG_ENOUGH, style, pressed && pressedStyle]}
       {...props}
     />
   );

@@ -20,7 +20,11 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[typeScale[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[
+        typeScale[variant],
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
+        style,
+      ]}
       {...props}
     />
   );

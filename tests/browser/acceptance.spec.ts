@@ -87,7 +87,7 @@ test('12: a ready date before the packaged date is refused', async ({ page }) =>
   await createBatch(page, 'Kitchen Pale');
   await addReading(page, '1.050');
   await tab(page, 'Packaging').click();
-  await page.getByLabel('Packaged', { exact: true }).fill('2026-03-16');
+  await textbox(page, 'Packaged').fill('2026-03-16');
   await page.getByLabel('Ready to drink').fill('2026-03-15');
   await expect(page.getByRole('alert')).toHaveText('Must be on or after the packaged date.');
   await expect(button(page, 'Save')).toBeDisabled();

@@ -69,7 +69,7 @@ test.describe('a US kit brewer', () => {
     await textbox(page, 'Note').fill('Toffee');
     await saveSheet(page);
     await page.reload();
-    await expect(button(page, 'Edit tasting of Mar 10, 2026, 4 of 5 stars, Toffee')).toBeVisible();
+    await expect(button(page, 'Edit tasting of Mar 10, 2026, Toffee, 4 of 5 stars')).toBeVisible();
     await expect(shown(page, 'Ready in 14 days')).toBeVisible();
 
     await chooseFromMenu(page, 'Brew again');

@@ -27,7 +27,7 @@ test('a batch goes from the kettle to the bottle, and is there after a restart',
   expect(phone.wakeLocks).toBe(0);
   await addReading('1050', '2026-03-02T19:40');
   await addReading('1,010', '2026-03-14T08:05');
-  await find(/^Edit reading 1\.010, change −0\.040, 14 Mar 2026, 08:05$/);
+  await find('Edit reading, 14 Mar 2026, 08:05, 1.010, −0.040');
 
   await tap('Packaging');
   await pick('Packaged', '2026-03-16T12:00');
@@ -39,7 +39,7 @@ test('a batch goes from the kettle to the bottle, and is there after a restart',
   await findText('30 Mar 2026');
 
   await launch();
-  await tap(/^Kitchen Pale, Packaged/);
+  await tap(/^Kitchen Pale,.* Packaged/);
   await find('ABV 5.3%');
   await find('Attenuation 80%');
 });
@@ -85,5 +85,5 @@ test('the first settings come from the phone, and a frost can be typed on a pad 
   await tap('Change the sign of Temperature');
   await pick('Time', '2026-03-02T19:40');
   await tap('Save');
-  await find('Edit reading 1.020, Mar 2, 2026, 7:40 PM, −2 °C');
+  await find('Edit reading, Mar 2, 2026, 7:40 PM, −2 °C, 1.020, —');
 });

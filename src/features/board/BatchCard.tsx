@@ -34,7 +34,7 @@ export const BatchCard = memo(function BatchCard({ summary, onAddReading }: Prop
   const abv = figures.abv && `${display.percent(figures.abv)} ABV`;
   const warning = figures.warning && WARNINGS[figures.warning];
   const glance = glanceOf(summary, today, display);
-  const spoken = [name, STAGE_NAMES[stage], ...about, gravity, abv, warning, glance];
+  const spoken = [name, ...about, gravity, abv, STAGE_NAMES[stage], glance, warning];
 
   return (
     <View style={styles.card}>

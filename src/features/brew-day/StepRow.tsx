@@ -32,13 +32,13 @@ export function StepRow({ row, isNext, onStamp, onEdit }: Props): ReactElement {
   const display = useDisplay();
   const today = useToday();
   const isCramped = useIsCramped();
-  const { kind, stampedAt, note, isOptional, elapsed, jumpedAhead } = row;
+  const { kind, stampedAt, note, isOptional, elapsed, isOutOfOrder } = row;
   const name = STEP_NAMES[kind];
   const detail = elapsed
     ? `${duration(elapsed.ms)} after ${STEP_NAMES[elapsed.since].toLowerCase()}`
     : isOptional && !stampedAt && 'Optional';
-  const warning = jumpedAhead && `Out of order: before ${STEP_NAMES[jumpedAhead].toLowerCase()}`;
-  const spoken = [stampedAt && display.when(stampedAt), detail, warning, note].filter(Boolean);
+  const warning = isOutOfOrder && 'Out of order';
+  const spoken = [detail, warning, note].filter(Boolean);
 
   return (
     <View style={styles.row}>
@@ -74,7 +74,7 @@ export function StepRow({ row, isNext, onStamp, onEdit }: Props): ReactElement {
           )}
           {warning && (
             <Row style={styles.warning}>
-              <Badge tone="danger" icon={TriangleAlert} label="Out of order" />
+              <Badge tone="danger" icon={TriangleAlert} label={warning} />
             </Row>
           )}
           {!!note && <Text variant="small">{note}</Text>}

@@ -35,12 +35,7 @@ export function LedgerHead({
   const isCramped = useIsCramped();
   const order = isNewestFirst ? 'Newest first' : 'Oldest first';
   return (
-    <Tappable
-      aria-label={order}
-      accessibilityHint="Reverses the order"
-      onPress={onFlip}
-      style={styles.head}
-    >
+    <Tappable accessibilityHint="Reverses the order" onPress={onFlip} style={styles.head}>
       <Row gap="xs" grow>
         <Text variant="caps" color="accentInk">
           {order}
@@ -74,12 +69,14 @@ export function LedgerRow({ reading, previous, onPress }: Props): ReactElement {
   const detail = [takenAt && hasTime(takenAt) && display.time(takenAt), temperature].filter(
     Boolean,
   );
+  const day = takenAt ? display.day(takenAt, today) : display.when(null);
   const spoken = [
-    `Edit reading ${display.gravity(reading)}`,
+    'Edit reading',
+    day,
     marker,
-    previous && `change ${change}`,
-    display.when(takenAt),
-    temperature,
+    ...detail,
+    display.gravityNumber(reading),
+    change,
     correction,
     note,
   ];
@@ -87,7 +84,7 @@ export function LedgerRow({ reading, previous, onPress }: Props): ReactElement {
   const when = (
     <Column grow={!isCramped}>
       <Row wrap style={styles.day}>
-        <Text variant="strong">{takenAt ? display.day(takenAt, today) : display.when(null)}</Text>
+        <Text variant="strong">{day}</Text>
         {marker && <Badge tone="accent" label={marker} />}
       </Row>
       {detail.length > 0 && (
@@ -100,6 +97,7 @@ export function LedgerRow({ reading, previous, onPress }: Props): ReactElement {
 
   return (
     <Tappable aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+      {isCramped && when}
       <Row>
         {!isCramped && when}
         <Text variant="figure">{display.gravityNumber(reading)}</Text>
@@ -110,7 +108,6 @@ export function LedgerRow({ reading, previous, onPress }: Props): ReactElement {
           <Icon glyph={ChevronRight} size={CHEVRON} color="outline" />
         </View>
       </Row>
-      {isCramped && when}
       {correction && (
         <Text variant="small" color="muted" align="right">
           {correction}

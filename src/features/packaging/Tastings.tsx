@@ -27,8 +27,8 @@ export function Tastings({ batch }: { batch: Batch }): ReactElement {
         const day = display.day(tasting.tastedOn);
         const spoken = [
           `Edit tasting of ${day}`,
-          rating && `${rating} of ${TOP_RATING} stars`,
           note,
+          rating && `${rating} of ${TOP_RATING} stars`,
         ];
         return (
           <Tappable

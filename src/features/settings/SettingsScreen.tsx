@@ -1,9 +1,11 @@
 import Constants from 'expo-constants';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
 import type { Settings } from '@/domain/settings';
 import { INSTRUMENT_NAMES, UNKNOWN } from '@/domain/words';
 import { SCHEMA_VERSION } from '@/formats/backup/upgrades';
+import { Icon } from '@/ui/Icon';
 import { Fact, ListRow } from '@/ui/ListRow';
 import { Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -74,9 +76,8 @@ export function SettingsScreen(): ReactElement {
             {...bound('calibration')}
           />
           <ListRow
-            label="Wort factor"
-            detail="For a refractometer"
-            trailing={<Text variant="figure">{number(settings.wortFactor)}</Text>}
+            label={`Wort factor: ${number(settings.wortFactor)}`}
+            trailing={<Icon glyph={Pencil} color="accentInk" />}
             onPress={() => open(<WortFactorSheet />)}
           />
           <Text variant="small" color="muted">

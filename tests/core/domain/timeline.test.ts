@@ -4,9 +4,7 @@ import { aBatch } from '../../support/batches';
 
 const at = (time) => `2026-03-02T${time}+01:00`;
 const warnings = (fields) =>
-  timelineOf(aBatch(fields)).flatMap(({ kind, jumpedAhead }) =>
-    jumpedAhead ? `${kind} before ${jumpedAhead}` : [],
-  );
+  timelineOf(aBatch(fields)).flatMap(({ kind, isOutOfOrder }) => (isOutOfOrder ? kind : []));
 
 test('elapsed time runs from the stamp above, and agrees with the minutes shown', () => {
   const stamps = { mash: at('09:00:50'), sparge: at('10:05:10'), chill: at('12:00:00') };
@@ -22,13 +20,13 @@ test('elapsed time runs from the stamp above, and agrees with the minutes shown'
 
 test('a step stamped before an earlier one is out of order, with no negative time', () => {
   const stamps = { mash: at('10:00:00'), sparge: at('09:00:00') };
-  expect(warnings({ stamps })).toEqual(['sparge before mash']);
+  expect(warnings({ stamps })).toEqual(['sparge']);
   expect(timelineOf(aBatch({ stamps }))[1].elapsed).toBeNull();
 });
 
 test('skipping mash and sparge is out of order for all-grain, and fine for extract', () => {
   const stamps = { boil: at('10:00:00'), chill: at('11:00:00') };
-  expect(warnings({ stamps, method: 'allgrain' })).toEqual(['boil before mash']);
+  expect(warnings({ stamps, method: 'allgrain' })).toEqual(['boil']);
   expect(warnings({ stamps, method: 'extract' })).toEqual([]);
 });
 
