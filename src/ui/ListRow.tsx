@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { ControlRow } from './ControlRow';
 import { type Glyph, Icon } from './Icon';
-import { Tappable } from './Tappable';
 import { Text } from './Text';
-import { Column, Row } from './layout';
+import { Row } from './layout';
 import { space, themed } from './theme';
 
 export interface ListRowProps {
@@ -30,26 +30,16 @@ export function ListRow({
   const styles = useStyles();
   const ink = danger ? 'danger' : disabled ? 'muted' : 'ink';
   return (
-    <Tappable
-      aria-label={label}
-      accessibilityHint={detail}
+    <ControlRow
+      label={label}
+      labelLook={{ variant: 'strong', color: ink }}
+      detail={detail}
+      leading={icon && <Icon glyph={icon} color={danger ? 'danger' : 'accentInk'} />}
+      trailing={trailing}
       disabled={disabled}
       onPress={() => onPress()}
       style={styles.row}
-    >
-      {icon && <Icon glyph={icon} color={danger ? 'danger' : 'accentInk'} />}
-      <Column grow>
-        <Text variant="strong" color={ink}>
-          {label}
-        </Text>
-        {detail && (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        )}
-      </Column>
-      {trailing}
-    </Tappable>
+    />
   );
 }
 
@@ -65,8 +55,6 @@ export function Fact({ label, value }: { label: string; value: string }): ReactE
 
 const useStyles = themed((colors) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: space.lg,
     minHeight: 56,
     paddingVertical: space.sm,

@@ -119,6 +119,7 @@ const useStyles = themed((colors) => ({
     flexBasis: '20%',
     alignItems: 'center',
     paddingVertical: space.sm,
+    paddingHorizontal: 2,
     backgroundColor: colors.surface,
   },
   half: { flexBasis: '40%' },

@@ -3,10 +3,10 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ControlRow } from '../ControlRow';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { Column } from '../layout';
 import { RADIUS, space, themed } from '../theme';
 
 import { Field, type FieldProps } from './Field';
@@ -92,32 +92,23 @@ export function Checkbox({
   onChange,
 }: CheckboxProps): ReactElement {
   return (
-    <Tappable
+    <ControlRow
       role="checkbox"
-      aria-label={label}
-      accessibilityHint={detail}
+      label={label}
+      labelLook={{ variant: checked ? 'strong' : 'body', color: disabled ? 'muted' : 'ink' }}
+      detail={detail}
+      leading={
+        <Icon
+          glyph={checked ? SquareCheck : Square}
+          size={26}
+          color={checked ? 'accentInk' : disabled ? 'rule' : 'outline'}
+        />
+      }
+      trailing={trailing}
       aria-checked={checked}
       disabled={disabled}
       onPress={() => onChange(!checked)}
-      style={useStyles().checkbox}
-    >
-      <Icon
-        glyph={checked ? SquareCheck : Square}
-        size={26}
-        color={checked ? 'accentInk' : disabled ? 'rule' : 'outline'}
-      />
-      <Column grow>
-        <Text variant={checked ? 'strong' : 'body'} color={disabled ? 'muted' : 'ink'}>
-          {label}
-        </Text>
-        {detail && (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        )}
-      </Column>
-      {trailing}
-    </Tappable>
+    />
   );
 }
 
@@ -140,11 +131,5 @@ const useStyles = themed((colors) => ({
     borderColor: colors.accentInk,
     backgroundColor: colors.accentWash,
     boxShadow: `inset 0 0 0 1px ${colors.accentInk}`,
-  },
-  checkbox: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.xs,
   },
 }));

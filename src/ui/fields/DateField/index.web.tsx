@@ -39,7 +39,8 @@ export function DateField({
             colorScheme,
             outlineColor: colors.accentInk,
             fontFamily: typeScale.body.fontFamily,
-            fontSize: typeScale.body.fontSize,
+            // The input cannot wrap, so large text stops at what the screen's width can show.
+            fontSize: `min(${typeScale.body.fontSize}px, ${withTime ? 6 : 10}vw)`,
           }}
         />
       </View>
