@@ -24,6 +24,8 @@ export const RESET_SUMMARIES = `
   CREATE INDEX active_by_name ON summaries (${BY_NAME}) WHERE ${IS_ACTIVE};
   CREATE INDEX stage_by_newest ON summaries (stage, ${NEWEST});
   CREATE INDEX stage_by_name ON summaries (stage, ${BY_NAME});
+  CREATE INDEX all_by_newest ON summaries (${NEWEST});
+  CREATE INDEX figures ON summaries (${BY_NAME}, og, fg, abv, attenuation, tank_from, tank_until);
   CREATE TABLE stage_counts (stage INTEGER PRIMARY KEY, count INTEGER NOT NULL);
   INSERT INTO stage_counts VALUES ${STAGES.map((_, stage) => `(${stage}, 0)`).join()};
   CREATE TRIGGER count_in AFTER INSERT ON summaries BEGIN
@@ -104,9 +106,14 @@ export async function listSummaries(
   page: { offset: number; limit: number },
 ): Promise<Summary[]> {
   const words = (folded(query.search ?? '').match(/\S+/g) ?? []).slice(0, MOST_SEARCH_WORDS);
+  const order = `ORDER BY ${orderOf(query.sort)}`;
+  const matching = `${sourceOf(query)} ${'AND instr(search, ?) '.repeat(words.length)}`;
+  const onPage = `FROM ${matching} ${order} LIMIT ? OFFSET ?`;
   const rows = await db.query<{ id: string; json: string }>(
-    `SELECT id, json FROM ${sourceOf(query)} ${'AND instr(search, ?) '.repeat(words.length)}
-     ORDER BY ${orderOf(query.sort)} LIMIT ? OFFSET ?`,
+    typeof query.sort === 'string'
+      ? `SELECT id, json ${onPage}`
+      : // Figures are ranked in their one narrow index, and only the page's own rows are read.
+        `SELECT id, json FROM summaries WHERE rowid IN (SELECT rowid ${onPage}) ${order}`,
     [...words, page.limit, page.offset],
   );
   return rows.map(({ id, json }) => {

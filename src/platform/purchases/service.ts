@@ -76,9 +76,10 @@ export function createPurchaseService(grant: Grant): PurchaseService {
   // Connecting again is harmless, and mends a connection that the system has dropped.
   const reach = <T>(ask: () => Promise<T>): Promise<T> => withinTimeout(initConnection().then(ask));
 
+  const listProducts = () => reach(() => fetchProducts({ skus: [PRO_PRODUCT_ID], type: 'in-app' }));
+
   const fetchProduct: PurchaseService['fetchProduct'] = async () => {
-    const [product] =
-      (await reach(() => fetchProducts({ skus: [PRO_PRODUCT_ID], type: 'in-app' }))) ?? [];
+    const [product] = (await listProducts()) ?? [];
     if (!product) throw new Error(`The store does not offer ${PRO_PRODUCT_ID}`);
     return { price: product.displayPrice, charges: true };
   };
@@ -106,7 +107,8 @@ export function createPurchaseService(grant: Grant): PurchaseService {
     async restorePurchases() {
       // Only the App Store syncs, and may ask for a sign-in. Google Play is simply asked.
       if (Platform.OS === 'ios') {
-        await withinTimeout(initConnection());
+        // The sign-in has no timeout, so the store must first show that it is there.
+        await listProducts();
         await restorePurchases().catch((error: { code?: ErrorCode }) => {
           if (error.code !== ErrorCode.UserCancelled) throw error;
         });

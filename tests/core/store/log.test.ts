@@ -80,7 +80,14 @@ test('every board list reads an index in order, so its cost does not grow with t
     for (const sort of ['newest', 'name', 'stage']) await log.list({ stage, sort }, PAGE);
   }
   const indexed = [expect.objectContaining({ detail: expect.stringMatching(/USING .*INDEX/) })];
-  expect(plans).toEqual(Array(7).fill(indexed));
+  await log.list({ stage: 'all', sort: 'newest' }, PAGE);
+  expect(plans).toEqual(Array(8).fill(indexed));
+
+  for (const column of ['name', 'og', 'fg', 'abv', 'attenuation', 'days']) {
+    await log.list({ stage: 'all', sort: { column, descending: true, today: '2026-03-20' } }, PAGE);
+    const scans = plans.at(-1).filter(({ detail }) => detail.startsWith('SCAN'));
+    expect(scans).toMatchObject([{ detail: 'SCAN summaries USING COVERING INDEX figures' }]);
+  }
 });
 
 test('a deleted batch is hidden, can come back, and is purged after ten seconds', async () => {
