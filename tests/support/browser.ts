@@ -89,3 +89,12 @@ export async function downloadOf(page, action) {
   const [download] = await Promise.all([page.waitForEvent('download'), action()]);
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
+
+/** Answers "Choose file" with a path, or with `{ name, mimeType, buffer }`. */
+export async function chooseFile(page, file, buttonName = 'Choose file') {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, buttonName).click(),
+  ]);
+  await chooser.setFiles(file);
+}

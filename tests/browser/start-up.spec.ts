@@ -1,0 +1,56 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { button, card, createBatch, expect, test } from '../support/browser';
+
+// Text that is in the source of each part that launch must not pay for.
+const HEAVY = {
+  chart: 'CartesianChart',
+  workbook: 'xl/workbook.xml',
+  zip: 'invalid zip data',
+  xml: 'onopentagname',
+  billing: 'stand-in-store',
+};
+
+/** The source of every function that ran. Each of Metro's modules is one function. */
+function sourcesRun(coverage) {
+  return coverage.flatMap(({ source, functions }) =>
+    functions
+      .map(({ ranges: [whole] }) => whole)
+      .filter(({ count, startOffset }) => count > 0 && startOffset > 0)
+      .map(({ startOffset, endOffset }) => source.slice(startOffset, endOffset)),
+  );
+}
+
+test('no chart, workbook, XML or billing code runs before the first card', async ({ page }) => {
+  await page.goto('/');
+  await createBatch(page, 'Pale');
+  await button(page, 'Back').click();
+
+  // Billing starts on a timer after the first card, so long timers are held from that moment.
+  await page.addInitScript(() => {
+    const schedule = window.setTimeout;
+    window.setTimeout = (work, delay, ...rest) => {
+      const isAfterFirstCard = () => delay >= 500 && document.querySelector('[role=link]');
+      return schedule(() => isAfterFirstCard() || work(...rest), delay);
+    };
+  });
+  const fetched = [];
+  page.on('request', (sent) => fetched.push(sent.url()));
+  await page.coverage.startJSCoverage({ resetOnNavigation: true });
+  await page.goto('/');
+  await expect(card(page, 'Pale')).toBeVisible();
+  const coverage = await page.coverage.stopJSCoverage();
+
+  const mentionedIn = (sources) =>
+    Object.keys(HEAVY).filter((part) => sources.some((source) => source.includes(HEAVY[part])));
+  const ran = sourcesRun(coverage);
+  expect(ran.some((source) => source.includes('No batches yet'))).toBe(true);
+  expect(mentionedIn(ran)).toEqual([]);
+  expect(fetched.filter((url) => url.includes('canvaskit'))).toEqual([]);
+
+  // The marks are still in the build, so the check above could have failed.
+  const folder = 'dist/web/_expo/static/js/web';
+  const built = readdirSync(folder).map((name) => readFileSync(join(folder, name), 'utf8'));
+  expect(mentionedIn(built)).toEqual(Object.keys(HEAVY));
+});
