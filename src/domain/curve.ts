@@ -91,7 +91,7 @@ export function gravityAxis(points: Point[], { settings, number }: Display): Axi
     : valueAxis(points, 4, number);
 }
 
-const DEGREE_STEPS = [1, 2, 3, 4, 5, 10, 15, 20, 30, 50, 100, 200];
+const DEGREE_STEPS = [2, 3, 4, 5, 10, 15, 20, 30, 50, 100, 200];
 
 /** Has as many ticks as the axis that it faces, so that both read off the same ruled lines. */
 export function temperatureAxis(points: Point[], facing: Axis, { number }: Display): Axis {

@@ -146,6 +146,19 @@ test('Compare takes two to four batches, whatever their readings', async ({ page
   await expect(checkbox(page, 'Lone')).toBeChecked();
 });
 
+test('Compare tells namesakes apart, and says when there is nothing to draw', async ({ page }) => {
+  await openWithPro(
+    page,
+    ['2025-11-05', '2026-02-01'].map((brewedOn) => aBatch({ brewedOn })),
+  );
+  await chooseFromMenu(page, 'Compare');
+  for (const index of [0, 1]) await checkbox(page, 'Kitchen Pale').nth(index).click();
+  await button(page, 'Compare 2 batches').click();
+  await expect(page.getByText('there are no curves to overlay')).toBeVisible();
+  for (const day of ['5 Nov 2025', '1 Feb 2026'])
+    await expect(shown(page, `Kitchen Pale (${day})`)).toBeVisible();
+});
+
 test("a batch's own curve is free, and only a chart fetches the engine", async ({ page }) => {
   const engine = [];
   page.on(

@@ -1,11 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
+import type { Batch } from '@/domain/batch';
+import type { Display } from '@/domain/display';
+import { figuresOf } from '@/domain/figures';
 import { Button } from '@/ui/Button';
 import { Footer, Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { ErrorState, Loading } from '@/ui/states';
 
 import { BatchPicker } from '../board/BatchPicker';
+import { useDisplay } from '../log/DisplayProvider';
 import { useBatches } from '../log/queries';
 
 import { Overlay } from './Overlay';
@@ -14,8 +18,19 @@ import { SideBySide } from './SideBySide';
 const FEWEST = 2;
 const MOST = 4;
 
+/** Brew again keeps a batch's name, so namesakes are told apart by their brew dates. */
+function namedApart(batches: Batch[], display: Display): Batch[] {
+  return batches.map((batch) => {
+    const hasNamesake = batches.some(({ id, name }) => name === batch.name && id !== batch.id);
+    const brewDate = hasNamesake && figuresOf(batch).brewDate;
+    return brewDate ? { ...batch, name: `${batch.name} (${display.day(brewDate)})` } : batch;
+  });
+}
+
 function Comparison({ ids, onChange }: { ids: string[]; onChange(): void }): ReactElement {
-  const { data: batches, error, refetch } = useBatches(ids);
+  const display = useDisplay();
+  const { data, error, refetch } = useBatches(ids);
+  const batches = useMemo(() => data && namedApart(data, display), [data, display]);
   return (
     <Page footer={<Button label="Change batches" kind="secondary" onPress={onChange} />}>
       {error ? (

@@ -6,10 +6,10 @@ import type { Display } from '@/domain/display';
 import { counted } from '@/domain/words';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
-import { space } from '@/ui/theme';
 import { Chart, type ChartProps } from '@/ui/chart/Chart';
 import { PENS } from '@/ui/chart/pens';
 import { Card } from '@/ui/layout';
+import { space } from '@/ui/theme';
 
 import { gravityTitle, spokenGravity } from '../gravity/curve-words';
 import { useDisplay } from '../log/DisplayProvider';

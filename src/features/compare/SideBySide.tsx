@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import type { Batch } from '@/domain/batch';
 import { figuresOf, warningsOf } from '@/domain/figures';
 import { METHOD_NAMES, UNKNOWN } from '@/domain/words';
-import { Fact } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
 import { Swatch } from '@/ui/chart/Swatch';
 import { PENS } from '@/ui/chart/pens';
@@ -69,7 +68,14 @@ export function SideBySide({ batches }: { batches: Batch[] }): ReactElement {
             <Column gap="sm" style={!isCramped && styles.columns}>
               {values.map((value, index) =>
                 isCramped ? (
-                  <Fact key={index} label={batches[index]!.name} value={value ?? UNKNOWN} />
+                  <Row key={index}>
+                    <Column grow>
+                      <Text variant="small" color="muted" numberOfLines={2}>
+                        {batches[index]?.name}
+                      </Text>
+                    </Column>
+                    <Text variant="smallStrong">{value ?? UNKNOWN}</Text>
+                  </Row>
                 ) : (
                   <Column key={index} grow>
                     <Text variant={isFigure ? 'heading' : 'small'}>{value ?? UNKNOWN}</Text>

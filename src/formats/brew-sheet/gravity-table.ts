@@ -12,7 +12,7 @@ const MOST_COLUMNS = 3;
 const MOST_NOTE_LINES = 4;
 
 /** All the readings if they fit. Otherwise OG, FG, the first, the last and an even sample. */
-export function readingsOnSheet(batch: Batch): Reading[] {
+function readingsOnSheet(batch: Batch): Reading[] {
   const ledger = ledgerOf(batch);
   const room = MOST_ROWS * MOST_COLUMNS;
   if (ledger.length <= room) return ledger;

@@ -8,7 +8,7 @@ import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { Column, Row } from '../layout';
 import { Loading } from '../states';
-import { useColors } from '../theme';
+import { space, useColors } from '../theme';
 
 import { LazyPlot } from './LazyPlot';
 import { Swatch } from './Swatch';
@@ -104,14 +104,14 @@ export function Chart({
           {across.title}
         </Text>
         {hasLegend && (
-          <Row wrap gap="lg" style={styles.legend}>
+          <View style={styles.legend}>
             {series.map(({ label, pen }) => (
               <Row key={pen.mark} style={styles.entry}>
                 <Swatch pen={pen} />
                 <Text variant="small">{label}</Text>
               </Row>
             ))}
-          </Row>
+          </View>
         )}
       </Column>
     </View>
@@ -122,6 +122,6 @@ const styles = StyleSheet.create({
   // The engine's gesture layer would otherwise stop the page from scrolling under a finger.
   inert: { pointerEvents: 'none' },
   frame: { flexDirection: 'row' },
-  legend: { rowGap: 2 },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, rowGap: space.xs },
   entry: { maxWidth: '100%' },
 });
