@@ -6,7 +6,8 @@ import type { Day } from '@/domain/time';
 
 import { outlineOf } from '../backup/outline';
 import { checkFileSize } from '../limits';
-import { contentsOf, readWorkbook } from '../workbook/read';
+import { openArchive } from '../workbook/archive';
+import { readWorkbook } from '../workbook/read';
 
 import { openBeerXml } from './beerxml';
 import { openBrewfather } from './brewfather';
@@ -45,23 +46,23 @@ function textOf(bytes: Uint8Array, kind: 'table' | 'json'): string {
 }
 
 async function openZip(bytes: Uint8Array, name: string, progress: Progress): Promise<Source> {
-  const contents = contentsOf(bytes);
-  if (contents.has('word/document.xml')) throw seemsToBe('a Word document');
-  if (!contents.has('xl/workbook.xml')) {
+  const archive = openArchive(bytes);
+  if (archive.has('word/document.xml')) throw seemsToBe('a Word document');
+  if (!archive.has('xl/workbook.xml')) {
     const isSpreadsheet = ['content.xml', 'xl/workbook.bin', 'Index/Document.iwa'].some((path) =>
-      contents.has(path),
+      archive.has(path),
     );
     throw isSpreadsheet
       ? seemsToBe('an OpenDocument, Numbers or .xlsb file', SAVE_AS_XLSX)
       : seemsToBe('a zip archive', 'Unpack it first.');
   }
-  const sheets = (await readWorkbook(bytes, progress)).filter(({ rows }) => rows.length > 0);
+  const sheets = (await readWorkbook(archive, progress)).filter(({ rows }) => rows.length > 0);
   if (sheets.length === 0) throw new Refusal('This workbook is empty.');
   // "Sheet1" is no name for a batch.
   const isUntitled = /^(sheet|tabelle|blad|data|readings|log) ?\d*$/i;
   const [only] = sheets;
   if (only && sheets.length === 1 && isUntitled.test(only.name)) only.name = name;
-  return openTables(sheets, false);
+  return openTables(sheets);
 }
 
 async function openJson(bytes: Uint8Array, progress: Progress): Promise<Source> {
@@ -109,10 +110,10 @@ export async function openFile(
   if (/^(\{\s*["}]|\[\s*[[{"\]\d]|\/\/.*\s*\{)/.test(start)) return openJson(bytes, progress);
   if (/[\0-\x08]{2}/.test(head)) throw seemsToBe('a file of data that is not text');
 
-  const rows = await readDelimited(textOf(bytes, 'table'), progress);
+  const { rows, separator } = await readDelimited(textOf(bytes, 'table'), progress);
   if (rows.length === 0) throw new Refusal(`This file is empty. ${WHAT_WE_READ}`);
   if (!rows.some(({ cells }) => cells.length > 1)) throw seemsToBe('plain text, with no columns');
-  return openTables([{ name, rows }], true);
+  return openTables([{ name, rows, separator }]);
 }
 
 /** Reads an opened file with the brewer's choices. It writes nothing. */

@@ -1,17 +1,18 @@
-import { unzipSync } from 'fflate';
-
 import { partOf, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 
 import { checkFileSize } from '../limits';
 import { decoded, walkXml } from '../xml';
 
+import { type Archive, damaged } from './archive';
 import { clockOfSerial, columnIndex, unescapeCellText } from './cells';
 
 /** A sheet's rows that hold something. Numbers have a point, and dates and times are ISO text. */
 export interface Sheet {
   name: string;
   rows: { number: number; cells: string[] }[];
+  /** Only for a sheet of separated text, in which a value can spill into the next cell. */
+  separator?: string;
 }
 
 type Shown = 'number' | 'day' | 'clock' | 'percent';
@@ -24,23 +25,6 @@ const DAYS_FROM_1900_TO_1904 = 1462;
 
 export const tooWide = (): Refusal =>
   new Refusal(`This table has more than ${COLUMN_LIMIT} columns, which is the most that we read.`);
-const damaged = (): Refusal =>
-  new Refusal('This workbook is damaged or incomplete. Save or send it again.');
-
-function unzipped(...args: Parameters<typeof unzipSync>): ReturnType<typeof unzipSync> {
-  try {
-    return unzipSync(...args);
-  } catch {
-    throw damaged();
-  }
-}
-
-/** The unpacked size of each file in an archive, without unpacking any. */
-export function contentsOf(zip: Uint8Array): Map<string, number> {
-  const sizes = new Map<string, number>();
-  unzipped(zip, { filter: ({ name, originalSize }) => !sizes.set(name, originalSize) });
-  return sizes;
-}
 
 function shownAs(formatId: number, code?: string): Shown {
   if (code === undefined) {
@@ -129,17 +113,13 @@ async function readRows(
 }
 
 /** Reads the values of an .xlsx file. A formula gives the result that was saved with it. */
-export async function readWorkbook(zip: Uint8Array, progress: Progress): Promise<Sheet[]> {
-  const sizes = contentsOf(zip);
-  const total = [...sizes.values()].reduce((sum, size) => sum + size, 0);
+export async function readWorkbook(archive: Archive, progress: Progress): Promise<Sheet[]> {
+  const total = archive.unpackedSize;
   checkFileSize(total, 'Unpacked, this workbook');
 
   let done = 0;
   const walk: Walk = async (path, visitor) => {
-    // Each part is read once, so the limit on the whole also limits the work.
-    const bytes =
-      sizes.delete(path) && unzipped(zip, { filter: ({ name }) => name === path })[path];
-    if (!bytes) throw damaged();
+    const bytes = archive.take(path);
     const part = partOf(progress, done / total, (done += bytes.length) / total);
     if ((await walkXml(new TextDecoder().decode(bytes), visitor, part)).length) throw damaged();
   };

@@ -15,7 +15,7 @@ export interface SheetColumn<Row> {
 interface Workbook {
   /** Starts a sheet, and gives the function that adds a row to it. */
   sheet<Row>(name: string, columns: SheetColumn<Row>[]): (row: Row) => void;
-  finish(): Uint8Array;
+  finish(): Promise<Uint8Array>;
 }
 
 /** The most that Excel opens. Further rows go on to a further sheet. */
@@ -47,10 +47,14 @@ function joined(chunks: Uint8Array[]): Uint8Array {
 
 /** An .xlsx file that is packed as its rows come, on plain bytes and on the calling thread. */
 export function newWorkbook(): Workbook {
-  const chunks: Uint8Array[] = [];
-  const zip = new Zip((error, chunk) => {
-    if (error) throw error;
-    chunks.push(chunk);
+  const zip = new Zip();
+  const packed = new Promise<Uint8Array>((resolve, reject) => {
+    const chunks: Uint8Array[] = [];
+    zip.ondata = (error, chunk, isLast) => {
+      if (error) return reject(error);
+      chunks.push(chunk);
+      if (isLast) resolve(joined(chunks));
+    };
   });
   const sheets: { name: string; part: ZipDeflate; unpacked: string; rows: number }[] = [];
 
@@ -93,7 +97,7 @@ export function newWorkbook(): Workbook {
         newPart(path).push(strToU8(xml), true);
       }
       zip.end();
-      return joined(chunks);
+      return packed;
     },
   };
 }

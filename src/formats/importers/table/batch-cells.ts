@@ -5,7 +5,7 @@ import { newDraft, setTarget } from '../draft';
 import type { Inquiry } from '../inquiry';
 import type { Draft } from '../types';
 
-import { type Cells, textOf } from './cells';
+import type { Cells } from './cells';
 import type { Field } from './fields';
 import type { Row } from './tables';
 
@@ -34,9 +34,9 @@ export interface BatchCells {
 /** The text of every column that is read as notes. One with another title keeps its title. */
 export function notesIn(cells: Cells, field: 'note' | 'notes', rows: Row[]): string[] {
   return cells.columns.flatMap((column) => {
-    const text = column.field === field ? textOf(column, rows) : '';
-    if (!text) return [];
-    return column.fields.has('notes') ? text : `${column.title}: ${text}`;
+    if (column.field !== field) return [];
+    const texts = [...new Set(rows.flatMap((row) => row.cells[column.index] || []))];
+    return column.fields.has('notes') ? texts : texts.map((text) => `${column.title}: ${text}`);
   });
 }
 
@@ -96,7 +96,7 @@ export function draftOf(name: string, batch: BatchCells): Draft {
   const { cells, rows, isOurs } = batch;
   const draft = newDraft(name);
   const { notes } = draft;
-  notes.push(...notesIn(cells, 'notes', rows), ...rows.flatMap(({ unread }) => unread ?? []));
+  notes.push(...notesIn(cells, 'notes', rows));
 
   const number = cells.text('number', rows);
   if (isOurs && /^[\w-]{1,64}$/.test(number)) draft.id = number;

@@ -117,7 +117,9 @@ export class Cells {
   }
 
   readonly og = this.gravity('og', wortParser);
-  readonly targetOg = this.gravity('targetOg', wortParser);
+  /** For our own files, in which an OG of 1.000 or less is what the brewer read. */
+  readonly anyOg = this.gravity('og', gravityParser);
+  readonly targetOg = this.gravity('targetOg', gravityParser);
   readonly fg = this.gravity('fg', gravityParser);
   readonly sg = this.gravity('sg', gravityParser);
   readonly temperature = this.reader('temperature', (column) =>
@@ -144,6 +146,6 @@ export class Cells {
 
 const notATime: Parser<never> = () => new Unreadable('is not a time of day');
 
-export function textOf({ index }: Column, rows: Row[]): string {
+function textOf({ index }: Column, rows: Row[]): string {
   return rows.find(({ cells }) => cells[index])?.cells[index] ?? '';
 }

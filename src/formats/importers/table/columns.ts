@@ -1,5 +1,5 @@
 import { type Inquiry, Unreadable } from '../inquiry';
-import { isTimeOfDay } from '../values/dates';
+import { isTimeOfDay, offsetIn } from '../values/dates';
 import { quantityIn } from '../values/numbers';
 import { parseMethod, wordKey } from '../values/words';
 
@@ -43,12 +43,13 @@ function suits({ subject, values, unit, qualifier }: Unmapped, field: Field): bo
   if (field === 'timeOfDay' || field === 'takenAt') {
     return (field === 'timeOfDay') === mostly(values, isTimeOfDay);
   }
+  if (field === 'zone') return values.every(offsetIn);
   if (field === 'primingSugar') return Boolean(unit ?? quantityIn(values[0] ?? '')?.unit);
   return true;
 }
 
 /** Gives each field to the likeliest of the columns that the brewer has not mapped. */
-function guessFields(columns: Unmapped[], isOurs: boolean): void {
+function guessFields(columns: Unmapped[], { isOurs, rows }: Table): void {
   const has = (field: Field): boolean => columns.some((column) => column.field === field);
   const assign = (field: Field, titledAs: Field = field): void => {
     const rankOf = ({ fields, qualifier, values }: Unmapped): number =>
@@ -63,10 +64,10 @@ function guessFields(columns: Unmapped[], isOurs: boolean): void {
   assign('targetOg', 'og');
   assign('og');
   assign('fg');
-  // Beside an FG and no reading dates of its own, "SG" is the starting gravity.
-  const names = columns.find(({ fields }) => fields.has('name'))?.values.length;
-  const finals = columns.find(({ field }) => field === 'fg')?.values.length ?? 0;
-  if (has('fg') && !isOurs && (names !== undefined || finals > 1)) assign('og', 'sg');
+  // Where each row has an FG and a name of its own, "SG" is the starting gravity.
+  const label = columns.find(({ fields }) => fields.has('name'));
+  const distinct = (label ?? columns.find(({ field }) => field === 'fg'))?.values.length ?? 0;
+  if (has('fg') && !isOurs && distinct * 2 > rows.length) assign('og', 'sg');
   assign('sg');
   const ofReadings = has('sg');
   for (const field of OFFERED_FIELDS) {
@@ -115,7 +116,7 @@ export function columnsOf(table: Table, tableIndex: number, { choices }: Inquiry
       chosen && optionsFor({ ...heading, field: chosen }).includes(chosen) ? chosen : undefined;
     return { ...heading, key, index, field, values: values[index] ?? [] };
   });
-  guessFields(columns, table.isOurs);
+  guessFields(columns, table);
   return columns as Column[];
 }
 

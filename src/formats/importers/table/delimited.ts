@@ -5,7 +5,7 @@ import { Refusal } from '@/domain/refusal';
 
 import { COLUMN_LIMIT, type Sheet, tooWide } from '../../workbook/read';
 
-import { titleRowOf } from './tables';
+import { titleRowOf } from './titles';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
@@ -26,7 +26,10 @@ function separatorOf(text: string, newline: Newline): string {
 }
 
 /** Reads CSV or TSV. Rows are numbered as a spreadsheet would show them. */
-export async function readDelimited(text: string, progress: Progress): Promise<Sheet['rows']> {
+export async function readDelimited(
+  text: string,
+  progress: Progress,
+): Promise<Omit<Sheet, 'name'>> {
   const newline = /\r\n|\n|\r/.exec(text)?.[0] === '\r' ? '\r' : '\n';
   const delimiter = separatorOf(text, newline);
   // Papa takes a quote for text when a space comes between it and the separator.
@@ -57,5 +60,5 @@ export async function readDelimited(text: string, progress: Progress): Promise<S
     at = isLast ? snug.length : at + meta.cursor;
     await progress(at / snug.length);
   }
-  return rows;
+  return { rows, separator: delimiter };
 }

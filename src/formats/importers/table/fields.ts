@@ -41,7 +41,7 @@ const FIELDS = {
     'reading time, timepoint, reading date, date time, date and time, timestamp, date, when, taken at, taken, created on, created at, logged at, datum, datum uhrzeit, datum zeit, datum tijd, zeitpunkt, zeitstempel, messdatum, meetdatum, time, zeit, tijdstip, tijd, day, tag, dag',
   ],
   timeOfDay: ['Reading time of day', 'time, time of day, uhrzeit, zeit, tijd, tijdstip'],
-  zone: ['Time zone', 'time zone, offset'],
+  zone: ['Time zone', 'time zone'],
   sg: [
     'Reading gravity',
     'sg, gravity, specific gravity, gravity reading, sg reading, current gravity, current sg, grav, reading, density, dichte, extrakt, messwert, soortelijk gewicht, dichtheid, densiteit, meting',

@@ -6,7 +6,6 @@ import { UNNAMED } from '../draft';
 import type { Inquiry } from '../inquiry';
 
 import type { Cells } from './cells';
-import { GRAVITY_FIELDS } from './fields';
 import { brewsAmong, type Entry, entryOf, isNewestFirst } from './readings';
 import type { Row, Table } from './tables';
 
@@ -21,110 +20,100 @@ export interface Group {
   isOurs: boolean;
 }
 
-/** A year or a footnote on a line of its own. */
-const CAPTION = /^((19|20)\d\d$|[#*]\s|\*|```)/;
+/** What a row says of the batch that it belongs to. */
+type Label = Record<'sheet' | 'name' | 'number' | 'brewedOn', string>;
 
-/**
- * Whether a separator inside a value has pushed the row's cells into the wrong columns, as an
- * unquoted "1,050" does. Extra cells after a last column of notes are only more of the note.
- */
-function isShifted({ cells: texts }: Row, { width }: Table, { columns }: Cells): boolean {
-  const isSplitGravity = columns.some(
-    ({ field, index }) =>
-      GRAVITY_FIELDS.includes(field) &&
-      /^[01]$/.test(texts[index] ?? '') &&
-      /^(0|99|1[0-9])\d{1,3}$/.test(texts[index + 1] ?? '') &&
-      (texts[index + 1]?.length ?? 0) > 2,
+const SHIFTED =
+  'A separator inside a value has split it over two cells. Put quotation marks around that value, or save the file as .xlsx.';
+
+function labelOf(row: Row, cells: Cells): Label {
+  const [name = '', number = '', brewedOn = ''] = (['name', 'number', 'brewedOn'] as const).map(
+    (field) => cells.text(field, [row]),
   );
-  const spills = texts.length > width && texts.slice(width).some(Boolean);
-  const endsInNotes =
-    columns[width - 1]?.fields.has('notes') && !/^[\d.]+$/.test(texts[width - 1] ?? '');
-  return isSplitGravity || (spills && !endsInNotes);
+  return { sheet: row.sheet, name, number, brewedOn };
+}
+
+/** What is written once, or merged over a batch's rows, holds for the rows below. */
+function carriedDown(own: Label, above?: Label): Label {
+  const parts = ['sheet', 'name', 'number', 'brewedOn'] as const;
+  return above && parts.every((part) => !own[part] || own[part] === above[part]) ? above : own;
+}
+
+function newGroup({ name, number }: Label, unnamed: string, cells: Cells, isOurs: boolean): Group {
+  const shown = name.trim() ? name : number ? `Batch ${number}` : unnamed;
+  const keys = [...(number ? [`#${number}`] : []), ...(isOurs ? [] : [`=${folded(shown)}`])];
+  return { name: shown, keys, rows: [], entries: [], cells, isOurs };
+}
+
+/** A row without a name and a date is more likely a sum or a remark than a record. */
+function isStray(row: Row, label: Label, cells: Cells, inquiry: Inquiry): boolean {
+  const isExpected = cells.has(cells.has('sg') ? 'takenAt' : 'name');
+  if (!isExpected || label.name || label.number || label.brewedOn || cells.text('takenAt', [row]))
+    return false;
+  inquiry.report(row.place, 'Left out: it has no name and no date.');
+  return true;
+}
+
+async function batchRows(
+  { rows, isOurs }: Table,
+  cells: Cells,
+  inquiry: Inquiry,
+  progress: Progress,
+): Promise<Group[]> {
+  const groups: Group[] = [];
+  await eachPaced(rows, progress, (row) => {
+    const label = labelOf(row, cells);
+    if (isStray(row, label, cells, inquiry)) return;
+    const group = newGroup(label, UNNAMED, cells, isOurs);
+    groups.push(group);
+    if (!row.isShifted) return void group.rows.push(row);
+    // No cell can be trusted to be in its column, so the batch keeps the whole row as a note.
+    inquiry.report(row.place, SHIFTED);
+    group.entries.push({ row, note: row.cells.join(', ') });
+  });
+  return groups;
+}
+
+async function readingRows(
+  { rows, isOurs }: Table,
+  cells: Cells,
+  inquiry: Inquiry,
+  progress: Progress,
+): Promise<Group[]> {
+  const byLabel = new Map<string, Group>();
+  let label: Label | undefined;
+  await eachPaced(rows, progress, (row) => {
+    if (row.isShifted) return inquiry.report(row.place, SHIFTED);
+    const own = labelOf(row, cells);
+    if (isStray(row, own, cells, inquiry)) return;
+    label = isOurs ? own : carriedDown(own, label);
+    const { sheet, name, number, brewedOn } = label;
+    const key =
+      isOurs && number
+        ? number
+        : `${(name || (number ? '' : sheet)).toLowerCase()}\n${number}\n${brewedOn}`;
+    const group = byLabel.get(key) ?? newGroup(label, sheet || UNNAMED, cells, isOurs);
+    byLabel.set(key, group);
+    group.entries.push(entryOf(row, cells, inquiry));
+  });
+
+  const groups = [...byLabel.values()];
+  const isBackwards = !isOurs && isNewestFirst(groups.map(({ entries }) => entries));
+  // Without a name column the file is one log, however long its gaps.
+  const mayRepeat = !isOurs && cells.has('name');
+  return groups.flatMap((group) => {
+    if (isBackwards) group.entries.reverse();
+    const brews = mayRepeat ? brewsAmong(group.entries) : [group.entries];
+    return brews.map((entries) => ({ ...group, entries, rows: entries.map(({ row }) => row) }));
+  });
 }
 
 /** Gathers a table's rows into batches: one for each row, or one for each run of readings. */
-export async function groupsOf(
+export function groupsOf(
   table: Table,
   cells: Cells,
   inquiry: Inquiry,
   progress: Progress,
 ): Promise<Group[]> {
-  const { isOurs } = table;
-  const ofReadings = cells.has('sg');
-  const groups = new Map<string, Group>();
-  let previous = { sheet: '', name: '', number: '', brewedOn: '' };
-
-  await eachPaced(table.rows, progress, (given, index) => {
-    const row = table.isText && isShifted(given, table, cells) ? unshifted(given) : given;
-    if (!row) return;
-    const text = (field: Parameters<Cells['text']>[0]): string => cells.text(field, [row]);
-    let own = {
-      sheet: row.sheet,
-      name: text('name'),
-      number: text('number'),
-      brewedOn: text('brewedOn'),
-    };
-    const filled = row.cells.filter(Boolean);
-    if (!isOurs && row === given && filled.length === 1 && CAPTION.test(filled[0] ?? '')) return;
-
-    const isNamed = Boolean(own.name || own.number);
-    const hasLabels = cells.has(ofReadings ? 'takenAt' : 'name');
-    if (!isNamed && hasLabels && !own.brewedOn && !text('takenAt')) {
-      return inquiry.report(row.place, 'Left out: it has no name and no date.');
-    }
-    // A name that is written once, or merged over its rows, holds for the rows below.
-    if (ofReadings && previous.sheet === row.sheet && (!isNamed || own.name === previous.name)) {
-      const { name, number, brewedOn } = previous;
-      own = {
-        sheet: row.sheet,
-        name: own.name || (own.number ? '' : name),
-        number: own.number || number,
-        brewedOn: own.brewedOn || brewedOn,
-      };
-    }
-    previous = own;
-
-    const fallback = own.number ? `Batch ${own.number}` : ofReadings ? row.sheet : UNNAMED;
-    const name = own.name.trim() ? own.name : fallback;
-    const identity =
-      isOurs && own.number ? own.number : `${name.toLowerCase()}\n${own.number}\n${own.brewedOn}`;
-    const key = ofReadings ? identity : String(index);
-    let group = groups.get(key);
-    if (!group) {
-      const keys = [own.number && `#${own.number}`, !isOurs && `=${folded(name)}`].flatMap(
-        (one) => one || [],
-      );
-      group = { name, keys, rows: [], entries: [], cells, isOurs };
-      groups.set(key, group);
-    }
-    group.rows.push(row);
-    if (ofReadings) group.entries.push(entryOf(row, cells, inquiry));
-  });
-
-  /** A shifted row gives no reading. Its batch is kept, with the whole row as a note. */
-  function unshifted(row: Row): Row | undefined {
-    const reason =
-      'A separator inside a value has split it over two cells. Put quotation marks around that value, or save the file as .xlsx.';
-    inquiry.report(row.place, reason);
-    if (ofReadings) return undefined;
-    const name = cells.text('name', [row]) || UNNAMED;
-    return {
-      ...row,
-      cells: cells.columns.map(({ field }) => (field === 'name' ? name : '')),
-      unread: row.cells.join(', '),
-    };
-  }
-
-  const all = [...groups.values()];
-  if (!ofReadings || isOurs) return all;
-  const isBackwards = isNewestFirst(all.map(({ entries }) => entries));
-  // Without a name column the file is one log, however long its gaps.
-  const brewsOf = cells.has('name') ? brewsAmong : (entries: Entry[]) => [entries];
-  return all.flatMap((group) =>
-    brewsOf(isBackwards ? group.entries.reverse() : group.entries).map((entries) => ({
-      ...group,
-      entries,
-      rows: entries.map(({ row }) => row),
-    })),
-  );
+  return (cells.has('sg') ? readingRows : batchRows)(table, cells, inquiry, progress);
 }

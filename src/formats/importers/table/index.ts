@@ -98,12 +98,18 @@ function ownerOf(draft: Draft, namesakes: Draft[] = []): Draft | undefined {
     );
 }
 
-function addMarkers(draft: Draft, { cells, rows }: Group): void {
+function addMarkers(draft: Draft, { cells, rows, isOurs }: Group, inquiry: Inquiry): void {
+  // Our own file has no OG where the first reading was a late one from a refractometer.
+  const lacksOg = isOurs && cells.has('og') && !cells.text('og', rows);
+  if (lacksOg && draft.readings[0]?.role === 'none') {
+    const reason = 'The file gives no OG, so the first reading will count as it. Add the true OG.';
+    inquiry.report(quoted(draft.name), reason);
+  }
   const titled = (pattern: RegExp): boolean =>
     cells.columns.some(({ title }) => pattern.test(title));
   const isBeerSmith = titled(/^measured[ _]?[of]g\b/i) && titled(/^meas(?!ured)/i);
   for (const role of ['og', 'fg'] as const) {
-    const gravity = cells[role](rows, draft.notes);
+    const gravity = cells[role === 'og' && isOurs ? 'anyOg' : role](rows, draft.notes);
     if (gravity)
       markGravity(draft, role, gravity, isBeerSmith ? doubtOfBeerSmith(role, gravity) : undefined);
   }
@@ -133,14 +139,14 @@ async function draftsOf(groups: Group[], inquiry: Inquiry, progress: Progress): 
   await eachPaced(
     found,
     () => progress(1),
-    ({ draft, group }) => addMarkers(draft, group),
+    ({ draft, group }) => addMarkers(draft, group, inquiry),
   );
   return [...new Set(found.map(({ draft }) => draft))];
 }
 
 /** Reads the sheets of a workbook, or the one that a CSV is. A sheet's name can name its batch. */
-export function openTables(sheets: Sheet[], isText: boolean): Source {
-  const { tables, problems } = tablesIn(sheets, isText);
+export function openTables(sheets: Sheet[]): Source {
+  const { tables, problems } = tablesIn(sheets);
   return {
     kind: 'Spreadsheet',
     async read(inquiry, progress) {

@@ -78,7 +78,7 @@ export function gravityUnitOf(column: Column, others: Column[], inquiry: Inquiry
   const couldBePlato = family.every(
     (one) => middleOf(bareOf(one)) <= PLATO_AT_MOST && one.unit !== 'Bx',
   );
-  return ask(inquiry, 'gravity', column, couldBePlato && !besideSg && scale ? 'P' : undefined);
+  return ask(inquiry, 'gravity', column, couldBePlato && !besideSg ? 'P' : undefined);
 }
 
 export function temperatureUnitOf(column: Column, inquiry: Inquiry): Answer<'temperature'> {

@@ -68,7 +68,7 @@ export function quantityIn(cell: string): Quantity | undefined {
 export function scaleOf({ value, decimals, unit }: Quantity): 'SG' | 'other' | undefined {
   if (unit) return unit === 'SG' ? 'SG' : 'other';
   if (value >= 900 && value < 2000) return 'SG';
-  if (value >= 0.9 && value < 1.3) return decimals >= 3 ? 'SG' : undefined;
+  if (value >= 0.9 && value < 1.3) return decimals >= 2 ? 'SG' : undefined;
   return value === 0 || (decimals >= 3 && value < 2 && value > 1) ? undefined : 'other';
 }
 
@@ -90,7 +90,7 @@ export function gravityParser(columnUnit: GravityUnit): Parser<Gravity> {
     } else if (unit !== 'P') {
       const why = unit === 'Bx' ? 'is in Brix, which alcohol distorts' : 'is not a gravity';
       return new Unreadable(why);
-    } else if (!quantity.unit && decimals === 3 && isWithin(value, SG_RANGE)) {
+    } else if (!quantity.unit && (decimals === 2 || decimals === 3) && isWithin(value, SG_RANGE)) {
       return new Unreadable('looks like SG, but its column is in Plato');
     } else if (isWithin(value, PLATO_RANGE)) {
       gravity = { sg: toStored(text, 'P'), sgTyped: typedAs(quantity, 'P') };

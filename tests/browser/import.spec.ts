@@ -1,0 +1,75 @@
+import { expectAccessible } from '../support/accessibility';
+import {
+  button,
+  card,
+  checkbox,
+  chooseFromMenu,
+  createBatch,
+  expect,
+  heading,
+  radio,
+  sheet,
+  shown,
+  test,
+} from '../support/browser';
+
+test.use({ viewport: { width: 320, height: 1400 } });
+
+async function choose(page, name, text) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose file').click(),
+  ]);
+  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
+}
+
+const BEERSMITH_TABLE = `Name,Date,Measured OG,At bottling,Meas Pre-Boil Gravity
+Harvest Bitter,06/05/2019,1.046,1.011,1.036
+Smoked Bock,02/11/2019,1.071,lost,1.055`;
+
+test('a spreadsheet is corrected, imported, found in the archive and undone', async ({ page }) => {
+  await page.goto('/');
+  await chooseFromMenu(page, 'Import');
+  await choose(page, 'brews.csv', BEERSMITH_TABLE);
+
+  await expect(button(page, 'Answer to go on')).toBeDisabled();
+  await radio(page, 'Day first').click();
+  await button(page, 'At bottling: Batch notes').click();
+  await button(sheet(page), 'FG').click();
+  await expect(shown(page, '“lost” is not a gravity.')).toBeVisible();
+  await expect(checkbox(page, 'Harvest Bitter: OG 1.046')).not.toBeChecked();
+  await checkbox(page, 'Harvest Bitter: OG 1.046').click();
+  await expect(page.getByText('4.6%')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Import').click();
+
+  await expect(shown(page, 'Imported 2 batches, 3 readings')).toBeVisible();
+  await expect(shown(page, '2 finished batches from the import went to Archived.')).toBeVisible();
+  await button(page, 'Show archived').click();
+  await expect(card(page, 'Harvest Bitter')).toContainText(/6 May 2019.*4\.6%/s);
+  await button(page, 'Undo').click();
+  await expect(heading(page, 'No batches yet')).toBeVisible();
+});
+
+test('a hydrometer’s log goes into an existing batch', async ({ page }) => {
+  await page.goto('/');
+  await createBatch(page, 'Mead');
+  await button(page, 'Back').click();
+  await chooseFromMenu(page, 'Import');
+
+  await choose(page, 'backup.csv', '{"schemaVersion":1,"batches":[]}');
+  await expect(button(page, 'Go to Restore')).toBeVisible();
+  await expectAccessible(page);
+
+  await choose(
+    page,
+    'red.csv',
+    'Timepoint,SG\n12/31/2024 15:42:49,1.001\n12/14/2024 19:50:21,1.084',
+  );
+  await button(page, 'Add to an existing batch').click();
+  await checkbox(page, 'Mead').click();
+  await expect(shown(page, 'Adds to 1 batch of yours')).toBeVisible();
+  await button(page, 'Import').click();
+  await expect(card(page, 'Mead')).toContainText('1.001');
+  await expect(card(page, 'red')).toHaveCount(0);
+});
