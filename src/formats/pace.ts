@@ -1,4 +1,4 @@
-import type { Progress } from '@/domain/progress';
+import { partOf, type Progress } from '@/domain/progress';
 
 const ITEMS_BETWEEN_REPORTS = 50;
 
@@ -12,4 +12,9 @@ export async function eachPaced<Item>(
     visit(item, index);
     if (index % ITEMS_BETWEEN_REPORTS === 0) await progress(index / items.length);
   }
+}
+
+/** The progress of one of `count` equal parts. */
+export function nthPartOf(progress: Progress, index: number, count: number): Progress {
+  return partOf(progress, index / count, (index + 1) / count);
 }

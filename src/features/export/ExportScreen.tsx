@@ -1,14 +1,12 @@
 import Archive from 'lucide-react-native/icons/archive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 
 import { type Batch, STAGES } from '@/domain/batch';
 import { counted } from '@/domain/words';
 import { Button } from '@/ui/Button';
-import { type Glyph, Icon } from '@/ui/Icon';
-import { ListRow } from '@/ui/ListRow';
+import type { Glyph } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { Footer, Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -22,6 +20,8 @@ import type { Format } from './export-file';
 import { useExport } from './useExport';
 
 const NAMES_SHOWN = 5;
+const FLUSH = { paddingHorizontal: 0 };
+const TIGHT = { paddingBottom: 0 };
 
 function damageText(names: string[]): string {
   const shown = names
@@ -57,15 +57,19 @@ export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
   if (chosen.length > 0) scope = `${counted(chosen.length, 'batch')} of ${total}`;
   if (batch && chosen.join() === batch.id) scope = batch.name;
 
-  const formatRow = (format: Format, icon: Glyph, detail: string): ReactElement => (
-    <ListRow
-      label={format}
-      icon={icon}
-      detail={detail}
-      disabled={isBusy}
-      trailing={<Icon glyph={Share} size={20} color="muted" />}
-      onPress={() => run(format, chosen.length > 0 ? chosen : undefined)}
-    />
+  const formatButton = (format: Format, icon: Glyph, detail: string): ReactElement => (
+    <Column gap="xs">
+      <Button
+        label={format}
+        icon={icon}
+        kind={format === 'JSON' ? 'primary' : 'secondary'}
+        disabled={isBusy}
+        onPress={() => run(format, chosen.length > 0 ? chosen : undefined)}
+      />
+      <Text variant="small" color="muted">
+        {detail}
+      </Text>
+    </Column>
   );
 
   let status: ReactElement | undefined;
@@ -80,7 +84,7 @@ export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
           <Notice text="The log has no batches yet, so a file will hold only its headings." />
         )}
         <Section title="Spreadsheet">
-          <Card gap="xs">
+          <Card gap="xs" style={!!total && TIGHT}>
             <Text variant="caps" color="muted">
               Covers
             </Text>
@@ -104,29 +108,28 @@ export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
               </Row>
             )}
           </Card>
-          <Column>
-            {formatRow(
+          <Column gap="lg">
+            {formatButton(
               'Workbook',
               FileSpreadsheet,
-              'Batches and readings for Excel, Numbers or LibreOffice',
+              'Batches and readings for Excel, Numbers or LibreOffice.',
             )}
-            {formatRow('CSV', FileText, 'One row for each reading, for the club or any program')}
+            {formatButton(
+              'CSV',
+              FileText,
+              'One row for each reading, for the club or any program.',
+            )}
           </Column>
         </Section>
         <Section title="Backup">
-          {formatRow(
+          {formatButton(
             'JSON',
             Archive,
-            'The whole log and your settings, checked before it is shared',
+            'The whole log and your settings, checked before it is shared. Keep it somewhere other than this phone.',
           )}
-          <Text variant="small" color="muted">
-            Keep it somewhere other than this phone. Exporting is always free; restoring a backup
-            needs Pro.
-          </Text>
+          <Notice text="Exporting is always free; restoring a backup needs Pro." />
         </Section>
       </Page>
     </Screen>
   );
 }
-
-const FLUSH = { paddingHorizontal: 0 };

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { counted } from '@/domain/words';
@@ -17,7 +16,7 @@ type Exporting = ReturnType<typeof useLongAction<[Format, string[] | undefined]>
 export function useExport(): Exporting & { damaged: string[] } {
   const log = useLog();
   const today = useToday();
-  const client = useQueryClient();
+
   const [damaged, setDamaged] = useState<string[]>([]);
 
   const action = useLongAction(async (progress, format: Format, ids: string[] | undefined) => {
@@ -33,9 +32,7 @@ export function useExport(): Exporting & { damaged: string[] } {
     showToast(
       `${format} ready: ${counted(batchCount, 'batch')}, ${counted(readingCount, 'reading')}`,
     );
-    if (format !== 'JSON') return;
-    await log.markExported();
-    void client.invalidateQueries();
+    if (format === 'JSON') await log.markExported();
   });
   return { ...action, damaged };
 }

@@ -20,10 +20,7 @@ export function ArrivalsNotice({ onShow }: { onShow(): void }): ReactElement | n
   };
   return (
     <Column style={styles.margin}>
-      <Notice
-        tone="warning"
-        text={`${counted(count, 'finished batch')} from the import went to Archived.`}
-      >
+      <Notice text={`${counted(count, 'finished batch')} from the import went to Archived.`}>
         <Row wrap>
           <Button label="Show archived" kind="secondary" onPress={show} />
           <Button label="Dismiss" name="Dismiss the import notice" kind="quiet" onPress={dismiss} />

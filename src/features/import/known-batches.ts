@@ -1,5 +1,5 @@
 import type { Progress } from '@/domain/progress';
-import type { KnownBatches } from '@/formats/importers/plan';
+import type { KnownBatches } from '@/formats/importers/match';
 import type { Log } from '@/store/types';
 
 const PAGE_SIZE = 1000;

@@ -78,25 +78,27 @@ export function ColumnRow({
     onPress: () => onChange(option),
   }));
   return (
-    <Tappable
-      aria-label={`${title}: ${labelOf(field)}`}
-      accessibilityHint="Changes what this column is read as"
-      onPress={() => open(<MenuSheet title={`Read “${title}” as`} items={items} />)}
-      style={[styles.column, !isCramped && styles.sideBySide]}
-    >
+    <Column style={[styles.column, !isCramped && styles.sideBySide]}>
       <Column grow={!isCramped}>
         <Text variant="smallStrong">{title}</Text>
         <Text variant="small" color="muted" numberOfLines={1}>
           {sheet ? `${sheet}: ${example}` : example}
         </Text>
       </Column>
-      <Row grow={!isCramped} gap="xs" style={[styles.picker, field === 'skip' && styles.unused]}>
-        <Text variant="small" color={field === 'skip' ? 'muted' : 'ink'}>
-          {labelOf(field)}
-        </Text>
-        <Icon glyph={ChevronDown} size={18} color="muted" />
-      </Row>
-    </Tappable>
+      <Column grow={!isCramped}>
+        <Tappable
+          aria-label={`${title}: ${labelOf(field)}`}
+          accessibilityHint="Changes what this column is read as"
+          onPress={() => open(<MenuSheet title={`Read “${title}” as`} items={items} />)}
+          style={[styles.picker, field === 'skip' && styles.unused]}
+        >
+          <Text variant="small" color={field === 'skip' ? 'muted' : 'ink'}>
+            {labelOf(field)}
+          </Text>
+          <Icon glyph={ChevronDown} size={18} color="muted" />
+        </Tappable>
+      </Column>
+    </Column>
   );
 }
 
@@ -124,7 +126,9 @@ const useStyles = themed((colors) => ({
   sideBySide: { flexDirection: 'row', alignItems: 'center' },
   picker: {
     justifyContent: 'space-between',
-    minHeight: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
     paddingHorizontal: space.sm,
     borderWidth: 1,
     borderRadius: RADIUS,

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
@@ -17,18 +18,22 @@ import type { Preview } from './usePreview';
 /** Writes the previewed import in one transaction, then goes to the board with Undo on offer. */
 export function useImport({ finalPlan }: Preview): ReturnType<typeof useLongAction<[]>> {
   const log = useLog();
+  const client = useQueryClient();
   const [isDone, setIsDone] = useState(false);
 
   const action = useLongAction(async (progress) => {
     const plan = await finalPlan(partOf(progress, 0, 0.3));
     const changed = plan.filter(({ outcome }) => outcome !== 'unchanged').map(({ batch }) => batch);
     const before = await log.import(changed, partOf(progress, 0.3, 1));
+    // The board must not show the log as it was, even for a moment.
+    await client.refetchQueries({ type: 'active' }, { cancelRefetch: false });
     const { readings, archived } = tallyOf(plan);
     buzzSaved();
     setArchivedArrivals(archived);
     showUndo(
       `Imported ${counted(changed.length, 'batch')}, ${counted(readings, 'reading')}`,
       async () => {
+        showToast('Undoing the import…');
         await log.goBack(before.id);
         setArchivedArrivals(0);
         showToast('Import undone');

@@ -45,7 +45,12 @@ function scratchEnv(): Env {
 }
 
 // Results are large, and of no use once the choices have changed.
-const TRANSIENT = { gcTime: 0, structuralSharing: false, placeholderData: keepPreviousData };
+const TRANSIENT = {
+  gcTime: 0,
+  staleTime: 'static',
+  structuralSharing: false,
+  placeholderData: keepPreviousData,
+} as const;
 
 /** What importing the file would do, worked out again whenever the brewer changes a choice. */
 export function usePreview({ source }: OpenedFile): Preview {

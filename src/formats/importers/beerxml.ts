@@ -5,6 +5,7 @@ import type { Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 import { dayOf } from '@/domain/time';
 
+import { checkRoomFor } from '../limits';
 import { eachPaced } from '../pace';
 import { walkXml } from '../xml';
 
@@ -36,7 +37,7 @@ async function brewsIn(xml: string, progress: Progress): Promise<Brew[]> {
   const close = (name: string, text: string, parents: string[]): string | void => {
     const path = parents.slice(parents.lastIndexOf('recipe')).join('/');
     if (name === 'recipe') {
-      brews.push(...(notes.length ? notes.map((note) => ({ recipe, note })) : [{ recipe }]));
+      for (const note of notes.length > 0 ? notes : [undefined]) brews.push({ recipe, note });
       [recipe, notes] = [new Map(), []];
     } else if (path === 'recipe') recipe.set(name, tidied(text));
     else if (path === 'recipe/style' && name === 'name') recipe.set('style name', tidied(text));
@@ -48,6 +49,7 @@ async function brewsIn(xml: string, progress: Progress): Promise<Brew[]> {
   };
   const open = (name: string): void => {
     if (name === 'brewnote') notes.push(new Map());
+    checkRoomFor({ batches: brews.length + notes.length });
   };
   // A bare "<", as in "keep at <20 C", would swallow the elements after it.
   const escaped = xml.replace(/<(?![!?]|\/?[a-z_][^<>]*>)/gi, '&lt;');

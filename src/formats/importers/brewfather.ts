@@ -9,6 +9,7 @@ import {
   wallClockOf,
 } from '@/domain/time';
 
+import { checkRoomFor } from '../limits';
 import { eachPaced } from '../pace';
 
 import { addGravity, newDraft, setTarget, tidied } from './draft';
@@ -26,6 +27,7 @@ const listIn = (value: unknown): Json[] => (Array.isArray(value) ? value.map(obj
 const textIn = (value: unknown): string =>
   typeof value === 'string' || typeof value === 'number' ? tidied(String(value)) : '';
 
+const BATCH_KEYS = ['batchNo', 'brewDate', 'measuredOg', 'estimatedOg'];
 const BOTTLED_STATUSES = ['conditioning', 'completed'];
 const parseGravity = gravityParser('SG');
 const parseTemperature = temperatureParser('C');
@@ -36,7 +38,7 @@ function batchesIn(json: unknown): Json[] {
   const list = objectIn(root.data).batches ?? root.batches ?? json;
   return (Array.isArray(list) ? listIn(list) : [root]).flatMap((item) => {
     if (item._type === 'recipe') return [{ recipe: item }];
-    const isBatch = item._type === 'batch' || 'batchNo' in item || 'brewDate' in item;
+    const isBatch = item._type === 'batch' || BATCH_KEYS.some((key) => key in item);
     return isBatch && 'recipe' in item ? [item] : [];
   });
 }
@@ -115,6 +117,7 @@ async function draftOf(
 export function openBrewfather(json: unknown): Source | null {
   const batches = batchesIn(json);
   if (batches.length === 0) return null;
+  checkRoomFor({ batches: batches.length });
   return {
     kind: 'Brewfather',
     async read(inquiry, progress) {

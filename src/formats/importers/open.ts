@@ -1,6 +1,6 @@
 import { strFromU8 } from 'fflate';
 
-import type { Progress } from '@/domain/progress';
+import { partOf, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 import type { Day } from '@/domain/time';
 
@@ -31,6 +31,7 @@ const SIGNATURES: [pattern: RegExp, what: string, advice?: string][] = [
   [/^SQLite format/, 'another program’s database', EXPORT_BEERXML],
   [/^\x1F\x8B/, 'a compressed file', 'Unpack it first.'],
   [/^\{\\rtf/, 'a text document'],
+  [/^```\w*\s*[[{<]/, 'text that was copied with its code fence', 'Remove the lines of ``` first.'],
   [/<(!doctype html|html)\b/i, 'a web page'],
   [/<F_R_NAME>|<_MOD_>|<_PERMID_>/, 'BeerSmith’s own .bsmx file', EXPORT_BEERXML],
   [/schemas-microsoft-com:office:spreadsheet|<office:document/, 'an XML spreadsheet', SAVE_AS_XLSX],
@@ -56,13 +57,15 @@ async function openZip(bytes: Uint8Array, name: string, progress: Progress): Pro
       ? seemsToBe('an OpenDocument, Numbers or .xlsb file', SAVE_AS_XLSX)
       : seemsToBe('a zip archive', 'Unpack it first.');
   }
-  const sheets = (await readWorkbook(archive, progress)).filter(({ rows }) => rows.length > 0);
+  const sheets = (await readWorkbook(archive, partOf(progress, 0, 0.9))).filter(
+    ({ rows }) => rows.length > 0,
+  );
   if (sheets.length === 0) throw new Refusal('This workbook is empty.');
   // "Sheet1" is no name for a batch.
   const isUntitled = /^(sheet|tabelle|blad|data|readings|log) ?\d*$/i;
   const [only] = sheets;
   if (only && sheets.length === 1 && isUntitled.test(only.name)) only.name = name;
-  return openTables(sheets);
+  return openTables(sheets, partOf(progress, 0.9, 1));
 }
 
 async function openJson(bytes: Uint8Array, progress: Progress): Promise<Source> {
@@ -110,10 +113,10 @@ export async function openFile(
   if (/^(\{\s*["}]|\[\s*[[{"\]\d]|\/\/.*\s*\{)/.test(start)) return openJson(bytes, progress);
   if (/[\0-\x08]{2}/.test(head)) throw seemsToBe('a file of data that is not text');
 
-  const { rows, separator } = await readDelimited(textOf(bytes, 'table'), progress);
+  const { rows, separator } = await readDelimited(textOf(bytes, 'table'), partOf(progress, 0, 0.5));
   if (rows.length === 0) throw new Refusal(`This file is empty. ${WHAT_WE_READ}`);
   if (!rows.some(({ cells }) => cells.length > 1)) throw seemsToBe('plain text, with no columns');
-  return openTables([{ name, rows, separator }]);
+  return openTables([{ name, rows, separator }], partOf(progress, 0.5, 1));
 }
 
 /** Reads an opened file with the brewer's choices. It writes nothing. */

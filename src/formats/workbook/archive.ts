@@ -2,6 +2,7 @@ import { unzipSync, ZipPassThrough } from 'fflate';
 
 import { Refusal } from '@/domain/refusal';
 
+const PART_LIMIT = 2000;
 const DIRECTORY_ENTRY = { signature: 0x02014b50, length: 46, checksumAt: 16 };
 
 /** A zip file, of which nothing is unpacked until it is asked for. */
@@ -53,6 +54,8 @@ export function openArchive(zip: Uint8Array): Archive {
       return false;
     },
   });
+  if (count > PART_LIMIT)
+    throw new Refusal(`This file has more than ${PART_LIMIT} parts, which is the limit.`);
   const checksums = new Set(checksumsIn(zip, count));
   return {
     has: (path) => paths.has(path),

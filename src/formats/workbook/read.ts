@@ -1,7 +1,7 @@
 import { partOf, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 
-import { checkFileSize } from '../limits';
+import { checkFileSize, checkRoomFor } from '../limits';
 import { decoded, walkXml } from '../xml';
 
 import { type Archive, damaged } from './archive';
@@ -20,6 +20,7 @@ type Walk = (path: string, visitor: Parameters<typeof walkXml>[1]) => Promise<vo
 
 /** Far past any log, and it keeps one stray cell from making every row huge. */
 export const COLUMN_LIMIT = 500;
+const GAPS_PER_READING = 20;
 const LAST_SERIAL = 2_958_465;
 const DAYS_FROM_1900_TO_1904 = 1462;
 
@@ -87,6 +88,7 @@ async function readRows(
   const rows: Sheet['rows'] = [];
   let row: Sheet['rows'][number] = { number: 0, cells: [] };
   let cell = { column: -1, attributes: {}, value: '' };
+  let gaps = 0;
   await walk(path, {
     open(name, attributes) {
       // A row or cell without a reference follows the one before it.
@@ -104,7 +106,9 @@ async function readRows(
       else if (name === 'row' && row.cells.length > 0) rows.push(row);
       else if (name === 'c' && cell.value !== '') {
         if (cell.column >= COLUMN_LIMIT) throw tooWide();
-        while (row.cells.length < cell.column) row.cells.push('');
+        // The gaps in a row take memory too.
+        for (; row.cells.length < cell.column; gaps++) row.cells.push('');
+        checkRoomFor({ readings: rows.length + gaps / GAPS_PER_READING });
         row.cells[cell.column] = textOf(cell.value, cell.attributes);
       }
     },

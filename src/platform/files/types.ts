@@ -7,7 +7,7 @@ export interface OutgoingFile {
 }
 
 /** Its size is known before its bytes are read, so that a huge file can be refused at once. */
-export interface PickedFile {
+interface PickedFile {
   name: string;
   size: number;
   bytes(): Promise<Uint8Array>;

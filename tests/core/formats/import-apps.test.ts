@@ -180,6 +180,7 @@ describe('a file that is not read', () => {
     ['['.repeat(65), 'nested more than 64 deep'],
     ['<a>'.repeat(65), 'nested more than 64 deep'],
     [`Name,OG${',x'.repeat(500)}`, 'more than 500 columns'],
+    [`Name,OG${'\na,1'.repeat(180_000)}`, 'the log would grow past 100 MB'],
   ])('%#: says why', async (content, message) => {
     await expect(imported(content)).rejects.toMatchObject({
       name: 'Refusal',

@@ -26,13 +26,15 @@ describe('one row for each batch', () => {
       'a mark, a separator line and quotes':
         '\uFEFFsep=;\n"Name"; "Date"; "OG"; "FG"\n"Pale"; "2/19/24"; "1,048.0"; "1 009"',
       'a title, units, blanks and totals':
-        'My beers,,,\n,,,\nName,Date,OG,FG\n,,°P,°P\n\nPale,45341,12.0,2.4\n,,,\nAverage,,12.0,2.4',
+        'My beers,,,\n,,,\nName,Date,OG,FG\n,,°P,°P\n\nPale,45341,12.0,2.4\n,,,\nAverage OG,,12.0,2.4',
       'a year and repeated titles':
         'Name,Date,OG,FG\n2024,,,\nName,Date,OG,FG\nPale,20240219,1.048E+00,1.009',
       German: 'Sud;Braudatum;Stammwürze;Restextrakt\nPale;Mo., 19. Februar 2024;12,0 %;2,4',
-      Dutch: 'Naam;Brouwdatum;Begin SG;Eind SG\nPale;19-02-24;1048;1009',
+      Dutch: 'Naam;Brouwdatum;Begin SG;SG eind\nPale;19-02-24;1048;1009',
       'units in cells': 'Name,Date,OG,FG\nPale,19-Feb-24,12 °P,1.009 SG',
       'SG for the starting gravity': 'Beer,Brewed,SG,FG\nPale,19/2/2024,1048,1009',
+      'a current gravity beside the OG':
+        'Name,Date,OG,Current SG,FG\nPale,2024-02-19,1.048,1.020,1.009',
       'estimates beside readings':
         'Name,Date,Target OG,OG,Est. FG,FG (actual)\nPale,2024/02/19,1.050,1.048,1.012,1.009',
       'a qualifier above':
@@ -163,7 +165,7 @@ describe('one row for each reading', () => {
       note: 'pitched,\nwarm',
     });
     expect(batches[1].readings[0].takenAt).toBe(local('2025-03-02T00:15'));
-    expect(batches[0].notes).toBe('3/29/2025 8:00 PM: forgot');
+    expect(batches[0].notes).toBe('2025-03-29 20:00: forgot');
     expect(said).toEqual(['Row 5, Gravity: “n/a” is not a gravity.']);
   });
 
@@ -185,6 +187,26 @@ describe('one row for each reading', () => {
     ['Day,Date,SG @ 20°C,Temp\n1,6 mei 2024,1.051,20', '2024-05-06'],
   ])('reads a logger’s %j', async (text, takenAt) => {
     expect((await only(text)).readings).toMatchObject([{ takenAt, sg: 1.051, tempC: 20 }]);
+  });
+
+  test('a column of kinds marks the OG and FG, and a target in it is no reading', async () => {
+    const batch = await only(
+      'Beer:,Mild\nDate,Gravity,Type\n2024-03-14,1.030,Pre-boil\n2024-03-14,1.040,Target\n2024-03-14,1.036,OG\n2024-03-24,1.009,FG',
+    );
+    expect(brief(batch)).toBe('Mild 2024-03-14 1.03 og 1.036 fg 1.009');
+    expect(batch.notes).toContain('Gravity: 1.040');
+  });
+
+  test('an OG repeated on each row marks its reading, and another OG is another batch', async () => {
+    const text =
+      'Name,OG,Date,SG\nA,1.050,2024-03-14,1.050\nA,1.060,2024-03-15,1.060\nA,1.050,2024-03-24,1.010';
+    expect(await briefs(text)).toEqual(['A 2024-03-14 og 1.05 1.01', 'A 2024-03-15 og 1.06']);
+  });
+
+  test('an iSpindel’s log is named after its recipe, not the device', async () => {
+    const text =
+      'Timestamp;Name;Angle;Gravity;Recipe\n2024-05-06 18:00:00;iSpindel000;55.2;12.61;Dunkel';
+    expect(await briefs(text)).toEqual(['Dunkel 2024-05-06 1.051']);
   });
 
   test('a log with no names is one batch, named after its file and turned round', async () => {

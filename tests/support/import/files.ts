@@ -10,7 +10,7 @@ import { testEnv } from '../batches';
 
 export const TODAY = '2026-03-20';
 
-export function fileOf(content, name = 'cellar.dat') {
+function fileOf(content, name = 'cellar.dat') {
   const bytes = typeof content === 'string' ? strToU8(content) : content;
   return { name, size: bytes.length, bytes: async () => bytes };
 }
@@ -43,7 +43,7 @@ export function brief(batch) {
   return [batch.name, figuresOf(batch).brewDate ?? 'undated', ...readings].join(' ');
 }
 
-export const recipe = (fields) =>
+const recipe = (fields) =>
   `<RECIPE>${Object.entries(fields)
     .map(([tag, text]) => `<${tag}>${text}</${tag}>`)
     .join('\n')}</RECIPE>`;

@@ -95,8 +95,7 @@ function stepsOf({ cells, rows }: BatchCells, notes: string[]): Draft['steps'] {
 export function draftOf(name: string, batch: BatchCells): Draft {
   const { cells, rows, isOurs } = batch;
   const draft = newDraft(name);
-  const { notes } = draft;
-  notes.push(...notesIn(cells, 'notes', rows));
+  const notes = (draft.notes = notesIn(cells, 'notes', rows));
 
   const number = cells.text('number', rows);
   if (isOurs && /^[\w-]{1,64}$/.test(number)) draft.id = number;

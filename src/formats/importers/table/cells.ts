@@ -10,14 +10,7 @@ import {
   weightParser,
   wortParser,
 } from '../values/numbers';
-import {
-  parseContainer,
-  parseMethod,
-  parsePriming,
-  parseRole,
-  parseStage,
-  yesOrNo,
-} from '../values/words';
+import { parseContainer, parseMethod, parsePriming, parseStage, yesOrNo } from '../values/words';
 
 import type { Column } from './columns';
 import { type Field, GRAVITY_FIELDS } from './fields';
@@ -40,6 +33,7 @@ function remembering<Value>(parse: Parser<Value>): Parser<Value> {
 /** A table's cells by field, each read in the unit or date order that its column was settled in. */
 export class Cells {
   private readonly byField: Map<Field, Column>;
+  private readonly whenParsers = new Map<string, Parser<Moment | Day>>();
 
   constructor(
     readonly columns: Column[],
@@ -112,7 +106,10 @@ export class Cells {
     else if (time)
       this.inquiry.read({ place: row.place, label: 'Time', text: time }, notATime, notes);
     const zone = offsetIn(this.text('zone', [row])) ?? (column.isUtc ? 'Z' : '');
-    const parse = whenParser(this.orderOf(column), this.inquiry.today, zone);
+    const key = `${field} ${zone}`;
+    const parse =
+      this.whenParsers.get(key) ?? whenParser(this.orderOf(column), this.inquiry.today, zone);
+    this.whenParsers.set(key, parse);
     return this.inquiry.read({ place: row.place, label: column.title, text }, parse, notes);
   }
 
@@ -134,7 +131,7 @@ export class Cells {
   readonly count = this.reader('count', () => parseCount);
   readonly method = this.reader('method', () => parseMethod);
   readonly stage = this.reader('stage', () => parseStage);
-  readonly role = this.reader('role', () => parseRole);
+
   readonly container = this.reader('container', () => parseContainer);
   readonly priming = this.reader('priming', () => parsePriming);
   readonly brewedOn = this.reader('brewedOn', (column) => this.dayParser(column));

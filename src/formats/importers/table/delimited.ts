@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import type { Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 
+import { checkRoomFor } from '../../limits';
 import { COLUMN_LIMIT, type Sheet, tooWide } from '../../workbook/read';
 
 import { titleRowOf } from './titles';
@@ -17,7 +18,7 @@ type Newline = '\n' | '\r';
 function separatorOf(text: string, newline: Newline): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const scores = SEPARATORS.map((delimiter) => {
-    const { data } = Papa.parse<string[]>(sample, { delimiter, newline });
+    const { data } = Papa.parse<string[]>(sample, { delimiter, newline, preview: 100 });
     const wide = data.filter((cells) => cells.length > 1 && cells.length <= COLUMN_LIMIT);
     const { score } = titleRowOf(wide.map((cells) => ({ number: 0, cells })));
     return score * SAMPLE_LENGTH + wide.length;
@@ -55,6 +56,7 @@ export async function readDelimited(
       if (cells.at(-1)?.endsWith('\r') && newline === '\n') cells.push(cells.pop()!.slice(0, -1));
       if (cells.some((cell) => cell.trim() !== '')) rows.push({ number, cells });
     }
+    checkRoomFor({ readings: rows.length });
     // A row longer than the slice needs a longer one.
     length = data.length > 0 ? SLICE : length * 2;
     at = isLast ? snug.length : at + meta.cursor;

@@ -7,7 +7,7 @@ import { wordKey } from '../values/words';
 const FIELDS = {
   name: [
     'Batch name',
-    'batch name, beer name, brew name, name, beer, recipe name, recipe, brew, title, sudname, biername, bier, rezept, bezeichnung, biernaam, naam, recept, batch, sud, brouwsel, charge',
+    'batch name, beer name, brew name, name, beer, recipe name, beer recipe, recipe, brew, title, sudname, biername, bier, rezept, bezeichnung, biernaam, naam, recept, batch, sud, brouwsel, charge',
   ],
   number: [
     'Batch number',
@@ -25,7 +25,7 @@ const FIELDS = {
   ],
   volume: [
     'Volume',
-    'volume, batch size, batch volume, batch vol, vol, size, final volume, volumen, menge, ausschlagmenge, ausschlagwürze, anstellmenge, hoeveelheid, inhoud',
+    'volume, batch size, batch volume, batch vol, vol, size, final volume, volumen, menge, ausschlag, ausschlagmenge, ausschlagwürze, anstellmenge, hoeveelheid, inhoud',
   ],
   targetOg: ['Target OG', ''],
   og: [
@@ -34,7 +34,7 @@ const FIELDS = {
   ],
   fg: [
     'FG',
-    'fg, final gravity, finishing gravity, terminal gravity, end gravity, ending gravity, final sg, end sg, fg reading, final extract, restextrakt, scheinbarer restextrakt, endextrakt, eind sg, sg eind, einddichtheid, eind densiteit, restextract',
+    'fg, final gravity, finishing gravity, terminal gravity, end gravity, ending gravity, final sg, end sg, fg reading, final extract, restextrakt, scheinbarer restextrakt, endextrakt, re, eind sg, sg eind, einddichtheid, eind densiteit, restextract',
   ],
   takenAt: [
     'Reading date',
@@ -50,7 +50,7 @@ const FIELDS = {
     'Reading temperature',
     'temp, temperature, beer temp, beer temperature, sample temp, wort temp, temperatur, temperatuur',
   ],
-  role: ['OG or FG marker', 'role, marker'],
+  role: ['OG or FG marker', 'role, marker, reading type, type, typ, stage, phase, event'],
   note: ['Reading note', ''],
   packagedAt: [
     'Packaging date',
@@ -78,6 +78,8 @@ const FIELDS = {
 export type Field = keyof typeof FIELDS | StepKind | `${StepKind}Note`;
 
 export const GRAVITY_FIELDS: Field[] = ['og', 'fg', 'sg'];
+/** Any number of columns can hold these. */
+export const SHARED_FIELDS: Field[] = ['notes', 'note', 'skip'];
 export const OFFERED_FIELDS = Object.keys(FIELDS) as Field[];
 
 export const STEP_FIELDS = new Map<Field, string>(

@@ -1,6 +1,7 @@
 import type { Progress } from '@/domain/progress';
 import { folded } from '@/domain/text';
 
+import { checkRoomFor } from '../../limits';
 import { eachPaced } from '../../pace';
 import { UNNAMED } from '../draft';
 import type { Inquiry } from '../inquiry';
@@ -20,23 +21,37 @@ export interface Group {
   isOurs: boolean;
 }
 
+const LABEL_FIELDS = ['name', 'number', 'brewedOn', 'og'] as const;
+
 /** What a row says of the batch that it belongs to. */
-type Label = Record<'sheet' | 'name' | 'number' | 'brewedOn', string>;
+type Label = Record<(typeof LABEL_FIELDS)[number] | 'sheet', string>;
+
+/** How far back a row looks among batches of its name, which keeps the search linear. */
+const NAMESAKES_IN_PROGRESS = 100;
 
 const SHIFTED =
   'A separator inside a value has split it over two cells. Put quotation marks around that value, or save the file as .xlsx.';
 
 function labelOf(row: Row, cells: Cells): Label {
-  const [name = '', number = '', brewedOn = ''] = (['name', 'number', 'brewedOn'] as const).map(
-    (field) => cells.text(field, [row]),
+  const [name = '', number = '', brewedOn = '', og = ''] = LABEL_FIELDS.map((field) =>
+    cells.text(field, [row]),
   );
-  return { sheet: row.sheet, name, number, brewedOn };
+  return { sheet: row.sheet, name, number, brewedOn, og };
 }
 
 /** What is written once, or merged over a batch's rows, holds for the rows below. */
 function carriedDown(own: Label, above?: Label): Label {
-  const parts = ['sheet', 'name', 'number', 'brewedOn'] as const;
-  return above && parts.every((part) => !own[part] || own[part] === above[part]) ? above : own;
+  const agrees =
+    above?.sheet === own.sheet &&
+    LABEL_FIELDS.every((field) => !own[field] || own[field] === above[field]);
+  return agrees ? above : own;
+}
+
+/** The batch among those of one name that a row belongs to. A blank cell contradicts none. */
+function agreeing(label: Label, namesakes: [Label, Group][]): Group | undefined {
+  const agrees = (other: Label, field: 'brewedOn' | 'og'): boolean =>
+    !label[field] || !other[field] || label[field] === other[field];
+  return namesakes.find(([other]) => agrees(other, 'brewedOn') && agrees(other, 'og'))?.[1];
 }
 
 function newGroup({ name, number }: Label, unnamed: string, cells: Cells, isOurs: boolean): Group {
@@ -60,6 +75,7 @@ async function batchRows(
   inquiry: Inquiry,
   progress: Progress,
 ): Promise<Group[]> {
+  checkRoomFor({ batches: rows.length });
   const groups: Group[] = [];
   await eachPaced(rows, progress, (row) => {
     const label = labelOf(row, cells);
@@ -80,24 +96,28 @@ async function readingRows(
   inquiry: Inquiry,
   progress: Progress,
 ): Promise<Group[]> {
-  const byLabel = new Map<string, Group>();
+  const groups: Group[] = [];
+  // The latest first.
+  const byName = new Map<string, [Label, Group][]>();
   let label: Label | undefined;
   await eachPaced(rows, progress, (row) => {
     if (row.isShifted) return inquiry.report(row.place, SHIFTED);
     const own = labelOf(row, cells);
     if (isStray(row, own, cells, inquiry)) return;
     label = isOurs ? own : carriedDown(own, label);
-    const { sheet, name, number, brewedOn } = label;
+    const { sheet, name, number } = label;
     const key =
-      isOurs && number
-        ? number
-        : `${(name || (number ? '' : sheet)).toLowerCase()}\n${number}\n${brewedOn}`;
-    const group = byLabel.get(key) ?? newGroup(label, sheet || UNNAMED, cells, isOurs);
-    byLabel.set(key, group);
+      isOurs && number ? number : `${number} ${(name || (number ? '' : sheet)).toLowerCase()}`;
+    const namesakes = byName.get(key) ?? [];
+    let group = agreeing(label, namesakes);
+    if (!group) {
+      group = newGroup(label, sheet || UNNAMED, cells, isOurs);
+      checkRoomFor({ batches: groups.push(group) });
+      byName.set(key, [[label, group], ...namesakes.slice(0, NAMESAKES_IN_PROGRESS)]);
+    }
     group.entries.push(entryOf(row, cells, inquiry));
   });
 
-  const groups = [...byLabel.values()];
   const isBackwards = !isOurs && isNewestFirst(groups.map(({ entries }) => entries));
   // Without a name column the file is one log, however long its gaps.
   const mayRepeat = !isOurs && cells.has('name');

@@ -59,23 +59,18 @@ export function headingOf(title: string): Heading {
 
   const heading: Heading = { title, subject: '', fields: new Map(), isUtc: words.includes('utc') };
   heading.dateOrder = ORDER_BY_INITIAL[text.match(DATE_PATTERN)?.[0]?.charAt(0) ?? ''];
-  let withSg = '';
   for (const word of words) {
     const [unit, qualifier] = [unitNamed(word), qualifierNamed(word)];
     if (unit) heading.unit = heading.unit && unit === 'SG' ? heading.unit : unit;
     else if (qualifier)
       heading.qualifier = heading.qualifier === 'estimate' ? 'estimate' : qualifier;
     else if (!/^(in|deg|degrees|utc|local)$/.test(word)) heading.subject += word;
-    if (unit === 'SG') withSg = `${heading.subject}sg`;
   }
   // "SG" is a unit in "OG (SG)", and part of the name in "Start SG" and "SG eind".
-  const subjects = [
-    heading.subject || (heading.unit && SUBJECT_OF_UNIT[heading.unit]),
-    withSg,
-    withSg && `sg${heading.subject}`,
-  ];
-  const known = subjects.find((subject) => subject && fieldsTitled(subject).size > 0);
-  if (known && (heading.subject === '' || known !== 'sg')) heading.fields = fieldsTitled(known);
+  const { subject, unit } = heading;
+  const withSg = words.includes('sg') ? [`${subject}sg`, `sg${subject}`] : [];
+  const spellings = subject ? [subject, ...withSg] : [(unit && SUBJECT_OF_UNIT[unit]) ?? ''];
+  heading.fields = spellings.map(fieldsTitled).find(({ size }) => size > 0) ?? heading.fields;
   return heading;
 }
 

@@ -1,7 +1,7 @@
 import { partOf, type Progress } from '@/domain/progress';
 import { dayOf } from '@/domain/time';
 
-import { eachPaced } from '../../pace';
+import { eachPaced, nthPartOf } from '../../pace';
 import type { Sheet } from '../../workbook/read';
 import { doubtOfBeerSmith } from '../draft';
 import { type Inquiry, quoted } from '../inquiry';
@@ -13,6 +13,7 @@ import { Cells } from './cells';
 import { type Column, columnsOf, optionsFor } from './columns';
 import { type Field, GRAVITY_FIELDS, STEP_FIELDS } from './fields';
 import { groupsOf, type Group } from './groups';
+import { isWorkedOut } from './guess';
 import { markGravity } from './readings';
 import { type Table, tablesIn } from './tables';
 
@@ -67,7 +68,8 @@ function describe(table: Table, columns: Column[], inquiry: Inquiry, isOneOfMany
   const sheet = others.length > 0 ? `${first} and ${others.length} more` : first;
   for (const column of columns) {
     const { key, title, field, values, unit } = column;
-    if (values.length === 0) continue;
+    // Our own worked-out figures are worked out again, so there is nothing to choose.
+    if (values.length === 0 || (table.isOurs && isWorkedOut(column))) continue;
     const [example = ''] = values;
     const options = optionsFor(column);
     inquiry.columns.push({
@@ -145,8 +147,8 @@ async function draftsOf(groups: Group[], inquiry: Inquiry, progress: Progress): 
 }
 
 /** Reads the sheets of a workbook, or the one that a CSV is. A sheet's name can name its batch. */
-export function openTables(sheets: Sheet[]): Source {
-  const { tables, problems } = tablesIn(sheets);
+export async function openTables(sheets: Sheet[], opening: Progress): Promise<Source> {
+  const { tables, problems } = await tablesIn(sheets, opening);
   return {
     kind: 'Spreadsheet',
     async read(inquiry, progress) {
@@ -165,7 +167,7 @@ export function openTables(sheets: Sheet[]): Source {
       );
       let groups: Group[] = [];
       for (const [at, { table, columns }] of logs.entries()) {
-        const part = partOf(progress, (0.8 * at) / logs.length, (0.8 * (at + 1)) / logs.length);
+        const part = nthPartOf(partOf(progress, 0, 0.8), at, logs.length);
         groups = groups.concat(
           await groupsOf(table, new Cells(columns, inquiry, orderOf), inquiry, part),
         );

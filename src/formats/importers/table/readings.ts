@@ -4,9 +4,11 @@ import { DAY_MS, instantOf } from '@/domain/time';
 import { addGravity } from '../draft';
 import type { Inquiry } from '../inquiry';
 import type { Draft, DraftReading } from '../types';
+import { roleNamed } from '../values/words';
 
 import { notesIn } from './batch-cells';
 import type { Cells } from './cells';
+import { headingOf } from './heading';
 import type { Row } from './tables';
 
 /** A row of a table of readings. One that gives no reading may still have a note to keep. */
@@ -23,21 +25,27 @@ const REBREW_RISE = 0.015;
 export function entryOf(row: Row, cells: Cells, inquiry: Inquiry): Entry {
   const rows = [row];
   const notes = notesIn(cells, 'note', rows);
-  const gravity = cells.sg(rows);
+  const marker = cells.text('role', rows);
+  const role = roleNamed(marker);
+  if (marker && !role) notes.push(marker);
+  const isEstimate = marker !== '' && !role && headingOf(marker).qualifier === 'estimate';
+  if (isEstimate) notes.push(...cells.labelled('sg', rows));
+  const gravity = isEstimate ? undefined : cells.sg(rows);
   if (!gravity) {
     const temperature = cells.labelled('temperature', rows);
     if (!cells.text('sg', rows) && temperature.length > 0) {
       inquiry.report(row.place, 'It has a temperature but no gravity, so it is not a reading.');
     }
-    const note = notes.length > 0 ? [cells.text('takenAt', rows), ...notes].filter(Boolean) : [];
-    return { row, note: note.join(': ') || undefined };
+    if (notes.length === 0) return { row };
+    const when = cells.when('takenAt', row, notes)?.slice(0, 16).replace('T', ' ');
+    return { row, note: `${when ? `${when}: ` : ''}${notes.join('\n')}` };
   }
   const takenAt = cells.when('takenAt', row, notes) ?? null;
   const temperature = cells.temperature(rows, notes);
-  const role = cells.role(rows, notes) ?? 'none';
+
   const [tempC, tempTyped] = [temperature?.stored, temperature?.typed];
   const note = notes.join('\n') || undefined;
-  return { row, reading: { takenAt, ...gravity, tempC, tempTyped, note, role } };
+  return { row, reading: { takenAt, ...gravity, tempC, tempTyped, note, role: role ?? 'none' } };
 }
 
 const timeOf = (entry?: Entry): number =>

@@ -1,4 +1,7 @@
+import type { Progress } from '@/domain/progress';
+
 import { CSV_COLUMNS, unguarded } from '../../csv';
+import { eachPaced, nthPartOf } from '../../pace';
 import { columnLetters } from '../../workbook/cells';
 import { SHEET_TITLES } from '../../workbook/log-sheets';
 import type { Sheet } from '../../workbook/read';
@@ -11,6 +14,7 @@ import { type Heading, headingOf } from './heading';
 import { layoutOf } from './titles';
 
 export interface Row {
+  /** The name that its sheet gives to a batch that has none of its own. */
   sheet: string;
   /** "Row 7", or "Readings, row 7" in a workbook of several sheets. */
   place: string;
@@ -30,6 +34,9 @@ export interface Table {
 
 /** A year or a footnote on a line of its own. */
 const CAPTION = /^((19|20)\d\d$|# |\*|```)/;
+
+/** What may follow the word in "Average OG" or "Total: 12 batches", unlike in "Total Eclipse". */
+const TOTAL_OF = /(:.*| (og|fg|abv|volume|batches))$/i;
 
 const isTotal = lookup({
   total:
@@ -63,7 +70,12 @@ function isShifted(cells: string[], headings: Heading[]): boolean {
   });
 }
 
-function tableIn(sheet: Sheet, placeOf: (row: number) => string, problems: Problem[]): Table {
+async function tableIn(
+  sheet: Sheet,
+  placeOf: (row: number) => string,
+  problems: Problem[],
+  progress: Progress,
+): Promise<Table> {
   const { titles, above, start } = layoutOf(sheet);
   const leaveOut = (row: number, why: string): void =>
     void problems.push({ place: placeOf(row), reason: `Left out: it is ${why}.` });
@@ -76,14 +88,19 @@ function tableIn(sheet: Sheet, placeOf: (row: number) => string, problems: Probl
   const isOurs = isOurCsv || SHEET_TITLES.some((ours) => includesAll(titles, ours));
   const clean = isOurCsv ? unguarded : isOurs ? String : plainCell;
   const titleCells = start > above ? sheet.rows[above]?.cells : undefined;
-  const { name, separator } = sheet;
+  const { separator } = sheet;
+  // A sheet of one batch's readings often starts with "Beer:" and its name.
+  const named = sheet.rows
+    .slice(0, above)
+    .find(({ cells }) => headingOf(cells[0] ?? '').fields.has('name'));
+  const name = tidied(named?.cells[1] ?? '') || sheet.name;
   const rows: Row[] = [];
-  for (const { number, cells: given } of sheet.rows.slice(start)) {
-    if (titleCells?.every((title, at) => title === given[at])) continue;
+  await eachPaced(sheet.rows.slice(start), progress, ({ number, cells: given }) => {
+    if (titleCells?.every((title, at) => title === given[at])) return;
     const cells = (separator ? withNoteRejoined(given, headings, separator) : given).map(clean);
-    if (!cells.some(Boolean)) continue;
+    if (!cells.some(Boolean)) return;
     const [first = '', second] = isOurs ? [] : cells.filter(Boolean);
-    if (isTotal(first)) leaveOut(number, 'a row of totals');
+    if (isTotal(first.slice(0, 60).replace(TOTAL_OF, ''))) leaveOut(number, 'a row of totals');
     else if (!second && CAPTION.test(first)) leaveOut(number, 'a heading or a footnote');
     else
       rows.push({
@@ -92,7 +109,7 @@ function tableIn(sheet: Sheet, placeOf: (row: number) => string, problems: Probl
         cells,
         isShifted: !!separator && isShifted(cells, headings),
       });
-  }
+  });
 
   const width = rows.reduce(
     (most, row) => (row.isShifted ? most : Math.max(most, row.cells.length)),
@@ -101,16 +118,24 @@ function tableIn(sheet: Sheet, placeOf: (row: number) => string, problems: Probl
   for (let at = 0; at < width; at++) {
     if (!titles[at]) headings[at] = { ...headingOf(''), title: `Column ${columnLetters(at)}` };
   }
-  return { sheets: [name], headings, rows, isOurs };
+  return { sheets: [sheet.name], headings, rows, isOurs };
 }
 
 /** Finds the table in each sheet, and says which rows are no part of one. */
-export function tablesIn(sheets: Sheet[]): { tables: Table[]; problems: Problem[] } {
+export async function tablesIn(
+  sheets: Sheet[],
+  progress: Progress,
+): Promise<{ tables: Table[]; problems: Problem[] }> {
   const tables = new Map<string, Table>();
   const problems: Problem[] = [];
-  for (const sheet of sheets) {
+  for (const [at, sheet] of sheets.entries()) {
     const place = sheets.length > 1 ? `${sheet.name}, row` : 'Row';
-    const table = tableIn(sheet, (row) => `${place} ${row}`, problems);
+    const table = await tableIn(
+      sheet,
+      (row) => `${place} ${row}`,
+      problems,
+      nthPartOf(progress, at, sheets.length),
+    );
     const key = table.headings.map(({ title }) => title.toLowerCase()).join('\n');
     const twin = tables.get(key);
     if (!twin) tables.set(key, table);

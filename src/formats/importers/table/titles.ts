@@ -26,7 +26,9 @@ const filledIn = (cells: string[]): string[] => cells.filter((cell) => cell.trim
 /** Whether the row below the titles gives their units. "Porter, planned" is a batch, not that. */
 function isRemarkRow(cells: string[], titles: string[]): boolean {
   const filled = cells.flatMap((cell, at) =>
-    cell.trim() ? { cell: cell.trim(), fields: headingOf(titles[at] ?? '').fields } : [],
+    cell.trim()
+      ? { cell: cell.trim().slice(0, 100), fields: headingOf(titles[at] ?? '').fields }
+      : [],
   );
   const isValue = ({ cell, fields }: (typeof filled)[number]): boolean =>
     !!quantityIn(cell) ||

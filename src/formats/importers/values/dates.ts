@@ -1,5 +1,13 @@
 import { folded } from '@/domain/text';
-import { type Day, isDay, isMoment, type Moment, momentAt, withWallClock } from '@/domain/time';
+import {
+  type Day,
+  isDay,
+  isMoment,
+  type Moment,
+  momentAt,
+  offsetOf,
+  withWallClock,
+} from '@/domain/time';
 
 import { clockOfSerial } from '../../workbook/cells';
 import { type Inquiry, type Parser, quoted, Unreadable } from '../inquiry';
@@ -98,8 +106,17 @@ function dayIn({ numbers, order }: Spelling, columnOrder: DateOrder, today: Day)
   return year >= 1950 && year < 2200 && isDay(day) ? day : undefined;
 }
 
+/** This phone's offset all through a day, or nothing on a day when its clocks change. */
+function steadyOffsetOn(day: Day): string {
+  const [first, last] = ['00:00', '23:59'].map((time) =>
+    offsetOf(withWallClock(null, `${day}T${time}`)),
+  );
+  return first === last ? (first ?? '') : '';
+}
+
 /** A time with no offset takes the one given, or else this phone's on that date. */
 export function whenParser(order: DateOrder, today: Day, offset = ''): Parser<Moment | Day> {
+  const offsets = new Map<Day, string>();
   return (cell) => {
     const spelling = spellingOf(cell);
     if (!spelling) return new Unreadable('is not a date with a day, month and year');
@@ -110,6 +127,9 @@ export function whenParser(order: DateOrder, today: Day, offset = ''): Parser<Mo
     if (isMoment(day + time)) return day + time;
     if (offset && isMoment(day + time + offset)) return day + time + offset;
     if (!isMoment(`${day}${time}Z`)) return new Unreadable('has no such time of day');
+    const steady = offsets.get(day) ?? steadyOffsetOn(day);
+    offsets.set(day, steady);
+    if (steady) return day + time + steady;
     const local = withWallClock(null, day + time.slice(0, 6));
     return local.slice(0, 17) + time.slice(7, 9) + local.slice(19);
   };
@@ -128,7 +148,9 @@ export function evidenceOf(cells: string[], today: Day): Evidence {
   let example: string | undefined;
   let dotted = true;
   // The time of day says nothing of the order, and without it a long log has few distinct dates.
-  for (const cell of new Set(cells.map((text) => text.replace(/[t ,]+\d\d?:.*/i, '')))) {
+  for (const cell of new Set(
+    cells.map((text) => text.slice(0, 60).replace(/[t ,]+\d\d?:.*/i, '')),
+  )) {
     const spelling = spellingOf(cell);
     if (!spelling || spelling.order) continue;
     const candidates: DateOrder[] = /\d\d-\d\d-\d\d$/.test(cell)

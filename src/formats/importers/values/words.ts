@@ -54,7 +54,11 @@ export const parsePriming = wordParser<Priming>('sugar, forced CO₂ or none', {
   none: 'none',
 });
 
-export const parseRole = wordParser<Role>('OG or FG', { og: 'og', fg: 'fg', none: 'none' });
+export const roleNamed = lookup<Role>({
+  og: 'og, original gravity',
+  fg: 'fg, final gravity',
+  none: 'none',
+});
 
 export const yesOrNo = lookup({
   yes: 'yes, y, x, true, done, ja',
