@@ -19,6 +19,7 @@ import {
 import type { Setup } from './setup';
 import { type Database, numberFrom } from './sql';
 import { readSettings, writeSettings } from './state';
+import { isEmpty } from './summaries';
 import type { RestoreMode, RestorePreview } from './types';
 
 // A backup's heading and settings, generously. Each batch adds a comma and a line break.
@@ -115,7 +116,7 @@ export async function restoreBackup(
   { backup, mode }: { backup: Backup; mode: RestoreMode },
   progress: Progress,
 ): Promise<void> {
-  if (mode === 'merge' && (await numberFrom(db, 'SELECT sum(count) FROM stage_counts')) > 0) {
+  if (mode === 'merge' && !(await isEmpty(db))) {
     const { merged } = await planRestore(db, backup, partOf(progress, 0, 0.3));
     return importBatches(db, merged, partOf(progress, 0.3, 1));
   }

@@ -32,7 +32,7 @@ import {
   readSettings,
   writeSettings,
 } from './state';
-import { countByStage, listSummaries, removeSummaries } from './summaries';
+import { countByStage, isEmpty, listSummaries, removeSummaries } from './summaries';
 import { isDamage, notSaved, Trouble } from './trouble';
 import { type Log, type Snapshot, type SnapshotReason, UNDO_DELETE_MS } from './types';
 
@@ -107,9 +107,9 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
       change(async () => {
         const stored = await getBatch(db, id);
         if (!stored) throw new Refusal(GONE);
-        const entry = checkedEntryOf({ ...edit(stored), id, updatedAt: env.now() });
-        await writeEntries(db, [entry]);
-        return entry.batch;
+        const batch = { ...edit(stored), id, updatedAt: env.now() };
+        await writeEntries(db, [checkedEntryOf(batch)]);
+        return batch;
       }),
 
     delete: (id) =>
@@ -167,8 +167,7 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
     snapshots: () => queued(() => listSnapshots(setup)),
     takeDailySnapshot: () =>
       write(async () => {
-        const isEmpty = !(await numberFrom(db, 'SELECT sum(count) FROM stage_counts'));
-        if (!isEmpty) await takeSnapshotIfDue(setup, db, 'daily');
+        if (!(await isEmpty(db))) await takeSnapshotIfDue(setup, db, 'daily');
       }),
     clearSnapshots: () => write(() => clearSnapshots(setup)),
     close: () => queued(() => db.close()),

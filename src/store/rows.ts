@@ -45,13 +45,10 @@ export function entryOf(batch: Batch): Entry {
 }
 
 /** Refuses what Restore would refuse, so that every stored batch can be exported. */
-export function checkedEntryOf(given: Batch, ids?: IdRegister): Entry & { batch: Batch } {
-  const json = JSON.stringify(given);
-  // The check is of what will be read back, which has no undefined fields.
-  const batch = JSON.parse(json) as Batch;
+export function checkedEntryOf(batch: Batch, ids?: IdRegister): Entry {
   const fault = faultIn(batch, ids);
   if (fault) throw new Refusal(`Nothing was changed. ${describeFault(fault, '', batch)}`);
-  return { id: batch.id, json, batch };
+  return entryOf(batch);
 }
 
 /** Adds the entries, or puts them in the place of those with their ids. */

@@ -6,7 +6,7 @@ import { setAside, type Setup } from './setup';
 import { chunksOf, type Database, marks, numberFrom, transaction, using } from './sql';
 import { readState } from './state';
 import { worthKeeping } from './thinning';
-import { isDamage } from './trouble';
+import { isDamage, Trouble } from './trouble';
 import type { Snapshot, SnapshotReason } from './types';
 
 // One file apart from the log's, so that it outlives damage to that. Snapshots share the copy of a
@@ -171,7 +171,7 @@ async function contentsOf(db: Database, id: number): Promise<Contents> {
     );
     rows.push(...chunk);
   }
-  if (rows.length !== head.batchCount) throw new Error('The snapshot is malformed.');
+  if (rows.length !== head.batchCount) throw new Trouble('damaged', 'The snapshot lacks batches.');
   return { version: head.version, settings: head.settings, rows };
 }
 

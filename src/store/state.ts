@@ -4,6 +4,7 @@ import { DAY_MS, instantOf, type Moment } from '@/domain/time';
 
 import { recordIn } from './rows';
 import type { Database } from './sql';
+import { Trouble } from './trouble';
 import type { ExportStatus } from './types';
 
 const REMIND_AFTER_MS = 30 * DAY_MS;
@@ -29,7 +30,7 @@ export async function createState(db: Database, settings: Settings, now: Moment)
 
 export async function readState(db: Database): Promise<State> {
   const [state] = await db.query<State>('SELECT * FROM state');
-  if (!state) throw new Error('The log is malformed: its settings are gone.');
+  if (!state) throw new Trouble('damaged', 'The log’s settings are gone.');
   return state;
 }
 

@@ -3,7 +3,7 @@ import { type Summary, summaryOf } from '@/domain/summary';
 import { folded, nameSortKey } from '@/domain/text';
 import { dayNumber, instantOf } from '@/domain/time';
 
-import { type Database, marks, type SqlValue, valuesOf } from './sql';
+import { type Database, marks, numberFrom, type SqlValue, valuesOf } from './sql';
 import type { FigureColumn, ListQuery } from './types';
 
 const IS_ACTIVE = `stage < ${STAGES.indexOf('archived')}`;
@@ -128,6 +128,10 @@ export async function listSummaries(
 export async function countByStage(db: Database): Promise<Record<Stage, number>> {
   const rows = await db.query<{ stage: number; count: number }>('SELECT * FROM stage_counts');
   return Object.fromEntries(rows.map(({ stage, count }) => [STAGES[stage], count]));
+}
+
+export async function isEmpty(db: Database): Promise<boolean> {
+  return (await numberFrom(db, 'SELECT sum(count) FROM stage_counts')) === 0;
 }
 
 export async function namesOf(db: Database, ids: string[]): Promise<string[]> {

@@ -16,8 +16,13 @@ export class Trouble extends Error {
 }
 
 // The phones and the browser pass on SQLite's message, but not its code.
+const DAMAGE =
+  /image is malformed|malformed database|file is not a database|no such (table|column)/;
+
 export function isDamage(error: unknown): boolean {
-  return /malformed|not a database|no such (table|column)/i.test(messageOf(error));
+  if (error instanceof Trouble) return error.kind === 'damaged';
+  // A refusal may quote the brewer's own words.
+  return !(error instanceof Refusal) && DAMAGE.test(messageOf(error));
 }
 
 export function troubleFrom(error: unknown): Trouble {
@@ -28,8 +33,10 @@ export function troubleFrom(error: unknown): Trouble {
 /** A failed write, in words for the brewer. */
 export function notSaved(error: unknown): Refusal {
   if (error instanceof Refusal) return error;
-  const message = /disk is full|quota/i.test(messageOf(error))
-    ? 'This device’s storage is full, so nothing was changed. Free some space and try again.'
-    : `The log could not be written, so nothing was changed. (${messageOf(error)})`;
+  const detail = messageOf(error);
+  // A browser that is out of room reports only an I/O error.
+  const message = detail.includes('disk is full')
+    ? 'The storage is full, so nothing was changed. Free some space and try again.'
+    : `The log could not be written, so nothing was changed. The storage may be full: free some space and try again. (${detail})`;
   return new Refusal(message, { cause: error });
 }

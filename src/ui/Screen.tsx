@@ -39,6 +39,7 @@ export function Screen({ title, isRoot, actions, bar, children }: Props): ReactE
           {!isRoot && <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />}
           <Text
             role="heading"
+            aria-level={1}
             variant={isCramped ? 'smallStrong' : isRoot ? 'title' : 'heading'}
             numberOfLines={2}
             style={styles.title}

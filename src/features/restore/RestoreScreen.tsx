@@ -77,7 +77,7 @@ function Steps(): ReactElement {
         title={failure ? 'Nothing was changed' : 'Restore a backup'}
         text={
           failure
-            ? 'That file cannot be restored. Your log is as it was.'
+            ? 'That file cannot be restored.'
             : 'Choose a JSON file that Export made, on this phone or another. You will see what it holds before anything changes.'
         }
       />

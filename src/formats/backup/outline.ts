@@ -23,10 +23,12 @@ export interface Outline {
 
 /** The index of the quote that closes a string, or the text's length if none does. */
 function endOfString(text: string, opening: number): number {
-  for (let at = text.indexOf('"', opening + 1); at >= 0; at = text.indexOf('"', at + 1)) {
-    let before = at - 1;
-    while (text.charCodeAt(before) === BACKSLASH) before--;
-    if ((at - before) % 2 === 1) return at;
+  const next = text.indexOf('"', opening + 1);
+  if (next >= 0 && text.charCodeAt(next - 1) !== BACKSLASH) return next;
+  for (let at = opening + 1; at < text.length; at++) {
+    const code = text.charCodeAt(at);
+    if (code === QUOTE) return at;
+    if (code === BACKSLASH) at++;
   }
   return text.length;
 }
@@ -86,9 +88,7 @@ export async function outlineOf(text: string, progress: Progress): Promise<Outli
     await progress(Math.min(1, scan.at / text.length));
   }
   if (scan.depth > 0) {
-    throw new Refusal(
-      'This file is incomplete: it stops before its end. Copy or export it again.',
-    );
+    throw new Refusal('This file is incomplete: it stops before its end. Copy or export it again.');
   }
   const [first, ...rest] = scan.cuts;
   if (first === undefined) return { envelope: text, pieces: [] };

@@ -171,6 +171,11 @@ test('a file that is not UTF-8 is refused, never garbled', async () => {
   await expect(readBackupFile(fileOf(latin1))).rejects.toThrow('save it as UTF-8');
 });
 
+test('text far denser than a backup is refused before it is parsed', async () => {
+  const dense = `{"schemaVersion":1,"batches":[{"readings":[${'{},'.repeat(1_000_000)}{}]}]}`;
+  await expect(readBackup(dense)).rejects.toThrow('far more values');
+});
+
 test('the limits are exact, and an oversized file is not even read', async () => {
   const nested = (depth) =>
     text.replace('{', `{"x":${'['.repeat(depth - 1)}${']'.repeat(depth - 1)},`);

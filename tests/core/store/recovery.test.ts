@@ -100,6 +100,14 @@ test.each([
   expect(await log.readAll()).toEqual({ batches, damaged: [] });
 });
 
+test("a batch whose name sounds like SQLite's complaint is not taken for damage", async () => {
+  const onTrouble = jest.fn();
+  const log = await openLog(testSetup(), { onTrouble });
+  const [batch] = numberedBatches(0, 1);
+  await expect(log.add({ ...batch, name: 'no such table', stage: 7 })).rejects.toThrow('stage');
+  expect(onTrouble).not.toHaveBeenCalled();
+});
+
 test('damaged settings or a damaged summary keep no batch from showing', async () => {
   const { setup, batches, path } = await closedLog();
   connectTo(path).exec(

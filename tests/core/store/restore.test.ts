@@ -58,7 +58,7 @@ test('merging twice equals merging once, removes no reading, and leaves a log th
     await phone.restore(file, 'merge');
     expect(await batchesIn(phone)).toStrictEqual(once);
   });
-  await fc.assert(property, { seed: 4, numRuns: Number(process.env.RUNS ?? 50) });
+  await fc.assert(property, { seed: 4, numRuns: 60 });
 });
 
 test('the backup in the shape of the specification restores field for field', async () => {

@@ -1,0 +1,157 @@
+import { expectAccessible } from '../support/accessibility';
+import {
+  button,
+  card,
+  chooseFromMenu,
+  createBatch,
+  downloadOf,
+  expect,
+  heading,
+  saveSheet,
+  sheet,
+  shown,
+  test,
+  textbox,
+} from '../support/browser';
+import {
+  chooseBackup,
+  FROZEN_BACKUP,
+  frozenLog,
+  overwriteLog,
+  startWithLog,
+} from '../support/safety/browser-files';
+
+function setAsideFiles(page) {
+  return page.evaluate(async () => {
+    const texts = [];
+    for await (const handle of (await navigator.storage.getDirectory()).values()) {
+      if (handle.kind === 'file') texts.push(await (await handle.getFile()).text());
+    }
+    return texts;
+  });
+}
+
+test('a damaged file is set aside, and the idle snapshot brings the log back without Pro', async ({
+  page,
+}) => {
+  await page.clock.install();
+  await page.goto('/');
+  await createBatch(page, 'Porter 3');
+  await page.clock.fastForward('00:30');
+  await button(page, 'Back').click();
+  await chooseFromMenu(page, 'Settings');
+  await button(page, 'Snapshots').click();
+  await expect(shown(page, '1 batch · Daily')).toBeVisible();
+
+  const junk = 'not a database '.repeat(400);
+  await overwriteLog(page, Buffer.from(junk));
+  await page.goto('/');
+  await expect(heading(page, 'Your log is damaged')).toBeVisible();
+  await button(page, 'Try again').click();
+  await button(page, 'Export').click();
+  await expect(page.getByRole('alert')).toContainText('No batch can be read');
+  await expectAccessible(page);
+
+  await shown(page, '1 batch · Daily').click();
+  await button(sheet(page), 'Go back').click();
+  await expect(card(page, 'Porter 3')).toBeVisible();
+  expect(await setAsideFiles(page)).toEqual([junk]);
+});
+
+test('the recovery screen exports a log that fails in use, and reads that export back', async ({
+  page,
+}) => {
+  await startWithLog(page, frozenLog('DROP TABLE summaries'));
+  await expect(heading(page, 'Your log is damaged')).toBeVisible();
+  const { bytes } = await downloadOf(page, () => button(page, 'Export').click());
+  expect(JSON.parse(bytes).batches).toEqual(JSON.parse(FROZEN_BACKUP).batches);
+
+  await chooseBackup(page, bytes);
+  await button(sheet(page), 'Confirm').click();
+  await expect(card(page, 'Porter 3')).toBeVisible();
+});
+
+test('an emptied file or a newer log is never shown as an empty board', async ({ page }) => {
+  await startWithLog(page, frozenLog('PRAGMA user_version = 99'));
+  await expect(heading(page, 'Update Batch Log')).toBeVisible();
+  await expect(button(page, 'Choose file')).toHaveCount(0);
+
+  await overwriteLog(page, []);
+  await page.goto('/');
+  await expect(heading(page, 'Your log is missing')).toBeVisible();
+  await button(page, 'Start an empty log').click();
+  await button(sheet(page), 'Start empty').click();
+  await expect(heading(page, 'No batches yet')).toBeVisible();
+});
+
+test('the first tab asks for lasting storage, and a second is told to wait for it', async ({
+  page,
+  context,
+}) => {
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => (window.askedToPersist = true);
+  });
+  await page.goto('/');
+  await createBatch(page, 'Porter 3');
+  expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+
+  const second = await context.newPage();
+  await second.goto('/');
+  await expect(heading(second, 'Your log is open elsewhere')).toBeVisible();
+  await expect(second.getByRole('button')).toHaveText(['Try again']);
+  await page.close();
+  await button(second, 'Try again').click();
+  await expect(card(second, 'Porter 3')).toBeVisible();
+});
+
+test('with the storage full a save says so, keeps the input, and works once there is room', async ({
+  page,
+  baseURL,
+}) => {
+  await page.goto('/');
+  await createBatch(page, 'Porter 3');
+  await button(page, 'Back').click();
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL, quotaSize: 1 });
+
+  const notes = '冷'.repeat(10_000);
+  await button(page, 'New batch').click();
+  await textbox(page, 'Name').fill('Too much');
+  await textbox(page, 'Notes').fill(notes);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('free some space');
+  await expect(textbox(page, 'Notes')).toHaveValue(notes);
+
+  await devtools.send('Storage.overrideQuotaForOrigin', { origin: baseURL });
+  await saveSheet(page);
+  await page.goto('/');
+  await expect(page.getByRole('link')).toHaveCount(2);
+});
+
+test('a screen that crashes leaves a way on, and the log can still be exported', async ({
+  page,
+}) => {
+  await startWithLog(page, frozenLog("UPDATE summaries SET json = '{}'"));
+  await expect(heading(page, 'Something went wrong')).toBeVisible();
+  await expect(button(page, 'Back to the board')).toBeVisible();
+  await button(page, 'Export').click();
+  const { bytes } = await downloadOf(page, () => button(page, 'JSON').click());
+  expect(JSON.parse(bytes).batches).toHaveLength(3);
+});
+
+test('the board reminds after 30 days until dismissed, and Settings shows the last export', async ({
+  page,
+}) => {
+  const reminder = shown(page, 'No backup in 30 days');
+  await page.clock.setFixedTime('2026-04-20T12:00:00Z');
+  await startWithLog(page);
+  await expect(reminder).toBeVisible();
+  await button(page, 'Dismiss the backup reminder').click();
+  await expect(reminder).toHaveCount(0);
+
+  await chooseFromMenu(page, 'Settings');
+  await shown(page, 'Never exported').click();
+  await downloadOf(page, () => button(page, 'JSON').click());
+  await button(page, 'Back').click();
+  await expect(page.getByText('Last exported 20 Apr 2026')).toBeVisible();
+});

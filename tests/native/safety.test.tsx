@@ -1,0 +1,55 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { File } from 'expo-file-system';
+
+import { disk } from '@/platform/sqlite';
+
+import { fake } from '../support/fake-billing';
+import { find, findText, launch, tap } from '../support/native/app';
+import { phone } from '../support/native/phone';
+import { connectTo } from '../support/sqlite';
+
+const BACKUP = readFileSync('tests/fixtures/version-1-backup.json', 'utf8');
+
+test('a backup is restored from the picker, and undone', async () => {
+  fake.savedValues.set('entitlement', '{"pro":true,"source":"purchase"}');
+  await launch('/restore');
+  phone.fileToPick = { name: 'backup.json', content: BACKUP };
+  await tap('Choose file');
+  await findText('3 batches, 7 readings');
+  await tap('Merge');
+  await tap('Confirm');
+  await findText(/^3 batches added, 0 updated/);
+  await tap('Undo');
+  await findText('Restore a backup');
+  await launch();
+  await findText('No batches yet');
+});
+
+test('a log that will not open is exported from the recovery screen', async () => {
+  const path = join(phone.databaseFolder, 'log.db');
+  writeFileSync(path, readFileSync('tests/fixtures/version-1.db'));
+  connectTo(path).exec('DROP TABLE state').close();
+  await launch();
+  await findText('Your log is damaged');
+  await tap('Export');
+  await findText('JSON ready: 3 batches.');
+  const { batches } = JSON.parse(new TextDecoder().decode(phone.shared[0].bytes));
+  expect(batches).toEqual(JSON.parse(BACKUP).batches);
+  await find('Choose file');
+});
+
+test('a file is set aside with its journal', async () => {
+  const file = (name) => new File(`file://${phone.databaseFolder}`, name);
+  for (const name of ['log.db', 'log.db-journal']) {
+    file(name).create({ intermediates: true });
+    file(name).write(name);
+  }
+  await disk.setAside('log.db', 'old.db');
+  expect(file('log.db').exists || file('log.db-journal').exists).toBe(false);
+  expect([await file('old.db').text(), await file('old.db-journal').text()]).toEqual([
+    'log.db',
+    'log.db-journal',
+  ]);
+});
