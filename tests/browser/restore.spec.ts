@@ -13,7 +13,12 @@ import {
   tab,
   test,
 } from '../support/browser';
-import { chooseBackup, FROZEN_BACKUP, startWithLog } from '../support/safety/browser-files';
+import {
+  chooseBackup,
+  FROZEN_BACKUP,
+  snapshotRows,
+  startWithLog,
+} from '../support/safety/browser-files';
 
 // Days in the tank count up to each phone's own today.
 const SAME_DATE_IN_BOTH = '2026-03-21T08:00:00Z';
@@ -125,9 +130,9 @@ test('Replace all says what it removes, and can be undone at once or later from 
 
   await chooseFromMenu(page, 'Settings');
   await button(page, 'Snapshots').click();
-  await shown(page, '1 batch · Before a restore').first().click({ trial: true });
+  await expect(shown(page, '1 batch · Before a restore')).toHaveCount(2);
   await expectAccessible(page);
-  await shown(page, '1 batch · Before a restore').first().click();
+  await snapshotRows(page).first().click();
   await button(sheet(page), 'Go back').click();
   await expect(shown(page, 'Went back to 1 batch')).toBeVisible();
   await button(page, 'Undo').click();

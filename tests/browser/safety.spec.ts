@@ -18,6 +18,7 @@ import {
   FROZEN_BACKUP,
   frozenLog,
   overwriteLog,
+  snapshotRows,
   startWithLog,
 } from '../support/safety/browser-files';
 
@@ -52,7 +53,7 @@ test('a damaged file is set aside, and the idle snapshot brings the log back wit
   await expect(page.getByRole('alert')).toContainText('No batch can be read');
   await expectAccessible(page);
 
-  await shown(page, '1 batch · Daily').click();
+  await snapshotRows(page).click();
   await button(sheet(page), 'Go back').click();
   await expect(card(page, 'Porter 3')).toBeVisible();
   expect(await setAsideFiles(page)).toEqual([junk]);
@@ -150,8 +151,33 @@ test('the board reminds after 30 days until dismissed, and Settings shows the la
   await expect(reminder).toHaveCount(0);
 
   await chooseFromMenu(page, 'Settings');
-  await shown(page, 'Never exported').click();
+  await expect(shown(page, 'Never exported')).toBeVisible();
+  await button(page, 'Export a backup').click();
   await downloadOf(page, () => button(page, 'JSON').click());
   await button(page, 'Back').click();
   await expect(page.getByText('Last exported 20 Apr 2026')).toBeVisible();
+});
+
+test('a page that opens while the last one still has the files waits for them', async ({
+  page,
+}) => {
+  await startWithLog(page);
+  await expect(card(page, 'Porter 3')).toBeVisible();
+  await page.addInitScript(() => {
+    // It stands for the worker of a page that was reloaded in the middle of a long write.
+    const source = `
+      const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+      const { value: file } = await pool.values().next();
+      while (!(await file.createSyncAccessHandle().catch(() => false)));
+      postMessage('held');
+      setTimeout(close, 2000);`;
+    const url = URL.createObjectURL(new Blob([source], { type: 'text/javascript' }));
+    const held = new Promise(
+      (resolve) => (new Worker(url, { type: 'module' }).onmessage = resolve),
+    );
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = (name, _options, hold) => held.then(() => request(name, hold));
+  });
+  await page.reload();
+  await expect(card(page, 'Porter 3')).toBeVisible();
 });

@@ -5,33 +5,68 @@ import { Trouble } from '@/store/trouble';
 
 import { openDatabase } from './database';
 
-// After a reload, the page before this one may take a moment to let go.
-const CLAIM_WAIT_MS = 1500;
 // expo-sqlite keeps a pool of six files with random names. Each starts with a header of this size,
 // which opens with the name that SQLite knows it by.
 const POOL = 'expo-sqlite';
 const POOL_HEADER_BYTES = 4096;
 
-let isClaimed = false;
+// After a reload, the page before this one takes a moment to let go, and a busy worker longer.
+const PAGE_WAIT_MS = 1500;
+const WORKER_WAIT_MS = 10_000;
+const POLL_MS = 50;
 
-/** Only one tab can hold the files. This one keeps its claim until it closes. */
-async function claim(): Promise<void> {
-  if (isClaimed) return;
-  await new Promise<void>((resolve, reject) => {
-    const hold = (): Promise<never> => new Promise(() => resolve());
-    navigator.locks
-      .request('batch-log', { signal: AbortSignal.timeout(CLAIM_WAIT_MS) }, hold)
-      .catch(() => reject(new Trouble('elsewhere', 'Another tab holds the log.')));
-  });
-  isClaimed = true;
-  // Without this the browser may evict the log when space runs low.
-  void navigator.storage.persist();
+const elsewhere = (): Trouble => new Trouble('elsewhere', 'Another tab holds the log.');
+
+async function pooledFiles(): Promise<FileSystemFileHandle[]> {
+  const root = await navigator.storage.getDirectory();
+  const handles: FileSystemFileHandle[] = [];
+  for await (const handle of (await root.getDirectoryHandle(POOL, { create: true })).values()) {
+    handles.push(handle as FileSystemFileHandle);
+  }
+  return handles;
 }
 
-async function pooledFile(root: FileSystemDirectoryHandle, name: string): Promise<Blob | null> {
-  const pool = await root.getDirectoryHandle(POOL);
-  for await (const handle of pool.values()) {
-    const file = await (handle as FileSystemFileHandle).getFile();
+/** A stream that is aborted writes nothing, but is refused while a worker has the file open. */
+async function isHeld(handle: FileSystemFileHandle): Promise<boolean> {
+  try {
+    await (await handle.createWritable()).abort();
+    return false;
+  } catch (error) {
+    return error instanceof DOMException && error.name === 'NoModificationAllowedError';
+  }
+}
+
+// expo-sqlite tries the pool once, and after a refusal stays broken until the page is loaded again.
+async function awaitFreePool(): Promise<void> {
+  const deadline = AbortSignal.timeout(WORKER_WAIT_MS);
+  while ((await Promise.all((await pooledFiles()).map(isHeld))).includes(true)) {
+    if (deadline.aborted) throw elsewhere();
+    await new Promise((resume) => setTimeout(resume, POLL_MS));
+  }
+}
+
+let claimed: Promise<void> | null = null;
+
+/** Only one tab can hold the files. This one keeps its claim until it closes. */
+function claim(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const hold = async (): Promise<never> => {
+      await awaitFreePool();
+      // Without this the browser may evict the log when space runs low.
+      void navigator.storage.persist();
+      return new Promise(() => resolve());
+    };
+    const signal = AbortSignal.timeout(PAGE_WAIT_MS);
+    navigator.locks.request('batch-log', { signal }, hold).catch((error: unknown) => {
+      claimed = null;
+      reject(error === signal.reason ? elsewhere() : error);
+    });
+  });
+}
+
+async function contentOf(name: string): Promise<Blob | null> {
+  for (const handle of await pooledFiles()) {
+    const file = await handle.getFile();
     const header = await file.slice(0, POOL_HEADER_BYTES).text();
     if (header.startsWith(`/${name}\0`)) return file.slice(POOL_HEADER_BYTES);
   }
@@ -40,7 +75,7 @@ async function pooledFile(root: FileSystemDirectoryHandle, name: string): Promis
 
 export const disk: Disk = {
   async open(name) {
-    await claim();
+    await (claimed ??= claim());
     return openDatabase(name);
   },
 
@@ -48,7 +83,7 @@ export const disk: Disk = {
   async setAside(name, newName) {
     const root = await navigator.storage.getDirectory();
     for (const suffix of ['', '-journal']) {
-      const bytes = await pooledFile(root, name + suffix);
+      const bytes = await contentOf(name + suffix);
       if (!bytes) continue;
       const copy = await root.getFileHandle(newName + suffix, { create: true });
       await bytes.stream().pipeTo(await copy.createWritable());

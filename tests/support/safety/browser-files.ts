@@ -55,3 +55,5 @@ export async function chooseBackup(page, content, label = 'Choose file') {
     buffer: Buffer.from(content),
   });
 }
+
+export const snapshotRows = (page) => page.getByRole('button', { name: /\d\d:\d\d$/ });
