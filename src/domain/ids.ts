@@ -7,3 +7,6 @@ export function idMaker(randomBytes: (count: number) => Uint8Array): () => strin
   const next = customRandom(ALPHABET, 21, randomBytes);
   return () => next();
 }
+
+/** Wider than what `idMaker` gives, since a restored backup brings its own ids. */
+export const isId = (text: string): boolean => /^[\w-]{1,64}$/.test(text);

@@ -13,6 +13,7 @@ import {
   TOP_RATING,
 } from './batch';
 import { CALIBRATIONS } from './brewing-maths';
+import { isId } from './ids';
 import { INSTRUMENTS, WORT_FACTOR_RANGE } from './settings';
 import { isDay, isMoment } from './time';
 import {
@@ -40,7 +41,7 @@ const numberThatIs = (expected: string, test: (value: number) => boolean) =>
     (value, ctx) => test(value) || ctx.reject({ expected, actual: String(value) }),
   );
 
-const id = textThatIs('1 to 64 letters, digits, "-" or "_"', (text) => /^[\w-]{1,64}$/.test(text));
+const id = textThatIs('1 to 64 letters, digits, "-" or "_"', isId);
 const name = textThatIs(
   `1 to ${NAME_LIMIT} characters`,
   (text) => text.trim() !== '' && fitsIn(text, NAME_LIMIT),

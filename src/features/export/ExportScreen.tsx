@@ -52,8 +52,7 @@ export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
     );
   }
 
-  let scope =
-    total === undefined || total === 1 ? 'The whole log' : `All ${counted(total, 'batch')}`;
+  let scope = total && total > 1 ? `All ${counted(total, 'batch')}` : 'The whole log';
   if (chosen.length > 0) scope = `${counted(chosen.length, 'batch')} of ${total}`;
   if (batch && chosen.join() === batch.id) scope = batch.name;
 

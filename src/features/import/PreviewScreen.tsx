@@ -74,6 +74,7 @@ export function PreviewScreen({
 
   let obstacle: string | undefined;
   if (findings.questions.some(({ answer }) => !answer)) obstacle = 'Answer to go on';
+  else if (plan.length === 0) obstacle = 'No batches found';
   else if (plan.every(({ outcome }) => outcome === 'unchanged')) obstacle = 'Nothing new to import';
   const canJoin =
     hasBatches && findings.drafts.length === 1 && plan[0]?.batch.readings.length !== 0;

@@ -53,6 +53,12 @@ test('the workbook holds real numbers and dates, and text that is never a formul
   );
 });
 
+test('a row of totals that someone added to our CSV is not a batch', async () => {
+  const file = `${await csv(threeBatches())}Total,,,,,,7.3,,,,,,,`;
+  const { batches, said } = await imported(file);
+  expect([batches.length, said]).toEqual([3, [expect.stringContaining('a row of totals')]]);
+});
+
 const toTheSecond = (when) =>
   when && hasTime(when) ? Math.floor(instantOf(when) / 1000) : (when ?? null);
 

@@ -1,4 +1,5 @@
 import { STEP_KINDS } from '@/domain/batch';
+import { isId } from '@/domain/ids';
 import { hasTime } from '@/domain/time';
 
 import { newDraft, setTarget } from '../draft';
@@ -98,7 +99,7 @@ export function draftOf(name: string, batch: BatchCells): Draft {
   const notes = (draft.notes = notesIn(cells, 'notes', rows));
 
   const number = cells.text('number', rows);
-  if (isOurs && /^[\w-]{1,64}$/.test(number)) draft.id = number;
+  if (isOurs && isId(number)) draft.id = number;
   else notes.push(...cells.labelled('number', rows));
   draft.style = cells.text('style', rows) || undefined;
   draft.method = cells.method(rows, notes) ?? null;

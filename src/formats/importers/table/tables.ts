@@ -1,3 +1,4 @@
+import { isId } from '@/domain/ids';
 import type { Progress } from '@/domain/progress';
 
 import { CSV_COLUMNS, unguarded } from '../../csv';
@@ -84,10 +85,15 @@ async function tableIn(
   }
 
   const headings = titles.map(headingOf);
-  const isOurCsv = includesAll(titles, CSV_COLUMNS);
-  const isOurs = isOurCsv || SHEET_TITLES.some((ours) => includesAll(titles, ours));
-  const clean = isOurCsv ? unguarded : isOurs ? String : plainCell;
   const titleCells = start > above ? sheet.rows[above]?.cells : undefined;
+  const hasTitles = (ours: string[]): boolean => includesAll(titleCells ?? [], ours);
+  const isOurCsv = hasTitles(CSV_COLUMNS);
+  const isOurs = isOurCsv || SHEET_TITLES.some(hasTitles);
+  // Our own rows keep their text to the letter. One that someone added is read like any other.
+  const idAt = headings.findIndex(({ subject }) => subject === 'batchid');
+  const isPadded = titleCells?.some((title) => title.startsWith(' '));
+  const isVerbatim = ({ [idAt]: id = '' }: string[]): boolean =>
+    isOurs && !isPadded && isId(id) && !isTotal(id);
   const { separator } = sheet;
   // A sheet of one batch's readings often starts with "Beer:" and its name.
   const named = sheet.rows
@@ -97,9 +103,11 @@ async function tableIn(
   const rows: Row[] = [];
   await eachPaced(sheet.rows.slice(start), progress, ({ number, cells: given }) => {
     if (titleCells?.every((title, at) => title === given[at])) return;
-    const cells = (separator ? withNoteRejoined(given, headings, separator) : given).map(clean);
+    let cells = separator ? withNoteRejoined(given, headings, separator) : given;
+    if (!isVerbatim(given)) cells = cells.map(plainCell);
+    if (isOurCsv) cells = cells.map(unguarded);
     if (!cells.some(Boolean)) return;
-    const [first = '', second] = isOurs ? [] : cells.filter(Boolean);
+    const [first = '', second] = isVerbatim(given) ? [] : cells.filter(Boolean);
     if (isTotal(first.slice(0, 60).replace(TOTAL_OF, ''))) leaveOut(number, 'a row of totals');
     else if (!second && CAPTION.test(first)) leaveOut(number, 'a heading or a footnote');
     else
