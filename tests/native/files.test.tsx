@@ -21,7 +21,7 @@ async function importFile(name, content) {
 async function importTable() {
   await importFile('brews.csv', TABLE);
   await tap('Import');
-  await find(/^Kölsch, Packaged/);
+  await find(/^Kölsch,.* Packaged/);
   await tap('Menu');
   await tap('Export');
 }
