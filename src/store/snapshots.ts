@@ -24,6 +24,9 @@ const CREATE = `
   ) WITHOUT ROWID;
   PRAGMA user_version = 1`;
 
+// Taking a snapshot goes over both files several times. The memory is freed when it is done.
+const CACHE_KB = 32_768;
+
 const LIVE = 'log.batches AS batch WHERE batch.deleted_at IS NULL';
 const ITS_COPY = 'SELECT key FROM copies WHERE copies.id = batch.id AND copies.json = batch.json';
 
@@ -119,6 +122,7 @@ export function takeSnapshot(
 ): Promise<Snapshot> {
   return withSoundSnapshots(setup, async (db) => {
     await db.query('ATTACH ? AS log', [log.path]);
+    await db.exec(`PRAGMA main.cache_size = -${CACHE_KB}; PRAGMA log.cache_size = -${CACHE_KB}`);
     const snapshot = await transaction(db, () => copyLog(db, setup.env.now(), reason));
     await verify(db, snapshot);
     const kept = worthKeeping(await listIn(db)).map(({ id }) => id);

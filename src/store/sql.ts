@@ -56,8 +56,10 @@ export async function transaction<T>(db: Database, work: () => Promise<T>): Prom
 }
 
 // A commit reaches the disk before it is reported. Temporary files stay in memory, as the browser
-// has room for only six files.
-const DURABLE = 'PRAGMA synchronous = FULL; PRAGMA fullfsync = ON; PRAGMA temp_store = MEMORY';
+// has room for only six files. It also pays for each page that it moves, so pages are large.
+const PRAGMAS = `
+  PRAGMA page_size = 16384; PRAGMA synchronous = FULL; PRAGMA fullfsync = ON;
+  PRAGMA temp_store = MEMORY`;
 
 /** The connection is closed again if `prepare` throws. */
 export async function connect<T>(
@@ -67,7 +69,7 @@ export async function connect<T>(
 ): Promise<T> {
   const db = await disk.open(name);
   try {
-    await db.exec(DURABLE);
+    await db.exec(PRAGMAS);
     return await prepare(db);
   } catch (error) {
     await db.close().catch(() => {});

@@ -16,7 +16,7 @@ export interface Chosen {
   preview: RestorePreview;
 }
 
-export interface Restored {
+interface Restored {
   mode: RestoreMode;
   preview: RestorePreview;
   before: Snapshot;

@@ -6,7 +6,7 @@ import { Trouble } from '@/store/trouble';
 import { operationsOn, perform, snapshotsIn, stateOf } from '../../support/safety/operations';
 import { tempFolder, testDisk } from '../../support/sqlite';
 
-const OPERATIONS = operationsOn(4);
+const OPERATIONS = operationsOn(10);
 const history = [];
 
 function copyOf(folder) {

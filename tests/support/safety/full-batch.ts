@@ -1,7 +1,7 @@
 import { aBatch } from '../batches';
 
 /** A batch that uses every field of the schema. A test fails when the schema outgrows it. */
-export function fullBatch() {
+function fullBatch() {
   const batch = aBatch({
     name: 'Kölsch 🍺',
     style: 'Kölsch',

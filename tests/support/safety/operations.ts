@@ -7,13 +7,13 @@ import { openLog } from '@/store/open';
 
 import { connectTo, testDisk, testSetup } from '../sqlite';
 
-/** A step that changes the shape of every batch, reading and setting. */
+/** A step that changes the shape of every batch, reading and setting, and makes the log grow. */
 export const RESHAPE = {
   accepts: (batch) => batchSchema.allows(batch),
   batch: (old) => ({
     ...old,
     vessel: 'bucket',
-    readings: old.readings.map((reading) => ({ ...reading, source: 'hand' })),
+    readings: old.readings.map((reading) => ({ ...reading, source: 'hand '.repeat(20) })),
   }),
   settings: (old) => ({ ...old, theme: 'system' }),
 };
@@ -101,7 +101,7 @@ export async function perform(operation, folder) {
   await close();
 }
 
-export function digestOf(value) {
+function digestOf(value) {
   return createHash('sha1').update(JSON.stringify(value)).digest('hex');
 }
 
