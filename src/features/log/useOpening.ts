@@ -42,6 +42,7 @@ export function useOpening(setup: Setup): Opening & { retry(): void } {
       if (isOver) return;
       open = startHousekeeping({
         ...log,
+        markExported: refreshing(log.markExported),
         import: refreshing(log.import),
         restore: refreshing(log.restore),
         goBack: refreshing(log.goBack),
