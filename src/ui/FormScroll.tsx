@@ -1,12 +1,30 @@
-import { createContext, type ReactElement, type RefObject, useContext, useRef } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type RefObject,
+  useContext,
+  useLayoutEffect,
+  useRef,
+} from 'react';
 import { ScrollView, type ScrollViewProps, View } from 'react-native';
 
 import { space } from './theme';
 
 const FocusedField = createContext<RefObject<View | null>>({ current: null });
 
-/** Where a field puts itself while it has the focus. */
-export const useFocusedField = (): RefObject<View | null> => useContext(FocusedField);
+/** A ref for a field, which the scroll around it keeps in sight while the field is in use. */
+export function useKeptInSight(isInUse: boolean): RefObject<View | null> {
+  const field = useRef<View>(null);
+  const focusedRef = useContext(FocusedField);
+  useLayoutEffect(() => {
+    if (!isInUse) return;
+    const own = (focusedRef.current = field.current);
+    return () => {
+      if (focusedRef.current === own) focusedRef.current = null;
+    };
+  }, [isInUse, focusedRef]);
+  return field;
+}
 
 /** Scrolls, and keeps the focused field and its message in sight when the keyboard takes room. */
 export function FormScroll({

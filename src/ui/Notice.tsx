@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Column, Row } from './layout';
 import { RADIUS, space, themed } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface Props {
   text: string;
@@ -18,11 +19,12 @@ const INKS = { info: 'muted', warning: 'accentInk', error: 'danger' } as const;
 
 export function Notice({ text, tone = 'info', children }: Props): ReactElement {
   const styles = useStyles();
+  useAnnouncement(tone !== 'info' && text);
   return (
     <Column gap="sm" style={[styles.notice, styles[tone]]}>
       <Row style={styles.line}>
         <Icon glyph={tone === 'info' ? Info : TriangleAlert} size={19} color={INKS[tone]} />
-        <Text variant="small" role={tone === 'error' ? 'alert' : undefined} aria-live="polite">
+        <Text variant="small" role={tone === 'error' ? 'alert' : undefined}>
           {text}
         </Text>
       </Row>

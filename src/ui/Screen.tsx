@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
+import { router, SplashScreen } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -32,6 +32,7 @@ export function goBack(): void {
 export function Screen({ title, isRoot, actions, bar, children }: Props): ReactElement {
   const styles = useStyles();
   const isCramped = useIsCramped();
+  useEffect(() => SplashScreen.hide(), []);
   return (
     <SafeAreaView role="main" style={styles.ground}>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>

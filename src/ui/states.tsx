@@ -105,7 +105,7 @@ const useStyles = themed((colors) => ({
     borderColor: colors.outline,
   },
   innerRing: { padding: 20, borderRadius: 40, backgroundColor: colors.accentWash },
-  text: { maxWidth: 320 },
+  text: { maxWidth: 352, paddingHorizontal: space.lg },
   actions: { width: '100%', maxWidth: 288, marginTop: space.sm },
   track: { height: 8, borderRadius: 4, overflow: 'hidden', backgroundColor: colors.rule },
   done: { height: 8, backgroundColor: colors.accent },

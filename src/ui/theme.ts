@@ -1,4 +1,5 @@
-import { StyleSheet, type TextStyle, useColorScheme, useWindowDimensions } from 'react-native';
+import { createContext, useContext } from 'react';
+import { Appearance, StyleSheet, type TextStyle, useWindowDimensions } from 'react-native';
 
 import { FONT_SIZE_FACTOR, useTextScale } from '@/platform/text-scale';
 
@@ -75,9 +76,12 @@ export const typeScale = {
   caps: { ...face(fonts.sansBold, 11, 16), letterSpacing: 0.8, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
 
-export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? dark : light;
-}
+export const colorsFor = (scheme: string | null | undefined): Colors =>
+  scheme === 'dark' ? dark : light;
+
+// A context, since every text reads it and `useColorScheme` would subscribe once for each.
+export const ColorsContext = createContext(colorsFor(Appearance.getColorScheme()));
+export const useColors = (): Colors => useContext(ColorsContext);
 
 /** Builds a style sheet once for each theme, and gives the hook that picks the current one. */
 export function themed<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colors) => T): () => T {

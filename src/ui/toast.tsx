@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
@@ -9,6 +9,7 @@ import { messageOf } from '@/domain/refusal';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { PAGE_WIDTH, RADIUS, space, TARGET, themed } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export const UNDO_MS = 10_000;
 const ABOVE_THE_MAIN_ACTION = 132;
@@ -21,6 +22,7 @@ interface Props {
 
 function Toast({ message, isError, onUndo }: Props): ReactElement {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <View style={styles.margin}>
       <View role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
@@ -44,8 +46,10 @@ const showing = new Map<string, string | number>();
 // A toast takes the place of the last one on its topic, so that they never pile up.
 function show(topic: string, duration: number, props: Props): void {
   dismissToast(topic);
-  showing.set(topic, toast.custom(<Toast {...props} />, { duration }));
-  AccessibilityInfo.announceForAccessibility(props.message);
+  // The library's own timer stops at a touch, which would leave Undo on offer past its time.
+  const id = toast.custom(<Toast {...props} />, { duration: Infinity });
+  setTimeout(() => toast.dismiss(id), duration);
+  showing.set(topic, id);
 }
 
 function dismissToast(topic: string): void {

@@ -83,8 +83,8 @@ test('Compare draws each batch from corner to corner of its own range', async ()
 test('the brew sheet is printed and shared as an A4 PDF', async () => {
   await openWithPro(`/brew-sheet/${pale.id}`);
   await tap('Print');
-  const [{ html, width, height }] = printToFileAsync.mock.lastCall;
-  expect([width, height]).toEqual([595, 842]);
+  const [{ html, width, height, textZoom }] = printToFileAsync.mock.lastCall;
+  expect([width, height, textZoom]).toEqual([595, 842, 100]);
   expect(html).toMatch(/Kölsch \/ 2.*5\.3%/s);
   expect(printAsync).toHaveBeenLastCalledWith({ uri: expect.stringMatching(/\.pdf$/) });
 

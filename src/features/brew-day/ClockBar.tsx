@@ -13,6 +13,7 @@ import { Button } from '@/ui/Button';
 import { Footer } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Column, Row } from '@/ui/layout';
+import { useAnnouncement } from '@/ui/use-announcement';
 
 import type { Stamping } from './use-stamping';
 
@@ -40,6 +41,8 @@ export function ClockBar({
   const [now, setNow] = useState(Date.now);
   const running = runningStampOf(batch, now);
   const isTicking = isFocused && running !== null;
+  const news = undoable && `${STEP_NAMES[undoable.kind]} stamped`;
+  useAnnouncement(news);
 
   useEffect(() => {
     if (!isTicking) return;
@@ -60,7 +63,7 @@ export function ClockBar({
             <Text variant="title">{stopwatch(Math.max(0, now - running.instant))}</Text>
           </Column>
         ) : (
-          undoable && <Text role="status">{STEP_NAMES[undoable.kind]} stamped</Text>
+          <Text role="status">{news}</Text>
         )}
         {undoable && <Button label="Undo" kind="quiet" icon={Undo2} onPress={undoable.undo} />}
       </Row>

@@ -2,10 +2,11 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SheetHost } from '@/ui/sheet/SheetHost';
-import { useColors } from '@/ui/theme';
+import { ColorsContext, colorsFor } from '@/ui/theme';
 import { Toasts } from '@/ui/toast';
 import { useAppFonts } from '@/ui/use-app-fonts';
 
@@ -24,32 +25,35 @@ const newQueryClient = (): QueryClient =>
 /** Everything that the screens stand on. */
 export function AppShell(): ReactElement {
   const [client] = useState(newQueryClient);
-  const { ground } = useColors();
+  const colors = colorsFor(useColorScheme());
+  const { ground } = colors;
   const hasFonts = useAppFonts();
 
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
       <StatusBar style="auto" />
-      <QueryClientProvider client={client}>
-        <ProProvider>
-          <LogProvider>
-            <DisplayProvider>
-              <SheetHost>
-                {hasFonts && (
-                  <Stack
-                    unstable_screenErrorBoundary={ScreenCrash}
-                    screenOptions={{
-                      headerShown: false,
-                      contentStyle: { backgroundColor: ground },
-                    }}
-                  />
-                )}
-                <Toasts />
-              </SheetHost>
-            </DisplayProvider>
-          </LogProvider>
-        </ProProvider>
-      </QueryClientProvider>
+      <ColorsContext value={colors}>
+        <QueryClientProvider client={client}>
+          <ProProvider>
+            <LogProvider>
+              <DisplayProvider>
+                <SheetHost>
+                  {hasFonts && (
+                    <Stack
+                      unstable_screenErrorBoundary={ScreenCrash}
+                      screenOptions={{
+                        headerShown: false,
+                        contentStyle: { backgroundColor: ground },
+                      }}
+                    />
+                  )}
+                  <Toasts />
+                </SheetHost>
+              </DisplayProvider>
+            </LogProvider>
+          </ProProvider>
+        </QueryClientProvider>
+      </ColorsContext>
     </GestureHandlerRootView>
   );
 }

@@ -11,7 +11,8 @@ let lastPdf: File | undefined;
 async function makePdf(html: string): Promise<File> {
   // Android reads the file after its dialog has opened, so one stays until the next.
   if (lastPdf?.exists) lastPdf.delete();
-  const { uri } = await printToFileAsync({ html, ...A4 });
+  // Without `textZoom`, Android scales the page's text by the phone's font size.
+  const { uri } = await printToFileAsync({ html, ...A4, textZoom: 100 });
   return (lastPdf = new File(uri));
 }
 

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../Text';
 import { fonts, RADIUS, space, TARGET, themed, typeScale } from '../theme';
+import { useAnnouncement } from '../use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -20,6 +21,7 @@ export function Field({
   ref,
 }: FieldProps & { children: ReactNode; ref?: Ref<View> }): ReactElement {
   const message = error ?? hint;
+  useAnnouncement(error);
   return (
     <View ref={ref} collapsable={false} style={useFieldStyles().field}>
       <Text aria-hidden variant="smallStrong">
@@ -27,12 +29,7 @@ export function Field({
       </Text>
       {children}
       {message && (
-        <Text
-          variant="small"
-          color={error ? 'danger' : 'muted'}
-          role={error ? 'alert' : undefined}
-          aria-live="polite"
-        >
+        <Text variant="small" color={error ? 'danger' : 'muted'} role={error ? 'alert' : undefined}>
           {message}
         </Text>
       )}

@@ -1,11 +1,11 @@
 import Diff from 'lucide-react-native/icons/diff';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { IconButton } from '../Button';
-import { useFocusedField } from '../FormScroll';
+import { useKeptInSight } from '../FormScroll';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useColors } from '../theme';
@@ -75,15 +75,11 @@ function InputBox({
 }
 
 export function TextField({ hint, ...props }: Props): ReactElement {
-  const field = useRef<View>(null);
-  const focusedRef = useFocusedField();
-  const onFocusChange = (isFocused: boolean): void => {
-    if (isFocused) focusedRef.current = field.current;
-    else if (focusedRef.current === field.current) focusedRef.current = null;
-  };
+  const [isFocused, setIsFocused] = useState(false);
+  const field = useKeptInSight(isFocused);
   return (
     <Field ref={field} label={props.label} hint={hint} error={props.error}>
-      <InputBox {...props} onFocusChange={onFocusChange} />
+      <InputBox {...props} onFocusChange={setIsFocused} />
     </Field>
   );
 }

@@ -4,13 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import {
-  KeyboardAvoidingView,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,9 +16,11 @@ import { Footer } from '../Screen';
 import { Heading, Text } from '../Text';
 import { Pair } from '../layout';
 import { PAGE_WIDTH, space, themed, useIsCramped } from '../theme';
+import { useAnnouncement } from '../use-announcement';
 
 import { SLIDE_MS, useIsSheetClosing, useSheets } from './SheetHost';
 
+const QUESTION = 'Discard what you entered?';
 const HANDLE_HEIGHT = 16;
 const SLIDE = { duration: SLIDE_MS };
 
@@ -66,6 +62,7 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
   const index = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: interpolate(index.get(), [-1, 0], [0, 1]) }));
 
+  useAnnouncement(isAsking && QUESTION);
   const requestClose = (): void => (hasUnsavedInput ? setIsAsking(true) : close());
 
   useEffect(() => (isClosing ? sheet.current?.close() : interceptBack(requestClose)));
@@ -75,72 +72,72 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
       <Animated.View style={[styles.scrim, fade]}>
         <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.fill} />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={styles.column}>
-        <View
-          pointerEvents="box-none"
-          style={styles.fill}
-          onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      <View
+        pointerEvents="box-none"
+        style={styles.column}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+      >
+        <BottomSheet
+          ref={sheet}
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animatedIndex={index}
+          animationConfigs={SLIDE}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          // Otherwise it clips itself, and a browser scrolls it askew to reach a focused field.
+          detached
+          enableOverDrag={false}
+          enableContentPanningGesture={false}
+          enablePanDownToClose={!hasUnsavedInput}
+          onClose={() => isClosing || close()}
         >
-          <BottomSheet
-            ref={sheet}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            animatedIndex={index}
-            animationConfigs={SLIDE}
-            backgroundComponent={Background}
-            handleComponent={Handle}
-            // Otherwise it clips itself, and a browser scrolls it askew to reach a focused field.
-            detached
-            enableOverDrag={false}
-            enableContentPanningGesture={false}
-            enablePanDownToClose={!hasUnsavedInput}
-            onClose={() => isClosing || close()}
-          >
-            <BottomSheetView>
-              <View
-                role="dialog"
-                aria-modal
-                aria-label={title}
-                onAccessibilityEscape={requestClose}
-                style={{
-                  maxHeight: room - insets.top - HANDLE_HEIGHT - space.sm,
-                  paddingBottom: keyboardIsUp ? 0 : insets.bottom,
-                }}
-              >
-                <View style={styles.header}>
-                  <Heading
-                    variant={isCramped ? 'smallStrong' : 'heading'}
-                    numberOfLines={2}
-                    style={styles.fill}
-                  >
-                    {title}
-                  </Heading>
-                  <IconButton label="Close" icon={X} onPress={requestClose} />
-                </View>
-                <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
-                {isAsking ? (
-                  <Footer>
-                    <Text role="alert" variant="strong">
-                      Discard what you entered?
-                    </Text>
-                    <Pair>
-                      <Button label="Discard" kind="danger" onPress={close} />
-                      <Button
-                        label="Keep editing"
-                        kind="secondary"
-                        onPress={() => setIsAsking(false)}
-                      />
-                    </Pair>
-                  </Footer>
-                ) : (
-                  footer && <Footer>{footer}</Footer>
-                )}
+          <BottomSheetView>
+            <View
+              role="dialog"
+              aria-modal
+              accessibilityViewIsModal
+              collapsable={false}
+              aria-label={title}
+              onAccessibilityEscape={requestClose}
+              style={{
+                maxHeight: room - insets.top - HANDLE_HEIGHT - space.sm,
+                paddingBottom: keyboardIsUp ? 0 : insets.bottom,
+              }}
+            >
+              <View style={styles.header}>
+                <Heading
+                  variant={isCramped ? 'smallStrong' : 'heading'}
+                  numberOfLines={2}
+                  style={styles.fill}
+                >
+                  {title}
+                </Heading>
+                <IconButton label="Close" icon={X} onPress={requestClose} />
               </View>
-            </BottomSheetView>
-          </BottomSheet>
-        </View>
-      </KeyboardAvoidingView>
+              <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
+              {isAsking ? (
+                <Footer>
+                  <Text role="alert" variant="strong">
+                    {QUESTION}
+                  </Text>
+                  <Pair>
+                    <Button label="Discard" kind="danger" onPress={close} />
+                    <Button
+                      label="Keep editing"
+                      kind="secondary"
+                      onPress={() => setIsAsking(false)}
+                    />
+                  </Pair>
+                </Footer>
+              ) : (
+                footer && <Footer>{footer}</Footer>
+              )}
+            </View>
+          </BottomSheetView>
+        </BottomSheet>
+      </View>
     </>
   );
 }

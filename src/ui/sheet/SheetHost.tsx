@@ -6,7 +6,7 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 
 export const SLIDE_MS = 180;
 
@@ -68,18 +68,25 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
       <View collapsable={false} style={styles.app} {...outOfReach(entry?.isClosing === false)}>
         {children}
       </View>
-      {entry && (
-        // It takes taps while it slides away, so the second tap of a double tap hits nothing.
-        <View key={entry.key} collapsable={false} style={[StyleSheet.absoluteFill, CLIPPED]}>
-          <View
-            collapsable={false}
-            style={[styles.app, entry.isClosing && styles.leaving]}
-            {...outOfReach(entry.isClosing)}
-          >
-            <IsClosing value={entry.isClosing}>{entry.sheet}</IsClosing>
+      {/* Always mounted: one that starts while the keyboard is up never hears of it. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        pointerEvents="box-none"
+        style={StyleSheet.absoluteFill}
+      >
+        {entry && (
+          // It takes taps while it slides away, so the second tap of a double tap hits nothing.
+          <View key={entry.key} collapsable={false} style={[styles.app, CLIPPED]}>
+            <View
+              collapsable={false}
+              style={[styles.app, entry.isClosing && styles.leaving]}
+              {...outOfReach(entry.isClosing)}
+            >
+              <IsClosing value={entry.isClosing}>{entry.sheet}</IsClosing>
+            </View>
           </View>
-        </View>
-      )}
+        )}
+      </KeyboardAvoidingView>
     </SheetsContext>
   );
 }

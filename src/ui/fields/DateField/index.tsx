@@ -7,6 +7,7 @@ import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { dayOf, momentAt, wallClockOf } from '@/domain/time';
 
 import { IconButton } from '../../Button';
+import { useKeptInSight } from '../../FormScroll';
 import { Icon } from '../../Icon';
 import { Tappable } from '../../Tappable';
 import { Text } from '../../Text';
@@ -26,6 +27,7 @@ export function DateField({
 }: DateFieldProps): ReactElement {
   const { box, invalid } = useFieldStyles();
   const [isSpinning, setIsSpinning] = useState(false);
+  const inSight = useKeptInSight(isSpinning);
   // With a time of day it is read as local; noon is there on every date, whatever the clocks do.
   const shown = (): Date =>
     value ? new Date(withTime ? `${value}:00` : `${value}T12:00:00`) : new Date();
@@ -56,7 +58,7 @@ export function DateField({
   };
 
   return (
-    <Field {...field}>
+    <Field ref={inSight} {...field}>
       <View style={[box, !!field.error && invalid]}>
         <Tappable
           aria-label={field.label}
