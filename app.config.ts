@@ -52,6 +52,7 @@ const config: ExpoConfig = {
       backgroundColor: INK,
     },
   },
+  experiments: { reactCompiler: true },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],

@@ -44,9 +44,10 @@ export function useEntry<Values extends FieldValues, Draft extends { errors: Err
   read: (values: Values) => Draft,
   commit: (draft: Draft) => Promise<unknown>,
 ): Entry<Values, Draft> {
-  const { control, setValue, getFieldState, formState } = useForm<Values>({
+  const { control, setValue, formState } = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
   });
+  const { isDirty, touchedFields } = formState;
   const values = useWatch({ control }) as Values;
   const draft = read(values);
   const isValid = Object.keys(draft.errors).length === 0;
@@ -63,12 +64,11 @@ export function useEntry<Values extends FieldValues, Draft extends { errors: Err
     draft,
     set,
     isValid,
-    isDirty: formState.isDirty,
+    isDirty,
     save: { ...action, run: () => isValid && action.run() },
     field(key, hint) {
       const error = draft.errors[key];
-      const isUnstarted =
-        values[key] === '' && !getFieldState(String(key) as Path<Values>, formState).isTouched;
+      const isUnstarted = values[key] === '' && !(key in touchedFields);
       const message = isUnstarted ? { hint: hint ?? error } : { hint, error };
       return { value: values[key], onChange: (value) => set(key, value), ...message };
     },

@@ -7,7 +7,7 @@ import { aDisplay } from './display';
 export function fillReading(batch, typed, { reading, display = aDisplay(), takenAt } = {}) {
   const env = testEnv();
   const original = reading ?? aReading(batch, { takenAt: takenAt ?? env.now() });
-  const form = { batch, original, display, now: env.now(), spareId: env.newId() };
+  const form = { batch, original, display, now: env.now, spareId: env.newId() };
   const draft = readReading({ ...readingValuesOf(form), ...typed }, form);
   return { ...draft, saved: draft.outcome?.edit(batch) };
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { WARNINGS } from '@/domain/figures';
@@ -16,17 +16,14 @@ import { Column, Row } from '@/ui/layout';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
 import { StageBadge } from '../batch/StageBadge';
+import { useReadingSheet } from '../gravity/use-reading-sheet';
 import { useDisplay, useToday } from '../log/DisplayProvider';
 
-interface Props {
-  summary: Summary;
-  onAddReading(id: string): void;
-}
-
-export const BatchCard = memo(function BatchCard({ summary, onAddReading }: Props): ReactElement {
+export function BatchCard({ summary }: { summary: Summary }): ReactElement {
   const styles = useStyles();
   const display = useDisplay();
   const today = useToday();
+  const openReading = useReadingSheet();
   const isCramped = useIsCramped();
   const { id, name, style, stage, figures } = summary;
   const about = [style, figures.brewDate && display.day(figures.brewDate, today)].filter(Boolean);
@@ -78,13 +75,13 @@ export const BatchCard = memo(function BatchCard({ summary, onAddReading }: Prop
           icon={Plus}
           label="Add reading"
           name={`Add reading to ${name}`}
-          onPress={() => onAddReading(id)}
+          onPress={() => openReading(id, { isFromBoard: true })}
           style={styles.action}
         />
       )}
     </View>
   );
-});
+}
 
 const useStyles = themed((colors) => ({
   card: {

@@ -4,7 +4,7 @@ import Beer from 'lucide-react-native/icons/beer';
 import Menu from 'lucide-react-native/icons/menu';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { STAGES } from '@/domain/batch';
@@ -13,12 +13,9 @@ import { Page, Screen } from '@/ui/Screen';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { EmptyState, ErrorState, Loading } from '@/ui/states';
 import { space, themed } from '@/ui/theme';
-import { showError } from '@/ui/toast';
 
 import { NewBatchSheet } from '../batch/PlanSheet';
-import { ReadingSheet } from '../gravity/ReadingSheet';
 import { ArrivalsNotice } from '../import/ArrivalsNotice';
-import { useLog } from '../log/LogProvider';
 import { useStageCounts, useSummaries } from '../log/queries';
 import { useStoreCatchUp } from '../pro/useStoreCatchUp';
 import { BackupReminder } from '../snapshots/BackupReminder';
@@ -45,21 +42,11 @@ export function BoardScreen(): ReactElement {
 
 function Board({ onNewBatch }: { onNewBatch(): void }): ReactElement {
   const styles = useStyles();
-  const log = useLog();
-  const { open } = useSheets();
   const [filters, setFilters] = useState<Filters>({ ...UNFILTERED, sort: 'newest' });
   const { summaries, error, loadMore, retry } = useSummaries(filters);
   const counts = useStageCounts();
   useStoreCatchUp(summaries !== undefined);
   const change = (changed: Partial<Filters>): void => setFilters((old) => ({ ...old, ...changed }));
-
-  const addReading = useCallback(
-    (id: string) =>
-      void log
-        .get(id)
-        .then((batch) => batch && open(<ReadingSheet batch={batch} isFromBoard />), showError),
-    [log, open],
-  );
 
   if (error) {
     return (
@@ -93,7 +80,7 @@ function Board({ onNewBatch }: { onNewBatch(): void }): ReactElement {
       <FlashList
         data={summaries}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <BatchCard summary={item} onAddReading={addReading} />}
+        renderItem={({ item }) => <BatchCard summary={item} />}
         onEndReached={loadMore}
         onEndReachedThreshold={2}
         keyboardShouldPersistTaps="handled"

@@ -4,17 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import type { Batch, Reading } from '@/domain/batch';
 import { ledgerOf } from '@/domain/ledger';
-import { useSheets } from '@/ui/sheet/SheetHost';
 import { space } from '@/ui/theme';
 
 import { LedgerHead, LedgerRow } from './LedgerRow';
-import { ReadingSheet } from './ReadingSheet';
 
 // Past this, the latest reading would be many screens down.
 const LONG_LEDGER = 50;
 
 export function Ledger({ batch, header }: { batch: Batch; header: ReactNode }): ReactElement {
-  const { open } = useSheets();
   const list = useRef<FlashListRef<Reading>>(null);
   const ledger = ledgerOf(batch);
   const [isNewestFirst, setIsNewestFirst] = useState(ledger.length > LONG_LEDGER);
@@ -47,11 +44,7 @@ export function Ledger({ batch, header }: { batch: Batch; header: ReactNode }): 
         </>
       }
       renderItem={({ item, index }) => (
-        <LedgerRow
-          reading={item}
-          previous={rows[index + (isNewestFirst ? 1 : -1)]}
-          onPress={() => open(<ReadingSheet batch={batch} reading={item} />)}
-        />
+        <LedgerRow reading={item} previous={rows[index + (isNewestFirst ? 1 : -1)]} />
       )}
     />
   );

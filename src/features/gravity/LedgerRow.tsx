@@ -15,12 +15,13 @@ import { space, themed, useIsCramped } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../log/DisplayProvider';
 
+import { useReadingSheet } from './use-reading-sheet';
+
 const CHEVRON = 16;
 
 interface Props {
   reading: Reading;
   previous?: Reading;
-  onPress(): void;
 }
 
 export function LedgerHead({
@@ -56,10 +57,11 @@ export function LedgerHead({
   );
 }
 
-export function LedgerRow({ reading, previous, onPress }: Props): ReactElement {
+export function LedgerRow({ reading, previous }: Props): ReactElement {
   const styles = useStyles();
   const display = useDisplay();
   const today = useToday();
+  const openReading = useReadingSheet();
   const isCramped = useIsCramped();
   const { takenAt, role, note } = reading;
   const change = display.change(previous, reading);
@@ -96,7 +98,11 @@ export function LedgerRow({ reading, previous, onPress }: Props): ReactElement {
   );
 
   return (
-    <Tappable aria-label={spoken.filter(Boolean).join(', ')} onPress={onPress} style={styles.row}>
+    <Tappable
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => openReading(reading.batchId, { reading })}
+      style={styles.row}
+    >
       {isCramped && when}
       <Row>
         {!isCramped && when}

@@ -48,7 +48,7 @@ export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Pro
     original: reading ?? { id: env.newId(), batchId: batch.id, takenAt: env.now(), role },
     spareId: env.newId(),
   }));
-  const form = { ...start, batch, display, now: env.now() };
+  const form = { ...start, batch, display, now: env.now };
   const entry = useEntry(
     readingValuesOf(form),
     (values) => readReading(values, form),

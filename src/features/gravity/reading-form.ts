@@ -40,7 +40,7 @@ export interface ReadingForm {
   /** For the OG reading, should the sheet have to ask for one. */
   spareId: string;
   display: Display;
-  now: Moment;
+  now(): Moment;
 }
 
 export interface ReadingDraft {
@@ -95,7 +95,7 @@ function readFields(
       const temperature = unlessBlank(text, () => parseTemperature(text, display));
       return { tempC: temperature?.stored, tempTyped: temperature?.typed };
     },
-    time: (clock) => ({ takenAt: parseMoment(clock, original.takenAt, now) }),
+    time: (clock) => ({ takenAt: parseMoment(clock, original.takenAt, now()) }),
     role: (role) => ({ role }),
     note: (text) => ({ note: parseNote(text) }),
   });

@@ -25,6 +25,12 @@ export function useBatch(id: string): UseQueryResult<Batch | null> {
   return useQuery({ queryKey: batchKey(id), queryFn: () => log.get(id) });
 }
 
+export function useFetchBatch(): (id: string) => Promise<Batch | null> {
+  const log = useLog();
+  const client = useQueryClient();
+  return (id) => client.fetchQuery({ queryKey: batchKey(id), queryFn: () => log.get(id) });
+}
+
 /** The ones that exist, in the order asked for. */
 export function useBatches(ids: string[]): UseQueryResult<Batch[]> {
   const log = useLog();
