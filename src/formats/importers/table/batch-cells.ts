@@ -8,7 +8,7 @@ import type { Draft } from '../types';
 
 import type { Cells } from './cells';
 import type { Field } from './fields';
-import type { Row } from './tables';
+import type { Row } from './rows';
 
 const DOCKET_FIELDS: Field[] = [
   'container',

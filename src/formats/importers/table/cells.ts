@@ -14,7 +14,7 @@ import { parseContainer, parseMethod, parsePriming, parseStage, yesOrNo } from '
 
 import type { Column } from './columns';
 import { type Field, GRAVITY_FIELDS } from './fields';
-import type { Row } from './tables';
+import type { Row } from './rows';
 import { gravityUnitOf, temperatureUnitOf, volumeUnitOf } from './units';
 
 /** Reads a field from the first of the rows that fills it in. What it cannot read goes to `notes`. */

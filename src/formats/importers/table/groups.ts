@@ -8,7 +8,8 @@ import type { Inquiry } from '../inquiry';
 
 import type { Cells } from './cells';
 import { brewsAmong, type Entry, entryOf, isNewestFirst } from './readings';
-import type { Row, Table } from './tables';
+import type { Row } from './rows';
+import type { Table } from './tables';
 
 /** The rows of one batch in one table. */
 export interface Group {

@@ -9,7 +9,7 @@ import { roleNamed } from '../values/words';
 import { notesIn } from './batch-cells';
 import type { Cells } from './cells';
 import { headingOf } from './heading';
-import type { Row } from './tables';
+import type { Row } from './rows';
 
 /** A row of a table of readings. One that gives no reading may still have a note to keep. */
 export interface Entry {

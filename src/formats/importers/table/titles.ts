@@ -2,6 +2,7 @@ import type { Sheet } from '../../workbook/read';
 import { tidied } from '../draft';
 import { quantityIn } from '../values/numbers';
 
+import { GRAVITY_FIELDS } from './fields';
 import { headingOf, isRemark } from './heading';
 
 const TITLE_SEARCH_ROWS = 50;
@@ -21,10 +22,10 @@ export function titleRowOf(rows: Sheet['rows']): { index: number; score: number 
   return { index: scores.indexOf(score), score };
 }
 
-const filledIn = (cells: string[]): string[] => cells.filter((cell) => cell.trim() !== '');
+export const filledIn = (cells: string[]): string[] => cells.filter((cell) => cell.trim() !== '');
 
 /** Whether the row below the titles gives their units. "Porter, planned" is a batch, not that. */
-function isRemarkRow(cells: string[], titles: string[]): boolean {
+export function isRemarkRow(cells: string[], titles: string[]): boolean {
   const filled = cells.flatMap((cell, at) =>
     cell.trim()
       ? { cell: cell.trim().slice(0, 100), fields: headingOf(titles[at] ?? '').fields }
@@ -37,7 +38,7 @@ function isRemarkRow(cells: string[], titles: string[]): boolean {
 }
 
 /** Joins each title with its unit below, and with a "Target" or "Actual" that spans it. */
-function joinedTitles(above: string[], titles: string[], below: string[]): string[] {
+export function joinedTitles(above: string[], titles: string[], below: string[]): string[] {
   const remarkIn = (cell = ''): string => (isRemark(headingOf(cell)) ? cell.trim() : '');
   let group = '';
   let title = '';
@@ -50,16 +51,16 @@ function joinedTitles(above: string[], titles: string[], below: string[]): strin
   });
 }
 
-/** Where a sheet's titles and rows are. With no known title, the first wide row is taken. */
-export function layoutOf({ rows }: Sheet): { titles: string[]; above: number; start: number } {
-  const best = titleRowOf(rows);
-  const firstWide = rows.findIndex(({ cells }) => filledIn(cells).length > 1);
-  const index = best.score >= 1 ? best.index : Math.max(0, firstWide);
-  const cellsAt = (at: number): string[] => rows[at]?.cells ?? [];
-  if (best.score < 1 && cellsAt(index).some((cell) => quantityIn(cell.trim()))) {
-    return { titles: cellsAt(index).map(() => ''), above: index, start: index };
-  }
-  const below = isRemarkRow(cellsAt(index + 1), cellsAt(index)) ? cellsAt(index + 1) : [];
-  const titles = joinedTitles(cellsAt(index - 1), cellsAt(index), below);
-  return { titles, above: index, start: index + (below.length > 0 ? 2 : 1) };
+/** Tells a further row of titles, which has one of the `first`, and mostly titles that we know. */
+export function looksLikeTitles(first: string[]): (cells: string[]) => boolean {
+  const keyOf = (cell: string): string => cell.trim().toLowerCase();
+  const keys = new Set(filledIn(first).map(keyOf));
+  return (cells) => {
+    if (cells.some((cell) => /^\d/.test(cell)) || !cells.some((cell) => keys.has(keyOf(cell))))
+      return false;
+    const headings = filledIn(cells).map(headingOf);
+    const known = headings.filter(({ fields }) => fields.size > 0);
+    const hasGravity = known.some(({ fields }) => GRAVITY_FIELDS.some((one) => fields.has(one)));
+    return hasGravity && known.length > Math.max(1, headings.length / 2);
+  };
 }
