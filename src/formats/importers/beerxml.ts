@@ -13,7 +13,8 @@ import { addGravity, doubtOfBeerSmith, newDraft, setTarget, tidied } from './dra
 import { type Inquiry, type Parser, quoted, Unreadable } from './inquiry';
 import { notUtf8, seemsToBe } from './refusals';
 import type { Draft, Source } from './types';
-import { evidenceOf, settleDateOrder, whenParser } from './values/dates';
+import { evidenceOf, settleDateOrder } from './values/date-order';
+import { whenParser } from './values/dates';
 import { gravityParser, quantityIn, scaleOf, volumeParser } from './values/numbers';
 import { parseMethod } from './values/words';
 

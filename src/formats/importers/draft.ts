@@ -1,5 +1,6 @@
 import { fitsIn, NAME_LIMIT, NOTE_LIMIT } from '@/domain/batch';
 import type { Gravity } from '@/domain/figures';
+import type { Day, Moment } from '@/domain/time';
 
 import { type Inquiry, quoted } from './inquiry';
 import type { Draft, DraftReading } from './types';
@@ -19,15 +20,15 @@ export function doubtOfBeerSmith(role: 'og' | 'fg', { sg }: Gravity): string | u
     : undefined;
 }
 
-/** The OG takes the brew date and the FG the packaging date. No other date is made up. */
+/** Without a date of its own, the OG takes the brew date and the FG the packaging date. */
 export function addGravity(
   draft: Draft,
   role: 'og' | 'fg',
-  gravity: Gravity,
+  gravity: Gravity & { takenAt?: Moment | Day },
   doubt?: string,
 ): void {
-  const takenAt = (role === 'og' ? draft.brewedOn : draft.packaging?.packagedAt) ?? null;
-  const reading: DraftReading = { takenAt, ...gravity, role };
+  const usual = role === 'og' ? draft.brewedOn : draft.packaging?.packagedAt;
+  const reading: DraftReading = { ...gravity, takenAt: gravity.takenAt ?? usual ?? null, role };
   if (doubt) draft.doubts.push({ key: `${role} ${gravity.sg}`, reading, reason: doubt });
   else draft.readings.push(reading);
 }

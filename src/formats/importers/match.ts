@@ -1,3 +1,5 @@
+import { group, rollup } from 'd3-array';
+
 import { type Batch, fitsIn, NOTE_LIMIT, type Reading } from '@/domain/batch';
 import { laterStage, stageFromRecords } from '@/domain/edits';
 import { figuresOf } from '@/domain/figures';
@@ -44,14 +46,10 @@ export async function matchesOf(
       .sort()
       .join();
   for (const detailOf of [gravities, (batch: Batch) => String(figuresOf(batch).og?.sg), () => '']) {
-    const waiting = new Map<string, Batch[]>();
-    for (const known of [...unpaired].reverse()) {
-      const key = `${keyOfId.get(known.id)} ${detailOf(known)}`;
-      waiting
-        .set(key, waiting.get(key) ?? [])
-        .get(key)
-        ?.push(known);
-    }
+    const waiting = group(
+      [...unpaired].reverse(),
+      (known) => `${keyOfId.get(known.id)} ${detailOf(known)}`,
+    );
     incoming.forEach((batch, at) => {
       const known =
         waiting.size > 0 &&
@@ -72,8 +70,7 @@ function missingReadings(known: Batch, incoming: Batch): Reading[] {
     own.sg === given.sg &&
     (own.role === given.role || (!!own.takenAt && dayOf(own.takenAt) === given.takenAt));
 
-  const unmatched = new Map<string, number>();
-  for (const key of known.readings.map(exactKey)) unmatched.set(key, (unmatched.get(key) ?? 0) + 1);
+  const unmatched = rollup(known.readings, ({ length }) => length, exactKey);
   return incoming.readings.filter((reading) => {
     const key = exactKey(reading);
     const count = unmatched.get(key) ?? 0;

@@ -1,3 +1,5 @@
+import { max } from 'd3-array';
+
 import { type Batch, type Env, NOTE_LIMIT } from '@/domain/batch';
 import { newBatch, stageFromRecords } from '@/domain/edits';
 import { partOf, type Progress } from '@/domain/progress';
@@ -34,16 +36,12 @@ const withNotes = (notes: string[]): string | undefined =>
 
 /** Without a date, only an FG says that the batch is over. */
 function isLongFinished(batch: Batch, today: Day): boolean {
-  const dates = [batch.brewedOn, ...batch.readings.map(({ takenAt }) => takenAt)].flatMap(
-    (date) => date ?? [],
+  const latest = max(
+    [batch.brewedOn, ...batch.readings.map(({ takenAt }) => takenAt)],
+    (date) => date,
   );
-  if (dates.length === 0) return batch.readings.some(({ role }) => role === 'fg');
-  return (
-    daysBetween(
-      dates.reduce((a, b) => (a > b ? a : b)),
-      today,
-    ) > ARCHIVE_AFTER_DAYS
-  );
+  if (!latest) return batch.readings.some(({ role }) => role === 'fg');
+  return daysBetween(latest, today) > ARCHIVE_AFTER_DAYS;
 }
 
 function batchOf(draft: Draft, { isTicked }: PlanOptions, env: Env): Batch {

@@ -1,3 +1,5 @@
+import { ledgerOf } from '@/domain/ledger';
+
 import { brief, foreignWorkbook, imported, textRows } from '../../support/import/files';
 
 /** Each batch in brief, from a file that raises no question. */
@@ -59,8 +61,137 @@ describe('details above a batch’s readings', () => {
   });
 });
 
+test('more tables than the limit are refused', async () => {
+  await expect(imported('Pale\nDate,SG\n'.repeat(10_001))).rejects.toThrow('10,000 tables');
+});
+
 test('a ditto mark stands for the cell above', async () => {
   expect(
     await briefs('Beer,Date,SG\nPale,2020-01-05,1.050\n"""",2020-01-10,1.020\nditto,2020-01-15,〃'),
   ).toEqual(['Pale 2020-01-05 1.05 1.02 1.02']);
+});
+
+describe('which rows are one batch', () => {
+  test.each(
+    Object.entries({
+      'a number given once': [
+        'Batch #,Name,Date,SG\n1,Pale,2020-01-05,1.050\n2,Stout,2020-01-07,1.060\n,Pale,2020-01-20,1.010',
+        ['Pale 2020-01-05 1.05 1.01', 'Stout 2020-01-07 1.06'],
+      ],
+      'rows that are only counted': [
+        '#,Date,SG\n1,2020-01-05,1.050\n2,2020-01-20,1.010',
+        ['cellar 2020-01-05 1.05 1.01'],
+      ],
+      'two Tilts in one log': [
+        'Date,SG,Color,Beer\n2021-01-15,1.062,RED,Untitled\n2021-01-15,1.020,BLUE,Untitled\n2021-01-16,1.050,RED,Untitled',
+        ['Untitled 2021-01-15 1.062 1.05', 'Untitled 2021-01-15 1.02'],
+      ],
+      'one recipe twice, beside a current gravity': [
+        'Name,Date,OG,Current SG,FG\nPale,2020-01-05,1.050,,1.010\nPale,2020-03-05,1.050,,1.012\nMild,2020-04-05,1.035,1.020,',
+        [
+          'Pale 2020-01-05 og 1.05 fg 1.01',
+          'Pale 2020-03-05 og 1.05 fg 1.012',
+          'Mild 2020-04-05 og 1.035',
+        ],
+      ],
+      'a house beer brewed again at once': [
+        'Beer,Date,SG\nPale,2020-01-05,1.050\nPale,2020-01-15,1.010\nPale,2020-01-18,1.048',
+        ['Pale 2020-01-05 1.05 1.01', 'Pale 2020-01-18 1.048'],
+      ],
+      'a mead that is fed': [
+        'Beer,Date,SG\nMead,2020-01-05,1.100\nMead,2020-01-15,1.010\nMead,2020-01-18,1.040',
+        ['Mead 2020-01-05 1.1 1.01 1.04'],
+      ],
+      'rows numbered ahead': ['#,Name,OG\n1,Pale,1.050\n2,,', ['Pale undated og 1.05']],
+      'names that are numbers': ['Batch,Batch no,OG\n1554,7,1.050', ['1554 undated og 1.05']],
+    }),
+  )('%s', async (_case, [text, expected]) => {
+    expect(await briefs(text)).toEqual(expected);
+  });
+
+  test('readings join a list by its numbers', async () => {
+    const workbook = foreignWorkbook({
+      List: textRows('#,Name,Date,OG', '1,Pale,2020-01-05,1.050', '2,Stout,2020-02-05,1.060'),
+      Log: textRows('Batch,Date,SG', '2,2020-02-10,1.030'),
+    });
+    expect(await briefs(workbook)).toEqual([
+      'Pale 2020-01-05 og 1.05',
+      'Stout 2020-02-05 og 1.06 1.03',
+    ]);
+  });
+
+  test('words below a batch are more of its notes, and a bare sum is not', async () => {
+    const { batches, said } = await imported(
+      'Name,OG,Hops,Cost\nPale,1.050,Citra,20\n,,Mosaic,\n,,,20',
+    );
+    expect(batches.map(({ notes }) => notes)).toEqual(['Hops: Citra\nHops: Mosaic\nCost: 20']);
+    expect(said).toEqual(['Row 4: Left out: it has no name and no date.']);
+  });
+});
+
+describe('when a reading was taken', () => {
+  const times = async (text) =>
+    ledgerOf((await imported(text)).batches[0]).map(({ takenAt }) => takenAt?.slice(0, 16));
+
+  test.each([
+    'Datum;Uhrzeit;SG\n13.01.2020;8.15;1050\n;19 Uhr;1045',
+    'Datum;Tijd;SG\n13-01-2020;8u15;1050\n;19:00 uur;1045',
+    'Timestamp,Time,SG\n2020-01-13 08:15,08:15,1050\n2020-01-13 00:00,7 pm,1045',
+  ])('a time has a column of its own in %j', async (text) => {
+    expect(await times(text)).toEqual(['2020-01-13T08:15', '2020-01-13T19:00']);
+  });
+
+  test('a bad time does not cost the date', async () => {
+    expect(
+      await times(
+        'Date,Time,SG\n2020-01-13,8:15,1050\n2020-01-14,9:00,1040\n2020-01-15,25:00,1030',
+      ),
+    ).toEqual(['2020-01-13T08:15', '2020-01-14T09:00', '2020-01-15']);
+  });
+
+  test.each([
+    'Name,OG date,OG,FG date,FG,Bottled\nPale,2020-01-05,1.050,2020-01-19,1.010,2020-01-25',
+    'Beer,Date,OG,SG,FG\nPale,2020-01-05,1.050,,\n,2020-01-19,,,1.010',
+  ])('an OG and an FG keep their own dates in %j', async (text) => {
+    expect(await times(text)).toEqual(['2020-01-05', '2020-01-19']);
+  });
+
+  test('a count of days is kept, and is no date', async () => {
+    const { batches } = await imported('Day,Hydrometer\n7,1.012');
+    expect(batches[0].readings).toMatchObject([{ sg: 1.012, takenAt: null, note: 'Day: 7' }]);
+  });
+});
+
+describe('what is a reading', () => {
+  test.each(['2026-04-01,', ',planned'])(
+    'not the OG and FG of a batch to come (%s)',
+    async (cells) => {
+      const { batches } = await imported(`Name,Date,Status,OG,FG\nPale,${cells},1.050,1.010`);
+      expect(batches).toMatchObject([{ stage: 'planned', targetOg: 1.05, readings: [] }]);
+      expect(batches[0].notes).toContain('FG: 1.010');
+    },
+  );
+
+  test('a corrected gravity, unless it has more gaps', async () => {
+    const table = (last) =>
+      `Date,Measured SG,Corrected SG\n2020-01-05,1.048,1.051\n2020-01-15,1.010,${last}`;
+    expect(await briefs(table('1.011'))).toEqual(['cellar 2020-01-05 1.051 1.011']);
+    expect(await briefs(table(''))).toEqual(['cellar 2020-01-05 1.048 1.01']);
+  });
+
+  test('not Brix, whether a title or a column of units says so', async () => {
+    expect(await briefs('Name,Date,OG (Brix)\nPale,2020-01-05,12.5')).toEqual(['Pale 2020-01-05']);
+    expect(await briefs('Date,Gravity,Unit\n2020-01-15,6.5,Brix')).toEqual([]);
+  });
+});
+
+test('a column of units settles a temperature, and a stray 68 among °C is pointed out', async () => {
+  const { batches, questions } = await imported('Date,SG,Temp,temp_units\n2020-01-05,1.050,41,F');
+  expect([batches[0].readings[0].tempC, questions]).toEqual([5, []]);
+  const mixed = await imported('SG,Temp\n1.050,68\n1.040,20\n1.030,19');
+  expect(mixed.questions).toMatchObject([{ topic: 'temperature', answer: 'C' }]);
+});
+
+test('a file whose text a spreadsheet garbled is refused', async () => {
+  await expect(imported('ï»¿Name,OG\nMÃ¤rzen,1.050')).rejects.toThrow('garbled');
 });

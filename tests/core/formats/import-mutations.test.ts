@@ -56,6 +56,9 @@ const MUTATORS = {
   'a table of batches': ofText(
     'Log;;\nName;Datum;OG (°P);FG;Volume (gal);Bottled;Ready;Count;Priming sugar (oz);Notes\nMärzen;19.02.2024;13,5;3,1;5;20.03.2024;01.04.2024;40;4;"a; b"\nHelles;23.03.2024;12;2,4;5.5;;;;;',
   ),
+  'a table for each beer': ofText(
+    'Pale\nBrewed:,13.01.2020,OG: 1.050\nDate,Time,SG\n14.01.2020,8.15,1.040\n,19 Uhr,ditto\nStout\nSG,Date\n1.060,2020-02-12',
+  ),
   'a table of readings': ofText(
     'Batch,When,Time,Gravity,Temp,Role\nIPA,3/14/2025,6:30 PM,1061,68,og\nIPA,45734.5,,1.024,66,\n,1742000000,,1.012,67,fg',
   ),

@@ -31,6 +31,10 @@ describe('one row for each batch', () => {
         'Name,Date,OG,FG\n2024,,,\nName,Date,OG,FG\nPale,20240219,1.048E+00,1.009',
       German: 'Sud;Braudatum;Stammwürze;Restextrakt\nPale;Mo., 19. Februar 2024;12,0 %;2,4',
       Dutch: 'Naam;Brouwdatum;Begin SG;SG eind\nPale;19-02-24;1048;1009',
+      points: 'Name,Date,OG,FG\nPale,2024-02-19,48,9',
+      'titles said twice':
+        'Name,OG date,Original Gravity (OG),FG / Final gravity\nPale,2024-02-19,1.048,1.009',
+      'SG beside Plato': 'Name,Date,OG (°P),OG (SG),FG\nPale,2024-02-19,12.2,1.048,1.009',
       'units in cells': 'Name,Date,OG,FG\nPale,19-Feb-24,12 °P,1.009 SG',
       'SG for the starting gravity': 'Beer,Brewed,SG,FG\nPale,19/2/2024,1048,1009',
       'a current gravity beside the OG':
@@ -247,7 +251,7 @@ describe('what the file cannot settle', () => {
       'dmy',
       'A 2024-04-03 og 1.05',
     ],
-    ['gravity', 'Name,OG,FG\nA,42,9', 'points', 'A undated og 1.042 fg 1.009'],
+    ['gravity', 'Name,OG,FG\nA,32,9', 'points', 'A undated og 1.032 fg 1.009'],
     ['gravity', 'Name,OG,FG\nA,1.050,12', 'points', 'A undated og 1.05 fg 1.012'],
     ['gravity', 'Name,OG (°P)\nA,1.050', 'SG', 'A undated og 1.05'],
     ['temperature', 'Date,SG,Temp\n2024-01-14,1.050,38', 'F', 'cellar 2024-01-14 1.05'],

@@ -1,3 +1,7 @@
+import type { Progress } from '@/domain/progress';
+import { Refusal } from '@/domain/refusal';
+
+import { eachPaced } from '../../pace';
 import type { Sheet } from '../../workbook/read';
 import { quantityIn } from '../values/numbers';
 
@@ -15,6 +19,8 @@ export interface Block {
   titles: string[];
   rows: Sheet['rows'];
 }
+
+const BLOCK_LIMIT = 10_000;
 
 export const namesItsBatches = ({ titles }: Block): boolean =>
   titles.map(headingOf).some(({ fields }) => fields.has('name') || fields.has('number'));
@@ -43,7 +49,7 @@ function takeLeadIn(block: Block): Sheet['rows'] {
 }
 
 /** Parts a sheet at each row of titles. Titles that are only repeated, as on a new page, do not. */
-export function blocksOf({ rows }: Sheet): Block[] {
+export async function blocksOf({ rows }: Sheet, progress: Progress): Promise<Block[]> {
   const cellsAt = (at: number): string[] => rows[at]?.cells ?? [];
   const { index, isTitled } = firstTitlesIn(rows);
   if (!isTitled) {
@@ -53,21 +59,22 @@ export function blocksOf({ rows }: Sheet): Block[] {
 
   const blocks: Block[] = [];
   const isOtherTitles = looksLikeTitles(cellsAt(index));
-  for (let at = index; at < rows.length; at++) {
-    const [block, cells] = [blocks.at(-1), cellsAt(at)];
+  let unitsAt = -1;
+  await eachPaced(rows, progress, (row, at) => {
+    if (at < index || at === unitsAt) return;
+    const [block, { cells }] = [blocks.at(-1), row];
     const isRepeat = block !== undefined && isSameRow(block.titleCells, cells);
-    if (block && !isRepeat && !isOtherTitles(cells)) {
-      block.rows.push(rows[at]!);
-      continue;
-    }
+    if (block && !isRepeat && !isOtherTitles(cells)) return void block.rows.push(row);
+
     const above = block ? takeLeadIn(block) : rows.slice(0, at);
-    const units = isRemarkRow(cellsAt(at + 1), cells) ? cellsAt(++at) : undefined;
+    const units = isRemarkRow(cellsAt(at + 1), cells) ? cellsAt((unitsAt = at + 1)) : undefined;
     const titles =
       isRepeat && !units
         ? block.titles
         : joinedTitles(above.at(-1)?.cells ?? [], cells, units ?? []);
-    if (isRepeat && above.length === 0 && isSameRow(titles, block.titles)) continue;
-    blocks.push({ above, titleCells: cells, titles, rows: [] });
-  }
+    if (isRepeat && above.length === 0 && isSameRow(titles, block.titles)) return;
+    if (blocks.push({ above, titleCells: cells, titles, rows: [] }) > BLOCK_LIMIT)
+      throw new Refusal('This sheet has more than 10,000 tables, which is the most that we read.');
+  });
   return blocks;
 }

@@ -1,7 +1,7 @@
 import { type Day, dayOf, type Moment } from '@/domain/time';
 
 import { type Inquiry, type Parser, Unreadable } from '../inquiry';
-import { type DateOrder, isTimeOfDay, offsetIn, whenParser } from '../values/dates';
+import { type DateOrder, offsetIn, timeOfDayIn, whenParser } from '../values/dates';
 import {
   gravityParser,
   parseCount,
@@ -50,6 +50,14 @@ export class Cells {
   text(field: Field, rows: Row[]): string {
     const column = this.byField.get(field);
     return column ? textOf(column, rows) : '';
+  }
+
+  /** The row, with a field as another row has it. */
+  borrowed(field: Field, row: Row, from: Row): Row {
+    const cells = [...row.cells];
+    const column = this.byField.get(field);
+    if (column) cells[column.index] = textOf(column, [from]);
+    return { ...row, cells };
   }
 
   /** "Title: text", as a cell that has no field goes into the notes. */
@@ -101,10 +109,10 @@ export class Cells {
     const column = this.byField.get(field);
     let text = this.text(field, [row]);
     if (!column || !text) return undefined;
-    const time = field === 'takenAt' ? this.text('timeOfDay', [row]) : '';
-    if (isTimeOfDay(time)) text = `${text.replace(/[T ]00:00(:00)?$/, '')} ${time}`;
-    else if (time)
-      this.inquiry.read({ place: row.place, label: 'Time', text: time }, notATime, notes);
+    const time = field === 'takenAt' ? this.timeOfDay([row], notes) : undefined;
+    // A spreadsheet gives a plain date a time of midnight. Any other time in the date's cell stands.
+    const date = text.replace(/[T ]00:00(:00)?$/, '');
+    if (time && !date.includes(':')) text = `${date} ${time}`;
     const zone = offsetIn(this.text('zone', [row])) ?? (column.isUtc ? 'Z' : '');
     const key = `${field} ${zone}`;
     const parse =
@@ -128,6 +136,10 @@ export class Cells {
   readonly primingSugar = this.reader('primingSugar', ({ unit }) =>
     weightParser(unit === 'oz' ? 'oz' : 'g'),
   );
+  private readonly timeOfDay = this.reader(
+    'timeOfDay',
+    () => (text) => timeOfDayIn(text) ?? new Unreadable('is not a time of day'),
+  );
   readonly count = this.reader('count', () => parseCount);
   readonly method = this.reader('method', () => parseMethod);
   readonly stage = this.reader('stage', () => parseStage);
@@ -135,13 +147,12 @@ export class Cells {
   readonly container = this.reader('container', () => parseContainer);
   readonly priming = this.reader('priming', () => parsePriming);
   readonly brewedOn = this.reader('brewedOn', (column) => this.dayParser(column));
+  readonly fgTakenOn = this.reader('fgTakenOn', (column) => this.dayParser(column));
   readonly readyOn = this.reader('readyOn', (column) => this.dayParser(column));
   readonly packagedAt = this.packaged('packagedAt');
   readonly bottledOn = this.packaged('bottledOn');
   readonly keggedOn = this.packaged('keggedOn');
 }
-
-const notATime: Parser<never> = () => new Unreadable('is not a time of day');
 
 function textOf({ index }: Column, rows: Row[]): string {
   return rows.find(({ cells }) => cells[index])?.cells[index] ?? '';

@@ -1,12 +1,13 @@
 import type { Inquiry } from '../inquiry';
+import { type FileUnit, unitNamed } from '../values/numbers';
 
 import { type Field, GRAVITY_FIELDS, OFFERED_FIELDS, SHARED_FIELDS, STEP_FIELDS } from './fields';
 import { guessFields, type Unmapped } from './guess';
+import type { Heading } from './heading';
 import type { Table } from './tables';
 
 export interface Column extends Unmapped {
   key: string;
-  index: number;
   field: Field;
 }
 
@@ -20,6 +21,14 @@ function valuesOf(table: Table): string[][] {
     );
   valuesOfTable.set(table, values);
   return values;
+}
+
+/** The unit that a "Unit" column gives, on every row, to the column before it. */
+function unitGivenBy(heading?: Heading, values: string[] = []): FileUnit | undefined {
+  const isUnits = /(units?|einheit|eenheid)$/.test(heading?.subject ?? '') && values.length === 1;
+  const unit = isUnits ? unitNamed(values[0] ?? '') : undefined;
+  // Loggers write G for specific gravity.
+  return unit === 'g' ? undefined : unit;
 }
 
 /** An estimate is never offered as a reading. */
@@ -38,7 +47,8 @@ export function columnsOf(table: Table, tableIndex: number, { choices }: Inquiry
     const chosen = choices.fields[key];
     const field =
       chosen && optionsFor({ ...heading, field: chosen }).includes(chosen) ? chosen : undefined;
-    return { ...heading, key, index, field, values: values[index] ?? [] };
+    const unit = heading.unit ?? unitGivenBy(table.headings[index + 1], values[index + 1]);
+    return { ...heading, unit, key, index, field, values: values[index] ?? [] };
   });
   guessFields(columns, table);
   return columns as Column[];

@@ -11,7 +11,7 @@ const FIELDS = {
   ],
   number: [
     'Batch number',
-    'batch id, batch number, batch no, batch nr, batch num, brew number, brew no, gyle, sudnummer, sud nr, batchnummer, brouwnummer, brouwsel nr, batch, brew, sud, brouwsel, charge',
+    'batch id, batch number, batch no, batch nr, batch num, brew number, brew no, gyle, sudnummer, sud nr, batchnummer, brouwnummer, brouwsel nr, batch, brew, sud, brouwsel, charge, number, no, nr, nummer, color',
   ],
   style: [
     'Style',
@@ -21,11 +21,11 @@ const FIELDS = {
   stage: ['Stage', 'stage, status, phase, fase'],
   brewedOn: [
     'Brew date',
-    'brew date, date brewed, brewed, brewed on, brew day, brewing date, start date, date started, started, braudatum, brautag, suddatum, gebraut, gebraut am, brouwdatum, brouwdag, gebrouwen, gebrouwen op, brew',
+    'brew date, date brewed, brewed, brewed on, brew day, brewing date, start date, date started, started, braudatum, brautag, suddatum, gebraut, gebraut am, brouwdatum, brouwdag, gebrouwen, gebrouwen op, og date, date og, brew',
   ],
   volume: [
     'Volume',
-    'volume, batch size, batch volume, batch vol, vol, size, final volume, volumen, menge, ausschlag, ausschlagmenge, ausschlagwürze, anstellmenge, hoeveelheid, inhoud',
+    'volume, batch size, batch volume, batch vol, vol, size, final volume, fermenter volume, volume into fermenter, volume in fermenter, volumen, menge, ausschlag, ausschlagmenge, ausschlagwürze, anstellmenge, hoeveelheid, inhoud',
   ],
   targetOg: ['Target OG', ''],
   og: [
@@ -36,6 +36,7 @@ const FIELDS = {
     'FG',
     'fg, final gravity, finishing gravity, terminal gravity, end gravity, ending gravity, final sg, end sg, fg reading, final extract, restextrakt, scheinbarer restextrakt, endextrakt, re, eind sg, sg eind, einddichtheid, eind densiteit, restextract',
   ],
+  fgTakenOn: ['FG date', 'fg date, date fg, final gravity date, datum fg, datum eind'],
   takenAt: [
     'Reading date',
     'reading time, timepoint, reading date, date time, date and time, timestamp, date, when, taken at, taken, created on, created at, logged at, datum, datum uhrzeit, datum zeit, datum tijd, zeitpunkt, zeitstempel, messdatum, meetdatum, time, zeit, tijdstip, tijd, day, tag, dag',
@@ -44,7 +45,7 @@ const FIELDS = {
   zone: ['Time zone', 'time zone'],
   sg: [
     'Reading gravity',
-    'sg, gravity, specific gravity, gravity reading, sg reading, current gravity, current sg, grav, reading, density, dichte, extrakt, messwert, soortelijk gewicht, dichtheid, densiteit, meting',
+    'sg, gravity, specific gravity, gravity reading, sg reading, current gravity, current sg, grav, reading, density, dichte, extrakt, messwert, soortelijk gewicht, dichtheid, densiteit, meting, hydrometer, hydrometer reading, spindel',
   ],
   temperature: [
     'Reading temperature',
@@ -54,7 +55,7 @@ const FIELDS = {
   note: ['Reading note', ''],
   packagedAt: [
     'Packaging date',
-    'packaged, packaged on, packaged at, packaging date, package date, date packaged, bottled kegged, bottle keg, bottle keg date, abgefüllt, abgefüllt am, abfülldatum, abfuelldatum, abfüllung, afgevuld, afvuldatum',
+    'packaged, packaged on, packaged at, packaging date, package date, date packaged, bottled kegged, bottle keg, bottle keg date, abgefüllt, abgefüllt am, abfülldatum, abfuelldatum, abfülltag, abfüllung, afgevuld, afvuldatum',
   ],
   bottledOn: [
     'Bottling date',

@@ -28,8 +28,9 @@ const LABEL_FIELDS = ['name', 'number', 'brewedOn', 'og'] as const;
 type Label = Record<(typeof LABEL_FIELDS)[number] | 'sheet', string>;
 
 /** How far back a row looks among batches of its name, which keeps the search linear. */
-const NAMESAKES_IN_PROGRESS = 100;
+export const NAMESAKES_IN_PROGRESS = 100;
 
+const STRAY = 'Left out: it has no name and no date.';
 const SHIFTED =
   'A separator inside a value has split it over two cells. Put quotation marks around that value, or save the file as .xlsx.';
 
@@ -48,11 +49,22 @@ function carriedDown(own: Label, above?: Label): Label {
   return agrees ? above : own;
 }
 
-/** The batch among those of one name that a row belongs to. A blank cell contradicts none. */
-function agreeing(label: Label, namesakes: [Label, Group][]): Group | undefined {
-  const agrees = (other: Label, field: 'brewedOn' | 'og'): boolean =>
-    !label[field] || !other[field] || label[field] === other[field];
-  return namesakes.find(([other]) => agrees(other, 'brewedOn') && agrees(other, 'og'))?.[1];
+/** Whether two rows can be of one batch. A blank cell contradicts nothing. */
+function canBeOneBatch(one: Label, other: Label, isOurs: boolean): boolean {
+  return LABEL_FIELDS.every(
+    (field) =>
+      !one[field] ||
+      !other[field] ||
+      one[field].toLowerCase() === other[field].toLowerCase() ||
+      // Our ids say it all.
+      (isOurs && field === 'name'),
+  );
+}
+
+/** What a later row may call the batch by, the surest first. */
+function callsOf({ sheet, name, number }: Label): string[] {
+  const calls = [number && `#${number}`, name && `=${name.toLowerCase()}`].filter(Boolean);
+  return calls.length > 0 ? calls : [`=${sheet.toLowerCase()}`];
 }
 
 function newGroup({ name, number }: Label, unnamed: string, cells: Cells, isOurs: boolean): Group {
@@ -62,13 +74,20 @@ function newGroup({ name, number }: Label, unnamed: string, cells: Cells, isOurs
 }
 
 /** A row without a name and a date is more likely a sum or a remark than a record. */
-function isStray(row: Row, label: Label, cells: Cells, inquiry: Inquiry): boolean {
-  const isExpected = cells.has(cells.has('sg') ? 'takenAt' : 'name');
-  if (!isExpected || label.name || label.number || label.brewedOn || cells.text('takenAt', [row]))
-    return false;
-  inquiry.report(row.place, 'Left out: it has no name and no date.');
-  return true;
+function isStray(row: Row, { name, number, brewedOn, og }: Label, cells: Cells): boolean {
+  if (name || brewedOn) return false;
+  if (cells.has('sg')) return cells.has('takenAt') && !number && !cells.text('takenAt', [row]);
+  // A sheet's rows are often numbered ahead.
+  return cells.has('name') ? !(number && og) : !!number && row.cells.filter(Boolean).length === 1;
 }
+
+/** Whether a row only adds words, such as a second hop, to the notes of the batch above it. */
+const isMoreNotes = (row: Row, { columns }: Cells): boolean =>
+  !row.isShifted &&
+  columns.every(({ index, field }) => {
+    const text = row.cells[index];
+    return !text || (field === 'notes' && /^[^#]*\p{L}/u.test(text));
+  });
 
 async function batchRows(
   { rows, isOurs }: Table,
@@ -80,7 +99,12 @@ async function batchRows(
   const groups: Group[] = [];
   await eachPaced(rows, progress, (row) => {
     const label = labelOf(row, cells);
-    if (isStray(row, label, cells, inquiry)) return;
+    if (isStray(row, label, cells)) {
+      const above = groups.at(-1)?.rows;
+      if (above?.[0]?.sheet === row.sheet && isMoreNotes(row, cells)) above.push(row);
+      else inquiry.report(row.place, STRAY);
+      return;
+    }
     const group = newGroup(label, UNNAMED, cells, isOurs);
     groups.push(group);
     if (!row.isShifted) return void group.rows.push(row);
@@ -99,22 +123,30 @@ async function readingRows(
 ): Promise<Group[]> {
   const groups: Group[] = [];
   // The latest first.
-  const byName = new Map<string, [Label, Group][]>();
-  let label: Label | undefined;
-  await eachPaced(rows, progress, (row) => {
-    if (row.isShifted) return inquiry.report(row.place, SHIFTED);
-    const own = labelOf(row, cells);
-    if (isStray(row, own, cells, inquiry)) return;
-    label = isOurs ? own : carriedDown(own, label);
-    const { sheet, name, number } = label;
-    const key =
-      isOurs && number ? number : `${number} ${(name || (number ? '' : sheet)).toLowerCase()}`;
-    const namesakes = byName.get(key) ?? [];
-    let group = agreeing(label, namesakes);
+  const called = new Map<string, [Label, Group][]>();
+  let above: { row: Row; label: Label } | undefined;
+  await eachPaced(rows, progress, (given) => {
+    if (given.isShifted) return inquiry.report(given.place, SHIFTED);
+    const own = labelOf(given, cells);
+    const label = isOurs ? own : carriedDown(own, above?.label);
+    // A date is written once for the times of that day.
+    const lacksDate = cells.text('timeOfDay', [given]) && !cells.text('takenAt', [given]);
+    const row =
+      lacksDate && label === above?.label ? cells.borrowed('takenAt', given, above.row) : given;
+    if (isStray(row, own, cells)) return inquiry.report(row.place, STRAY);
+    above = { row, label };
+
+    const calls = callsOf(label);
+    let group = called
+      .get(calls[0] ?? '')
+      ?.find(([other]) => canBeOneBatch(label, other, isOurs))?.[1];
     if (!group) {
-      group = newGroup(label, sheet || UNNAMED, cells, isOurs);
+      group = newGroup(label, label.sheet || UNNAMED, cells, isOurs);
       checkRoomFor({ batches: groups.push(group) });
-      byName.set(key, [[label, group], ...namesakes.slice(0, NAMESAKES_IN_PROGRESS)]);
+      for (const call of calls) {
+        const namesakes = called.get(call)?.slice(0, NAMESAKES_IN_PROGRESS) ?? [];
+        called.set(call, [[label, group], ...namesakes]);
+      }
     }
     group.entries.push(entryOf(row, cells, inquiry));
   });
@@ -124,7 +156,7 @@ async function readingRows(
   const mayRepeat = !isOurs && cells.has('name');
   return groups.flatMap((group) => {
     if (isBackwards) group.entries.reverse();
-    const brews = mayRepeat ? brewsAmong(group.entries) : [group.entries];
+    const brews = mayRepeat ? brewsAmong(group.entries, inquiry) : [group.entries];
     return brews.map((entries) => ({ ...group, entries, rows: entries.map(({ row }) => row) }));
   });
 }

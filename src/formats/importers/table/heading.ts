@@ -53,7 +53,7 @@ export function headingOf(title: string): Heading {
     .replace(/(@|\bat\b|\bbei\b)? ?\d+ ?°? ?[cf]\b/g, ' ')
     .replace(/\b([ofs])\. ?g\b/g, '$1g')
     .replace(/\b(us|uk|imp|imperial)\.? (gal)/g, '$1$2')
-    .replace(/(\w) ?#/g, '$1 number')
+    .replace(/(\w) ?#|^#$/g, '$1 number')
     .split(/[^\p{L}\d]+/u)
     .filter(Boolean);
 
@@ -69,9 +69,16 @@ export function headingOf(title: string): Heading {
   // "SG" is a unit in "OG (SG)", and part of the name in "Start SG" and "SG eind".
   const { subject, unit } = heading;
   const withSg = words.includes('sg') ? [`${subject}sg`, `sg${subject}`] : [];
-  const spellings = subject ? [subject, ...withSg] : [(unit && SUBJECT_OF_UNIT[unit]) ?? ''];
-  heading.fields = spellings.map(fieldsTitled).find(({ size }) => size > 0) ?? heading.fields;
+  const spellings = subject ? [subject, ...withSg] : [(unit && SUBJECT_OF_UNIT[unit]) ?? text];
+  heading.fields = spellings.map(fieldsTitled).find(({ size }) => size > 0) ?? saidTwice(text);
   return heading;
+}
+
+/** The fields of a title that says one thing in two ways, as "Original gravity (OG)" does. */
+function saidTwice(text: string): Heading['fields'] {
+  const parts = /^([^(/]+)[(/]([^(/]+)/.exec(text)?.slice(1) ?? [];
+  const [one = [], other] = parts.map((part) => headingOf(part).fields);
+  return new Map([...one].filter(([field]) => other?.has(field)));
 }
 
 /** Whether a cell above or below a title only adds to it, as "°P" and "Target" do. */

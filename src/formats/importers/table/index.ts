@@ -1,25 +1,25 @@
 import { partOf, type Progress } from '@/domain/progress';
-import { dayOf } from '@/domain/time';
+import { Refusal } from '@/domain/refusal';
 
-import { eachPaced, nthPartOf } from '../../pace';
+import { nthPartOf } from '../../pace';
 import type { Sheet } from '../../workbook/read';
-import { doubtOfBeerSmith } from '../draft';
 import { type Inquiry, quoted } from '../inquiry';
-import type { Draft, Source } from '../types';
-import { type DateOrder, evidenceOf, settleDateOrder } from '../values/dates';
+import type { Source } from '../types';
+import { evidenceOf, settleDateOrder } from '../values/date-order';
+import type { DateOrder } from '../values/dates';
 
-import { draftOf } from './batch-cells';
 import { Cells } from './cells';
 import { type Column, columnsOf, optionsFor } from './columns';
+import { draftsOf } from './drafts';
 import { type Field, GRAVITY_FIELDS, STEP_FIELDS } from './fields';
 import { groupsOf, type Group } from './groups';
 import { isWorkedOut } from './guess';
-import { markGravity } from './readings';
 import { type Table, tablesIn } from './tables';
 
 const DATE_FIELDS: Field[] = [
   'brewedOn',
   'takenAt',
+  'fgTakenOn',
   'packagedAt',
   'bottledOn',
   'keggedOn',
@@ -43,8 +43,10 @@ function isBrewLog(columns: Column[], { choices }: Inquiry): boolean {
   const hasBrewDate = columns.some(
     ({ field, fields }) => field === 'brewedOn' && fields.has(field),
   );
-  const describesBrews = isMappedByHand || hasBrewDate || has(BREWING_FIELDS);
-  return has([...GRAVITY_FIELDS, 'targetOg']) || (has(['name']) && describesBrews);
+  // One in Brix, say, is not read, but its batches are.
+  const namesGravity = columns.some(({ fields }) => fields.has('og'));
+  const describesBrews = isMappedByHand || hasBrewDate || namesGravity || has(BREWING_FIELDS);
+  return has([...GRAVITY_FIELDS, 'targetOg']) || (has(['name', 'number']) && describesBrews);
 }
 
 /** Gives each column's order of day and month, settled from every date in the file. */
@@ -88,66 +90,14 @@ function describe(table: Table, columns: Column[], inquiry: Inquiry, isOneOfMany
   }
 }
 
-/** The batch of another sheet that these readings belong to. */
-function ownerOf(draft: Draft, namesakes: Draft[] = []): Draft | undefined {
-  const first = draft.readings.find(({ takenAt }) => takenAt)?.takenAt;
-  if (namesakes.length < 2 || !first) return namesakes[0];
-  return namesakes
-    .filter(({ brewedOn }) => brewedOn && brewedOn <= dayOf(first))
-    .reduce<Draft | undefined>(
-      (best, one) => (best && (best.brewedOn ?? '') >= (one.brewedOn ?? '') ? best : one),
-      undefined,
-    );
-}
-
-function addMarkers(draft: Draft, { cells, rows, isOurs }: Group, inquiry: Inquiry): void {
-  // Our own file has no OG where the first reading was a late one from a refractometer.
-  const lacksOg = isOurs && cells.has('og') && !cells.text('og', rows);
-  if (lacksOg && draft.readings[0]?.role === 'none') {
-    const reason = 'The file gives no OG, so the first reading will count as it. Add the true OG.';
-    inquiry.report(quoted(draft.name), reason);
-  }
-  const titled = (pattern: RegExp): boolean =>
-    cells.columns.some(({ title }) => pattern.test(title));
-  const isBeerSmith = titled(/^measured[ _]?[of]g\b/i) && titled(/^meas(?!ured)/i);
-  for (const role of ['og', 'fg'] as const) {
-    const gravity = cells[role === 'og' && isOurs ? 'anyOg' : role](rows, draft.notes);
-    if (gravity)
-      markGravity(draft, role, gravity, isBeerSmith ? doubtOfBeerSmith(role, gravity) : undefined);
-  }
-}
-
-async function draftsOf(groups: Group[], inquiry: Inquiry, progress: Progress): Promise<Draft[]> {
-  const found: { draft: Draft; group: Group }[] = [];
-  const listed = new Map<string, Draft[]>();
-  const ofBatches = groups.filter(({ cells }) => !cells.has('sg'));
-  const ofReadings = groups.filter(({ cells }) => cells.has('sg'));
-
-  await eachPaced([...ofBatches, ...ofReadings], progress, (group) => {
-    const own = draftOf(group.name, { ...group, inquiry });
-    own.readings = group.entries.flatMap(({ reading }) => reading ?? []);
-    own.notes = own.notes.concat(group.entries.flatMap(({ note }) => note ?? []));
-    const owner = group.cells.has('sg')
-      ? ownerOf(own, group.keys.map((key) => listed.get(key)).find(Boolean))
-      : undefined;
-    if (owner) {
-      owner.readings = owner.readings.concat(own.readings);
-      owner.notes = [...new Set([...owner.notes, ...own.notes])];
-    } else if (!group.cells.has('sg')) {
-      for (const key of group.keys) listed.set(key, [...(listed.get(key) ?? []).slice(-100), own]);
-    }
-    found.push({ draft: owner ?? own, group });
-  });
-  await eachPaced(
-    found,
-    () => progress(1),
-    ({ draft, group }) => addMarkers(draft, group, inquiry),
-  );
-  return [...new Set(found.map(({ draft }) => draft))];
-}
-
 /** Reads the sheets of a workbook, or the one that a CSV is. A sheet's name can name its batch. */
 export async function openTables(sheets: Sheet[], opening: Progress): Promise<Source> {
+  // A byte-order mark, shown as letters by a program that took UTF-8 for something else.
+  if (sheets[0]?.rows[0]?.cells[0]?.startsWith('ï»¿')) {
+    throw new Refusal(
+      'This file’s text was garbled when a spreadsheet opened it. Import the original CSV, or open that as UTF-8 and save it again.',
+    );
+  }
   const { tables, problems } = await tablesIn(sheets, opening);
   return {
     kind: 'Spreadsheet',

@@ -1,9 +1,7 @@
-import type { Gravity } from '@/domain/figures';
 import { DAY_MS, instantOf } from '@/domain/time';
 
-import { addGravity } from '../draft';
 import type { Inquiry } from '../inquiry';
-import type { Draft, DraftReading } from '../types';
+import type { DraftReading } from '../types';
 import { roleNamed } from '../values/words';
 
 import { notesIn } from './batch-cells';
@@ -18,9 +16,9 @@ export interface Entry {
   note?: string;
 }
 
-// A month of silence and then a far higher gravity is the same recipe, brewed again.
 const REBREW_GAP_MS = 30 * DAY_MS;
 const REBREW_RISE = 0.015;
+const START_TOLERANCE = 0.01;
 
 export function entryOf(row: Row, cells: Cells, inquiry: Inquiry): Entry {
   const rows = [row];
@@ -51,6 +49,8 @@ export function entryOf(row: Row, cells: Cells, inquiry: Inquiry): Entry {
 const timeOf = (entry?: Entry): number =>
   entry?.reading?.takenAt ? instantOf(entry.reading.takenAt) : NaN;
 
+const sgOf = ({ reading }: Entry): number => reading?.sg ?? NaN;
+
 /** Readings on one date keep their entry order, so a file that runs backwards is turned round. */
 export function isNewestFirst(groups: Entry[][]): boolean {
   let direction = 0;
@@ -61,39 +61,35 @@ export function isNewestFirst(groups: Entry[][]): boolean {
   return direction < 0;
 }
 
+/**
+ * A far higher gravity is the same recipe brewed again, after a month of silence or when it is back
+ * at the start. Feeding a mead does not take it that far, and a logger's glitch comes within a day.
+ */
+function isRebrew(entry: Entry, before: Entry, first: Entry): boolean {
+  const [sg, last, start] = [sgOf(entry), sgOf(before), sgOf(first)];
+  const gap = timeOf(entry) - timeOf(before);
+  const isBackAtStart = start - last > REBREW_RISE && sg > start - START_TOLERANCE;
+  return sg - last > REBREW_RISE && (gap > REBREW_GAP_MS || (gap >= DAY_MS && isBackAtStart));
+}
+
 /** Parts the entries under one name into a list for each time that it was brewed. */
-export function brewsAmong(entries: Entry[]): Entry[][] {
+export function brewsAmong(entries: Entry[], inquiry: Inquiry): Entry[][] {
   const dated = entries.filter((entry) => !Number.isNaN(timeOf(entry)));
   dated.sort((a, b) => timeOf(a) - timeOf(b));
   const brewOf = new Map<Entry, number>();
   let count = 0;
+  let [first] = dated;
   dated.forEach((entry, at) => {
     const before = dated[at - 1];
-    const rise = (entry.reading?.sg ?? 0) - (before?.reading?.sg ?? 0);
-    if (timeOf(entry) - timeOf(before) > REBREW_GAP_MS && rise > REBREW_RISE) count++;
+    if (before && first && isRebrew(entry, before, first)) {
+      inquiry.report(entry.row.place, 'The gravity rises so far that it is read as a new batch.');
+      first = entry;
+      count++;
+    }
     brewOf.set(entry, count);
   });
   const brews = Array.from({ length: count + 1 }, (): Entry[] => []);
   let brew = 0;
   for (const entry of entries) brews[(brew = brewOf.get(entry) ?? brew)]?.push(entry);
   return brews;
-}
-
-/** An OG or FG column marks the reading with that gravity, or adds one where there is none. */
-export function markGravity(
-  draft: Draft,
-  role: 'og' | 'fg',
-  gravity: Gravity,
-  doubt?: string,
-): void {
-  const marked = draft.readings.find((reading) => reading.role === role);
-  if (marked) {
-    if (marked.sg !== gravity.sg)
-      draft.notes.push(`${role.toUpperCase()}: ${gravity.sg.toFixed(3)}`);
-    return;
-  }
-  const equal = draft.readings.filter(({ sg, role: held }) => sg === gravity.sg && held === 'none');
-  const reading = role === 'og' ? equal[0] : equal.at(-1);
-  if (reading) reading.role = role;
-  else addGravity(draft, role, gravity, doubt);
 }

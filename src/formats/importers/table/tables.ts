@@ -1,6 +1,6 @@
 import { max } from 'd3-array';
 
-import type { Progress } from '@/domain/progress';
+import { partOf, type Progress } from '@/domain/progress';
 
 import { nthPartOf } from '../../pace';
 import { columnLetters } from '../../workbook/cells';
@@ -22,6 +22,9 @@ export interface Table {
   isOurs: boolean;
 }
 
+/** Each detail is a column, which is looked at in every row. */
+const DETAIL_LIMIT = 30;
+
 function isOneBatchLog(block: Block): boolean {
   const fields = new Set(block.titles.flatMap((title) => [...headingOf(title).fields.keys()]));
   return fields.has('sg') && !fields.has('og') && !fields.has('fg') && !namesItsBatches(block);
@@ -39,7 +42,7 @@ function addDetails({ headings, rows }: Table, details: Detail[], origin: Origin
 }
 
 async function tableIn(block: Block, origin: Origin, progress: Progress): Promise<Table> {
-  const details = isOneBatchLog(block) ? detailsIn(block.above) : [];
+  const details = isOneBatchLog(block) ? detailsIn(block.above).slice(0, DETAIL_LIMIT) : [];
   for (const { number, cells } of block.above) {
     const hasValue = cells.some((cell) => quantityIn(cell.trim()));
     if (hasValue && !details.some(({ row }) => row === number))
@@ -79,11 +82,12 @@ export async function tablesIn(
       sheets.length > 1 ? `${sheet.name}, row ${row}` : `Row ${row}`;
     const leaveOut = (row: number, what: string): void =>
       void problems.push({ place: placeOf(row), reason: `Left out: it is ${what}.` });
-    const blocks = blocksOf(sheet);
+    const ofSheet = nthPartOf(progress, at, sheets.length);
+    const blocks = await blocksOf(sheet, partOf(ofSheet, 0, 0.1));
     const names = namesOf(blocks, sheet.name);
     for (const [nth, block] of blocks.entries()) {
       const origin = { name: names[nth] ?? '', separator: sheet.separator, placeOf, leaveOut };
-      const part = nthPartOf(nthPartOf(progress, at, sheets.length), nth, blocks.length);
+      const part = nthPartOf(partOf(ofSheet, 0.1, 1), nth, blocks.length);
       const found = await tableIn(block, origin, part);
       const key = found.headings.map(({ title }) => title.toLowerCase()).join('\n');
       const table = tables.get(key) ?? { ...found, rows: [] };

@@ -1,3 +1,7 @@
+import { median } from 'd3-array';
+
+import { isWithin } from '@/domain/units';
+
 import { type Inquiry, quoted } from '../inquiry';
 import { type Topic, TOPICS } from '../types';
 import { type GravityUnit, type Quantity, quantityIn, scaleOf } from '../values/numbers';
@@ -19,6 +23,7 @@ const UNIT_NAMES: Record<string, string> = {
 
 /** No wort is this strong in Plato, and few are this weak in points. */
 const PLATO_AT_MOST = 30;
+const OG_POINTS = { min: 35, max: 100 };
 /** Titles that say Plato without naming it. */
 const EXTRACT = /^(stamm?w|stw|(scheinbarer)?restextra|(end)?extrakt|(original|final)extract)/;
 
@@ -40,13 +45,11 @@ function ask<On extends Topic>(
 
 const quantitiesOf = ({ values }: Column): Quantity[] => values.flatMap((v) => quantityIn(v) ?? []);
 
-/** The numbers that do not carry their own unit, smallest first. */
+/** The numbers that do not carry their own unit. */
 const bareOf = (column: Column): Quantity[] =>
-  quantitiesOf(column)
-    .filter(({ unit, value }) => !unit && value !== 0)
-    .sort((a, b) => a.value - b.value);
+  quantitiesOf(column).filter(({ unit, value }) => !unit && value !== 0);
 
-const middleOf = (sorted: Quantity[]): number => sorted[sorted.length >> 1]?.value ?? 0;
+const middleOf = (quantities: Quantity[]): number => median(quantities, ({ value }) => value) ?? 0;
 
 /** What most of a column's values look like. One "12" among SGs is a slip, not a unit. */
 function scaleOfColumn(column: Column): 'SG' | 'other' | undefined {
@@ -78,15 +81,22 @@ export function gravityUnitOf(column: Column, others: Column[], inquiry: Inquiry
   const couldBePlato = family.every(
     (one) => middleOf(bareOf(one)) <= PLATO_AT_MOST && one.unit !== 'Bx',
   );
-  return ask(inquiry, 'gravity', column, couldBePlato && !besideSg ? 'P' : undefined);
+  const hasOgInPoints = family.some(
+    (one) => one.field === 'og' && isWithin(middleOf(bareOf(one)), OG_POINTS),
+  );
+  const likely = couldBePlato ? 'P' : hasOgInPoints ? 'points' : undefined;
+  return ask(inquiry, 'gravity', column, besideSg ? undefined : likely);
 }
 
 export function temperatureUnitOf(column: Column, inquiry: Inquiry): Answer<'temperature'> {
   if (column.unit === 'C' || column.unit === 'F') return column.unit;
   const bare = bareOf(column);
   // Beer ferments below 32 °C and above 45 °F. Between them lie both kveik and lagering.
-  if (middleOf(bare) < 32) return 'C';
-  const isFahrenheit = middleOf(bare) > 45 && (bare[0]?.value ?? 0) >= 28;
+  if (middleOf(bare) < 32) {
+    // A far higher value among them is a hot sample, or one in °F.
+    return bare.some(({ value }) => value > 45) ? ask(inquiry, 'temperature', column, 'C') : 'C';
+  }
+  const isFahrenheit = middleOf(bare) > 45 && bare.every(({ value }) => value >= 28);
   return ask(inquiry, 'temperature', column, isFahrenheit ? 'F' : undefined);
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@/domain/time';
 
 import { clockOfSerial } from '../../workbook/cells';
-import { type Inquiry, type Parser, quoted, Unreadable } from '../inquiry';
+import { type Parser, Unreadable } from '../inquiry';
 
 import { lookup } from './words';
 
@@ -63,8 +63,13 @@ function timeOf(match: RegExpExecArray): string {
   return `T${twoDigits(hour)}:${minutes}:${seconds}${fraction}${offsetIn(zone) ?? ''}`;
 }
 
-export function isTimeOfDay(text: string): boolean {
-  return text.length < 30 && TIME.exec(folded(text))?.index === 0;
+/** A time on its own, where "8.15", "20u30" and "19 Uhr" cannot be taken for part of a date. */
+export function timeOfDayIn(cell: string): string | undefined {
+  if (cell.length >= 30) return undefined;
+  const text = folded(cell)
+    .replace(/^(0?[1-9]|1\d|2[0-3])[.hu]([0-5]\d)(?!\d)/, '$1:$2')
+    .replace(/^(\d\d?) ?(uhr|uur)$/, '$1:00');
+  return /^([01]?\d|2[0-3])\D/.test(text) && TIME.exec(text)?.index === 0 ? text : undefined;
 }
 
 /** A spreadsheet's serial date, seconds or milliseconds since 1970, or 20240209, as ISO text. */
@@ -78,7 +83,7 @@ function isoOfNumber(text: string): string | undefined {
   return milliseconds >= 6e11 && milliseconds < 5e12 ? momentAt(milliseconds) : undefined;
 }
 
-function spellingOf(cell: string): Spelling | undefined {
+export function spellingOf(cell: string): Spelling | undefined {
   if (cell.length > 60) return undefined;
   const text = folded(isoOfNumber(cell) ?? cell).replace(WEEKDAY, '');
   const clock = TIME.exec(text);
@@ -98,7 +103,11 @@ function spellingOf(cell: string): Spelling | undefined {
   );
 }
 
-function dayIn({ numbers, order }: Spelling, columnOrder: DateOrder, today: Day): Day | undefined {
+export function dayIn(
+  { numbers, order }: Spelling,
+  columnOrder: DateOrder,
+  today: Day,
+): Day | undefined {
   const part = (letter: string): string => numbers[(order ?? columnOrder).indexOf(letter)] ?? '';
   let year = Number(part('y'));
   if (part('y').length === 2) year += year + 2000 > Number(today.slice(0, 4)) + 5 ? 1900 : 2000;
@@ -133,67 +142,4 @@ export function whenParser(order: DateOrder, today: Day, offset = ''): Parser<Mo
     const local = withWallClock(null, day + time.slice(0, 6));
     return local.slice(0, 17) + time.slice(7, 9) + local.slice(19);
   };
-}
-
-interface Evidence {
-  /** The orders that no date rules out. Empty when dates contradict each other. */
-  orders: DateOrder[];
-  /** A date that reads differently in two orders. */
-  example?: string;
-  dotted: boolean;
-}
-
-export function evidenceOf(cells: string[], today: Day): Evidence {
-  let orders: DateOrder[] = ['dmy', 'mdy', 'ymd'];
-  let example: string | undefined;
-  let dotted = true;
-  // The time of day says nothing of the order, and without it a long log has few distinct dates.
-  for (const cell of new Set(
-    cells.map((text) => text.slice(0, 60).replace(/[t ,]+\d\d?:.*/i, '')),
-  )) {
-    const spelling = spellingOf(cell);
-    if (!spelling || spelling.order) continue;
-    const candidates: DateOrder[] = /\d\d-\d\d-\d\d$/.test(cell)
-      ? ['dmy', 'mdy', 'ymd']
-      : ['dmy', 'mdy'];
-    const fitting = candidates.filter((order) => dayIn(spelling, order, today));
-    if (fitting.length === 0) continue;
-    orders = orders.filter((order) => fitting.includes(order));
-    dotted &&= cell.includes('.');
-    if (new Set(fitting.map((order) => dayIn(spelling, order, today))).size > 1) example ??= cell;
-    else if (orders.length === 0) example ??= cell;
-  }
-  return { orders, example, dotted };
-}
-
-const ORDER_NAMES: Record<DateOrder, string> = {
-  dmy: 'Day first',
-  mdy: 'Month first',
-  ymd: 'Year first',
-};
-
-/** Settles a column by its own dates, then by the rest of the file, and otherwise asks. */
-export function settleDateOrder(
-  column: Evidence,
-  file: Evidence[],
-  inquiry: Inquiry,
-  likely?: DateOrder,
-): DateOrder {
-  const [first = 'dmy'] = column.orders;
-  if (column.orders.length === 1 || !column.example) return first;
-  const shared = column.orders.filter((order) =>
-    file.every(({ orders }) => orders.includes(order)),
-  );
-  if (shared[0] && shared.length === 1) return shared[0];
-
-  const contradictory = column.orders.length === 0;
-  const orders: DateOrder[] = contradictory ? ['dmy', 'mdy'] : column.orders;
-  const guess = contradictory ? undefined : (likely ?? (column.dotted ? 'dmy' : undefined));
-  return inquiry.ask({
-    key: 'dates',
-    topic: 'dates',
-    text: `What comes first in dates such as ${quoted(column.example)}?`,
-    options: orders.map((value) => ({ value, label: ORDER_NAMES[value] })),
-    likely: orders.find((order) => order === guess),
-  });
 }

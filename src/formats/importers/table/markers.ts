@@ -1,0 +1,68 @@
+import type { Gravity } from '@/domain/figures';
+import type { Day, Moment } from '@/domain/time';
+
+import { addGravity, doubtOfBeerSmith, setTarget } from '../draft';
+import { type Inquiry, quoted } from '../inquiry';
+import type { Draft } from '../types';
+import { parseStage } from '../values/words';
+
+import type { Cells } from './cells';
+import type { Group } from './groups';
+
+type Marker = 'og' | 'fg';
+
+function isBeerSmiths({ columns }: Cells): boolean {
+  const titled = (pattern: RegExp): boolean => columns.some(({ title }) => pattern.test(title));
+  return titled(/^measured[ _]?[of]g\b/i) && titled(/^meas(?!ured)/i);
+}
+
+/** The FG's own column of dates, or the date of a row of readings that holds only this gravity. */
+function dateOf(role: Marker, { cells, rows }: Group, notes: string[]): Moment | Day | undefined {
+  const given = role === 'fg' ? cells.fgTakenOn(rows, notes) : undefined;
+  const [row, another] = rows.filter((one) => cells.text(role, [one]));
+  if (given || !row || another || cells.text('sg', [row])) return given;
+  return role === 'fg' && cells.text('og', [row]) ? undefined : cells.when('takenAt', row);
+}
+
+/** Marks the reading that has this gravity. False if there is none, and it must be added. */
+function markReading({ readings, notes }: Draft, role: Marker, { sg }: Gravity): boolean {
+  const marked = readings.find((reading) => reading.role === role);
+  if (marked && marked.sg !== sg) notes.push(`${role.toUpperCase()}: ${sg.toFixed(3)}`);
+  const equal = readings.filter((reading) => reading.sg === sg && reading.role === 'none');
+  const reading = marked ?? equal.at(role === 'og' ? 0 : -1);
+  if (reading) reading.role = role;
+  return reading !== undefined;
+}
+
+/** The OG and FG of a batch that is still to be brewed can only be what its brewer hopes for. */
+function addPlans(draft: Draft, { cells, rows }: Group, inquiry: Inquiry): void {
+  const [og, fg] = [cells.labelled('og', rows), cells.labelled('fg', rows)];
+  if (og.length + fg.length === 0) return;
+  inquiry.report(quoted(draft.name), 'It is not brewed yet, so its OG and FG are no readings.');
+  if (draft.targetOg) draft.notes.push(...og);
+  else setTarget(draft, cells.og(rows, draft.notes));
+  draft.notes.push(...fg);
+}
+
+/** Reads a table's OG and FG columns into a batch that already has its other readings. */
+export function addMarkers(draft: Draft, group: Group, inquiry: Inquiry): void {
+  const { cells, rows, isOurs } = group;
+  const isPlanned = parseStage(cells.text('stage', rows)) === 'planned';
+  const isToCome = isPlanned || (draft.brewedOn ?? '') > inquiry.today;
+  if (isToCome && !isOurs && !draft.packaging && draft.readings.length === 0)
+    return addPlans(draft, group, inquiry);
+
+  // Our own file has no OG where the first reading was a late one from a refractometer.
+  const lacksOg = isOurs && cells.has('og') && !cells.text('og', rows);
+  if (lacksOg && draft.readings[0]?.role === 'none') {
+    const reason = 'The file gives no OG, so the first reading will count as it. Add the true OG.';
+    inquiry.report(quoted(draft.name), reason);
+  }
+  for (const role of ['og', 'fg'] as const) {
+    const gravity = cells[role === 'og' && isOurs ? 'anyOg' : role](rows, draft.notes);
+    if (!gravity && role === 'fg') draft.notes.push(...cells.labelled('fgTakenOn', rows));
+    if (!gravity || markReading(draft, role, gravity)) continue;
+    const doubt = isBeerSmiths(cells) ? doubtOfBeerSmith(role, gravity) : undefined;
+    addGravity(draft, role, { ...gravity, takenAt: dateOf(role, group, draft.notes) }, doubt);
+  }
+}
