@@ -1,8 +1,7 @@
 export const CALIBRATIONS = ['20C', '60F'] as const;
 export type Calibration = (typeof CALIBRATIONS)[number];
 
-export const SUGARS = ['table', 'corn'] as const;
-export type Sugar = (typeof SUGARS)[number];
+export type Sugar = 'table' | 'corn';
 
 /** Where the hydrometer correction holds. */
 export const SAMPLE_RANGE_C = { min: 0, max: 60 };

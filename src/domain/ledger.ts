@@ -19,10 +19,11 @@ export function ledgerOf({ readings }: Pick<Batch, 'readings'>): Reading[] {
   if (!ledger) {
     const timed = readings.find(({ takenAt }) => takenAt !== null && hasTime(takenAt));
     const offset = timed?.takenAt ? offsetOf(timed.takenAt) : 'Z';
-    ledger = readings
-      .map((reading, entry) => ({ reading, entry, place: placeInTime(reading, offset) }))
-      .sort((a, b) => a.place - b.place || a.entry - b.entry)
-      .map(({ reading }) => reading);
+    const places = readings.map((reading) => placeInTime(reading, offset));
+    ledger = places
+      .map((_, entry) => entry)
+      .sort((a, b) => places[a]! - places[b]! || a - b)
+      .map((entry) => readings[entry]!);
     sorted.set(readings, ledger);
   }
   return ledger;

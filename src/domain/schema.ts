@@ -30,16 +30,12 @@ import {
 // An edit clears a field with undefined, which JSON then leaves out.
 const UNSET = 'null | undefined';
 
-const excerpt = (text: string): string =>
-  text.length > 40 ? `${text.length} characters long` : JSON.stringify(text);
-
+// A test that takes no context lets arktype check a log without tracking where it is.
 const textThatIs = (expected: string, test: (text: string) => boolean) =>
-  type.string.narrow((text, ctx) => test(text) || ctx.reject({ expected, actual: excerpt(text) }));
+  type.string.narrow((text) => test(text)).configure({ expected }, 'predicate');
 
 const numberThatIs = (expected: string, test: (value: number) => boolean) =>
-  type.number.narrow(
-    (value, ctx) => test(value) || ctx.reject({ expected, actual: String(value) }),
-  );
+  type.number.narrow((value) => test(value)).configure({ expected }, 'predicate');
 
 const id = textThatIs('1 to 64 letters, digits, "-" or "_"', isId);
 const name = textThatIs(
@@ -54,15 +50,12 @@ const momentOrDay = textThatIs(
   (text) => isMoment(text) || isDay(text),
 );
 
-const sg = type.number.narrow((value, ctx) => {
-  if (!isWithin(value, SG_RANGE)) {
-    return ctx.reject({ expected: '0.990 to 1.200', actual: String(value) });
-  }
-  return (
-    Math.round(value * 1000) / 1000 === value ||
-    ctx.reject({ expected: 'given to at most three decimals', actual: String(value) })
-  );
-});
+const sg = numberThatIs('0.990 to 1.200', (value) => isWithin(value, SG_RANGE)).and(
+  numberThatIs(
+    'given to at most three decimals',
+    (value) => Math.round(value * 1000) / 1000 === value,
+  ),
+);
 const tempC = numberThatIs('−5 to 105', (value) => isWithin(value, TEMP_RANGE_C));
 const amount = numberThatIs('0 or more', (value) => value >= 0 && Number.isFinite(value));
 const count = numberThatIs('a whole number', (value) => Number.isSafeInteger(value) && value >= 0);
