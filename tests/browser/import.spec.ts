@@ -5,6 +5,7 @@ import {
   checkbox,
   chooseFromMenu,
   createBatch,
+  chooseFile,
   expect,
   heading,
   radio,
@@ -15,13 +16,7 @@ import {
 
 test.use({ viewport: { width: 320, height: 1400 } });
 
-async function choose(page, name, text) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose file').click(),
-  ]);
-  await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(text) });
-}
+const choose = (page, name, content) => chooseFile(page, { name, content });
 
 const BEERSMITH_TABLE = `Name,Date,Measured OG,At bottling,Meas Pre-Boil Gravity
 Harvest Bitter,06/05/2019,1.046,1.011,1.036

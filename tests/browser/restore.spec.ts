@@ -6,6 +6,7 @@ import {
   chooseFromMenu,
   createBatch,
   downloadOf,
+  chooseBackup,
   expect,
   heading,
   sheet,
@@ -13,12 +14,7 @@ import {
   tab,
   test,
 } from '../support/browser';
-import {
-  chooseBackup,
-  FROZEN_BACKUP,
-  snapshotRows,
-  startWithLog,
-} from '../support/safety/browser-files';
+import { FROZEN_BACKUP, snapshotRows, startWithLog } from '../support/safety/browser-files';
 
 // Days in the tank count up to each phone's own today.
 const SAME_DATE_IN_BOTH = '2026-03-21T08:00:00Z';

@@ -5,6 +5,7 @@ import {
   chooseFromMenu,
   createBatch,
   downloadOf,
+  chooseBackup,
   expect,
   heading,
   saveSheet,
@@ -14,7 +15,6 @@ import {
   textbox,
 } from '../support/browser';
 import {
-  chooseBackup,
   FROZEN_BACKUP,
   frozenLog,
   overwriteLog,

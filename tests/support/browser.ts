@@ -90,11 +90,17 @@ export async function downloadOf(page, action) {
   return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
 }
 
-/** Answers "Choose file" with a path, or with `{ name, mimeType, buffer }`. */
-export async function chooseFile(page, file, buttonName = 'Choose file') {
+/** Answers "Choose file" with a path, or with `{ name, content }`. */
+export async function chooseFile(page, file, label = 'Choose file') {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
-    button(page, buttonName).click(),
+    button(page, label).click(),
   ]);
-  await chooser.setFiles(file);
+  const mimeType = 'application/octet-stream';
+  await chooser.setFiles(
+    file.name ? { name: file.name, mimeType, buffer: Buffer.from(file.content) } : file,
+  );
 }
+
+export const chooseBackup = (page, content, label) =>
+  chooseFile(page, { name: 'backup.json', content }, label);

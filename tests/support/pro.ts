@@ -1,4 +1,4 @@
-import { button, expect } from './browser';
+import { button, chooseBackup, expect } from './browser';
 
 /** Starts every page of this profile with Pro already bought. Call it before the page loads. */
 export function givePro(page) {
@@ -20,15 +20,7 @@ export async function openWithPro(page, batches) {
   await givePro(page);
   await page.goto('/restore');
   const backup = { schemaVersion: 1, exportedAt: '2026-04-01T12:00:00Z', batches };
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose file').click(),
-  ]);
-  await chooser.setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(JSON.stringify(backup)),
-  });
+  await chooseBackup(page, JSON.stringify(backup));
   await button(page, 'Merge').click();
   await button(page, 'Confirm').click();
   await expect(button(page, 'Undo').first()).toBeVisible();

@@ -44,16 +44,4 @@ export async function startWithLog(page, bytes = frozenLog()) {
   await page.goto('/');
 }
 
-export async function chooseBackup(page, content, label = 'Choose file') {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, label).click(),
-  ]);
-  await chooser.setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(content),
-  });
-}
-
 export const snapshotRows = (page) => page.getByRole('button', { name: /\d\d:\d\d$/ });
