@@ -1,3 +1,5 @@
+import { bisector } from 'd3-array';
+
 import { partOf, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 
@@ -10,7 +12,7 @@ import { clockOfSerial, columnIndex, unescapeCellText } from './cells';
 /** A sheet's rows that hold something. Numbers have a point, and dates and times are ISO text. */
 export interface Sheet {
   name: string;
-  rows: { number: number; cells: string[] }[];
+  rows: { number: number; cells: string[]; mergedDown?: { column: number; lastRow: number }[] }[];
   /** Only for a sheet of separated text, in which a value can spill into the next cell. */
   separator?: string;
 }
@@ -80,6 +82,15 @@ async function readSharedText(walk: Walk, path: string): Promise<string[]> {
   return shared;
 }
 
+/** Merged ranges, such as "B2:B4", are listed after the rows. Only the first cell has the value. */
+function noteMerge(rows: Sheet['rows'], range: string): void {
+  const [first = 0, lastRow = 0] = range.match(/\d+/g)?.map(Number) ?? [];
+  const row = rows[bisector(({ number }: Sheet['rows'][number]) => number).left(rows, first)];
+  const column = columnIndex(range);
+  if (row?.number === first && lastRow > first && row.cells[column])
+    (row.mergedDown ??= []).push({ column, lastRow });
+}
+
 async function readRows(
   walk: Walk,
   path: string,
@@ -99,7 +110,7 @@ async function readRows(
       } else if (name === 'c') {
         const column = reference ? columnIndex(reference) : cell.column + 1;
         cell = { column, attributes, value: '' };
-      }
+      } else if (name === 'mergecell') noteMerge(rows, attributes.ref ?? '');
     },
     close(name, text, parents) {
       if (name === 'v' || isTextRun(name, parents)) cell.value += text;

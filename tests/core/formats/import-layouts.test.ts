@@ -65,6 +65,24 @@ test('more tables than the limit are refused', async () => {
   await expect(imported('Pale\nDate,SG\n'.repeat(10_001))).rejects.toThrow('10,000 tables');
 });
 
+test.each([
+  [
+    ['Name,Date,OG,FG', 'Plain,2020-01-05,1.050,1.010', 'Oaked,,,1.012', 'Later,,,1.008'],
+    ['B2:B3', 'C2:C3'],
+    [
+      'Plain 2020-01-05 og 1.05 fg 1.01',
+      'Oaked 2020-01-05 og 1.05 fg 1.012',
+      'Later undated fg 1.008',
+    ],
+  ],
+  [['Date,SG', '2020-01-05,1.050', ',1.046'], ['A2:A3'], ['cellar 2020-01-05 1.05 1.046']],
+  [['Name,OG,Hops', 'Pale,1.050,Citra', ',,Mosaic'], ['A2:A3', 'B2:B3'], ['Pale undated og 1.05']],
+])('a merged cell holds for each record beside it: %j', async (lines, merges, expected) => {
+  expect(await briefs(foreignWorkbook({ Sheet1: textRows(...lines) }, { merges }))).toEqual(
+    expected,
+  );
+});
+
 test('a ditto mark stands for the cell above', async () => {
   expect(
     await briefs('Beer,Date,SG\nPale,2020-01-05,1.050\n"""",2020-01-10,1.020\nditto,2020-01-15,〃'),

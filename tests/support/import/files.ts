@@ -52,7 +52,10 @@ export const beerXml = (...recipes) =>
   `<?xml version="1.0" encoding="ISO-8859-1"?>\n<RECIPES>${recipes.map(recipe).join('')}</RECIPES>`;
 
 /** A workbook as other programs write one. `sheets` maps a name to its rows' XML. */
-export function foreignWorkbook(sheets, { shared = '', styles = '', properties = '' } = {}) {
+export function foreignWorkbook(
+  sheets,
+  { shared = '', styles = '', properties = '', merges = [] } = {},
+) {
   const names = Object.keys(sheets);
   const link = (id, type, target) =>
     `<Relationship Id="${id}" Type="r/${type}" Target="${target}"/>`;
@@ -64,7 +67,7 @@ export function foreignWorkbook(sheets, { shared = '', styles = '', properties =
     ...Object.fromEntries(
       names.map((name, at) => [
         `xl/tab${at}.xml`,
-        `<worksheet><sheetData>${sheets[name]}</sheetData></worksheet>`,
+        `<worksheet><sheetData>${sheets[name]}</sheetData><mergeCells>${merges.map((range) => `<mergeCell ref="${range}"/>`).join('')}</mergeCells></worksheet>`,
       ]),
     ),
   };

@@ -10,6 +10,7 @@ import { lookup, wordKey } from '../values/words';
 import type { Block } from './blocks';
 import { captionIn } from './details';
 import type { Heading } from './heading';
+import { unmerger } from './merged';
 
 export interface Row {
   /** The name that its sheet, or a caption above it, gives to a batch that has none of its own. */
@@ -95,8 +96,10 @@ export async function rowsOf(
   const hasSections = captionOf(block.rows[0]?.cells) !== undefined;
 
   const rows: Row[] = [];
+  const unmerged = unmerger(headings);
   let sheet = name;
-  await eachPaced(block.rows, progress, ({ number, cells: given }) => {
+  await eachPaced(block.rows, progress, (row) => {
+    const [{ number }, given] = [row, unmerged(row)];
     let cells = separator ? withNoteRejoined(given, headings, separator) : given;
     const isOwnRow = isVerbatim(given);
     if (!isOwnRow) cells = cells.map((cell, at) => plainCell(cell, rows.at(-1)?.cells[at]));
