@@ -1,5 +1,6 @@
 import { type Batch, type Reading, stepOf } from './batch';
 import { isLongAfterPitch, ledgerOf, ogReadingOf } from './ledger';
+import { steadyDaysOf } from './summary';
 import { hasTime, instantOf, type Moment } from './time';
 
 // Halfway between 0.010 and 0.011, out of the way of binary rounding.
@@ -29,9 +30,9 @@ export function isLikelySlip(batch: Batch, reading: Reading): boolean {
   return !isBefore(reading, pitchedAt) && reading.sg - previous.sg > LIKELY_SLIP;
 }
 
-/** What the last two readings say of the fermentation. */
-export function trendOf(batch: Batch): 'falling' | 'notFalling' | 'unknown' {
+/** What the latest readings say of the fermentation. */
+export function trendOf(batch: Batch): 'steady' | 'falling' | 'unknown' {
+  if (steadyDaysOf(batch) > 0) return 'steady';
   const [previous, latest] = ledgerOf(batch).slice(-2);
-  if (!previous || !latest) return 'unknown';
-  return latest.sg < previous.sg ? 'falling' : 'notFalling';
+  return previous && latest && latest.sg < previous.sg ? 'falling' : 'unknown';
 }

@@ -61,7 +61,12 @@ export const changePlan =
   (plan: Partial<Plan>): Edit =>
   (batch) => ({ ...batch, ...plan });
 
-export const archive: Edit = (batch) => ({ ...batch, stage: 'archived' });
+export const archive: Edit = (batch) => {
+  // A file can call a batch packaged without a docket. A blank one keeps that fact, and so the FG.
+  const blank = { batchId: batch.id, container: null, priming: null, packagedAt: null };
+  const packaging = batch.packaging ?? (batch.stage === 'packaged' ? blank : batch.packaging);
+  return { ...batch, stage: 'archived', packaging };
+};
 
 export const unarchive: Edit = (batch) => ({ ...batch, stage: stageFromRecords(batch) });
 
@@ -93,13 +98,14 @@ export const deleteReading =
   (batch) =>
     followOg({ ...batch, readings: batch.readings.filter((reading) => reading.id !== id) });
 
-/** Puts a deleted reading back at its place in entry order. */
+/** Puts a deleted reading back at its place in entry order. A marker set since then stays. */
 export const undeleteReading =
   (reading: Reading, entry: number): Edit =>
   (batch) => {
     const readings = batch.readings.filter(({ id }) => id !== reading.id);
-    readings.splice(entry, 0, reading);
-    return saveReading(reading)({ ...batch, readings });
+    const isMarkerTaken = readings.some(({ role }) => role === reading.role);
+    readings.splice(entry, 0, isMarkerTaken ? { ...reading, role: 'none' } : reading);
+    return followOg({ ...batch, readings });
   };
 
 export const savePackaging =

@@ -4,9 +4,6 @@ import type { Summary } from './summary';
 import { type Day, daysBetween } from './time';
 import { counted } from './words';
 
-// Two readings either side of one midnight can be minutes apart.
-const LEAST_STEADY_DAYS = 2;
-
 /** The facts for a card or a header: "Day 9", "Steady at 1.011 for 3 days", "Ready in 5 days". */
 export function glanceOf(summary: Summary, today: Day, display: Display): string {
   const { stage, figures, steadyDays, readyOn } = summary;
@@ -19,7 +16,7 @@ export function glanceOf(summary: Summary, today: Day, display: Display): string
   const facts: string[] = [];
   const { days } = daysInTank(figures, today);
   if (days !== null) facts.push(`Day ${days}`);
-  if (steadyDays >= LEAST_STEADY_DAYS) {
+  if (steadyDays > 0) {
     facts.push(`Steady at ${display.gravity(figures.latest)} for ${counted(steadyDays, 'day')}`);
   }
   return facts.join(' · ');

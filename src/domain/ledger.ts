@@ -1,7 +1,8 @@
 import { type Batch, type Reading, stepOf } from './batch';
 import { sgOfBrix } from './brewing-maths';
+import { Refusal } from './refusal';
 import { DAY_MS, hasTime, instantOf, offsetOf } from './time';
-import { toStored } from './units';
+import { isWithin, SG_RANGE, toStored } from './units';
 
 function placeInTime({ takenAt, role }: Reading, offset: string): number {
   if (takenAt === null) return role === 'og' ? -Number.MAX_SAFE_INTEGER : Number.MAX_SAFE_INTEGER;
@@ -52,14 +53,21 @@ export function fgReadingOf(batch: Batch): Reading | undefined {
   return latest === ogReadingOf(batch) ? undefined : latest;
 }
 
+function gravityOf({ sg, refractometer }: Reading, og?: number): number {
+  if (!refractometer) return sg;
+  const corrected = toStored(sgOfBrix(refractometer.brix, refractometer.wortFactor, og), 'SG');
+  if (isWithin(corrected, SG_RANGE)) return corrected;
+  throw new Refusal(
+    `The reading of ${refractometer.brix} °Bx would be SG ${corrected.toFixed(3)}, which is out of range. Check it and the OG.`,
+  );
+}
+
 /** Works out each Brix reading's gravity from the OG as it now stands. With no OG they stay. */
 export function followOg(batch: Batch): Batch {
   if (!batch.readings.some(({ refractometer }) => refractometer)) return batch;
   const ogReading = ogReadingOf(batch);
   if (!ogReading) return batch;
 
-  const gravityOf = ({ sg, refractometer }: Reading, og?: number): number =>
-    refractometer ? toStored(sgOfBrix(refractometer.brix, refractometer.wortFactor, og), 'SG') : sg;
   const ledger = ledgerOf(batch);
   const wort = new Set(ledger.slice(0, ledger.indexOf(ogReading) + 1));
   const og = gravityOf(ogReading);

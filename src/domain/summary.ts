@@ -10,20 +10,24 @@ export interface Summary {
   style: string | null;
   stage: Stage;
   figures: Figures;
-  /** Days from the first to the last of the equal readings that end the ledger. */
+  /** Days from the first to the last of the equal readings that end the ledger, or 0. */
   steadyDays: number;
   readyOn: Day | null;
   readingCount: number;
 }
 
-function steadyDaysOf(batch: Batch): number {
+// Two readings either side of one midnight can be minutes apart.
+const LEAST_STEADY_DAYS = 2;
+
+export function steadyDaysOf(batch: Batch): number {
   const ledger = ledgerOf(batch);
   const latest = ledger.at(-1);
   let since = latest?.takenAt;
   for (let index = ledger.length - 2; latest && ledger[index]?.sg === latest.sg; index--) {
     since = ledger[index]?.takenAt ?? since;
   }
-  return since && latest?.takenAt ? daysBetween(since, latest.takenAt) : 0;
+  const days = since && latest?.takenAt ? daysBetween(since, latest.takenAt) : 0;
+  return days >= LEAST_STEADY_DAYS ? days : 0;
 }
 
 export function summaryOf(batch: Batch): Summary {

@@ -35,6 +35,7 @@ export function nameSortKey(name: string): string {
 
 /** Whether what was typed to confirm a delete is the batch's name. */
 export function confirmsName(typed: string, name: string): boolean {
-  const plain = (text: string): string => lowerWithStraightQuotes(text.normalize('NFC').trim());
+  const plain = (text: string): string =>
+    lowerWithStraightQuotes(text.normalize('NFC').trim()).replace(/\s+/g, ' ');
   return plain(typed) === plain(name);
 }

@@ -73,13 +73,21 @@ export function wallClockOf(moment: Moment): WallClock {
   return (offsetOf(moment) === 'Z' ? momentAt(instantOf(moment)) : moment).slice(0, 16);
 }
 
+/** The offset of a moment that was recorded on another clock than this device's. */
+export function foreignOffsetOf(when: Moment | Day | null | undefined): string | null {
+  if (!when || !hasTime(when)) return null;
+  const offset = offsetOf(when);
+  return offset === 'Z' || offset === offsetOf(momentAt(instantOf(when))) ? null : offset;
+}
+
 /** Sets the clock of a moment. One recorded abroad stays on its own clock. */
 export function withWallClock(original: Moment | Day | null, clock: WallClock): Moment {
   if (original !== null && hasTime(original)) {
     if (wallClockOf(original) === clock) return original;
-    const offset = offsetOf(original);
-    const abroad = offset !== 'Z' && offset !== offsetOf(momentAt(instantOf(original)));
-    if (abroad) return `${clock}:00${offset}`;
+    const abroad = foreignOffsetOf(original);
+    const kept = `${clock}:00${abroad ?? offsetOf(momentAt(instantOf(original)))}`;
+    // When the clocks go back an hour comes twice, and only the old offset says which is meant.
+    if (abroad || !foreignOffsetOf(kept)) return kept;
   }
   return momentAt(new Date(`${clock}:00`));
 }

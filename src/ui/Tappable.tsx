@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { pressOnSpace } from '@/platform/focus';
+
 import { TARGET } from './theme';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -17,6 +19,7 @@ export function Tappable({ style, pressedStyle = PRESSED, ...props }: Props): Re
     <Pressable
       role="button"
       style={({ pressed }) => [BIG_ENOUGH, style, pressed && pressedStyle]}
+      {...pressOnSpace(props)}
       {...props}
     />
   );

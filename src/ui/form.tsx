@@ -46,6 +46,9 @@ export function useEntry<Values extends FieldValues, Draft extends { errors: Err
 ): Entry<Values, Draft> {
   const { control, setValue, formState } = useForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
+    // A field that was left alone follows its first value, such as today's date.
+    values: initial,
+    resetOptions: { keepDirtyValues: true, keepTouched: true },
   });
   const { isDirty, touchedFields } = formState;
   const values = useWatch({ control }) as Values;

@@ -52,7 +52,7 @@ function show(topic: string, duration: number, props: Props): void {
   showing.set(topic, id);
 }
 
-function dismissToast(topic: string): void {
+export function dismissToast(topic: string): void {
   const id = showing.get(topic);
   if (id !== undefined) toast.dismiss(id);
   showing.delete(topic);

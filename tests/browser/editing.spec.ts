@@ -135,3 +135,58 @@ test('a link to a batch that does not exist says so', async ({ page }) => {
   await button(page, 'Go to the board').click();
   await expect(page.getByRole('link')).toHaveText([/^Porter/]);
 });
+
+test('the browser’s Back closes a sheet, and asks before it loses a docket', async ({ page }) => {
+  const devtools = await page.context().newCDPSession(page);
+  // Not `goBack`, which waits for a navigation that the app declines.
+  const pressBack = async () => {
+    const { entries, currentIndex } = await devtools.send('Page.getNavigationHistory');
+    await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+  };
+  await button(page, 'Menu').click();
+  await pressBack();
+  await expect(sheet(page)).toHaveCount(0);
+
+  await tab(page, 'Packaging').click();
+  await textbox(page, 'Count').fill('40');
+  await pressBack();
+  await button(page, 'Discard').click();
+  await expect(heading(page, 'Batch Log')).toBeVisible();
+});
+
+test('a docket left open follows today’s date, and does not hold up a delete', async ({ page }) => {
+  await tab(page, 'Packaging').click();
+  await textbox(page, 'Count').fill('40');
+  await page.clock.setFixedTime('2031-05-04T12:00:00Z');
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(textbox(page, 'Packaged')).toHaveValue('2031-05-04');
+  await expect(textbox(page, 'Count')).toHaveValue('40');
+
+  await chooseFromMenu(page, 'Delete');
+  await textbox(page, 'Batch name').fill('porter');
+  await button(page, 'Delete').click();
+  await expect(heading(page, 'No batches yet')).toBeVisible();
+});
+
+test('a keyboard works a sheet, and its focus comes back afterwards', async ({ page }) => {
+  await button(page, 'Menu').press('Enter');
+  await expect(button(page, 'Close')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(button(page, 'Menu')).toBeFocused();
+  await tab(page, 'Packaging').press('Space');
+  await radio(page, 'Keg').press('Space');
+  await expect(radio(page, 'Keg')).toBeChecked();
+});
+
+test('a time in the hour that comes twice stays in its own hour when it is edited', async ({
+  page,
+}) => {
+  await page.clock.setFixedTime('2026-10-25T01:10:00Z');
+  await addReading(page, '1.013');
+  await page.clock.setFixedTime('2026-10-25T01:30:00Z');
+  await addReading(page, '1.012');
+  await ledgerRows(page).last().click();
+  await textbox(page, 'Time').fill('2026-10-25T01:31');
+  await saveSheet(page);
+  await expect(figure(page, 'FG unknown, current 1.012')).toBeVisible();
+});

@@ -67,4 +67,9 @@ test('a hydrometer’s log goes into an existing batch', async ({ page }) => {
   await button(page, 'Import').click();
   await expect(card(page, 'Mead')).toContainText('1.001');
   await expect(card(page, 'red')).toHaveCount(0);
+
+  // Undo puts the whole log back, so it must not outlast the next write.
+  await expect(button(page, 'Undo')).toBeVisible();
+  await createBatch(page, 'Cider');
+  await expect(button(page, 'Undo')).toHaveCount(0, { timeout: 1_500 });
 });

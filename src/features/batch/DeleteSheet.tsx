@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import type { Batch } from '@/domain/batch';
 import { confirmsName } from '@/domain/text';
 import { counted } from '@/domain/words';
-import { goBack } from '@/ui/Screen';
 import { TextField } from '@/ui/fields/TextField';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 import { showUndo } from '@/ui/toast';
@@ -16,7 +15,6 @@ export function DeleteSheet({ batch }: { batch: Batch }): ReactElement {
 
   const confirm = async (): Promise<void> => {
     await remove(batch.id);
-    goBack();
     showUndo(`Deleted “${batch.name}”`, () => undelete(batch.id), batch.id);
   };
 

@@ -1,5 +1,5 @@
-import { useIsFocused } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import type { Batch } from '@/domain/batch';
 import { Page, Screen } from '@/ui/Screen';
@@ -16,11 +16,14 @@ export function WithBatch({
   id: string;
   children(batch: Batch): ReactElement;
 }): ReactElement | null {
-  const isFocused = useIsFocused();
   const { data: batch, error, refetch } = useBatch(id);
+  const [wasShown, setWasShown] = useState(false);
+  if (batch && !wasShown) setWasShown(true);
+  const isDeleted = wasShown && batch === null;
+  useEffect(() => void (isDeleted && router.dismissTo('/')), [isDeleted]);
+
   if (batch) return children(batch);
-  // The screen of a batch that was just deleted is sliding away.
-  if (!isFocused) return null;
+  if (isDeleted) return null;
   if (batch === null) {
     return (
       <NotFound

@@ -26,7 +26,8 @@ export function BatchCard({ summary }: { summary: Summary }): ReactElement {
   const openReading = useReadingSheet();
   const isCramped = useIsCramped();
   const { id, name, style, stage, figures } = summary;
-  const about = [style, figures.brewDate && display.day(figures.brewDate, today)].filter(Boolean);
+  // The style goes last, where right-to-left text cannot pull the date apart.
+  const about = [figures.brewDate && display.day(figures.brewDate, today), style].filter(Boolean);
   const gravity = figures.latest && display.gravity(figures.latest);
   const abv = figures.abv && `${display.percent(figures.abv)} ABV`;
   const warning = figures.warning && WARNINGS[figures.warning];

@@ -63,8 +63,8 @@ export function BatchPicker({ selected, onChange, limit = Infinity, header }: Pr
         const isTicked = selected.includes(id);
         const detail = [
           STAGE_NAMES[stage],
-          style,
           figures.brewDate && display.day(figures.brewDate),
+          style,
         ];
         return (
           <View style={styles.row}>

@@ -36,6 +36,7 @@ export function StepSheet({ batch, kind }: { batch: Batch; kind: StepKind }): Re
     <FormSheet title={STEP_NAMES[kind]} entry={entry}>
       <TimeField
         label="Time"
+        original={stampedAt}
         {...entry.field('time', stampedAt && !hasTime ? 'Save will clear this stamp.' : null)}
       />
       <TextField label="Note" multiline {...entry.field('note')} />

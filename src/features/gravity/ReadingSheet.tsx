@@ -131,6 +131,7 @@ export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Pro
       )}
       <TimeField
         label="Time"
+        original={reading?.takenAt}
         {...field('time', reading && values.time === '' ? display.when(reading.takenAt) : null)}
       />
       <TextField label="Note" placeholder="Optional" multiline {...field('note')} />

@@ -15,9 +15,10 @@ import {
   unlessBlank,
 } from '@/domain/entry';
 import { ledgerOf, ogReadingOf } from '@/domain/ledger';
+import { Refusal } from '@/domain/refusal';
 import type { Instrument } from '@/domain/settings';
 import { hasTime, type Moment, wallClockOf } from '@/domain/time';
-import { isWithin, SG_RANGE, toStored } from '@/domain/units';
+import { isWithin, toStored } from '@/domain/units';
 
 const BRIX_RANGE = { min: 0, max: 45 };
 
@@ -128,8 +129,8 @@ function readOg(
   return { edit: changes.edit, errors };
 }
 
-export function readReading(values: ReadingValues, form: ReadingForm): ReadingDraft {
-  const { batch, original, display } = form;
+function draftOf(values: ReadingValues, form: ReadingForm): ReadingDraft {
+  const { batch, original } = form;
   const { changes, errors } = readFields(values, form);
   const { hydrometer, ...uncorrected } = original;
   const sg = changes.sg ?? hydrometer?.rawSg ?? original.sg;
@@ -149,12 +150,6 @@ export function readReading(values: ReadingValues, form: ReadingForm): ReadingDr
 
   const edit: Edit = (stored) => save(og?.edit?.(stored) ?? stored);
   const next = edit(batch);
-  const stray = next.readings.find((reading) => !isWithin(reading.sg, SG_RANGE));
-  if (stray) {
-    const which = stray.id === raw.id ? 'this' : 'a Brix reading';
-    errors.gravity = `Corrected, ${which} would be ${display.gravity(stray)}, which is out of range.`;
-    return { errors, needsOg, ...offers };
-  }
 
   const ledger = ledgerOf(next);
   const place = ledger.findIndex(({ id }) => id === raw.id);
@@ -166,4 +161,14 @@ export function readReading(values: ReadingValues, form: ReadingForm): ReadingDr
     isLikelySlip: isLikelySlip(next, reading),
   };
   return { errors, needsOg, outcome, ...offers };
+}
+
+export function readReading(values: ReadingValues, form: ReadingForm): ReadingDraft {
+  try {
+    return draftOf(values, form);
+  } catch (error) {
+    // A Brix reading, this or another, would be corrected out of range.
+    if (!(error instanceof Refusal)) throw error;
+    return { errors: { gravity: error.message }, needsOg: values.og !== '' };
+  }
 }

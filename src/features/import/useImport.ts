@@ -11,6 +11,7 @@ import { showToast, showUndo } from '@/ui/toast';
 import { useLongAction } from '@/ui/use-long-action';
 
 import { useLog } from '../log/LogProvider';
+import { WHOLE_LOG_UNDO } from '../log/queries';
 
 import { setArchivedArrivals } from './arrivals';
 import type { Preview } from './usePreview';
@@ -38,6 +39,7 @@ export function useImport({ finalPlan }: Preview): ReturnType<typeof useLongActi
         setArchivedArrivals(0);
         showToast('Import undone');
       },
+      WHOLE_LOG_UNDO,
     );
     setIsDone(true);
   });

@@ -1,5 +1,5 @@
 import Calculator from 'lucide-react-native/icons/calculator';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Batch, Packaging } from '@/domain/batch';
@@ -38,14 +38,12 @@ export function PackagingForm({ batch, header, onDone, children }: Props): React
   const today = useToday();
   const { open } = useSheets();
   const { edit } = useWrites();
-  const [original] = useState<Packaging>(
-    batch.packaging ?? {
-      batchId: batch.id,
-      container: 'bottles',
-      priming: 'none',
-      packagedAt: today,
-    },
-  );
+  const original: Packaging = batch.packaging ?? {
+    batchId: batch.id,
+    container: 'bottles',
+    priming: 'none',
+    packagedAt: today,
+  };
   const entry = useEntry(
     packagingValuesOf(original, display),
     (values) => readPackaging(values, original, display),
@@ -79,7 +77,7 @@ export function PackagingForm({ batch, header, onDone, children }: Props): React
             />
           </Column>
         )}
-        <DayField label="Packaged" {...field('packagedAt')} />
+        <DayField label="Packaged" isPast {...field('packagedAt')} />
         <Column gap="sm">
           <DayField label="Ready to drink" clearable {...field('readyOn')} />
           <Row wrap>

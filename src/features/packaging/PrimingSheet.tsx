@@ -19,8 +19,8 @@ const SUGAR_NAMES: Record<Sugar, string> = { table: 'Table sugar', corn: 'Corn s
 
 const CAUTIONS = {
   falling: 'Gravity was still falling at the last reading. If it goes on, bottles can burst.',
-  unknown: 'No two readings show that fermentation has stopped. If it has not, bottles can burst.',
-  notFalling: null,
+  unknown: 'Gravity has not been steady for two days. If it is still falling, bottles can burst.',
+  steady: null,
 };
 
 export function PrimingSheet({

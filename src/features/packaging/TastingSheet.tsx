@@ -56,7 +56,7 @@ export function TastingSheet({
         multiline
         {...entry.field('note')}
       />
-      <DayField label="Tasted" {...entry.field('day')} />
+      <DayField label="Tasted" isPast {...entry.field('day')} />
       {tasting && (
         <DeleteRecordButton
           noun="tasting note"

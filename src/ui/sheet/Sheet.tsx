@@ -9,6 +9,7 @@ import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-n
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { interceptBack } from '@/platform/back';
+import { focusWithin } from '@/platform/focus';
 
 import { Button, IconButton } from '../Button';
 import { FormScroll } from '../FormScroll';
@@ -55,6 +56,8 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
   const { close } = useSheets();
   const isClosing = useIsSheetClosing();
   const sheet = useRef<BottomSheet>(null);
+  const dialog = useRef<View>(null);
+  useEffect(() => void (dialog.current && focusWithin(dialog.current)), []);
   const [isAsking, setIsAsking] = useState(false);
   const windowHeight = useWindowDimensions().height;
   const [room, setRoom] = useState(windowHeight);
@@ -95,6 +98,7 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
         >
           <BottomSheetView>
             <View
+              ref={dialog}
               role="dialog"
               aria-modal
               accessibilityViewIsModal

@@ -4,9 +4,12 @@ import {
   type ReactNode,
   useContext,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+
+import { rememberFocus } from '@/platform/focus';
 
 export const SLIDE_MS = 180;
 
@@ -46,18 +49,25 @@ const CLIPPED = Platform.select<object>({ web: { overflow: 'clip' } });
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [entry, setEntry] = useState<Entry | null>(null);
+  const giveFocusBack = useRef<(() => void) | null>(null);
 
   const sheets = useMemo<Sheets>(
     () => ({
       open(sheet) {
         Keyboard.dismiss();
+        giveFocusBack.current ??= rememberFocus();
         setEntry({ key: ++lastKey, sheet, isClosing: false });
       },
       close() {
         const key = lastKey;
         Keyboard.dismiss();
         setEntry((open) => open && { ...open, isClosing: true });
-        setTimeout(() => setEntry((open) => (open?.key === key ? null : open)), SLIDE_MS);
+        setTimeout(() => {
+          if (key !== lastKey) return;
+          setEntry(null);
+          giveFocusBack.current?.();
+          giveFocusBack.current = null;
+        }, SLIDE_MS);
       },
     }),
     [],

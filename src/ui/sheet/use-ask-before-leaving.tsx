@@ -1,5 +1,10 @@
-import { useNavigation } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect } from 'react';
+
+import { interceptBack } from '@/platform/back';
+
+import { goBack } from '../Screen';
 
 import { ConfirmSheet } from './ConfirmSheet';
 import { useSheets } from './SheetHost';
@@ -23,5 +28,11 @@ export function useAskBeforeLeaving(hasUnsavedInput: boolean): (leave: () => voi
   };
 
   usePreventRemove(hasUnsavedInput, ({ data }) => askFirst(() => navigation.dispatch(data.action)));
+  // A browser's own Back goes round the navigator's guard, so it is sent through it.
+  const isFocused = useIsFocused();
+  useEffect(
+    () => (hasUnsavedInput && isFocused ? interceptBack(goBack) : undefined),
+    [hasUnsavedInput, isFocused],
+  );
   return askFirst;
 }

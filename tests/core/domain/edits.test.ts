@@ -63,6 +63,18 @@ test('an undeleted reading is back at its place among equal times', () => {
   expect(undeleteReading(middle, 1)(deleteReading(middle.id)(batch))).toEqual(batch);
 });
 
+test('an undeleted reading does not take back a marker that has moved on', () => {
+  const batch = after(read({ sg: 1.04, role: 'og' }), read({ sg: 1.055 }));
+  const [old, other] = batch.readings;
+  const moved = saveReading({ ...other, role: 'og' })(deleteReading(old.id)(batch));
+  expect(undeleteReading(old, 0)(moved).readings.map(({ role }) => role)).toEqual(['none', 'og']);
+});
+
+test('archiving keeps the FG of a batch that is packaged without a docket', () => {
+  const archived = archive(aBatch({ readings: [{ sg: 1.05 }, { sg: 1.01 }], stage: 'packaged' }));
+  expect([figuresOf(archived).abv, unarchive(archived).stage]).toEqual(['5.3', 'packaged']);
+});
+
 test('Brew again copies the plan and none of the records', () => {
   const plan = { style: 'Porter', volumeL: 21, targetOg: 1.05, notes: 'More chocolate malt' };
   const old = aBatch({
@@ -100,6 +112,15 @@ describe('Brix readings', () => {
     const batch = after(brix(12, at(1)), brix(10, at(3)));
     const stronger = { ...batch.readings[0], refractometer: { brix: 20, wortFactor: 1.04 } };
     expect(gravities(saveReading(stronger)(batch))[1]).toBe(1.015);
+  });
+
+  test('name themselves when a new OG would put them out of range', () => {
+    const batch = after(
+      read({ sg: 1.04, takenAt: at(1) }),
+      read({ sg: 1.09, takenAt: at(2) }),
+      brix(4.5, at(8)),
+    );
+    expect(() => deleteReading(batch.readings[0].id)(batch)).toThrow('4.5 °Bx would be SG 0.978');
   });
 
   test('do not turn into an OG when the real one is deleted', () => {

@@ -34,11 +34,12 @@ test.each([
   [{}, null],
 ])('doubt about the OG %#', (fields, doubt) => expect(ogDoubtOf(aBatch(fields))).toBe(doubt));
 
-test('gravity is falling only if the last reading is below the one before', () => {
+test('gravity is steady only after two days of equal readings', () => {
   const trend = (...readings) => trendOf(aBatch({ readings }));
   expect(trend(on(10, 1.05))).toBe('unknown');
   expect(trend(on(10, 1.012), on(12, 1.011))).toBe('falling');
-  expect(trend(on(10, 1.05), on(12, 1.011), on(14, 1.011))).toBe('notFalling');
+  expect(trend(on(10, 1.05), on(12, 1.011), on(14, 1.011))).toBe('steady');
+  expect(trend(on(10, 1.06), on(12, 1.03), on(12, 1.03))).toBe('unknown');
 });
 
 test('names sort as people expect', () => {
@@ -50,6 +51,7 @@ test('names sort as people expect', () => {
 test('search ignores case and accents; a delete ignores case, outer spaces and curly quotes', () => {
   expect(folded('KÖLSCH Weißbier Łódź')).toBe('kolsch weissbier lodz');
   expect(confirmsName(' bob’s “best” ', 'Bob\'s "Best"')).toBe(true);
+  expect(confirmsName('Porter (second try)', 'Porter\n(second try)')).toBe(true);
   expect(confirmsName('Kolsch', 'Kölsch')).toBe(false);
 });
 

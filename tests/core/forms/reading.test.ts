@@ -82,7 +82,7 @@ describe('a Brix reading', () => {
 
   test('is refused where its corrected value is out of range', () => {
     const { errors, saved } = fillReading(brewed, { ...refractometer, gravity: '1' });
-    expect(errors.gravity).toMatch(/would be 0\.98\d, which is out of range/);
+    expect(errors.gravity).toMatch(/would be SG 0\.98\d, which is out of range/);
     expect(saved).toBeUndefined();
   });
 });
