@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { STAGE_NAMES } from '@/domain/words';
+import { List } from '@/ui/List';
 import { SearchField } from '@/ui/fields/TextField';
 import { Checkbox } from '@/ui/fields/choices';
 import { Column } from '@/ui/layout';
@@ -37,14 +37,11 @@ export function BatchPicker({ selected, onChange, limit = Infinity, header }: Pr
   if (error) return <ErrorState title="The batches cannot be read" error={error} onRetry={retry} />;
   if (!summaries) return <Loading />;
   return (
-    <FlashList
+    <List
       data={summaries}
       extraData={selected}
       keyExtractor={({ id }) => id}
       onEndReached={loadMore}
-      onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>

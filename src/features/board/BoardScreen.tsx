@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Beer from 'lucide-react-native/icons/beer';
 import Menu from 'lucide-react-native/icons/menu';
@@ -9,6 +8,7 @@ import { View } from 'react-native';
 
 import { STAGES } from '@/domain/batch';
 import { Button, IconButton } from '@/ui/Button';
+import { List } from '@/ui/List';
 import { Page, Screen } from '@/ui/Screen';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { EmptyState, ErrorState, Loading } from '@/ui/states';
@@ -77,16 +77,12 @@ function Board({ onNewBatch }: { onNewBatch(): void }): ReactElement {
   return (
     <View style={styles.board}>
       <BackupReminder />
-      <FlashList
+      <List
         data={summaries}
         keyExtractor={({ id }) => id}
+        getItemType={({ stage }) => stage}
         renderItem={({ item }) => <BatchCard summary={item} />}
         onEndReached={loadMore}
-        onEndReachedThreshold={2}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        // A new sort or a new batch belongs at the top, not above a card that is held in place.
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <>

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Table from 'lucide-react-native/icons/table';
 import { type ReactElement, useRef, useState } from 'react';
 
 import type { Summary } from '@/domain/summary';
+import { List, type ListRef } from '@/ui/List';
 import { Page, Screen } from '@/ui/Screen';
 import { EmptyState, ErrorState, Loading } from '@/ui/states';
 
@@ -12,12 +12,9 @@ import { useSummaries } from '../log/queries';
 import { FiguresHead, type Order } from './FiguresHead';
 import { FiguresRow } from './FiguresRow';
 
-// A new order starts at its top, not beside whichever row was showing.
-const FREE_TO_JUMP = { disabled: true };
-
 function FiguresTable(): ReactElement {
   const today = useToday();
-  const list = useRef<FlashListRef<Summary>>(null);
+  const list = useRef<ListRef<Summary>>(null);
   const [order, setOrder] = useState<Order>({ column: 'name', descending: false });
   const { summaries, error, loadMore, retry } = useSummaries({
     stage: 'all',
@@ -50,14 +47,13 @@ function FiguresTable(): ReactElement {
   return (
     <>
       <FiguresHead order={order} onChange={sort} />
-      <FlashList
+      <List
         ref={list}
         data={summaries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <FiguresRow summary={item} sortedBy={order.column} />}
         extraData={order.column}
         onEndReached={loadMore}
-        maintainVisibleContentPosition={FREE_TO_JUMP}
       />
     </>
   );

@@ -1,9 +1,9 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Batch, Reading } from '@/domain/batch';
 import { ledgerOf } from '@/domain/ledger';
+import { List, type ListRef } from '@/ui/List';
 import { space } from '@/ui/theme';
 
 import { LedgerHead, LedgerRow } from './LedgerRow';
@@ -12,7 +12,7 @@ import { LedgerHead, LedgerRow } from './LedgerRow';
 const LONG_LEDGER = 50;
 
 export function Ledger({ batch, header }: { batch: Batch; header: ReactNode }): ReactElement {
-  const list = useRef<FlashListRef<Reading>>(null);
+  const list = useRef<ListRef<Reading>>(null);
   const ledger = ledgerOf(batch);
   const [isNewestFirst, setIsNewestFirst] = useState(ledger.length > LONG_LEDGER);
   const rows = useMemo(
@@ -28,11 +28,10 @@ export function Ledger({ batch, header }: { batch: Batch; header: ReactNode }): 
   }, [batch.readings, rows]);
 
   return (
-    <FlashList
+    <List
       ref={list}
       data={rows}
       keyExtractor={({ id }) => id}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <>

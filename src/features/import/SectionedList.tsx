@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '@/ui/Button';
+import { List } from '@/ui/List';
 import { Text } from '@/ui/Text';
 import { Column, Section } from '@/ui/layout';
 import { space, themed } from '@/ui/theme';
@@ -71,12 +71,11 @@ export function SectionedList({
   };
 
   return (
-    <FlashList
+    <List
       data={lines}
       renderItem={renderItem}
       keyExtractor={({ section, at }) => `${section.title} ${at}`}
       getItemType={({ section, at }) => (typeof at === 'number' ? section.title : at)}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
       // So that a keyboard can scroll past rows that have nothing to press.

@@ -1,0 +1,26 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+
+export type ListRef<Item> = FlashListRef<Item>;
+
+// A new order or a new row belongs at the top, not above whichever row is held in place.
+const FREE_TO_JUMP = { disabled: true };
+// Left alone it draws two rows at a time until the screen is full, and lays out after each pair.
+const FIRST_ROWS = { initialDrawBatchSize: 6 };
+
+/** A list of any length, which mounts only the rows on and near the screen. */
+export function List<Item>(
+  props: FlashListProps<Item> & { ref?: Ref<ListRef<Item>> },
+): ReactElement {
+  return (
+    <FlashList
+      drawDistance={250}
+      overrideProps={FIRST_ROWS}
+      maintainVisibleContentPosition={FREE_TO_JUMP}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      {...props}
+    />
+  );
+}
