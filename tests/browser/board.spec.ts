@@ -1,5 +1,14 @@
 import { aBatch } from '../support/batches';
-import { button, card, expect, ledgerRows, radio, sheet, test } from '../support/browser';
+import {
+  addReading,
+  button,
+  card,
+  expect,
+  ledgerRows,
+  radio,
+  sheet,
+  test,
+} from '../support/browser';
 import { openWithPro } from '../support/pro';
 
 const brewed = (name, day, fields) =>
@@ -69,4 +78,10 @@ test('a long board and a long ledger scroll to their ends with few rows mounted'
   await scrollUntil(page.getByRole('link'), card(page, 'Mead'));
   await card(page, 'Mead').click();
   await scrollUntil(ledgerRows(page), ledgerRows(page).filter({ hasText: '1.099' }));
+
+  // The board redraws behind the batch, and must keep its place and its few rows.
+  await addReading(page, '1.019');
+  await button(page, 'Back').click();
+  await expect(card(page, 'Mead')).toContainText('1.019');
+  expect(await page.getByRole('link').count()).toBeLessThan(40);
 });

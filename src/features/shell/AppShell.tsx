@@ -1,5 +1,4 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { useColorScheme } from 'react-native';
@@ -13,7 +12,8 @@ import { useAppFonts } from '@/ui/use-app-fonts';
 import { DisplayProvider } from '../log/DisplayProvider';
 import { LogProvider } from '../log/LogProvider';
 import { ProProvider } from '../pro/ProProvider';
-import { ScreenCrash } from '../recovery/CrashScreen';
+
+import { AppStack } from './AppStack';
 
 // The log is local: a query needs no network, fails for good, and is stale only after a write.
 const LOCAL = { networkMode: 'always', retry: false } as const;
@@ -26,11 +26,10 @@ const newQueryClient = (): QueryClient =>
 export function AppShell(): ReactElement {
   const [client] = useState(newQueryClient);
   const colors = colorsFor(useColorScheme());
-  const { ground } = colors;
   const hasFonts = useAppFonts();
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: ground }}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
       <StatusBar style="auto" />
       <ColorsContext value={colors}>
         <QueryClientProvider client={client}>
@@ -38,15 +37,7 @@ export function AppShell(): ReactElement {
             <LogProvider>
               <DisplayProvider>
                 <SheetHost>
-                  {hasFonts && (
-                    <Stack
-                      unstable_screenErrorBoundary={ScreenCrash}
-                      screenOptions={{
-                        headerShown: false,
-                        contentStyle: { backgroundColor: ground },
-                      }}
-                    />
-                  )}
+                  {hasFonts && <AppStack />}
                   <Toasts />
                 </SheetHost>
               </DisplayProvider>

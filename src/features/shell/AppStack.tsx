@@ -1,0 +1,33 @@
+import { Stack, useIsFocused } from 'expo-router';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+
+import { useColors } from '@/ui/theme';
+
+import { ScreenCrash } from '../recovery/CrashScreen';
+
+function HiddenWhileCovered({ children }: { children: ReactNode }): ReactElement {
+  const visibility: object = { visibility: useIsFocused() ? 'visible' : 'hidden' };
+  return <View style={[{ flex: 1 }, visibility]}>{children}</View>;
+}
+
+// In a browser the stack takes a covered screen out of the layout. A list there then measures every
+// row as having no height, and mounts them all. So it stays laid out, as on a phone, but unseen.
+const KEEPS_LAYOUT = Platform.OS === 'web';
+const screenLayout: ComponentProps<typeof Stack>['screenLayout'] = ({ children }) => (
+  <HiddenWhileCovered>{children}</HiddenWhileCovered>
+);
+
+export function AppStack(): ReactElement {
+  return (
+    <Stack
+      unstable_screenErrorBoundary={ScreenCrash}
+      screenLayout={KEEPS_LAYOUT ? screenLayout : undefined}
+      screenOptions={{
+        headerShown: false,
+        presentation: KEEPS_LAYOUT ? 'transparentModal' : 'card',
+        contentStyle: { backgroundColor: useColors().ground },
+      }}
+    />
+  );
+}
