@@ -52,6 +52,7 @@ const phone = (platform) => {
 module.exports = {
   // With a cold cache, the first test that launches the app also compiles it, chart engine and all.
   testTimeout: 180_000,
+  maxWorkers: '100%',
   projects: [
     {
       ...shared,
