@@ -1,3 +1,5 @@
+import type { Progress } from '@/domain/progress';
+
 import type { Inquiry } from '../inquiry';
 import { type FileUnit, unitNamed } from '../values/numbers';
 
@@ -11,15 +13,13 @@ export interface Column extends Unmapped {
   field: Field;
 }
 
-const valuesOfTable = new WeakMap<Table, string[][]>();
-
-function valuesOf(table: Table): string[][] {
-  const values =
-    valuesOfTable.get(table) ??
-    table.headings.map((_heading, at) =>
-      [...new Set(table.rows.map(({ cells }) => cells[at] ?? ''))].filter(Boolean),
-    );
-  valuesOfTable.set(table, values);
+/** Each column's distinct values. A column at a time, so that the screen can draw in between. */
+export async function valuesOf({ headings, rows }: Table, progress: Progress): Promise<string[][]> {
+  const values: string[][] = [];
+  for (const at of headings.keys()) {
+    values.push([...new Set(rows.map(({ cells }) => cells[at] ?? ''))].filter(Boolean));
+    await progress(values.length / headings.length);
+  }
   return values;
 }
 
@@ -40,8 +40,12 @@ export function optionsFor({ qualifier, field }: Pick<Unmapped, 'qualifier' | 'f
 }
 
 /** The table's columns, each with the field that the brewer chose or that we guess. */
-export function columnsOf(table: Table, tableIndex: number, { choices }: Inquiry): Column[] {
-  const values = valuesOf(table);
+export function columnsOf(
+  table: Table,
+  values: string[][],
+  tableIndex: number,
+  { choices }: Inquiry,
+): Column[] {
   const columns = table.headings.map((heading, index) => {
     const key = `${tableIndex}:${index}`;
     const chosen = choices.fields[key];

@@ -9,7 +9,7 @@ import { evidenceOf, settleDateOrder } from '../values/date-order';
 import type { DateOrder } from '../values/dates';
 
 import { Cells } from './cells';
-import { type Column, columnsOf, optionsFor } from './columns';
+import { type Column, columnsOf, optionsFor, valuesOf } from './columns';
 import { draftsOf } from './drafts';
 import { type Field, GRAVITY_FIELDS, STEP_FIELDS } from './fields';
 import { groupsOf, type Group } from './groups';
@@ -98,13 +98,17 @@ export async function openTables(sheets: Sheet[], opening: Progress): Promise<So
       'This file’s text was garbled when a spreadsheet opened it. Import the original CSV, or open that as UTF-8 and save it again.',
     );
   }
-  const { tables, problems } = await tablesIn(sheets, opening);
+  const { tables, problems } = await tablesIn(sheets, partOf(opening, 0, 0.6));
+  const values: string[][][] = [];
+  for (const [at, table] of tables.entries()) {
+    values.push(await valuesOf(table, nthPartOf(partOf(opening, 0.6, 1), at, tables.length)));
+  }
   return {
     kind: 'Spreadsheet',
     async read(inquiry, progress) {
       for (const { place, reason } of problems) inquiry.report(place, reason);
       const logs = tables.flatMap((table, at) => {
-        const columns = columnsOf(table, at, inquiry);
+        const columns = columnsOf(table, values[at]!, at, inquiry);
         describe(table, columns, inquiry, tables.length > 1);
         if (isBrewLog(columns, inquiry)) return { table, columns };
         const reason = 'Left out: no column is known to hold a gravity or a batch.';
