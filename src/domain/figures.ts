@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import { type Batch, type Reading, stepOf } from './batch';
 import { fgReadingOf, ledgerOf, ogReadingOf } from './ledger';
-import { type Day, dayOf, daysBetween, instantOf } from './time';
+import { type Day, dayOf, daysBetween, isInOrder, type Moment } from './time';
 import type { Typed } from './units';
 
 /** A gravity that a reading gave, with the brewer's own spelling of it. */
@@ -65,11 +65,11 @@ function tankOf(batch: Batch, ledger: Reading[]): Figures['tank'] {
 }
 
 function brewDateOf(batch: Batch, ledger: Reading[]): Day | null {
-  const stamps = batch.steps.flatMap(({ stampedAt }) => stampedAt ?? []);
-  const earliest =
-    stamps.sort((a, b) => instantOf(a) - instantOf(b))[0] ??
-    batch.brewedOn ??
-    ledger.find(({ takenAt }) => takenAt)?.takenAt;
+  let firstStamp: Moment | undefined;
+  for (const { stampedAt } of batch.steps) {
+    if (stampedAt && !(firstStamp && isInOrder(firstStamp, stampedAt))) firstStamp = stampedAt;
+  }
+  const earliest = firstStamp ?? batch.brewedOn ?? ledger.find(({ takenAt }) => takenAt)?.takenAt;
   return earliest ? dayOf(earliest) : null;
 }
 

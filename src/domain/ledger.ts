@@ -1,7 +1,7 @@
 import { type Batch, type Reading, stepOf } from './batch';
 import { sgOfBrix } from './brewing-maths';
 import { Refusal } from './refusal';
-import { DAY_MS, hasTime, instantOf, offsetOf } from './time';
+import { DAY_MS, hasTime, instantOf, isInOrder, offsetOf } from './time';
 import { isWithin, SG_RANGE, toStored } from './units';
 
 function placeInTime({ takenAt, role }: Reading, offset: string): number {
@@ -11,21 +11,32 @@ function placeInTime({ takenAt, role }: Reading, offset: string): number {
   return instantOf(`${takenAt}T${role === 'fg' ? '23:59:59' : '00:00:00'}${offset}`);
 }
 
+function wereEnteredInOrder(readings: Reading[]): boolean {
+  return readings.every(
+    ({ takenAt }, entry) =>
+      takenAt && hasTime(takenAt) && isInOrder(readings[entry - 1]?.takenAt ?? takenAt, takenAt),
+  );
+}
+
+function sortedByTime(readings: Reading[]): Reading[] {
+  const timed = readings.find(({ takenAt }) => takenAt !== null && hasTime(takenAt));
+  const offset = timed?.takenAt ? offsetOf(timed.takenAt) : 'Z';
+  const places = readings.map((reading) => placeInTime(reading, offset));
+  return places
+    .map((_, entry) => entry)
+    .sort((a, b) => places[a]! - places[b]! || a - b)
+    .map((entry) => readings[entry]!);
+}
+
 // Batches are never changed in place, so a long ledger is sorted once however many views read it.
-const sorted = new WeakMap<Reading[], Reading[]>();
+const ledgers = new WeakMap<Reading[], Reading[]>();
 
 /** The readings in time order. Ties keep their entry order. */
 export function ledgerOf({ readings }: Pick<Batch, 'readings'>): Reading[] {
-  let ledger = sorted.get(readings);
+  let ledger = ledgers.get(readings);
   if (!ledger) {
-    const timed = readings.find(({ takenAt }) => takenAt !== null && hasTime(takenAt));
-    const offset = timed?.takenAt ? offsetOf(timed.takenAt) : 'Z';
-    const places = readings.map((reading) => placeInTime(reading, offset));
-    ledger = places
-      .map((_, entry) => entry)
-      .sort((a, b) => places[a]! - places[b]! || a - b)
-      .map((entry) => readings[entry]!);
-    sorted.set(readings, ledger);
+    ledger = wereEnteredInOrder(readings) ? readings : sortedByTime(readings);
+    ledgers.set(readings, ledger);
   }
   return ledger;
 }

@@ -38,6 +38,8 @@ const numberThatIs = (expected: string, test: (value: number) => boolean) =>
   type.number.narrow((value) => test(value)).configure({ expected }, 'predicate');
 
 const id = textThatIs('1 to 64 letters, digits, "-" or "_"', isId);
+// It must be its batch's id, which is checked once for them all.
+const batchId = type.string;
 const name = textThatIs(
   `1 to ${NAME_LIMIT} characters`,
   (text) => text.trim() !== '' && fitsIn(text, NAME_LIMIT),
@@ -72,7 +74,7 @@ const typed = type({
 
 const step = type({
   id,
-  batchId: id,
+  batchId,
   kind: type.enumerated(...STEP_KINDS),
   'stampedAt?': moment.or(UNSET),
   'note?': note.or(UNSET),
@@ -80,7 +82,7 @@ const step = type({
 
 const reading = type({
   id,
-  batchId: id,
+  batchId,
   takenAt: momentOrDay.or('null'),
   sg,
   'tempC?': tempC.or(UNSET),
@@ -94,7 +96,7 @@ const reading = type({
 });
 
 const packaging = type({
-  batchId: id,
+  batchId,
   container: type.enumerated(...CONTAINERS, null),
   'count?': count.or(UNSET),
   priming: type.enumerated(...PRIMINGS, null),
@@ -107,7 +109,7 @@ const packaging = type({
 
 const tasting = type({
   id,
-  batchId: id,
+  batchId,
   tastedOn: day,
   'rating?': rating.or(UNSET),
   'note?': note.or(UNSET),

@@ -41,6 +41,13 @@ export function instantOf(when: Moment | Day): number {
   return Date.parse(when);
 }
 
+/** Two moments that are written alike, on one clock, compare as text, which is far quicker. */
+export function isInOrder(first: Moment, second: Moment): boolean {
+  return first.length === second.length && second.endsWith(offsetOf(first))
+    ? first <= second
+    : instantOf(first) <= instantOf(second);
+}
+
 /** The date on the clock that recorded it, so the same on every phone. */
 export function dayOf(when: Moment | Day): Day {
   return when.slice(0, 10);

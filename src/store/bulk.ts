@@ -3,6 +3,7 @@ import { isNewer, mergeBatch } from '@/domain/merge';
 import { partOf, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 import { CHILD_LISTS, IdRegister } from '@/formats/backup/faults';
+import { jsonOf } from '@/formats/backup/json';
 import type { Backup } from '@/formats/backup/read';
 import { FILE_LIMIT_BYTES } from '@/formats/limits';
 
@@ -72,6 +73,10 @@ function withOwnIds(batch: Batch, owners: Map<string, string>): Batch {
   }, batch);
 }
 
+function isSame(batch: Batch, other: Batch | null): boolean {
+  return JSON.stringify(batch) === JSON.stringify(other);
+}
+
 /** What a merge would write, and the counts for both ways of restoring. */
 export async function planRestore(
   db: Database,
@@ -85,8 +90,9 @@ export async function planRestore(
   const compare = (row: Row): void => {
     const file = inFile.get(row.id);
     // The file's ids are unique, so a batch that is the same on both sides takes none from another.
-    if (file && JSON.stringify(file) === row.json) return;
+    if (file && jsonOf(file) === row.json) return;
     const phone = batchIn(row);
+    if (file && isSame(file, phone)) return;
     if (file) differing.set(row.id, phone);
     for (const list of CHILD_LISTS) {
       for (const { id } of phone?.[list] ?? []) owners.set(`${list} ${id}`, row.id);
@@ -102,7 +108,7 @@ export async function planRestore(
     if (!phone) return [file];
     if (isNewer(phone, file)) newerOnPhone++;
     const batch = mergeBatch(phone, file);
-    return JSON.stringify(batch) === JSON.stringify(phone) ? [] : [batch];
+    return isSame(batch, phone) ? [] : [batch];
   });
   const added = backup.batches.filter(({ id }) => !onPhone.has(id)).length;
   const updated = { merge: merged.length - added, replace: differing.size };

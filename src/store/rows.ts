@@ -2,6 +2,7 @@ import type { Batch } from '@/domain/batch';
 import { NO_PROGRESS, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 import { describeFault, faultIn, type IdRegister } from '@/formats/backup/faults';
+import { jsonOf } from '@/formats/backup/json';
 import { isRecord, type Stored } from '@/formats/backup/upgrades';
 
 import { chunksOf, type Database, marks, valuesOf } from './sql';
@@ -41,7 +42,7 @@ export function batchIn({ id, json }: Row, ids?: IdRegister): Batch | null {
 }
 
 export function entryOf(batch: Batch): Entry {
-  return { id: batch.id, json: JSON.stringify(batch), batch };
+  return { id: batch.id, json: jsonOf(batch), batch };
 }
 
 /** Refuses what Restore would refuse, so that every stored batch can be exported. */

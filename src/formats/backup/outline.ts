@@ -3,7 +3,7 @@ import { Refusal } from '@/domain/refusal';
 
 import { DEPTH_LIMIT, tooDeep } from '../limits';
 
-const PIECE_LENGTH = 256 * 1024;
+const STRIDE = 256 * 1024;
 // A backup spends more characters than this on each value. Denser text, such as `[{},{},…]`,
 // takes twenty times its size in memory once parsed.
 const LEAST_CHARACTERS_PER_VALUE = 8;
@@ -17,8 +17,8 @@ const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT
 export interface Outline {
   /** The whole file with an empty list of batches. */
   envelope: string;
-  /** Runs of whole batches, with commas between them and no brackets around. */
-  pieces: string[];
+  batchCount: number;
+  batchText(index: number): string;
 }
 
 /** The index of the quote that closes a string, or the text's length if none does. */
@@ -37,7 +37,7 @@ class Scan {
   at = 0;
   depth = 0;
   values = 0;
-  /** The brackets around the batches, and some of the commas between them. */
+  /** The brackets around the batches, and the commas between them. */
   readonly cuts: number[] = [];
   private isInBatches = false;
   private lastString = 0;
@@ -46,9 +46,8 @@ class Scan {
 
   advance(): void {
     const { text, cuts } = this;
-    const end = Math.min(text.length, this.at + PIECE_LENGTH);
+    const end = Math.min(text.length, this.at + STRIDE);
     let { at, depth, values } = this;
-    let wantsCut = true;
     for (; at < end; at++) {
       const code = text.charCodeAt(at);
       if (code === QUOTE) {
@@ -56,10 +55,7 @@ class Scan {
         at = endOfString(text, at);
       } else if (code === COMMA) {
         values++;
-        if (wantsCut && depth === 2 && this.isInBatches) {
-          cuts.push(at);
-          wantsCut = false;
-        }
+        if (depth === 2 && this.isInBatches) cuts.push(at);
       } else if (code === OPEN_LIST || code === OPEN_OBJECT) {
         values++;
         if (++depth > DEPTH_LIMIT) throw tooDeep();
@@ -90,10 +86,12 @@ export async function outlineOf(text: string, progress: Progress): Promise<Outli
   if (scan.depth > 0) {
     throw new Refusal('This file is incomplete: it stops before its end. Copy or export it again.');
   }
-  const [first, ...rest] = scan.cuts;
-  if (first === undefined) return { envelope: text, pieces: [] };
+  const { cuts } = scan;
+  const batchText = (index: number): string => text.slice(cuts[index]! + 1, cuts[index + 1]).trim();
+  if (cuts[0] === undefined) return { envelope: text, batchCount: 0, batchText };
   return {
-    envelope: text.slice(0, first + 1) + text.slice(rest.at(-1)),
-    pieces: rest.map((cut, index) => text.slice((rest[index - 1] ?? first) + 1, cut)),
+    envelope: text.slice(0, cuts[0] + 1) + text.slice(cuts.at(-1)),
+    batchCount: cuts.length === 2 && batchText(0) === '' ? 0 : cuts.length - 1,
+    batchText,
   };
 }

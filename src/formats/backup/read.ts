@@ -8,6 +8,7 @@ import { isMoment, type Moment } from '@/domain/time';
 import { checkFileSize } from '../limits';
 
 import { describeFault, faultIn, IdRegister, schemaFault, shown } from './faults';
+import { noteSource } from './json';
 import { outlineOf } from './outline';
 import {
   isRecord,
@@ -95,18 +96,18 @@ export async function readBackup(
 
   const all: Batch[] = [];
   const ids = new IdRegister();
-  const take = (given: unknown): void => {
+  const take = (given: unknown, source?: string): void => {
     const batch = steps[0]?.accepts(given) ? upgradeBatch(given as Stored, steps) : given;
     const fault = faultIn(batch, ids);
     if (fault) throw new Refusal(describeFault(fault, `batches[${all.length}]`, batch));
     all.push(batch as Batch);
+    if (source && batch === given) noteSource(batch as Batch, source);
   };
-  envelope.batches.forEach(take);
-  for (const [index, piece] of outline.pieces.entries()) {
-    // A piece that is blank beside others stands for a stray comma.
-    const list = outline.pieces.length > 1 && piece.trim() === '' ? '[,]' : `[${piece}]`;
-    (parsed(list, `at or after batches[${all.length}]`) as unknown[]).forEach(take);
-    await progress(0.2 + (0.8 * (index + 1)) / outline.pieces.length);
+  for (const given of envelope.batches) take(given);
+  for (let index = 0; index < outline.batchCount; index++) {
+    const source = outline.batchText(index);
+    take(parsed(source, `at batches[${index}]`), source);
+    await progress(0.2 + (0.8 * (index + 1)) / outline.batchCount);
   }
 
   const batches = all.filter(({ deletedAt }) => !deletedAt);

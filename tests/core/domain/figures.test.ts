@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { daysInTank, figuresOf } from '@/domain/figures';
 import { ledgerOf } from '@/domain/ledger';
 
@@ -52,6 +54,21 @@ test('a date without a time opens its day, or closes it for the FG', () => {
     ],
   });
   expect(ledgerOf(batch).map(({ sg }) => sg)).toEqual([1.05, 1.03, 1.01]);
+});
+
+test('the ledger runs by instant, whatever the clocks and the spelling, and ties keep their order', () => {
+  const moment = fc
+    .tuple(
+      fc.constantFrom('09:00', '09:00:00', '09:00:30', '09:00:00.500', '10:00:00', '11:00:00'),
+      fc.constantFrom('Z', '+01:00', '+02:00', '-01:00'),
+    )
+    .map(([time, offset]) => `2026-03-02T${time}${offset}`);
+  const property = fc.property(fc.array(moment, { maxLength: 4 }), (moments) => {
+    const readings = moments.map((takenAt, id) => ({ id, takenAt, role: 'none' }));
+    const byInstant = [...readings].sort((a, b) => Date.parse(a.takenAt) - Date.parse(b.takenAt));
+    expect(ledgerOf({ readings })).toEqual(byInstant);
+  });
+  fc.assert(property, { seed: 3, numRuns: 1000 });
 });
 
 test('the brew date is the earliest stamp, else the imported date, else the first reading', () => {

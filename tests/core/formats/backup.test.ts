@@ -153,8 +153,8 @@ test.each([
   ['{"recipe":{}}', 'not a Batch Log backup'],
   [text + text, 'given twice'],
   [`${text}x`, 'JSON is not valid outside the batches'],
-  [text.replace('\n]}', ',]}'), 'JSON is not valid at or after batches[1]'],
-  [text.replace('[\n', '[,'), 'JSON is not valid at or after batches[0]'],
+  [text.replace('\n]}', ',]}'), 'JSON is not valid at batches[3]'],
+  [text.replace('[\n', '[,'), 'JSON is not valid at batches[0]'],
 ])('other text %# is refused', async (other, message) => {
   await expect(readBackup(other)).rejects.toThrow(message);
 });

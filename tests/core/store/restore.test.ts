@@ -68,6 +68,24 @@ test('the backup in the shape of the specification restores field for field', as
   expect(await batchesIn(log)).toEqual(JSON.parse(text).batches);
 });
 
+test.each([
+  [
+    'escapes and trailing zeros',
+    (text) => text.replaceAll('P', '\\u0050').replace(/("sg":1\.\d+)/g, '$100'),
+  ],
+  ['indents', (text) => JSON.stringify(JSON.parse(text), null, 2)],
+])('a backup spelt with %s counts as the same, and is stored compactly', async (_, respelt) => {
+  const batches = numberedBatches(0, 3, 2);
+  const phone = await testLog(batches);
+  const { text } = await phone.exportBackup();
+  const backup = await readBackup(respelt(text));
+  expect((await phone.previewRestore(backup)).updated).toEqual({ merge: 0, replace: 0 });
+
+  await phone.restore(backup, 'replace');
+  expect(await batchesIn(phone)).toEqual(batches);
+  expect((await phone.exportBackup()).text.split('\n')).toHaveLength(text.split('\n').length);
+});
+
 describe('with four batches on the phone and four in the file', () => {
   const [same, changed, ahead, onlyHere, onlyThere] = numberedBatches(0, 5, 2);
   const phone = [
