@@ -1,32 +1,27 @@
 import { decodeHTMLStrict } from 'entities';
 import { Parser } from 'htmlparser2';
 
-import type { Progress } from '@/domain/progress';
-
 import { DEPTH_LIMIT, tooDeep } from './limits';
 
 /** Names are in lower case and without a namespace. `parents` starts at the root. */
-interface Visitor {
+export interface Visitor {
   open?(name: string, attributes: Record<string, string>, parents: string[]): void;
   /** `text` is the element's own. What this returns becomes part of its parent's text. */
   close?(name: string, text: string, parents: string[]): string | void;
 }
 
-const SLICE = 50_000;
-
 // Brewing programs write HTML's names, such as `&uuml;`, into their XML.
 export const decoded = (text: string): string =>
   text.includes('&') ? decodeHTMLStrict(text) : text;
 
-/**
- * Visits each element of XML that need not be well-formed. Attributes are given undecoded.
- * Gives the elements that were still open at the end, which means that the text was cut off.
- */
-export async function walkXml(
-  xml: string,
-  visitor: Visitor,
-  progress: Progress,
-): Promise<string[]> {
+interface XmlWalk {
+  write(xml: string): void;
+  /** True while an element is open, which at the end means that the text was cut off. */
+  isUnfinished(): boolean;
+}
+
+/** Visits each element of XML that need not be well-formed. Attributes are given undecoded. */
+export function xmlWalk(visitor: Visitor): XmlWalk {
   const names: string[] = [];
   const texts: string[] = [''];
   const addText = (text: string): void => {
@@ -49,9 +44,5 @@ export async function walkXml(
     },
     { xmlMode: true, decodeEntities: false, lowerCaseTags: true },
   );
-  for (let at = 0; at < xml.length; at += SLICE) {
-    parser.write(xml.slice(at, at + SLICE));
-    await progress(at / xml.length);
-  }
-  return names;
+  return { write: (xml) => parser.write(xml), isUnfinished: () => names.length > 0 };
 }

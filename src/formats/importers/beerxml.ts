@@ -7,7 +7,7 @@ import { dayOf } from '@/domain/time';
 
 import { checkRoomFor } from '../limits';
 import { eachPaced } from '../pace';
-import { walkXml } from '../xml';
+import { xmlWalk } from '../xml';
 
 import { addGravity, doubtOfBeerSmith, newDraft, setTarget, tidied } from './draft';
 import { type Inquiry, type Parser, quoted, Unreadable } from './inquiry';
@@ -30,6 +30,7 @@ interface Brew {
 type Unit = 'SG' | 'P';
 
 const TEXT_FIELDS = ['name', 'notes', 'taste_notes'];
+const SLICE = 50_000;
 
 async function brewsIn(xml: string, progress: Progress): Promise<Brew[]> {
   const brews: Brew[] = [];
@@ -54,7 +55,12 @@ async function brewsIn(xml: string, progress: Progress): Promise<Brew[]> {
   };
   // A bare "<", as in "keep at <20 C", would swallow the elements after it.
   const escaped = xml.replace(/<(?![!?]|\/?[a-z_][^<>]*>)/gi, '&lt;');
-  if ((await walkXml(escaped, { open, close }, progress)).length > 0) {
+  const walk = xmlWalk({ open, close });
+  for (let at = 0; at < escaped.length; at += SLICE) {
+    walk.write(escaped.slice(at, at + SLICE));
+    await progress(at / escaped.length);
+  }
+  if (walk.isUnfinished()) {
     throw new Refusal('This XML file is incomplete: it stops partway. Export it again.');
   }
   return brews;

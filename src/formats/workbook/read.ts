@@ -1,10 +1,10 @@
 import { bisector } from 'd3-array';
 
-import { partOf, type Progress } from '@/domain/progress';
+import type { Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 
 import { checkFileSize, checkRoomFor } from '../limits';
-import { decoded, walkXml } from '../xml';
+import { decoded, type Visitor, xmlWalk } from '../xml';
 
 import { type Archive, damaged } from './archive';
 import { clockOfSerial, columnIndex, unescapeCellText } from './cells';
@@ -18,7 +18,7 @@ export interface Sheet {
 }
 
 type Shown = 'number' | 'day' | 'clock' | 'percent';
-type Walk = (path: string, visitor: Parameters<typeof walkXml>[1]) => Promise<void>;
+type Walk = (path: string, visitor: Visitor) => Promise<void>;
 
 /** Far past any log, and it keeps one stray cell from making every row huge. */
 export const COLUMN_LIMIT = 500;
@@ -134,9 +134,12 @@ export async function readWorkbook(archive: Archive, progress: Progress): Promis
 
   let done = 0;
   const walk: Walk = async (path, visitor) => {
-    const bytes = archive.take(path);
-    const part = partOf(progress, done / total, (done += bytes.length) / total);
-    if ((await walkXml(new TextDecoder().decode(bytes), visitor, part)).length) throw damaged();
+    const [xml, decoder] = [xmlWalk(visitor), new TextDecoder()];
+    for (const bytes of archive.take(path)) {
+      xml.write(decoder.decode(bytes, { stream: true }));
+      await progress((done += bytes.length) / total);
+    }
+    if (xml.isUnfinished()) throw damaged();
   };
 
   const links: { id?: string; type?: string; path: string }[] = [];

@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { momentAt } from '@/domain/time';
@@ -155,6 +157,20 @@ describe('Brewfather', () => {
   });
 });
 
+describe('a workbook’s zip', () => {
+  test('is read with Zip64 sizes and a comment, as Python’s zipfile writes them', async () => {
+    const { batches } = await imported(readFileSync('tests/fixtures/zip64.xlsx'));
+    expect(batches.map(brief)).toEqual(['Pale undated og 1.05']);
+  });
+
+  test.each([0, 9])('at level %i keeps letters whole where it is sliced', async (level) => {
+    const names = Array.from({ length: 3000 }, (_, at) => `Kölsch 冷却 🍺 ${at * 7919}`);
+    const rows = textRows('Name,OG', ...names.map((name) => `${name},1.050`));
+    const { batches } = await imported(zipSync(unzipSync(foreignWorkbook({ rows })), { level }));
+    expect(batches.map(({ name }) => name)).toEqual(names);
+  });
+});
+
 describe('a file that is not read', () => {
   const workbook = foreignWorkbook({ Log: textRows('Name,OG', 'Pale,1.050') });
 
@@ -211,5 +227,12 @@ describe('a file that is not read', () => {
     const directory = new DataView(zip.buffer).getUint32(zip.length - 6, true);
     new DataView(zip.buffer).setUint32(directory + 24, 101 * 2 ** 20, true);
     await expect(imported(zip)).rejects.toThrow('Unpacked, this workbook is 101 MB');
+  });
+
+  test('a part that unpacks to more than it declares is refused', async () => {
+    const zip = workbook.slice();
+    const directory = new DataView(zip.buffer).getUint32(zip.length - 6, true);
+    new DataView(zip.buffer).setUint32(directory + 24, 10, true);
+    await expect(imported(zip)).rejects.toThrow('damaged');
   });
 });
