@@ -3,8 +3,8 @@ import { act, renderHook } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
 import { ProProvider, usePro } from '@/features/pro/ProProvider';
-import { useCheckout, useProduct } from '@/features/pro/useCheckout';
-import { useStoreCatchUp } from '@/features/pro/useStoreCatchUp';
+import { useCheckout, useProduct } from '@/features/pro/use-checkout';
+import { useStoreCatchUp } from '@/features/pro/use-store-catch-up';
 
 import { fake } from '../support/fake-billing';
 

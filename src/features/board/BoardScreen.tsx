@@ -17,7 +17,7 @@ import { space, themed } from '@/ui/theme';
 import { NewBatchSheet } from '../batch/PlanSheet';
 import { ArrivalsNotice } from '../import/ArrivalsNotice';
 import { useStageCounts, useSummaries } from '../log/queries';
-import { useStoreCatchUp } from '../pro/useStoreCatchUp';
+import { useStoreCatchUp } from '../pro/use-store-catch-up';
 import { BackupReminder } from '../snapshots/BackupReminder';
 
 import { BatchCard } from './BatchCard';

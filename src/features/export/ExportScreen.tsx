@@ -17,7 +17,7 @@ import { BatchPicker } from '../board/BatchPicker';
 import { useStageCounts } from '../log/queries';
 
 import type { Format } from './export-file';
-import { useExport } from './useExport';
+import { useExport } from './use-export';
 
 const NAMES_SHOWN = 5;
 const FLUSH = { paddingHorizontal: 0 };

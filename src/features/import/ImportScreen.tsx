@@ -18,7 +18,7 @@ import { Progress } from '@/ui/states';
 import { useLongAction } from '@/ui/use-long-action';
 
 import { PreviewScreen } from './PreviewScreen';
-import type { OpenedFile } from './usePreview';
+import type { OpenedFile } from './use-preview';
 
 const KINDS: [icon: Glyph, name: string, detail: string][] = [
   [FileSpreadsheet, 'Spreadsheets', 'CSV, TSV or .xlsx, with a row for each batch or each reading'],

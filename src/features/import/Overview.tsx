@@ -11,7 +11,7 @@ import { Text } from '@/ui/Text';
 import { Card, Column, Row } from '@/ui/layout';
 import { space } from '@/ui/theme';
 
-import type { OpenedFile } from './usePreview';
+import type { OpenedFile } from './use-preview';
 
 interface Props {
   file: OpenedFile;

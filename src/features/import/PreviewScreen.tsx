@@ -13,8 +13,8 @@ import { useStageCounts } from '../log/queries';
 import { Overview } from './Overview';
 import { SectionedList } from './SectionedList';
 import { sectionsOf } from './sections';
-import { useImport } from './useImport';
-import { type OpenedFile, usePreview } from './usePreview';
+import { useImport } from './use-import';
+import { type OpenedFile, usePreview } from './use-preview';
 
 const AT_THE_START = { alignSelf: 'flex-start', paddingHorizontal: 0 } as const;
 

@@ -9,7 +9,7 @@ import { space } from '@/ui/theme';
 
 import type { ListSection } from './SectionedList';
 import { BatchRow, ColumnRow, ProblemRow } from './rows';
-import type { Preview } from './usePreview';
+import type { Preview } from './use-preview';
 
 const SPACED = { paddingTop: space.md };
 

@@ -6,7 +6,7 @@ import type { Log } from '@/store/types';
 import { RecoveryScreen } from '../recovery/RecoveryScreen';
 
 import { deviceSetup } from './setup';
-import { useOpening } from './useOpening';
+import { useOpening } from './use-opening';
 
 const LogContext = createContext<Log | null>(null);
 

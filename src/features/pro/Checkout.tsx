@@ -7,7 +7,7 @@ import { Text } from '@/ui/Text';
 import { Column, Row } from '@/ui/layout';
 import { useColors } from '@/ui/theme';
 
-import { type Outcome, UNREACHABLE, useCheckout, useProduct } from './useCheckout';
+import { type Outcome, UNREACHABLE, useCheckout, useProduct } from './use-checkout';
 
 export function OutcomeNotice({ outcome }: { outcome: Outcome }): ReactElement {
   return <Notice text={outcome.text} tone={outcome.isProblem ? 'error' : 'info'} />;

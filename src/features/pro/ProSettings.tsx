@@ -8,7 +8,7 @@ import { Section } from '@/ui/layout';
 
 import { OutcomeNotice } from './Checkout';
 import { usePro } from './ProProvider';
-import { useCheckout } from './useCheckout';
+import { useCheckout } from './use-checkout';
 
 export function ProSettings(): ReactElement {
   const { isPro } = usePro();

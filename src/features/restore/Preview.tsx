@@ -11,7 +11,7 @@ import { useSheets } from '@/ui/sheet/SheetHost';
 
 import { useDisplay } from '../log/DisplayProvider';
 
-import type { Chosen } from './useRestore';
+import type { Chosen } from './use-restore';
 import { batchesAre, outcomeOf } from './words';
 
 const WAYS = {

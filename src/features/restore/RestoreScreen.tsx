@@ -11,7 +11,7 @@ import { Page, Screen } from '@/ui/Screen';
 import { EmptyState, Progress } from '@/ui/states';
 
 import { Preview } from './Preview';
-import { useRestore } from './useRestore';
+import { useRestore } from './use-restore';
 import { outcomeOf } from './words';
 
 export function RestoreScreen(): ReactElement {

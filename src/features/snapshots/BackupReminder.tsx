@@ -11,7 +11,7 @@ import { showError } from '@/ui/toast';
 
 import { useLog } from '../log/LogProvider';
 
-import { useExportStatus } from './useExportStatus';
+import { useExportStatus } from './use-export-status';
 
 /** One quiet line, after 30 days with changes that no backup holds. */
 export function BackupReminder(): ReactElement | null {

@@ -9,7 +9,7 @@ import { Column, Section } from '@/ui/layout';
 
 import { useDisplay } from '../log/DisplayProvider';
 
-import { useExportStatus } from './useExportStatus';
+import { useExportStatus } from './use-export-status';
 
 export function BackupSettings(): ReactElement {
   const display = useDisplay();

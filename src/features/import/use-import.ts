@@ -14,7 +14,7 @@ import { useLog } from '../log/LogProvider';
 import { WHOLE_LOG_UNDO } from '../log/queries';
 
 import { setArchivedArrivals } from './arrivals';
-import type { Preview } from './usePreview';
+import type { Preview } from './use-preview';
 
 /** Writes the previewed import in one transaction, then goes to the board with Undo on offer. */
 export function useImport({ finalPlan }: Preview): ReturnType<typeof useLongAction<[]>> {
