@@ -14,19 +14,17 @@ import { openWithPro } from '../support/pro';
 const brewed = (name, day, fields) =>
   aBatch({ name, readings: [{ sg: 1.05, takenAt: `2026-03-${day}T12:00:00Z` }], ...fields });
 
-// The list recycles its rows, so their order in the page is not their order on the screen.
+/** In the page, where Tab and a screen reader meet them, and on the screen. */
 const expectNames = (page, names) =>
   expect
     .poll(() =>
-      page
-        .getByRole('link')
-        .evaluateAll((cards) =>
-          cards
-            .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-            .map((node) => node.ariaLabel.split(',')[0]),
-        ),
+      page.getByRole('link').evaluateAll((cards) => {
+        const top = (node) => node.getBoundingClientRect().top;
+        const orders = [cards, [...cards].sort((a, b) => top(a) - top(b))];
+        return orders.map((order) => order.map((node) => node.ariaLabel.split(',')[0]));
+      }),
     )
-    .toEqual(names);
+    .toEqual([names, names]);
 
 async function sortBy(page, order) {
   await button(page, 'Sort').click();
@@ -74,6 +72,18 @@ test('a long board and a long ledger scroll to their ends with few rows mounted'
       await expect(last).toBeInViewport({ timeout: 300 });
       expect(await rows.count()).toBeLessThan(40);
     }).toPass({ intervals: [50], timeout: 60_000 });
+
+  await page.getByRole('link').first().focus();
+  let previous = -Infinity;
+  for (let step = 0; step < 50; step++) {
+    await page.keyboard.press('Tab');
+    const place = await page.evaluate(
+      () => document.activeElement.closest('[style*=top]').offsetTop,
+    );
+    expect(place).toBeGreaterThanOrEqual(previous);
+    previous = place;
+  }
+  expect(previous).toBeGreaterThan(3000);
 
   await scrollUntil(page.getByRole('link'), card(page, 'Mead'));
   await card(page, 'Mead').click();

@@ -1,6 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 
+import { Cell } from './Cell';
+
 export type ListRef<Item> = FlashListRef<Item>;
 
 // A new order or a new row belongs at the top, not above whichever row is held in place.
@@ -14,6 +16,7 @@ export function List<Item>(
 ): ReactElement {
   return (
     <FlashList
+      CellRendererComponent={Cell}
       drawDistance={250}
       overrideProps={FIRST_ROWS}
       maintainVisibleContentPosition={FREE_TO_JUMP}
