@@ -1,12 +1,13 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 
 import { disk } from '@/platform/sqlite';
 
 import { fake } from '../support/fake-billing';
-import { find, findText, launch, tap } from '../support/native/app';
+import { find, findText, launch, tap, type, wait } from '../support/native/app';
 import { phone } from '../support/native/phone';
 import { connectTo } from '../support/sqlite';
 
@@ -25,6 +26,22 @@ test('a backup is restored from the picker, and undone', async () => {
   await findText('Restore a backup');
   await launch();
   await findText('No batches yet');
+});
+
+test('the Undo of going back to a snapshot ends at the next write, which it would take away', async () => {
+  writeFileSync(join(phone.databaseFolder, 'log.db'), readFileSync('tests/fixtures/version-1.db'));
+  await launch('/snapshots');
+  await wait(21_000);
+  await launch('/snapshots');
+  await tap(/\d\d:\d\d$/);
+  await tap('Go back');
+  await tap('Back');
+  await tap('New batch');
+  await type('Name', 'Cider');
+  expect(screen.getByText('Undo', { includeHiddenElements: true })).toBeTruthy();
+  await tap('Save');
+  await wait(1_000);
+  expect(screen.queryByText('Undo', { includeHiddenElements: true })).toBeNull();
 });
 
 test('a log that will not open is exported from the recovery screen', async () => {

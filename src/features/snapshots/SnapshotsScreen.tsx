@@ -16,6 +16,7 @@ import { useLongAction } from '@/ui/use-long-action';
 
 import { useDisplay } from '../log/DisplayProvider';
 import { useLog } from '../log/LogProvider';
+import { WHOLE_LOG_UNDO } from '../log/queries';
 
 import { SnapshotList } from './SnapshotList';
 
@@ -44,7 +45,7 @@ function Snapshots(): ReactElement {
     showUndo(
       `Went back to ${counted(batchCount, 'batch')}`,
       () => log.goBack(before.id),
-      'snapshot',
+      WHOLE_LOG_UNDO,
     );
   });
   const askToClear = (): void =>
