@@ -41,6 +41,10 @@ export function stepOf(batch: Batch, kind: StepKind): Step | undefined {
   return batch.steps.find((step) => step.kind === kind);
 }
 
+export function readingCountOf(batches: Batch[]): number {
+  return batches.reduce((sum, { readings }) => sum + readings.length, 0);
+}
+
 /** Counts an emoji as one character, as a person would. */
 export function fitsIn(text: string, limit: number): boolean {
   return text.length <= limit || (text.length <= limit * 2 && [...text].length <= limit);

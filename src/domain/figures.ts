@@ -33,7 +33,7 @@ export const WARNINGS = {
   fgAboveOg: 'FG is above OG, so there is no ABV. Check the two readings.',
   ogTooLow: 'OG is at or below 1.000, so there is no ABV. Check that reading.',
 };
-export const NEGATIVE_DAYS_WARNING =
+const NEGATIVE_DAYS_WARNING =
   'The time in the tank ends before it starts. Check the pitch and packaging dates.';
 
 // Its one division rounds straight to a whole percent, which is also several times quicker.

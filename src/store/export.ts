@@ -1,4 +1,4 @@
-import type { Batch } from '@/domain/batch';
+import { type Batch, readingCountOf } from '@/domain/batch';
 import { partOf, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 import { IdRegister } from '@/formats/backup/faults';
@@ -50,8 +50,7 @@ export async function exportBackup(
     );
     const { batches } = await readBackup(text, partOf(progress, 0.3, 1), setup.upgrades);
     if (batches.length !== rows.length) throw new Refusal('The backup did not read back whole.');
-    const readingCount = batches.reduce((sum, { readings }) => sum + readings.length, 0);
-    return { text, batchCount: batches.length, readingCount, damaged };
+    return { text, batchCount: batches.length, readingCount: readingCountOf(batches), damaged };
   };
 
   const rows = await mapRows(db, await liveIds(db), (row) => row, partOf(progress, 0, 0.3));

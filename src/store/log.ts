@@ -1,4 +1,5 @@
 import type { Batch } from '@/domain/batch';
+import { UNDO_MS } from '@/domain/edits';
 import { NO_PROGRESS } from '@/domain/progress';
 import { messageOf, Refusal } from '@/domain/refusal';
 import { instantOf } from '@/domain/time';
@@ -34,7 +35,7 @@ import {
 } from './state';
 import { countByStage, isEmpty, listSummaries, removeSummaries } from './summaries';
 import { isDamage, notSaved, Trouble } from './trouble';
-import { type Log, type Snapshot, type SnapshotReason, UNDO_DELETE_MS } from './types';
+import type { Log, Snapshot, SnapshotReason } from './types';
 
 /** Hears of what the app has to act on. */
 export interface Watcher {
@@ -128,7 +129,7 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
 
     purge: () =>
       write(async () => {
-        const latest = instantOf(env.now()) - UNDO_DELETE_MS;
+        const latest = instantOf(env.now()) - UNDO_MS;
         await db.query('DELETE FROM batches WHERE deleted_at <= ?', [latest]);
       }),
 

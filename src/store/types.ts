@@ -18,9 +18,6 @@ export interface ListQuery {
   sort: BoardSort | { column: FigureColumn; descending: boolean; today: Day };
 }
 
-/** How long a deleted batch can be brought back. */
-export const UNDO_DELETE_MS = 10_000;
-
 /** A backup's text, which Restore's reader has read back. */
 export interface BackupFile {
   text: string;
@@ -68,7 +65,7 @@ export interface Log {
   /** Hides the batch until it is undeleted or purged. */
   delete(id: string): Promise<void>;
   undelete(id: string): Promise<void>;
-  /** Erases the batches deleted at least `UNDO_DELETE_MS` ago. */
+  /** Erases the batches deleted at least `UNDO_MS` ago. */
   purge(): Promise<void>;
   settings(): Promise<Settings>;
   changeSettings(change: Partial<Settings>): Promise<Settings>;

@@ -10,6 +10,7 @@ const INKS = {
   primary: 'onAccent',
   secondary: 'ink',
   quiet: 'accentInk',
+  link: 'accentInk',
   danger: 'danger',
 } satisfies Record<string, keyof Colors>;
 
@@ -90,6 +91,8 @@ const useStyles = themed((colors) => ({
   primary: { minHeight: 52, backgroundColor: colors.accent, borderColor: colors.accent },
   secondary: { borderColor: colors.outline },
   quiet: { borderColor: 'transparent', paddingHorizontal: space.sm },
+  // Lines up with the text above it.
+  link: { alignSelf: 'flex-start', borderColor: 'transparent', paddingHorizontal: 0 },
   danger: { borderColor: colors.danger },
   disabled: { backgroundColor: colors.rule, borderColor: colors.rule },
   iconButton: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },

@@ -4,6 +4,7 @@ import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 
+import { UNDO_MS } from '@/domain/edits';
 import { messageOf } from '@/domain/refusal';
 
 import { Tappable } from './Tappable';
@@ -11,7 +12,6 @@ import { Text } from './Text';
 import { PAGE_WIDTH, RADIUS, space, TARGET, themed } from './theme';
 import { useAnnouncement } from './use-announcement';
 
-export const UNDO_MS = 10_000;
 const ABOVE_THE_MAIN_ACTION = 132;
 
 interface Props {

@@ -1,10 +1,11 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
 import { ProProvider, usePro } from '@/features/pro/ProProvider';
 import { useCheckout, useProduct } from '@/features/pro/use-checkout';
 import { useStoreCatchUp } from '@/features/pro/use-store-catch-up';
+import { newQueryClient } from '@/features/shell/query-client';
 
 import { fake } from '../support/fake-billing';
 
@@ -23,7 +24,7 @@ let running;
 async function launch({ isBoardShown = true, useScreen = useCheckout } = {}) {
   running?.unmount();
   fake.billing.closeApp();
-  const client = new QueryClient();
+  const client = newQueryClient();
   const wrapper = ({ children }) => (
     <QueryClientProvider client={client}>
       <ProProvider>{children}</ProProvider>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
-import { daysInTank, NEGATIVE_DAYS_WARNING, WARNINGS } from '@/domain/figures';
+import { warningsOf } from '@/domain/figures';
 import { glanceOf } from '@/domain/glance';
 import { summaryOf } from '@/domain/summary';
 import { METHOD_NAMES, UNKNOWN } from '@/domain/words';
@@ -55,7 +55,7 @@ export function BatchHeader({ batch }: { batch: Batch }): ReactElement {
   const display = useDisplay();
   const today = useToday();
   const summary = summaryOf(batch);
-  const { og, ogIsMarked, fg, latest, abv, attenuation, warning } = summary.figures;
+  const { og, ogIsMarked, fg, latest, abv, attenuation } = summary.figures;
   const glance = glanceOf(summary, today, display);
   const unit = display.settings.gravityUnit === 'P' ? ' °P' : '';
   const targetOg = display.targetOg(batch);
@@ -93,10 +93,9 @@ export function BatchHeader({ batch }: { batch: Batch }): ReactElement {
         <Figure label="ABV" value={display.percent(abv)} isHero />
         <Figure label="Atten." name="Attenuation" value={display.percent(attenuation)} />
       </View>
-      {warning && <Notice tone="warning" text={WARNINGS[warning]} />}
-      {daysInTank(summary.figures, today).isNegative && (
-        <Notice tone="warning" text={NEGATIVE_DAYS_WARNING} />
-      )}
+      {warningsOf(summary.figures, today).map((warning) => (
+        <Notice key={warning} tone="warning" text={warning} />
+      ))}
     </Column>
   );
 }

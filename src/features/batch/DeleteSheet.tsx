@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Batch } from '@/domain/batch';
+import { UNDO_MS } from '@/domain/edits';
 import { confirmsName } from '@/domain/text';
 import { counted } from '@/domain/words';
 import { TextField } from '@/ui/fields/TextField';
@@ -21,7 +22,7 @@ export function DeleteSheet({ batch }: { batch: Batch }): ReactElement {
   return (
     <ConfirmSheet
       title="Delete batch"
-      text={`This deletes “${batch.name}” and its ${counted(batch.readings.length, 'reading')}. You have 10 seconds to undo it.`}
+      text={`This deletes “${batch.name}” and its ${counted(batch.readings.length, 'reading')}. You have ${UNDO_MS / 1000} seconds to undo it.`}
       confirmLabel="Delete"
       danger
       disabled={!confirmsName(typed, batch.name)}

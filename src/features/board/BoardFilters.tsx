@@ -1,5 +1,4 @@
 import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -7,7 +6,6 @@ import { type Stage, STAGES } from '@/domain/batch';
 import { STAGE_NAMES } from '@/domain/words';
 import type { BoardSort } from '@/store/types';
 import { IconButton } from '@/ui/Button';
-import { Icon } from '@/ui/Icon';
 import { SearchField } from '@/ui/fields/TextField';
 import { Chip } from '@/ui/fields/choices';
 import { Column, Row } from '@/ui/layout';
@@ -37,7 +35,7 @@ export function BoardFilters({ filters, counts, onChange }: Props): ReactElement
   const { open } = useSheets();
   const sorts = SORTS.map(([sort, label]) => ({
     label,
-    trailing: sort === filters.sort && <Icon glyph={Check} color="accentInk" label="Selected" />,
+    isSelected: sort === filters.sort,
     onPress: () => onChange({ sort }),
   }));
 

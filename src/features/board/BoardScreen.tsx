@@ -6,7 +6,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { STAGES } from '@/domain/batch';
 import { Button, IconButton } from '@/ui/Button';
 import { List } from '@/ui/List';
 import { Page, Screen } from '@/ui/Screen';
@@ -57,8 +56,7 @@ function Board({ onNewBatch }: { onNewBatch(): void }): ReactElement {
   }
   if (!summaries || !counts) return <Loading />;
 
-  const total = STAGES.reduce((sum, stage) => sum + counts[stage], 0);
-  if (total === 0) {
+  if (counts.all === 0) {
     return (
       <Page>
         <EmptyState
@@ -87,11 +85,7 @@ function Board({ onNewBatch }: { onNewBatch(): void }): ReactElement {
         ListHeaderComponent={
           <>
             <ArrivalsNotice onShow={() => change({ stage: 'archived' })} />
-            <BoardFilters
-              filters={filters}
-              counts={{ ...counts, active: total - counts.archived }}
-              onChange={change}
-            />
+            <BoardFilters filters={filters} counts={counts} onChange={change} />
           </>
         }
         ListEmptyComponent={

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 
 import { type Batch, type Stage, type StepKind, stepOf } from '@/domain/batch';
-import { changeStep, undoStamp } from '@/domain/edits';
+import { changeStep, UNDO_MS, undoStamp } from '@/domain/edits';
 import { env } from '@/platform/env';
-import { showError, UNDO_MS } from '@/ui/toast';
+import { showError } from '@/ui/toast';
 
 import { useWrites } from '../log/queries';
 

@@ -3,8 +3,8 @@ import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 
 import type { Batch } from '@/domain/batch';
-import { folded } from '@/domain/text';
 import { brewSheets } from '@/formats/brew-sheet';
+import { fileName } from '@/formats/file-name';
 import { files } from '@/platform/files';
 import { printer } from '@/platform/print';
 import { Button } from '@/ui/Button';
@@ -27,9 +27,8 @@ export function BrewSheetScreen({ batch }: { batch: Batch }): ReactElement {
   const share =
     toPdf &&
     (async (html: string): Promise<void> => {
-      const words = folded(batch.name).match(/[a-z0-9]+/g) ?? [];
-      const name = `${['brew-sheet', ...words, today].join('-')}.pdf`;
-      await files.share({ name, mimeType: 'application/pdf', content: await toPdf(html) });
+      const name = fileName(`Brew sheet ${batch.name}`, today, 'pdf');
+      await files.share({ name, mimeType: 'application/pdf', pieces: [await toPdf(html)] });
     });
 
   const actions = (

@@ -31,7 +31,7 @@ function overlayOf(batches: Batch[], display: Display): { chart: ChartProps; rem
   const spoken = series.map(({ label, points }) => `${label}: ${spokenGravity(points, display)}.`);
   const chart = {
     description: ['Gravity over days.', ...spoken].join(' '),
-    across: { ...dayAxis(all), title: "Days since each batch's start" },
+    across: { ...dayAxis(all), title: 'Days since each batch’s start' },
     up: { ...gravityAxis(all, display), title: gravityTitle(display) },
     series,
     height: 220,

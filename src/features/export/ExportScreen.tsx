@@ -3,7 +3,7 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactElement, useState } from 'react';
 
-import { type Batch, STAGES } from '@/domain/batch';
+import type { Batch } from '@/domain/batch';
 import { counted } from '@/domain/words';
 import { Button } from '@/ui/Button';
 import type { Glyph } from '@/ui/Icon';
@@ -20,7 +20,6 @@ import type { Format } from './export-file';
 import { useExport } from './use-export';
 
 const NAMES_SHOWN = 5;
-const FLUSH = { paddingHorizontal: 0 };
 const TIGHT = { paddingBottom: 0 };
 
 function damageText(names: string[]): string {
@@ -34,8 +33,7 @@ function damageText(names: string[]): string {
 
 /** With `batch`, the spreadsheets start out covering only that one. */
 export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
-  const counts = useStageCounts();
-  const total = counts && STAGES.reduce((sum, stage) => sum + counts[stage], 0);
+  const total = useStageCounts()?.all;
   const [chosen, setChosen] = useState(batch ? [batch.id] : []);
   const [isChoosing, setIsChoosing] = useState(false);
   const { run, isBusy, fraction, failure, damaged } = useExport();
@@ -90,19 +88,9 @@ export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
             <Text variant="heading">{scope}</Text>
             {!!total && (
               <Row wrap gap="lg">
-                <Button
-                  label="Choose batches"
-                  kind="quiet"
-                  style={FLUSH}
-                  onPress={() => setIsChoosing(true)}
-                />
+                <Button label="Choose batches" kind="link" onPress={() => setIsChoosing(true)} />
                 {chosen.length > 0 && (
-                  <Button
-                    label="All batches"
-                    kind="quiet"
-                    style={FLUSH}
-                    onPress={() => setChosen([])}
-                  />
+                  <Button label="All batches" kind="link" onPress={() => setChosen([])} />
                 )}
               </Row>
             )}

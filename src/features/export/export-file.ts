@@ -1,7 +1,8 @@
+import { readingCountOf } from '@/domain/batch';
 import { partOf, type Progress } from '@/domain/progress';
-import { folded } from '@/domain/text';
 import type { Day } from '@/domain/time';
 import { writeCsv } from '@/formats/csv';
+import { fileName } from '@/formats/file-name';
 import { writeWorkbook } from '@/formats/workbook/log-sheets';
 import { WORKBOOK_MIME_TYPE } from '@/formats/workbook/parts';
 import type { OutgoingFile } from '@/platform/files/types';
@@ -17,10 +18,17 @@ interface Export {
   damaged: string[];
 }
 
-/** "kitchen-pale-2026-03-02", in letters that every receiving app takes. */
-function fileStem(subject: string | undefined, today: Day): string {
-  const words = folded(subject ?? '').match(/[a-z\d]+/g);
-  return `${words?.join('-').slice(0, 60) ?? 'batch-log'}-${today}`;
+const PIECE_LENGTH = 250_000;
+
+/** Encoding a large log in one go would freeze the screen. A cut at a line break splits no letter. */
+async function inPieces(text: string, progress: Progress): Promise<Uint8Array[]> {
+  const pieces: Uint8Array[] = [];
+  for (let start = 0, end = 0; start < text.length; start = end) {
+    end = text.indexOf('\n', start + PIECE_LENGTH) + 1 || text.length;
+    pieces.push(new TextEncoder().encode(text.slice(start, end)));
+    await progress(end / text.length);
+  }
+  return pieces;
 }
 
 /** `ids` chooses batches for a spreadsheet. A backup always holds the whole log. */
@@ -29,23 +37,27 @@ export async function exportFile(
   { format, ids, today }: { format: Format; ids?: string[]; today: Day },
   progress: Progress,
 ): Promise<Export> {
+  const encoding = partOf(progress, 0.9, 1);
   if (format === 'JSON') {
-    const { text: content, ...counts } = await log.exportBackup(progress);
-    const name = `${fileStem('Batch Log backup', today)}.json`;
-    return { file: { name, mimeType: 'application/json', content }, ...counts };
+    const { text, ...counts } = await log.exportBackup(partOf(progress, 0, 0.9));
+    const name = fileName('Batch Log backup', today, 'json');
+    const pieces = await inPieces(text, encoding);
+    return { file: { name, mimeType: 'application/json', pieces }, ...counts };
   }
 
   const { batches, damaged } = await log.readAll(ids, partOf(progress, 0, 0.4));
-  const stem = fileStem(ids?.length === 1 ? batches[0]?.name : undefined, today);
-  const writing = partOf(progress, 0.4, 1);
+  const subject = ids?.length === 1 ? batches[0]?.name : undefined;
   const file: OutgoingFile =
     format === 'CSV'
-      ? { name: `${stem}.csv`, mimeType: 'text/csv', content: await writeCsv(batches, writing) }
+      ? {
+          name: fileName(subject, today, 'csv'),
+          mimeType: 'text/csv',
+          pieces: await inPieces(await writeCsv(batches, partOf(progress, 0.4, 0.9)), encoding),
+        }
       : {
-          name: `${stem}.xlsx`,
+          name: fileName(subject, today, 'xlsx'),
           mimeType: WORKBOOK_MIME_TYPE,
-          content: await writeWorkbook(batches, today, writing),
+          pieces: [await writeWorkbook(batches, today, partOf(progress, 0.4, 1))],
         };
-  const readingCount = batches.reduce((sum, { readings }) => sum + readings.length, 0);
-  return { file, batchCount: batches.length, readingCount, damaged };
+  return { file, batchCount: batches.length, readingCount: readingCountOf(batches), damaged };
 }

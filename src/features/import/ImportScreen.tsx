@@ -9,25 +9,33 @@ import { openFile } from '@/formats/importers/open';
 import { IsBackup } from '@/formats/importers/refusals';
 import { files } from '@/platform/files';
 import { Button } from '@/ui/Button';
-import { type Glyph, Icon } from '@/ui/Icon';
+import { type Feature, FeatureLine } from '@/ui/FeatureLine';
 import { Notice } from '@/ui/Notice';
 import { Page, Screen } from '@/ui/Screen';
 import { Heading, Text } from '@/ui/Text';
-import { Card, Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { Progress } from '@/ui/states';
 import { useLongAction } from '@/ui/use-long-action';
 
 import { PreviewScreen } from './PreviewScreen';
 import type { OpenedFile } from './use-preview';
 
-const KINDS: [icon: Glyph, name: string, detail: string][] = [
-  [FileSpreadsheet, 'Spreadsheets', 'CSV, TSV or .xlsx, with a row for each batch or each reading'],
-  [
-    FileCode,
-    'Other brewing apps',
-    'BeerXML from BeerSmith, Brewtarget and others, or a batch from Brewfather',
-  ],
-  [Thermometer, 'Floating hydrometers', 'A log saved from a Tilt, an iSpindel or a RAPT Pill'],
+const KINDS: Feature[] = [
+  {
+    icon: FileSpreadsheet,
+    name: 'Spreadsheets',
+    detail: 'CSV, TSV or .xlsx, with a row for each batch or each reading.',
+  },
+  {
+    icon: FileCode,
+    name: 'Other brewing apps',
+    detail: 'BeerXML from BeerSmith, Brewtarget and others, or a batch from Brewfather.',
+  },
+  {
+    icon: Thermometer,
+    name: 'Floating hydrometers',
+    detail: 'A log saved from a Tilt, an iSpindel or a RAPT Pill.',
+  },
 ];
 
 export function ImportScreen(): ReactElement {
@@ -81,19 +89,11 @@ export function ImportScreen(): ReactElement {
             </Text>
           </Column>
         )}
-        <Card gap="lg">
-          {KINDS.map(([icon, name, detail]) => (
-            <Row key={name} gap="lg">
-              <Icon glyph={icon} color="accentInk" />
-              <Column grow>
-                <Text variant="strong">{name}</Text>
-                <Text variant="small" color="muted">
-                  {detail}
-                </Text>
-              </Column>
-            </Row>
+        <Column gap="lg">
+          {KINDS.map((kind) => (
+            <FeatureLine key={kind.name} {...kind} />
           ))}
-        </Card>
+        </Column>
       </Page>
     </Screen>
   );

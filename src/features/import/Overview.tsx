@@ -6,6 +6,7 @@ import { type Planned, tallyOf } from '@/formats/importers/plan';
 import { nothingFound } from '@/formats/importers/refusals';
 import type { Findings } from '@/formats/importers/types';
 import { IconButton } from '@/ui/Button';
+import { Count } from '@/ui/Count';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
 import { Card, Column, Row } from '@/ui/layout';
@@ -24,15 +25,9 @@ interface Props {
 
 const TIGHT = { paddingTop: space.sm, paddingRight: space.xs };
 
-function Count({ count, noun }: { count: number; noun: string }): ReactElement {
-  return (
-    <Column accessible aria-label={counted(count, noun)} role="group">
-      <Text variant="hero">{count}</Text>
-      <Text variant="caps" color="muted">
-        {counted(count, noun).replace(/^\d+ /, '')}
-      </Text>
-    </Column>
-  );
+function countOf(count: number, noun: string) {
+  const name = counted(count, noun);
+  return { count, name, label: name.slice(name.indexOf(' ') + 1) };
 }
 
 /** The file, and what importing it would add. */
@@ -64,8 +59,8 @@ export function Overview({ file, findings, plan, onCancel, children }: Props): R
         {isSettled && plan.length > 0 && (
           <>
             <Row wrap gap="xl">
-              <Count count={added} noun="new batch" />
-              <Count count={readings} noun="new reading" />
+              <Count {...countOf(added, 'new batch')} />
+              <Count {...countOf(readings, 'new reading')} />
             </Row>
             {remarks !== '' && (
               <Text variant="small" color="muted">

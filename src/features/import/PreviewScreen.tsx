@@ -16,8 +16,6 @@ import { sectionsOf } from './sections';
 import { useImport } from './use-import';
 import { type OpenedFile, usePreview } from './use-preview';
 
-const AT_THE_START = { alignSelf: 'flex-start', paddingHorizontal: 0 } as const;
-
 /** Shows what a file holds and lets the brewer correct it. Nothing is written before Import. */
 export function PreviewScreen({
   file,
@@ -27,7 +25,7 @@ export function PreviewScreen({
   onCancel(): void;
 }): ReactElement {
   const display = useDisplay();
-  const hasBatches = Object.values(useStageCounts() ?? {}).some((count) => count > 0);
+  const hasBatches = !!useStageCounts()?.all;
   const preview = usePreview(file);
   const writing = useImport(preview);
   const [isChoosingBatch, setIsChoosingBatch] = useState(false);
@@ -88,8 +86,7 @@ export function PreviewScreen({
             {canJoin && (
               <Button
                 label={into ? 'Choose another batch' : 'Add to an existing batch'}
-                kind="quiet"
-                style={AT_THE_START}
+                kind="link"
                 onPress={() => setIsChoosingBatch(true)}
               />
             )}

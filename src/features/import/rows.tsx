@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 
@@ -74,7 +73,7 @@ export function ColumnRow({
   const { title, sheet, example, field, options } = column;
   const items = options.map((option) => ({
     label: labelOf(option),
-    trailing: option === field && <Icon glyph={Check} color="accentInk" label="Selected" />,
+    isSelected: option === field,
     onPress: () => onChange(option),
   }));
   return (

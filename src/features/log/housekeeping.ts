@@ -1,10 +1,11 @@
 import { AppState } from 'react-native';
 
-import { type Log, UNDO_DELETE_MS } from '@/store/types';
+import { UNDO_MS } from '@/domain/edits';
+import type { Log } from '@/store/types';
 
 const IDLE_MS = 20_000;
 // The log's clock counts whole seconds.
-const PURGE_AFTER_MS = UNDO_DELETE_MS + 1000;
+const PURGE_AFTER_MS = UNDO_MS + 1000;
 
 // A chore that fails has changed nothing, and its next turn tries again.
 const leaveForNextTime = (): void => {};

@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import type { Batch, Stage } from '@/domain/batch';
+import { type Batch, STAGES } from '@/domain/batch';
 import type { Edit } from '@/domain/edits';
 import type { Summary } from '@/domain/summary';
 import { buzzSaved } from '@/platform/haptics';
@@ -75,9 +75,15 @@ export function useSummaries(query: ListQuery): Summaries {
   };
 }
 
-export function useStageCounts(): Record<Stage, number> | undefined {
+/** How many batches each of a list's filters would give. */
+export function useStageCounts(): Record<ListQuery['stage'], number> | undefined {
   const log = useLog();
-  return useQuery({ queryKey: [LISTS, 'counts'], queryFn: () => log.countByStage() }).data;
+  const queryFn = async () => {
+    const counts = await log.countByStage();
+    const all = STAGES.reduce((sum, stage) => sum + counts[stage], 0);
+    return { ...counts, all, active: all - counts.archived };
+  };
+  return useQuery({ queryKey: [LISTS, 'counts'], queryFn }).data;
 }
 
 interface Writes {

@@ -5,32 +5,32 @@ import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { Icon } from '@/ui/Icon';
+import { type Feature, FeatureLine } from '@/ui/FeatureLine';
 import { Page, Screen } from '@/ui/Screen';
 import { Heading, Text } from '@/ui/Text';
-import { Column, Row } from '@/ui/layout';
-import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
+import { Column } from '@/ui/layout';
+import { space, themed, useIsCramped } from '@/ui/theme';
 
 import { Checkout } from './Checkout';
 import { Vignette } from './Vignette';
 
-const FEATURES = [
+const FEATURES: Feature[] = [
   {
     icon: Table,
     name: 'Figures board',
-    text: 'ABV, attenuation and days in tank in one sortable table.',
+    detail: 'ABV, attenuation and days in tank in one sortable table.',
   },
   {
     icon: ChartLine,
     name: 'Compare',
-    text: 'Up to four batches side by side, with their curves overlaid.',
+    detail: 'Up to four batches side by side, with their curves overlaid.',
   },
   {
     icon: Printer,
     name: 'Brew sheet',
-    text: 'A whole batch on one A4 page, to print or share as a PDF.',
+    detail: 'A whole batch on one A4 page, to print or share as a PDF.',
   },
-  { icon: ArchiveRestore, name: 'Restore', text: 'Bring a JSON backup onto any phone.' },
+  { icon: ArchiveRestore, name: 'Restore', detail: 'Bring a JSON backup onto any phone.' },
 ];
 
 export function Paywall(): ReactElement {
@@ -47,20 +47,8 @@ export function Paywall(): ReactElement {
           <Text color="muted">Pay once. No subscription, no account.</Text>
         </Column>
         <Column gap="lg">
-          {FEATURES.map(({ icon, name, text }) => (
-            <Row key={name} gap="lg">
-              {!isCramped && (
-                <Column style={styles.stamp}>
-                  <Icon glyph={icon} size={24} color="accentInk" />
-                </Column>
-              )}
-              <Column grow>
-                <Text variant="strong">{name}</Text>
-                <Text variant="small" color="muted">
-                  {text}
-                </Text>
-              </Column>
-            </Row>
+          {FEATURES.map((feature) => (
+            <FeatureLine key={feature.name} {...feature} />
           ))}
         </Column>
         <Text variant="small" color="muted" style={styles.promise}>
@@ -73,6 +61,5 @@ export function Paywall(): ReactElement {
 }
 
 const useStyles = themed((colors) => ({
-  stamp: { padding: space.md, borderRadius: RADIUS, backgroundColor: colors.accentWash },
   promise: { paddingTop: space.lg, borderTopWidth: 1, borderColor: colors.rule },
 }));

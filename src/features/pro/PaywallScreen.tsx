@@ -16,7 +16,7 @@ export function PaywallScreen(): ReactElement {
           <EmptyState
             icon={BadgeCheck}
             title="Pro is unlocked"
-            text="The figures board, Compare and Restore are in the board's menu. Each batch's menu has its brew sheet."
+            text="The figures board, Compare and Restore are in the board’s menu. Each batch’s menu has its brew sheet."
           />
         </Page>
       </Screen>

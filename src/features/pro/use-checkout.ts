@@ -1,8 +1,9 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { PRO_PRODUCT_ID } from '@/platform/purchases/product';
 import type { PurchaseResult } from '@/platform/purchases/types';
+import { useAction } from '@/ui/use-action';
 
 import { usePro } from './ProProvider';
 
@@ -13,7 +14,9 @@ export interface Outcome {
 
 export const UNREACHABLE: Outcome = { text: 'Store not reachable, try later', isProblem: true };
 
-const OUTCOMES: Record<PurchaseResult | 'notOwned' | 'unreachable', Outcome | null> = {
+type Result = PurchaseResult | 'notOwned';
+
+const OUTCOMES: Record<Result, Outcome | null> = {
   success: null,
   cancelled: null,
   failed: { text: 'The purchase did not go through. You can try again.', isProblem: true },
@@ -22,7 +25,6 @@ const OUTCOMES: Record<PurchaseResult | 'notOwned' | 'unreachable', Outcome | nu
     isProblem: false,
   },
   notOwned: { text: 'This store account has no purchase of Pro.', isProblem: false },
-  unreachable: UNREACHABLE,
 };
 
 type Action = 'buy' | 'restore';
@@ -38,8 +40,6 @@ export function useProduct(): UseQueryResult<{ price: string; charges: boolean }
   return useQuery({
     queryKey: ['store', 'product'],
     queryFn: () => store().fetchProduct(),
-    networkMode: 'always',
-    retry: false,
     gcTime: 0,
   });
 }
@@ -47,27 +47,18 @@ export function useProduct(): UseQueryResult<{ price: string; charges: boolean }
 /** Buy and Restore purchase, one at a time, and what to say afterwards. */
 export function useCheckout(): Checkout {
   const { store } = usePro();
-  const isRunning = useRef(false);
-  const { mutate, isPending, variables, data, isError } = useMutation({
-    networkMode: 'always',
-    async mutationFn(action: Action) {
-      if (action === 'buy') return store().purchase();
-      const owned = await store().restorePurchases();
-      return owned.includes(PRO_PRODUCT_ID) ? 'success' : 'notOwned';
-    },
-    onSettled() {
-      isRunning.current = false;
-    },
+  const [last, setLast] = useState<{ action: Action; result?: Result }>();
+  const restore = async (): Promise<Result> =>
+    (await store().restorePurchases()).includes(PRO_PRODUCT_ID) ? 'success' : 'notOwned';
+  const { run, isBusy, failure } = useAction(async (action: Action) => {
+    setLast({ action });
+    setLast({ action, result: await (action === 'buy' ? store().purchase() : restore()) });
   });
 
-  const result = isError ? 'unreachable' : data;
+  const outcome = last?.result ? OUTCOMES[last.result] : null;
   return {
-    start(action) {
-      if (isRunning.current) return;
-      isRunning.current = true;
-      mutate(action);
-    },
-    busyWith: isPending ? variables : null,
-    outcome: result ? OUTCOMES[result] : null,
+    start: run,
+    busyWith: isBusy && last ? last.action : null,
+    outcome: failure === null ? outcome : UNREACHABLE,
   };
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { dayOf } from '@/domain/time';
 import { counted } from '@/domain/words';
+import { fileName } from '@/formats/file-name';
 import { files } from '@/platform/files';
 import { rescue } from '@/store/recovery';
 import type { Setup } from '@/store/setup';
@@ -15,8 +16,8 @@ export function RescueExport({ setup }: { setup: Setup }): ReactElement {
   const [result, setResult] = useState<string | null>(null);
   const { run, isBusy, failure } = useAction(async () => {
     const { text, batchCount, isWhole } = await rescue(setup);
-    const name = `batch-log-rescued-${dayOf(setup.env.now())}.json`;
-    await files.share({ name, mimeType: 'application/json', content: text });
+    const name = fileName('Batch Log rescued', dayOf(setup.env.now()), 'json');
+    await files.share({ name, mimeType: 'application/json', pieces: [text] });
     const rest = isWhole ? '' : ' Others may be missing, as part of the log could not be read.';
     setResult(`JSON ready: ${counted(batchCount, 'batch')}.${rest}`);
   });

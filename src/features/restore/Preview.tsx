@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { readingCountOf } from '@/domain/batch';
 import { counted } from '@/domain/words';
 import type { RestoreMode } from '@/store/types';
 import { Button } from '@/ui/Button';
+import { Count } from '@/ui/Count';
 import { Notice } from '@/ui/Notice';
 import { Heading, Text } from '@/ui/Text';
 import { Card, Column, Row, Section } from '@/ui/layout';
@@ -32,27 +34,11 @@ interface Props {
   onRestore(mode: RestoreMode): void;
 }
 
-function Count({
-  label,
+const batchCount = (count: number, label: string) => ({
   count,
-  isLoss,
-}: {
-  label: string;
-  count: number;
-  isLoss?: boolean;
-}): ReactElement {
-  const color = count === 0 ? 'muted' : isLoss ? 'danger' : 'ink';
-  return (
-    <Column accessible role="group" aria-label={`${counted(count, 'batch')} ${label}`}>
-      <Text variant="caps" color="muted">
-        {label}
-      </Text>
-      <Text variant="figure" color={color}>
-        {count}
-      </Text>
-    </Column>
-  );
-}
+  label,
+  name: `${counted(count, 'batch')} ${label}`,
+});
 
 function Way({
   mode,
@@ -78,9 +64,9 @@ function Way({
         {text}
       </Text>
       <Row gap="xxl" wrap>
-        <Count label="added" count={preview.added} />
-        <Count label="updated" count={preview.updated[mode]} />
-        {isReplace && <Count label="removed" count={preview.removed} isLoss />}
+        <Count {...batchCount(preview.added, 'added')} />
+        <Count {...batchCount(preview.updated[mode], 'updated')} />
+        {isReplace && <Count {...batchCount(preview.removed, 'removed')} isLoss />}
       </Row>
       <Button label={label} kind={isReplace ? 'danger' : 'primary'} onPress={confirm} />
     </Section>
@@ -91,7 +77,7 @@ function Way({
 export function Preview(props: Props): ReactElement {
   const display = useDisplay();
   const { fileName, backup, preview } = props.chosen;
-  const readings = backup.batches.reduce((sum, batch) => sum + batch.readings.length, 0);
+  const readings = readingCountOf(backup.batches);
   return (
     <>
       <Column gap="sm">

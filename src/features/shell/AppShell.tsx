@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
 import { useColorScheme } from 'react-native';
@@ -14,13 +14,7 @@ import { LogProvider } from '../log/LogProvider';
 import { ProProvider } from '../pro/ProProvider';
 
 import { AppStack } from './AppStack';
-
-// The log is local: a query needs no network, fails for good, and is stale only after a write.
-const LOCAL = { networkMode: 'always', retry: false } as const;
-const newQueryClient = (): QueryClient =>
-  new QueryClient({
-    defaultOptions: { queries: { ...LOCAL, staleTime: Infinity }, mutations: LOCAL },
-  });
+import { newQueryClient } from './query-client';
 
 /** Everything that the screens stand on. */
 export function AppShell(): ReactElement {

@@ -5,14 +5,14 @@ import { shareAsync } from 'expo-sharing';
 import type { Files } from './types';
 
 export const files: Files = {
-  async share({ name, mimeType, content }) {
+  async share({ name, mimeType, pieces }) {
     // The receiving app may still be reading when the sheet closes, so a file stays until the next.
     const outbox = new Directory(Paths.cache, 'outbox');
     if (outbox.exists) outbox.delete();
     outbox.create();
     const file = new File(outbox, name);
     file.create();
-    file.write(content);
+    for (const piece of pieces) file.write(piece, { append: true });
     await shareAsync(file.uri, { mimeType, dialogTitle: name });
   },
 

@@ -6,9 +6,9 @@ import type { Files } from './types';
 const DOWNLOAD_GRACE_MS = 60_000;
 
 export const files: Files = {
-  async share({ name, mimeType, content }) {
+  async share({ name, mimeType, pieces }) {
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
+    link.href = URL.createObjectURL(new Blob(pieces as BlobPart[], { type: mimeType }));
     link.download = name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);

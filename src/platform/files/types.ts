@@ -2,8 +2,8 @@ export interface OutgoingFile {
   /** With its extension, from which iOS takes the type. */
   name: string;
   mimeType: string;
-  /** Text is written as UTF-8. */
-  content: string | Uint8Array;
+  /** The content, in order. Text is written as UTF-8. */
+  pieces: (string | Uint8Array)[];
 }
 
 /** Its size is known before its bytes are read, so that a huge file can be refused at once. */

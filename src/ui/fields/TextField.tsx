@@ -39,19 +39,14 @@ function InputBox({
   hero,
   leading,
   trailing,
-  onFocusChange,
+  focus: [isFocused, setIsFocused],
   ...input
 }: Omit<Props, 'hint'> & {
   leading?: ReactNode;
-  onFocusChange?(isFocused: boolean): void;
+  focus: [isFocused: boolean, setIsFocused: (isFocused: boolean) => void];
 }): ReactElement {
   const styles = useFieldStyles();
   const colors = useColors();
-  const [isFocused, setIsFocused] = useState(false);
-  const focusChanged = (next: boolean) => () => {
-    setIsFocused(next);
-    onFocusChange?.(next);
-  };
   return (
     <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
       {leading && <View style={styles.leading}>{leading}</View>}
@@ -64,8 +59,8 @@ function InputBox({
         placeholderTextColor={colors.muted}
         cursorColor={colors.accentInk}
         onChangeText={onChange}
-        onFocus={focusChanged(true)}
-        onBlur={focusChanged(false)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         style={[styles.input, hero && styles.hero, input.multiline && styles.multiline]}
         {...input}
       />
@@ -79,7 +74,7 @@ export function TextField({ hint, ...props }: Props): ReactElement {
   const field = useKeptInSight(isFocused);
   return (
     <Field ref={field} label={props.label} hint={hint} error={props.error}>
-      <InputBox {...props} onFocusChange={setIsFocused} />
+      <InputBox {...props} focus={[isFocused, setIsFocused]} />
     </Field>
   );
 }
@@ -123,8 +118,10 @@ export function NumberField({
 export function SearchField(
   props: Pick<Props, 'value' | 'onChange' | 'placeholder'>,
 ): ReactElement {
+  const focus = useState(false);
   return (
     <InputBox
+      focus={focus}
       label="Search"
       inputMode="search"
       autoCapitalize="none"

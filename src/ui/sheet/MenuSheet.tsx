@@ -1,5 +1,7 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
+import { Icon } from '../Icon';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { Column } from '../layout';
 
@@ -12,15 +14,16 @@ export function MenuSheet({
   items,
 }: {
   title: string;
-  items: ListRowProps[];
+  items: (ListRowProps & { isSelected?: boolean })[];
 }): ReactElement {
   const { close } = useSheets();
   return (
     <Sheet title={title}>
       <Column>
-        {items.map((item, index) => (
+        {items.map(({ isSelected, ...item }, index) => (
           <ListRow
             key={index}
+            trailing={isSelected && <Icon glyph={Check} color="accentInk" label="Selected" />}
             {...item}
             onPress={() => {
               close();
