@@ -1,6 +1,4 @@
-const expoPreset = (platform) => require(`jest-expo/${platform}/jest-preset`);
-
-// Packages that ship only ES modules, or React Native source, and so need Babel.
+// Packages that ship only ES modules, or React Native source, and so need compiling.
 const untranspiled = [
   '.*react-native.*',
   '@?expo.*',
@@ -30,24 +28,40 @@ const shared = {
   ],
 };
 
-const phone = (platform) => {
-  const preset = expoPreset(platform);
-  const babel = preset.transform['\\.[jt]sx?$'];
-  return {
-    ...shared,
-    displayName: platform,
-    preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/native/**/*.test.ts?(x)'],
-    transform: { '\\.mjs$': babel },
-    testEnvironment: '<rootDir>/tests/support/native/environment.js',
-    setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
-    resolver: 'react-native-worklets/jest/resolver',
-    setupFilesAfterEnv: [
-      '<rootDir>/tests/support/hermes.js',
-      '<rootDir>/tests/support/native/fakes.tsx',
-    ],
+const swc = (parser, transform) => [
+  '@swc/jest',
+  { swcrc: false, jsc: { target: 'es2022', parser, transform } },
+];
+
+// The app keeps Expo's Babel preset. Its libraries are thousands of files, and SWC is far quicker.
+function libraryTransforms(platform) {
+  const asExpoDoes = {
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: `"${platform}"` } } },
   };
-};
+  const flow = { syntax: 'flow', jsx: true, all: true, components: true, enums: true };
+  return {
+    '/node_modules/(react-native|@react-native[^/]*)/.+\\.js$': swc(flow, asExpoDoes),
+    '/node_modules/.+\\.m?jsx?$': swc({ syntax: 'ecmascript', jsx: true }, asExpoDoes),
+    '/node_modules/.+\\.tsx?$': swc({ syntax: 'typescript' }, asExpoDoes),
+  };
+}
+
+const phone = (platform) => ({
+  ...shared,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/native/**/*.test.ts?(x)'],
+  transform: libraryTransforms(platform),
+  testEnvironment: '<rootDir>/tests/support/native/environment.js',
+  setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
+  resolver: 'react-native-worklets/jest/resolver',
+  setupFilesAfterEnv: [
+    '<rootDir>/tests/support/hermes.js',
+    '<rootDir>/tests/support/native/fakes.tsx',
+  ],
+});
 
 module.exports = {
   // With a cold cache, the first test that launches the app also compiles it, chart engine and all.
@@ -59,19 +73,7 @@ module.exports = {
       displayName: 'core',
       testMatch: ['<rootDir>/tests/core/**/*.test.ts'],
       // Compiled for Node: the phone's transforms would make the property tests crawl.
-      transform: {
-        '\\.m?[jt]s$': [
-          'babel-jest',
-          {
-            configFile: false,
-            presets: ['@babel/preset-typescript'],
-            plugins: [
-              '@babel/plugin-transform-export-namespace-from',
-              '@babel/plugin-transform-modules-commonjs',
-            ],
-          },
-        ],
-      },
+      transform: { '\\.m?[jt]s$': swc({ syntax: 'typescript' }) },
       setupFilesAfterEnv: ['<rootDir>/tests/support/hermes.js'],
     },
     phone('ios'),

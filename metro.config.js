@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -9,5 +11,11 @@ config.resolver.assetExts.push('wasm');
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// Compressing takes a quarter of a cold web build, for a few percent. A phone's bundle skips it anyway.
+config.transformer.minifierConfig.compress = false;
+
+// Left alone, Metro uses only one of two cores.
+config.maxWorkers = availableParallelism();
 
 module.exports = config;

@@ -10,7 +10,8 @@ export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
   forbidOnly: true,
-  workers: availableParallelism(),
+  // A test spends part of its time waiting for a sheet to slide.
+  workers: availableParallelism() + 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -3,7 +3,14 @@ import { delimiter, join } from 'node:path';
 
 import { chromium, type LaunchOptions } from '@playwright/test';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+// The headless shell first: it starts a test's profile in far less time than a whole browser.
+const NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'google-chrome-stable',
+];
 
 /** `CHROME_PATH`, else a Chrome or Chromium on this computer, else Playwright's own. */
 export function findChromium(): string | undefined {

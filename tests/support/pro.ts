@@ -1,4 +1,4 @@
-import { button, chooseBackup, expect } from './browser';
+import { button, chooseBackup, expect, heading } from './browser';
 
 /** Starts every page of this profile with Pro already bought. Call it before the page loads. */
 export function givePro(page) {
@@ -23,6 +23,6 @@ export async function openWithPro(page, batches) {
   await chooseBackup(page, JSON.stringify(backup));
   await button(page, 'Merge').click();
   await button(page, 'Confirm').click();
-  await expect(button(page, 'Undo').first()).toBeVisible();
-  await page.goto('/');
+  await button(page, 'Go to the board').click();
+  await expect(heading(page, 'Batch Log')).toBeVisible();
 }
