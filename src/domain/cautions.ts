@@ -1,4 +1,5 @@
 import { type Batch, type Reading, stepOf } from './batch';
+import { riseBetween } from './gravity';
 import { isLongAfterPitch, ledgerOf, ogReadingOf } from './ledger';
 import { steadyDaysOf } from './summary';
 import { hasTime, instantOf, type Moment } from './time';
@@ -34,5 +35,5 @@ export function isLikelySlip(batch: Batch, reading: Reading): boolean {
 export function trendOf(batch: Batch): 'steady' | 'falling' | 'unknown' {
   if (steadyDaysOf(batch) > 0) return 'steady';
   const [previous, latest] = ledgerOf(batch).slice(-2);
-  return previous && latest && latest.sg < previous.sg ? 'falling' : 'unknown';
+  return previous && latest && riseBetween(previous, latest) < 0 ? 'falling' : 'unknown';
 }

@@ -2,9 +2,10 @@ import { extent, greatest, groups, least, nice, ticks } from 'd3-array';
 
 import { type Batch, type Reading, stepOf } from './batch';
 import type { Display } from './display';
+import { gravityIn } from './gravity';
 import { ledgerOf } from './ledger';
 import { DAY_MS, instantOf } from './time';
-import { inUnit, type Unit } from './units';
+import { inUnit } from './units';
 
 /** A value in the brewer's unit (`y`), some days after the batch's start (`x`). */
 export interface Point {
@@ -56,15 +57,21 @@ export function curveOf(
   { settings }: Display,
 ): { gravity: Point[]; temperature: Point[]; undated: number } {
   const dated = datedReadings(batch);
-  const line = (all: Dated[], field: 'sg' | 'tempC', unit: Unit): Point[] =>
-    thinned(all, ({ reading }) => reading[field]!).map(({ day, reading }) => {
-      const typed = field === 'sg' ? reading.sgTyped : reading.tempTyped;
-      return { x: day, y: Number(inUnit(reading[field]!, unit, typed)) };
-    });
+  const line = (
+    all: Dated[],
+    field: 'sg' | 'tempC',
+    shown: (reading: Reading) => string,
+  ): Point[] =>
+    thinned(all, ({ reading }) => reading[field]!).map(({ day, reading }) => ({
+      x: day,
+      y: Number(shown(reading)),
+    }));
   const withTemperature = dated.filter(({ reading }) => reading.tempC != null);
   return {
-    gravity: line(dated, 'sg', settings.gravityUnit),
-    temperature: line(withTemperature, 'tempC', settings.tempUnit),
+    gravity: line(dated, 'sg', (reading) => gravityIn(reading, settings.gravityUnit)),
+    temperature: line(withTemperature, 'tempC', ({ tempC, tempTyped }) =>
+      inUnit(tempC!, settings.tempUnit, tempTyped),
+    ),
     undated: batch.readings.length - dated.length,
   };
 }

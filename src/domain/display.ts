@@ -1,11 +1,11 @@
 import Big from 'big.js';
 
 import type { Batch, Packaging, Reading } from './batch';
-import type { Gravity } from './figures';
+import { type Gravity, gravityIn } from './gravity';
 import type { Settings } from './settings';
 import { type Day, dayOf, hasTime, instantOf, type Moment, wallClockOf } from './time';
 import { inUnit, symbolOf, type Typed, type Unit } from './units';
-import { UNKNOWN } from './words';
+import { CONTAINER_NAMES, PRIMING_NAMES, UNKNOWN } from './words';
 
 export interface Locale {
   /** A BCP 47 tag, which gives the order of day and month. */
@@ -30,7 +30,13 @@ export interface Display {
   volume(batch: Pick<Batch, 'volumeL' | 'volumeTyped'>): string | null;
   targetOg(batch: Pick<Batch, 'targetOg' | 'targetOgTyped'>): string | null;
   priming(packaging: Pick<Packaging, 'primingGrams' | 'primingTyped'>): string | null;
-  /** What the instrument showed, for a corrected reading: "corrected from 6.5 °Bx". */
+  /** "Bottles × 40". */
+  container(packaging: Packaging): string | null;
+  /** "Sugar, 112 g". */
+  primingMethod(packaging: Packaging): string | null;
+  /** What the instrument showed, for a corrected reading: "6.5 °Bx". */
+  uncorrected(reading: Reading): string | null;
+  /** "corrected from 6.5 °Bx". */
   correction(reading: Reading): string | null;
   /** "2 Mar 2026". With `today`, the current year is left out. */
   day(when: Moment | Day, today?: Day): string;
@@ -38,6 +44,9 @@ export interface Display {
   /** Date and time, the date alone, or "Date unknown". */
   when(when: Moment | Day | null, today?: Day): string;
 }
+
+const joined = (separator: string, ...parts: unknown[]): string | null =>
+  parts.filter((part) => part != null).join(separator) || null;
 
 export function displayFor(settings: Settings, locale: Locale): Display {
   const { gravityUnit, tempUnit, volumeUnit, weightUnit } = settings;
@@ -48,13 +57,13 @@ export function displayFor(settings: Settings, locale: Locale): Display {
   const number: Display['number'] = (value) =>
     String(value).replace('.', locale.decimalMark).replace('-', '−');
 
-  const amount: Display['amount'] = (stored, unit, typed) => {
-    const text = number(inUnit(stored, unit, typed));
-    return unit === 'SG' ? text : `${text} ${symbolOf(unit)}`;
-  };
+  const withSymbol = (digits: string, unit: Unit): string =>
+    unit === 'SG' ? number(digits) : `${number(digits)} ${symbolOf(unit)}`;
+  const amount: Display['amount'] = (stored, unit, typed) =>
+    withSymbol(inUnit(stored, unit, typed), unit);
   const optional = (stored: number | null | undefined, unit: Unit, typed?: Typed | null) =>
     stored == null ? null : amount(stored, unit, typed);
-  const inGravityUnit = ({ sg, sgTyped }: Gravity): string => inUnit(sg, gravityUnit, sgTyped);
+  const inGravityUnit = (gravity: Gravity): string => gravityIn(gravity, gravityUnit);
 
   const day: Display['day'] = (when, today) => {
     const shown = dayOf(hasTime(when) ? wallClockOf(when) : when);
@@ -69,6 +78,14 @@ export function displayFor(settings: Settings, locale: Locale): Display {
     return `${hour % 12 || 12}${clock.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
   };
 
+  const priming: Display['priming'] = ({ primingGrams, primingTyped }) =>
+    optional(primingGrams, weightUnit, primingTyped);
+
+  const uncorrected: Display['uncorrected'] = ({ hydrometer, refractometer, sgTyped }) =>
+    refractometer
+      ? `${number(refractometer.brix.toFixed(1))} °Bx`
+      : optional(hydrometer?.rawSg, gravityUnit, sgTyped);
+
   return {
     settings,
     number,
@@ -76,7 +93,7 @@ export function displayFor(settings: Settings, locale: Locale): Display {
     day,
     time,
     gravityNumber: (gravity) => (gravity ? number(inGravityUnit(gravity)) : UNKNOWN),
-    gravity: (gravity) => optional(gravity?.sg, gravityUnit, gravity?.sgTyped) ?? UNKNOWN,
+    gravity: (gravity) => (gravity ? withSymbol(inGravityUnit(gravity), gravityUnit) : UNKNOWN),
     change(previous, current) {
       if (!previous) return UNKNOWN;
       const change = Big(inGravityUnit(current)).minus(inGravityUnit(previous));
@@ -86,11 +103,16 @@ export function displayFor(settings: Settings, locale: Locale): Display {
     temperature: ({ tempC, tempTyped }) => optional(tempC, tempUnit, tempTyped),
     volume: ({ volumeL, volumeTyped }) => optional(volumeL, volumeUnit, volumeTyped),
     targetOg: ({ targetOg, targetOgTyped }) => optional(targetOg, gravityUnit, targetOgTyped),
-    priming: ({ primingGrams, primingTyped }) => optional(primingGrams, weightUnit, primingTyped),
-    correction({ hydrometer, refractometer, sgTyped }) {
-      if (refractometer) return `corrected from ${number(refractometer.brix.toFixed(1))} °Bx`;
-      return hydrometer ? `corrected from ${amount(hydrometer.rawSg, gravityUnit, sgTyped)}` : null;
+    priming,
+    container: ({ container, count }) =>
+      joined(' × ', container && CONTAINER_NAMES[container], count),
+    primingMethod(packaging) {
+      const { priming: method } = packaging;
+      const sugar = method === 'sugar' || !method ? priming(packaging) : null;
+      return joined(', ', method && PRIMING_NAMES[method], sugar);
     },
+    uncorrected,
+    correction: (reading) => uncorrected(reading) && `corrected from ${uncorrected(reading)}`,
     when(when, today) {
       if (when === null) return 'Date unknown';
       return hasTime(when) ? `${day(when, today)}, ${time(when)}` : day(when, today);

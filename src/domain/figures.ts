@@ -1,15 +1,9 @@
 import Big from 'big.js';
 
 import { type Batch, type Reading, stepOf } from './batch';
+import { type Gravity, gravityOf } from './gravity';
 import { fgReadingOf, ledgerOf, ogReadingOf } from './ledger';
 import { type Day, dayOf, daysBetween, isInOrder, type Moment } from './time';
-import type { Typed } from './units';
-
-/** A gravity that a reading gave, with the brewer's own spelling of it. */
-export interface Gravity {
-  sg: number;
-  sgTyped?: Typed | null;
-}
 
 /** Plain data that does not depend on today's date, so that it can be stored in a summary. */
 export interface Figures {
@@ -73,21 +67,17 @@ function brewDateOf(batch: Batch, ledger: Reading[]): Day | null {
   return earliest ? dayOf(earliest) : null;
 }
 
-function gravityOf(reading?: Reading): Gravity | null {
-  if (!reading) return null;
-  return reading.sgTyped ? { sg: reading.sg, sgTyped: reading.sgTyped } : { sg: reading.sg };
-}
-
 /** The one place where a batch's figures are worked out. */
 export function figuresOf(batch: Batch): Figures {
   const ledger = ledgerOf(batch);
   const og = ogReadingOf(batch);
   const fg = fgReadingOf(batch);
+  const latest = ledger.at(-1);
   return {
-    og: gravityOf(og),
+    og: og ? gravityOf(og) : null,
     ogIsMarked: og?.role === 'og',
-    fg: gravityOf(fg),
-    latest: gravityOf(ledger.at(-1)),
+    fg: fg ? gravityOf(fg) : null,
+    latest: latest ? gravityOf(latest) : null,
     ...strengthOf(og, fg),
     tank: tankOf(batch, ledger),
     brewDate: brewDateOf(batch, ledger),

@@ -64,7 +64,7 @@ export function fgReadingOf(batch: Batch): Reading | undefined {
   return latest === ogReadingOf(batch) ? undefined : latest;
 }
 
-function gravityOf({ sg, refractometer }: Reading, og?: number): number {
+function sgGiven({ sg, refractometer }: Reading, og?: number): number {
   if (!refractometer) return sg;
   const corrected = toStored(sgOfBrix(refractometer.brix, refractometer.wortFactor, og), 'SG');
   if (isWithin(corrected, SG_RANGE)) return corrected;
@@ -81,11 +81,11 @@ export function followOg(batch: Batch): Batch {
 
   const ledger = ledgerOf(batch);
   const wort = new Set(ledger.slice(0, ledger.indexOf(ogReading) + 1));
-  const og = gravityOf(ogReading);
+  const og = sgGiven(ogReading);
   return {
     ...batch,
     readings: batch.readings.map((reading) => {
-      const sg = gravityOf(reading, wort.has(reading) ? undefined : og);
+      const sg = sgGiven(reading, wort.has(reading) ? undefined : og);
       return sg === reading.sg ? reading : { ...reading, sg };
     }),
   };

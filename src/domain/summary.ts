@@ -1,5 +1,6 @@
 import type { Batch, Stage } from './batch';
 import { type Figures, figuresOf } from './figures';
+import { riseBetween } from './gravity';
 import { ledgerOf } from './ledger';
 import { type Day, daysBetween } from './time';
 
@@ -23,8 +24,9 @@ export function steadyDaysOf(batch: Batch): number {
   const ledger = ledgerOf(batch);
   const latest = ledger.at(-1);
   let since = latest?.takenAt;
-  for (let index = ledger.length - 2; latest && ledger[index]?.sg === latest.sg; index--) {
-    since = ledger[index]?.takenAt ?? since;
+  for (let index = ledger.length - 2; latest && index >= 0; index--) {
+    if (riseBetween(ledger[index]!, latest) !== 0) break;
+    since = ledger[index]!.takenAt ?? since;
   }
   const days = since && latest?.takenAt ? daysBetween(since, latest.takenAt) : 0;
   return days >= LEAST_STEADY_DAYS ? days : 0;

@@ -1,4 +1,5 @@
 import { type Batch, type Stage, STAGES } from '@/domain/batch';
+import { unroundedSg } from '@/domain/gravity';
 import { type Summary, summaryOf } from '@/domain/summary';
 import { folded, nameSortKey } from '@/domain/text';
 import { dayNumber, instantOf } from '@/domain/time';
@@ -44,8 +45,8 @@ function rowOf(batch: Batch): SqlValue[] {
     nameSortKey(batch.name),
     dayNumber(brewDate ?? batch.createdAt),
     instantOf(batch.createdAt),
-    og?.sg ?? null,
-    fg?.sg ?? null,
+    og && unroundedSg(og),
+    fg && unroundedSg(fg),
     abv === null ? null : Number(abv),
     attenuation === null ? null : Number(attenuation),
     tank && dayNumber(tank.from),

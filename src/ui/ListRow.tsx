@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { UNKNOWN } from '@/domain/words';
+
 import { ControlRow } from './ControlRow';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
@@ -44,11 +46,17 @@ export function ListRow({
 }
 
 /** A line of a docket: what it is on the left, its value on the right. */
-export function Fact({ label, value }: { label: string; value: string }): ReactElement {
+export function Fact({
+  label,
+  value,
+}: {
+  label: string;
+  value?: string | number | null;
+}): ReactElement {
   return (
     <Row wrap style={useStyles().fact}>
       <Text color="muted">{label}</Text>
-      <Text variant="strong">{value}</Text>
+      <Text variant="strong">{value ?? UNKNOWN}</Text>
     </Row>
   );
 }

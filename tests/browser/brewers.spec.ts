@@ -124,20 +124,20 @@ test.describe('a German all-grain brewer', () => {
     await setClock('14T18:00');
     await takeReading(page, 'Hydrometer', '2,0');
     await textbox(page, 'Temperature').fill('30');
-    await checkbox(page, 'Correct to 2,8 °P').click();
+    await checkbox(page, 'Correct to 2,6 °P').click();
     await saveSheet(page);
     await expect(ledgerRows(page)).toHaveText([
-      /2\. März.*11,4—corrected from 12,0 °Bx/,
-      /8\. März.*3,1−8,3corrected from 6,5 °Bx/,
-      /14\. März.*2,8−0,3corrected from 2,0 °P/,
+      /2\. März.*11,5—corrected from 12,0 °Bx/,
+      /8\. März.*3,1−8,4corrected from 6,5 °Bx/,
+      /14\. März.*2,6−0,5corrected from 2,0 °P/,
     ]);
 
     await tab(page, 'Packaging').click();
     await radio(page, 'Keg').click();
     await radio(page, 'Forced CO₂').click();
     await button(page, 'Save').click();
-    await expect(figure(page, 'ABV 4,6%')).toBeVisible();
+    await expect(figure(page, 'ABV 4,7%')).toBeVisible();
     await page.goto('/');
-    await expect(card(page, 'Märzen')).toContainText('2,8 °P4,6% ABV');
+    await expect(card(page, 'Märzen')).toContainText('2,6 °P4,7% ABV');
   });
 });

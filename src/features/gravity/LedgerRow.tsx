@@ -79,8 +79,8 @@ export function LedgerRow({ reading, previous }: Props): ReactElement {
     ...detail,
     display.gravityNumber(reading),
     change,
-    correction,
     note,
+    correction,
   ];
 
   const when = (
@@ -114,15 +114,15 @@ export function LedgerRow({ reading, previous }: Props): ReactElement {
           <Icon glyph={ChevronRight} size={CHEVRON} color="outline" />
         </View>
       </Row>
-      {correction && (
-        <Text variant="small" color="muted" align="right">
-          {correction}
-        </Text>
-      )}
-      {!!note && (
-        <Text variant="small" numberOfLines={4}>
-          {note}
-        </Text>
+      {!!(note || correction) && (
+        <Row wrap style={styles.remarks}>
+          <Text variant="small" numberOfLines={4}>
+            {note}
+          </Text>
+          <Text variant="small" color="muted">
+            {correction}
+          </Text>
+        </Row>
       )}
     </Tappable>
   );
@@ -147,6 +147,7 @@ const useStyles = themed((colors) => ({
   },
   when: { flex: 1 },
   day: { rowGap: 0 },
+  remarks: { justifyContent: 'space-between', rowGap: 0 },
   change: { minWidth: 58, flexShrink: 0, textAlign: 'right' },
   chevron: { marginLeft: -space.xs, marginRight: -space.xs },
 }));

@@ -38,7 +38,8 @@ export function OgDoubt({ batch }: { batch: Batch }): ReactElement | null {
     const candidates = ledgerOf(batch)
       .slice(0, CANDIDATES)
       .map((reading) => ({
-        label: display.gravity(reading),
+        // What a Brix reading comes to depends on which one is the OG.
+        label: (reading.refractometer && display.uncorrected(reading)) ?? display.gravity(reading),
         detail: display.when(reading.takenAt),
         onPress: () => mark(reading),
       }));

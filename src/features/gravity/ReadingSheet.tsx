@@ -121,9 +121,9 @@ export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Pro
             : null,
         )}
       />
-      {draft.correctedSg !== undefined && (
+      {draft.corrected && (
         <Checkbox
-          label={`Correct to ${display.gravity({ sg: draft.correctedSg })}`}
+          label={`Correct to ${display.gravity(draft.corrected)}`}
           detail="For the sample’s temperature. Both values are kept."
           checked={values.isCorrected}
           onChange={(checked) => set('isCorrected', checked)}

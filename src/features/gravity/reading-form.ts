@@ -14,11 +14,12 @@ import {
   textOf,
   unlessBlank,
 } from '@/domain/entry';
+import { unroundedSg } from '@/domain/gravity';
 import { ledgerOf, ogReadingOf } from '@/domain/ledger';
 import { Refusal } from '@/domain/refusal';
 import type { Instrument } from '@/domain/settings';
 import { hasTime, type Moment, wallClockOf } from '@/domain/time';
-import { isWithin, toStored } from '@/domain/units';
+import { isWithin, SG_RANGE, toStored } from '@/domain/units';
 
 const BRIX_RANGE = { min: 0, max: 45 };
 
@@ -47,8 +48,8 @@ export interface ReadingForm {
 export interface ReadingDraft {
   errors: Errors<ReadingValues>;
   needsOg?: boolean;
-  /** The gravity corrected for a warm or cold sample, where that differs. */
-  correctedSg?: number;
+  /** The reading corrected for a warm or cold sample, where that differs. */
+  corrected?: Reading;
   isTooHot?: boolean;
   /** The ledger as Save would leave it. */
   outcome?: { edit: Edit; reading: Reading; previous?: Reading; isLikelySlip: boolean };
@@ -105,7 +106,7 @@ function readFields(
 function correctionOf(raw: Reading, { original, display }: ReadingForm): Reading | undefined {
   if (raw.refractometer || raw.tempC == null || !isWithin(raw.tempC, SAMPLE_RANGE_C)) return;
   const { calibration } = original.hydrometer ?? display.settings;
-  const sg = toStored(correctedForTemperature(raw.sg, raw.tempC, calibration), 'SG');
+  const sg = toStored(correctedForTemperature(unroundedSg(raw), raw.tempC, calibration), 'SG');
   return sg === raw.sg ? undefined : { ...raw, sg, hydrometer: { rawSg: raw.sg, calibration } };
 }
 
@@ -139,9 +140,14 @@ function draftOf(values: ReadingValues, form: ReadingForm): ReadingDraft {
   const raw: Reading = { ...uncorrected, ...changes, sg };
   const corrected = correctionOf(raw, form);
   const offers = {
-    correctedSg: corrected?.sg,
+    corrected,
     isTooHot: !raw.refractometer && (raw.tempC ?? 0) > SAMPLE_RANGE_C.max,
   };
+
+  if (values.isCorrected && corrected && !isWithin(corrected.sg, SG_RANGE)) {
+    const gravity = `Corrected, it would be ${form.display.gravity(corrected)}, which is out of range.`;
+    return { errors: { ...errors, gravity }, ...offers };
+  }
 
   const save = saveReading(values.isCorrected && corrected ? corrected : raw);
   const needsOg = !!raw.refractometer && !ogReadingOf(save(batch));

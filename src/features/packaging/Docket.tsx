@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import type { Batch, Packaging } from '@/domain/batch';
 import { removePackaging } from '@/domain/edits';
 import { daysInTank, figuresOf } from '@/domain/figures';
-import { CONTAINER_NAMES, PRIMING_NAMES, UNKNOWN } from '@/domain/words';
 import { IconButton } from '@/ui/Button';
 import { Fact } from '@/ui/ListRow';
 import { Heading, Text } from '@/ui/Text';
@@ -23,14 +22,11 @@ interface Props {
   onEdit(): void;
 }
 
-const listed = (...parts: (string | null | undefined)[]): string =>
-  parts.filter(Boolean).join(', ') || UNKNOWN;
-
 export function Docket({ batch, packaging, onEdit }: Props): ReactElement {
   const display = useDisplay();
   const { open } = useSheets();
   const { edit } = useWrites();
-  const { container, count, priming, packagedAt, readyOn, notes } = packaging;
+  const { packagedAt, readyOn, notes } = packaging;
   const { days } = daysInTank(figuresOf(batch), useToday());
 
   const askToRemove = (): void =>
@@ -51,17 +47,11 @@ export function Docket({ batch, packaging, onEdit }: Props): ReactElement {
         <IconButton label="Remove packaging" icon={Trash} color="muted" onPress={askToRemove} />
         <IconButton label="Edit packaging" icon={Pencil} color="accentInk" onPress={onEdit} />
       </Row>
-      <Fact
-        label="Container"
-        value={listed(container && CONTAINER_NAMES[container], count?.toString())}
-      />
-      <Fact
-        label="Priming"
-        value={listed(priming && PRIMING_NAMES[priming], display.priming(packaging))}
-      />
-      <Fact label="Packaged" value={listed(packagedAt && display.day(packagedAt))} />
-      <Fact label="Ready to drink" value={listed(readyOn && display.day(readyOn))} />
-      <Fact label="Days in tank" value={listed(days?.toString())} />
+      <Fact label="Container" value={display.container(packaging)} />
+      <Fact label="Priming" value={display.primingMethod(packaging)} />
+      <Fact label="Packaged" value={packagedAt && display.day(packagedAt)} />
+      <Fact label="Ready to drink" value={readyOn && display.day(readyOn)} />
+      <Fact label="Days in tank" value={days} />
       {!!notes && <Text selectable>{notes}</Text>}
     </Card>
   );

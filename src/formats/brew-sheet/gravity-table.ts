@@ -27,7 +27,7 @@ function readingsOnSheet(batch: Batch): Reading[] {
 }
 
 /** "12 readings", or "60 of 200 readings". */
-export function readingCountOnSheet(batch: Batch): string {
+function readingCountOnSheet(batch: Batch): string {
   const shown = readingsOnSheet(batch).length;
   const all = counted(batch.readings.length, 'reading');
   return shown < batch.readings.length ? `${shown} of ${all}` : all;

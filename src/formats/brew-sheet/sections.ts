@@ -1,16 +1,9 @@
-import { type Batch, STEP_KINDS, stepOf, type Tasting, TOP_RATING } from '@/domain/batch';
+import { type Batch, type Tasting, TOP_RATING } from '@/domain/batch';
 import { type Display, duration } from '@/domain/display';
 import { daysInTank, type Figures, warningsOf } from '@/domain/figures';
 import { type Day, instantOf } from '@/domain/time';
-import {
-  CONTAINER_NAMES,
-  counted,
-  METHOD_NAMES,
-  PRIMING_NAMES,
-  STAGE_NAMES,
-  STEP_NAMES,
-  UNKNOWN,
-} from '@/domain/words';
+import { timelineOf } from '@/domain/timeline';
+import { counted, METHOD_NAMES, STAGE_NAMES, STEP_NAMES, UNKNOWN } from '@/domain/words';
 
 import { clamped, type Content, type Html, html } from './html';
 
@@ -52,12 +45,8 @@ export function figureStrip(figures: Figures, display: Display, today: Day): Htm
 export function brewDay(batch: Batch, display: Display, brewDate?: Day): Html {
   const noted = batch.steps.filter(({ note }) => note).length;
   const noteLines = Math.floor(12 / Math.max(noted, 2));
-  let previous: string | undefined;
-  const steps = STEP_KINDS.map((kind) => {
-    const { stampedAt, note } = stepOf(batch, kind) ?? {};
-    const elapsed = stampedAt && previous ? instantOf(stampedAt) - instantOf(previous) : null;
-    previous = stampedAt ?? previous;
-    const gap = elapsed !== null && (elapsed < 0 ? 'out of order' : `after ${duration(elapsed)}`);
+  const steps = timelineOf(batch).map(({ kind, stampedAt, note, elapsed, isOutOfOrder }) => {
+    const gap = elapsed ? `after ${duration(elapsed.ms)}` : isOutOfOrder && 'out of order';
     return html`<div class="step">
       <b>${STEP_NAMES[kind]}</b>
       <div>
@@ -78,14 +67,11 @@ export function packagingDocket({ packaging }: Batch, display: Display): Html {
     return html`<h2>Packaging</h2>
       <p class="quiet">No packaging recorded.</p>`;
   }
-  const { container, count, priming, packagedAt, readyOn, notes } = packaging;
-  const joined = (separator: string, ...parts: unknown[]): string | null =>
-    parts.filter((part) => part != null).join(separator) || null;
-  const sugar = priming === 'sugar' || !priming ? display.priming(packaging) : null;
+  const { packagedAt, readyOn, notes } = packaging;
   return html`<h2>Packaging</h2>
     <dl class="row">
-      ${fact('Container', joined(' × ', container && CONTAINER_NAMES[container], count))}
-      ${fact('Priming', joined(', ', priming && PRIMING_NAMES[priming], sugar))}
+      ${fact('Container', display.container(packaging))}
+      ${fact('Priming', display.primingMethod(packaging))}
     </dl>
     <dl class="row">
       ${fact('Packaged', packagedAt && display.day(packagedAt))}

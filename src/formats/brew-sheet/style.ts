@@ -8,7 +8,7 @@ export const STYLE = html`<style>
   * { box-sizing: border-box; margin: 0; padding: 0 }
   body {
     font: 8.5pt/4.2mm 'Helvetica Neue', Roboto, Arial, sans-serif; color: #261d14; background: #fff;
-    font-variant-numeric: tabular-nums; -webkit-text-size-adjust: none;
+    font-variant-numeric: tabular-nums; -webkit-text-size-adjust: none; text-rendering: geometricPrecision;
     -webkit-print-color-adjust: exact; print-color-adjust: exact;
   }
   article {

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import type { Gravity } from '@/domain/figures';
+import type { Gravity } from '@/domain/gravity';
 import type { Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 import { dayOf } from '@/domain/time';

@@ -1,5 +1,5 @@
 import { fitsIn, NAME_LIMIT, NOTE_LIMIT } from '@/domain/batch';
-import type { Gravity } from '@/domain/figures';
+import type { Gravity } from '@/domain/gravity';
 import type { Day, Moment } from '@/domain/time';
 
 import { type Inquiry, quoted } from './inquiry';

@@ -1,3 +1,4 @@
+import { trendOf } from '@/domain/cautions';
 import { figuresOf } from '@/domain/figures';
 
 import { aBatch } from '../../support/batches';
@@ -33,7 +34,7 @@ describe('a warm sample', () => {
 
   test('is offered a correction, and gets it only when asked', () => {
     const offered = fillReading(aBatch(), warm);
-    expect(offered.correctedSg).toBe(1.053);
+    expect(offered.corrected.sg).toBe(1.053);
     expect(offered.saved.readings[0].sg).toBe(1.05);
     const [taken] = fillReading(aBatch(), { ...warm, isCorrected: true }).saved.readings;
     expect(taken).toMatchObject({ sg: 1.053, hydrometer: { rawSg: 1.05, calibration: '20C' } });
@@ -47,9 +48,28 @@ describe('a warm sample', () => {
     expect([raw.sg, raw.hydrometer]).toEqual([1.05, undefined]);
   });
 
+  test('in Plato is corrected from what was typed, and rounded once', () => {
+    const display = aDisplay({ gravityUnit: 'P' });
+    const typed = { gravity: '3.2', temperature: '30', isCorrected: true };
+    const { saved } = fillReading(aBatch(), typed, { display });
+    const [reading] = saved.readings;
+    expect(reading.sg).toBe(1.015);
+    expect([reading, figuresOf(saved).latest].map(display.gravity)).toEqual(['3.8 °P', '3.8 °P']);
+    expect(display.correction(reading)).toBe('corrected from 3.2 °P');
+  });
+
+  test('cannot be saved with a correction that takes it out of range', () => {
+    const strong = { gravity: '1.200', temperature: '49' };
+    expect(fillReading(aBatch(), strong).errors).toEqual({});
+    expect(fillReading(aBatch(), { ...strong, isCorrected: true })).toMatchObject({
+      errors: { gravity: 'Corrected, it would be 1.212, which is out of range.' },
+      corrected: { sg: 1.212 },
+    });
+  });
+
   test('is too hot to correct above 60 °C', () => {
     const draft = fillReading(aBatch(), { ...warm, temperature: '61', isCorrected: true });
-    expect(draft).toMatchObject({ isTooHot: true, correctedSg: undefined });
+    expect(draft).toMatchObject({ isTooHot: true, corrected: undefined });
     expect(draft.saved.readings[0].sg).toBe(1.05);
   });
 });
@@ -65,6 +85,16 @@ describe('a Brix reading', () => {
       { reading, display: aDisplay({ wortFactor: 1 }) },
     );
     expect(edited.saved.readings[1].sg).toBe(1.033);
+  });
+
+  test.each([
+    ['11', '10.6 °P'],
+    ['12', '11.5 °P'],
+    ['14', '13.5 °P'],
+  ])('of wort at %s is %s', (gravity, plato) => {
+    const display = aDisplay({ gravityUnit: 'P' });
+    const { saved } = fillReading(aBatch(), { ...refractometer, gravity }, { display });
+    expect(display.gravity(figuresOf(saved).og)).toBe(plato);
   });
 
   test('asks for the OG when it is the first, over a day after the pitch', () => {
@@ -85,6 +115,19 @@ describe('a Brix reading', () => {
     expect(errors.gravity).toMatch(/would be SG 0\.98\d, which is out of range/);
     expect(saved).toBeUndefined();
   });
+});
+
+test.each([
+  ['3.4', '3.2', 'falling'],
+  ['3.4', '3.3', 'falling'],
+  ['3.3', '3.4', 'unknown'],
+  ['3.2', '3.2', 'steady'],
+])('%s and then %s °P, though both are 1.013, is %s', (earlier, later, trend) => {
+  const display = aDisplay({ gravityUnit: 'P' });
+  const first = fillReading(brewed, { gravity: earlier, time: '2026-03-10T12:00' }, { display });
+  const { saved } = fillReading(first.saved, { gravity: later }, { display });
+  expect(saved.readings.slice(1).map(({ sg }) => sg)).toEqual([1.013, 1.013]);
+  expect(trendOf(saved)).toBe(trend);
 });
 
 test.each([null, '2026-03-02', '2031-03-02T19:40:12.345Z'])(

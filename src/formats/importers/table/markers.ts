@@ -1,4 +1,4 @@
-import type { Gravity } from '@/domain/figures';
+import type { Gravity } from '@/domain/gravity';
 import type { Day, Moment } from '@/domain/time';
 
 import { addGravity, doubtOfBeerSmith, setTarget } from '../draft';

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import type { Gravity } from '@/domain/figures';
+import type { Gravity } from '@/domain/gravity';
 import { folded } from '@/domain/text';
 import {
   isWithin,
