@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 
 import { pressOnSpace } from '@/platform/focus';
 
+import { shieldSpotOf } from './TapShield';
 import { TARGET } from './theme';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -14,12 +15,22 @@ const BIG_ENOUGH = { minHeight: TARGET, minWidth: TARGET };
 const PRESSED = { opacity: 0.6 };
 
 /** The base of every control: large enough for a wet thumb, and it shows the press. */
-export function Tappable({ style, pressedStyle = PRESSED, ...props }: Props): ReactElement {
+export function Tappable({
+  style,
+  pressedStyle = PRESSED,
+  role = 'button',
+  onPress,
+  ...props
+}: Props): ReactElement {
   return (
     <Pressable
-      role="button"
+      role={role}
+      onPress={(press) => {
+        if (role === 'button' || role === 'link') shieldSpotOf(press);
+        onPress?.(press);
+      }}
       style={({ pressed }) => [BIG_ENOUGH, style, pressed && pressedStyle]}
-      {...pressOnSpace(props)}
+      {...pressOnSpace({ role })}
       {...props}
     />
   );

@@ -7,6 +7,7 @@ import { Button } from '@/ui/Button';
 import { Footer, Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { ErrorState, Loading } from '@/ui/states';
+import { useOwnBack } from '@/ui/use-own-back';
 
 import { BatchPicker } from '../board/BatchPicker';
 import { useDisplay } from '../log/DisplayProvider';
@@ -51,6 +52,7 @@ export function CompareScreen(): ReactElement {
   const [ids, setIds] = useState<string[]>([]);
   const [isPicking, setIsPicking] = useState(true);
   const isEnough = ids.length >= FEWEST;
+  useOwnBack(!isPicking, () => setIsPicking(true));
 
   return (
     <Screen title="Compare">

@@ -42,10 +42,7 @@ export function SideBySide({ batches }: { batches: Batch[] }): ReactElement {
           {batches.map(({ id, name }, index) => (
             <Column key={id} grow gap="xs">
               <Swatch pen={PENS[index]!} />
-              <Text
-                variant={batches.length > 2 ? 'smallStrong' : 'name'}
-                numberOfLines={batches.length > 2 ? 1 : 2}
-              >
+              <Text variant={batches.length > 2 ? 'smallStrong' : 'name'} numberOfLines={4}>
                 {name}
               </Text>
             </Column>

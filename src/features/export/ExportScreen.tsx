@@ -12,6 +12,7 @@ import { Footer, Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Card, Column, Row, Section } from '@/ui/layout';
 import { Progress } from '@/ui/states';
+import { useOwnBack } from '@/ui/use-own-back';
 
 import { BatchPicker } from '../board/BatchPicker';
 import { useStageCounts } from '../log/queries';
@@ -37,6 +38,7 @@ export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
   const [chosen, setChosen] = useState(batch ? [batch.id] : []);
   const [isChoosing, setIsChoosing] = useState(false);
   const { run, isBusy, fraction, failure, damaged } = useExport();
+  useOwnBack(isChoosing, () => setIsChoosing(false));
 
   if (isChoosing) {
     const label = chosen.length > 0 ? `Use ${counted(chosen.length, 'batch')}` : 'Use all batches';

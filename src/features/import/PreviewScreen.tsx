@@ -5,6 +5,7 @@ import { Notice } from '@/ui/Notice';
 import { Footer, Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { ErrorState, Loading, Progress } from '@/ui/states';
+import { useOwnBack } from '@/ui/use-own-back';
 
 import { BatchPicker } from '../board/BatchPicker';
 import { useDisplay } from '../log/DisplayProvider';
@@ -30,6 +31,7 @@ export function PreviewScreen({
   const writing = useImport(preview);
   const [isChoosingBatch, setIsChoosingBatch] = useState(false);
   const { findings, plan, error, into } = preview;
+  useOwnBack(isChoosingBatch, () => setIsChoosingBatch(false));
 
   if (isChoosingBatch) {
     const choose = (id?: string): void => {

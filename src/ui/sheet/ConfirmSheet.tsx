@@ -13,6 +13,8 @@ interface Props {
   /** What will happen. */
   text: string;
   confirmLabel: string;
+  /** For a question whose other answer Close alone does not make plain. */
+  cancelLabel?: string;
   danger?: boolean;
   disabled?: boolean;
   /** The sheet closes once this resolves, and shows the error if it rejects. */
@@ -24,6 +26,7 @@ export function ConfirmSheet({
   title,
   text,
   confirmLabel,
+  cancelLabel,
   danger,
   disabled,
   onConfirm,
@@ -47,6 +50,7 @@ export function ConfirmSheet({
             busy={confirm.isBusy}
             onPress={confirm.run}
           />
+          {cancelLabel && <Button label={cancelLabel} kind="secondary" onPress={close} />}
         </>
       }
     >

@@ -4,7 +4,7 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import { focusWithin } from '@/platform/focus';
 import { Button, IconButton } from '../Button';
 import { FormScroll } from '../FormScroll';
 import { Footer } from '../Screen';
+import { Tappable } from '../Tappable';
 import { Heading, Text } from '../Text';
 import { Pair } from '../layout';
 import { PAGE_WIDTH, space, themed, useIsCramped } from '../theme';
@@ -21,7 +22,7 @@ import { useAnnouncement } from '../use-announcement';
 
 import { SLIDE_MS, useIsSheetClosing, useSheets } from './SheetHost';
 
-const QUESTION = 'Discard what you entered?';
+export const DISCARD_QUESTION = 'Discard what you entered?';
 const HANDLE_HEIGHT = 16;
 const SLIDE = { duration: SLIDE_MS };
 
@@ -65,7 +66,7 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
   const index = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: interpolate(index.get(), [-1, 0], [0, 1]) }));
 
-  useAnnouncement(isAsking && QUESTION);
+  useAnnouncement(isAsking && DISCARD_QUESTION);
   const requestClose = (): void => (hasUnsavedInput ? setIsAsking(true) : close());
 
   useEffect(() => (isClosing ? sheet.current?.close() : interceptBack(requestClose)));
@@ -73,7 +74,7 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
   return (
     <>
       <Animated.View style={[styles.scrim, fade]}>
-        <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.fill} />
+        <Tappable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.fill} />
       </Animated.View>
       <View
         pointerEvents="box-none"
@@ -124,7 +125,7 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
               {isAsking ? (
                 <Footer>
                   <Text role="alert" variant="strong">
-                    {QUESTION}
+                    {DISCARD_QUESTION}
                   </Text>
                   <Pair>
                     <Button label="Discard" kind="danger" onPress={close} />

@@ -11,6 +11,8 @@ import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from 'reac
 
 import { rememberFocus } from '@/platform/focus';
 
+import { TapShield } from '../TapShield';
+
 export const SLIDE_MS = 180;
 
 interface Sheets {
@@ -97,6 +99,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
           </View>
         )}
       </KeyboardAvoidingView>
+      <TapShield />
     </SheetsContext>
   );
 }
