@@ -40,7 +40,8 @@ test('3: marking the FG gives ABV and attenuation, which a restart keeps', async
   await addReading(page, '1.050', { marker: 'Is OG' });
   await addReading(page, '1.010');
   await expect(figure(page, 'ABV unknown')).toBeVisible();
-  await expect(figure(page, 'FG unknown, current 1.010')).toBeVisible();
+  await expect(figure(page, 'FG unknown')).toBeVisible();
+  await expect(figure(page, 'Current 1.010')).toBeVisible();
 
   await ledgerRows(page).last().click();
   await checkbox(page, 'Is FG').click();

@@ -50,6 +50,7 @@ test('the board sorts, filters by stage and searches', async ({ page }) => {
   await radio(page, 'All').click();
   await page.getByLabel('Search', { exact: true }).fill('kolsch');
   await expectNames(page, ['Porter 2', 'Ärger']);
+  await expect(page.getByText('This search also finds archived batches.')).toBeVisible();
   await page.getByLabel('Search', { exact: true }).fill('old');
   await button(page, 'Look in Archived').click();
   await expectNames(page, ['Old Kölsch']);

@@ -38,7 +38,7 @@ test('a stamp can be undone, moved, noted and cleared', async ({ page }) => {
   await setStep(page, 'Chill', '2026-03-02T10:00');
   await expect(step(page, 'Chill')).toContainText('Out of order');
 
-  await step(page, 'Chill').click({ delay: 700 });
+  await shown(page, '10:00').click({ delay: 700 });
   await page.getByLabel('Time', { exact: true }).fill('2099-01-01T10:00');
   await expect(sheet(page).getByRole('alert')).toContainText('5 minutes in the future');
   await button(page, 'Clear stamp').click();
@@ -63,6 +63,48 @@ test('a double tap saves one reading, and a deleted one can be undone', async ({
   await expect(heading(page, 'No readings yet')).toBeVisible();
   await button(page, 'Undo').click();
   await expect(ledgerRows(page)).toHaveText([/1\.050/]);
+});
+
+test('the second tap of a double tap never reaches what the first one opened', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await tab(page, 'Gravity').click();
+  const { x, y, width, height } = await button(page, 'Add reading').boundingBox();
+  const spot = [x + width - 40, y + height / 2];
+  // With the clock stopped, the second tap is in time however slow this computer is.
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.mouse.click(...spot);
+  await page.clock.runFor(400);
+  const isInSheet = ([left, top]) =>
+    !!document.elementFromPoint(left, top).closest('[role=dialog]');
+  expect(await page.evaluate(isInSheet, spot)).toBe(false);
+  await page.mouse.click(...spot);
+  await expect(textbox(page, 'SG')).toBeFocused();
+
+  await page.clock.resume();
+  await expect.poll(() => page.evaluate(isInSheet, spot)).toBe(true);
+});
+
+test('the next Stamp button stays in sight on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  for (const name of ['Boil', 'Chill', 'Pitch', 'Clean']) {
+    await expect(button(page, `Stamp ${name}`)).toBeInViewport({ ratio: 0.95 });
+    await button(page, `Stamp ${name}`).click();
+  }
+});
+
+test('Brew again opens the new batch, and keeps a half-filled docket behind it', async ({
+  page,
+}) => {
+  await tab(page, 'Packaging').click();
+  await textbox(page, 'Count').fill('40');
+  await chooseFromMenu(page, 'Brew again');
+  await textbox(page, 'Name').fill('Porter 2');
+  await saveSheet(page);
+  await expect(heading(page, 'Porter 2')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
+  await button(sheet(page), 'Keep editing').click();
+  await expect(textbox(page, 'Count')).toHaveValue('40');
 });
 
 test('a first reading from before the boil is questioned until the OG is marked', async ({
@@ -188,5 +230,5 @@ test('a time in the hour that comes twice stays in its own hour when it is edite
   await ledgerRows(page).last().click();
   await textbox(page, 'Time').fill('2026-10-25T01:31');
   await saveSheet(page);
-  await expect(figure(page, 'FG unknown, current 1.012')).toBeVisible();
+  await expect(figure(page, 'Current 1.012')).toBeVisible();
 });

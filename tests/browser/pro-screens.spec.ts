@@ -30,13 +30,8 @@ const cellar = () => [
 
 const rows = (page) => page.getByRole('button', { name: /, OG .*, Days in tank / });
 
-/** The list recycles its rows, so their order on the screen is not their order in the page. */
 const namesOnScreen = (page) =>
-  rows(page).evaluateAll((nodes) =>
-    nodes
-      .sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top)
-      .map((node) => node.firstChild.textContent),
-  );
+  rows(page).evaluateAll((nodes) => nodes.map((node) => node.firstChild.firstChild.textContent));
 
 const sortBy = (page, column) => page.getByRole('button', { name: `Sort by ${column}` }).click();
 
@@ -73,7 +68,10 @@ test('the figures board has every batch, sorts by each column and opens a row', 
   await openWithPro(page, cellar());
   await chooseFromMenu(page, 'Figures board');
   await expect(
-    button(page, 'Porter 10, OG 1.050, FG 1.010, ABV 5.3%, Attenuation 80%, Days in tank 14,'),
+    button(
+      page,
+      'Porter 10, 2 Mar 2026, OG 1.050, FG 1.010, ABV 5.3%, Attenuation 80%, Days in tank 14,',
+    ),
   ).toBeVisible();
   await expect(rows(page).filter({ hasText: 'Mixed up' })).toContainText(
     /FG is above OG.*ends before it starts/,
@@ -144,6 +142,9 @@ test('Compare takes two to four batches, whatever their readings', async ({ page
 
   await button(page, 'Change batches').click();
   await expect(checkbox(page, 'Lone')).toBeChecked();
+  await button(page, 'Compare 4 batches').click();
+  await button(page, 'Back').click();
+  await expect(checkbox(page, 'Lone')).toBeChecked();
 });
 
 test('Compare tells namesakes apart, and says when there is nothing to draw', async ({ page }) => {
@@ -211,7 +212,7 @@ test('Print opens the print dialog on the brew sheet', async ({ page }) => {
   await openWithPro(page, cellar());
   await card(page, 'Porter 2').click();
   await chooseFromMenu(page, 'Print brew sheet');
-  await expect(shown(page, '60 of 15000 readings')).toBeVisible();
+  await expect(page.frameLocator('iframe').getByText('60 of 15000 readings')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Print').click();
   await expect

@@ -82,6 +82,16 @@ test('Compare draws each batch from corner to corner of its own range', async ()
 
 test('the brew sheet is printed and shared as an A4 PDF', async () => {
   await openWithPro(`/brew-sheet/${pale.id}`);
+  const preview = await find('The brew sheet of Kölsch / 2');
+  const layout = { x: 0, y: 0, width: 358, height: 506 };
+  fireEvent(preview.findAll(({ props }) => props.onLayout)[0], 'layout', {
+    nativeEvent: { layout },
+  });
+  expect(screen.getByTestId('web-view', { includeHiddenElements: true }).props).toMatchObject({
+    javaScriptEnabled: false,
+    source: { html: expect.stringMatching(/<head><meta name="viewport".*Kölsch \/ 2/s) },
+  });
+
   await tap('Print');
   const [{ html, width, height, textZoom }] = printToFileAsync.mock.lastCall;
   expect([width, height, textZoom]).toEqual([595, 842, 100]);

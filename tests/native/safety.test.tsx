@@ -28,21 +28,34 @@ test('a backup is restored from the picker, and undone', async () => {
   await findText('No batches yet');
 });
 
-test('the Undo of going back to a snapshot ends at the next write, which it would take away', async () => {
-  writeFileSync(join(phone.databaseFolder, 'log.db'), readFileSync('tests/fixtures/version-1.db'));
-  await launch('/snapshots');
-  await wait(21_000);
-  await launch('/snapshots');
-  await tap(/\d\d:\d\d$/);
-  await tap('Go back');
-  await tap('Back');
-  await tap('New batch');
-  await type('Name', 'Cider');
-  expect(screen.getByText('Undo', { includeHiddenElements: true })).toBeTruthy();
-  await tap('Save');
-  await wait(1_000);
-  expect(screen.queryByText('Undo', { includeHiddenElements: true })).toBeNull();
-});
+test.each([
+  [
+    'a new batch',
+    ['New batch'],
+    async () => {
+      await type('Name', 'Cider');
+      await tap('Save');
+    },
+  ],
+  ['a setting', ['Menu', 'Settings'], () => tap('°F')],
+])(
+  'the Undo of going back to a snapshot ends with %s, which it would take away',
+  async (_, way, write) => {
+    const undo = () => screen.queryByText('Undo', { includeHiddenElements: true });
+    writeFileSync(
+      join(phone.databaseFolder, 'log.db'),
+      readFileSync('tests/fixtures/version-1.db'),
+    );
+    await launch('/snapshots');
+    await wait(21_000);
+    await launch('/snapshots');
+    for (const control of [/[0-9]:[0-9][0-9]$/, 'Go back', 'Back', ...way]) await tap(control);
+    expect(undo()).not.toBeNull();
+    await write();
+    await wait(1_000);
+    expect(undo()).toBeNull();
+  },
+);
 
 test('a log that will not open is exported from the recovery screen', async () => {
   const path = join(phone.databaseFolder, 'log.db');

@@ -17,6 +17,7 @@ import {
   textbox,
 } from '../support/browser';
 import { openWithPro } from '../support/pro';
+import { frozenLog, overwriteLog } from '../support/safety/browser-files';
 
 import { DEMO_NOW, demoLog } from './demo-log';
 
@@ -74,11 +75,35 @@ async function tour(page, shoot) {
   await shoot('compare-picker');
   await page.getByRole('button', { name: /^Compare/ }).click();
   await shoot('compare');
+
+  await page.goto('/restore');
+  await chooseBackup(page, '{"schemaVersion":1,"batches":[');
+  await shoot('restore-refused');
+  await page.goto('/');
+  await page.getByLabel('Search', { exact: true }).fill('er');
+  await shoot('search');
+  await button(page, 'New batch').click();
+  await shoot('new-batch');
+  await page.goto(`/batch/${batches[2].id}`);
+  await button(page, 'Menu').click();
+  await shoot('batch-menu');
+
+  const damage = { recovery: 'DROP TABLE summaries', crash: "UPDATE summaries SET json = '{}'" };
+  for (const [name, sql] of Object.entries(damage)) {
+    await overwriteLog(page, frozenLog(sql));
+    await page.goto('/');
+    await shoot(name);
+  }
 }
 
 async function main() {
   const site = await serveSite();
-  const browser = await chromium.launch(launchOptions());
+  const { executablePath, args } = launchOptions();
+  // Left alone, the headless shell spaces letters by whole pixels, as no phone does.
+  const browser = await chromium.launch({
+    executablePath,
+    args: [...args, '--font-render-hinting=none'],
+  });
   const page = await browser.newPage({
     baseURL: site.url,
     locale: 'en-GB',

@@ -54,6 +54,7 @@ export function BatchHeader({ batch }: { batch: Batch }): ReactElement {
   const styles = useStyles();
   const display = useDisplay();
   const today = useToday();
+  const isCramped = useIsCramped();
   const summary = summaryOf(batch);
   const { og, ogIsMarked, fg, latest, abv, attenuation } = summary.figures;
   const glance = glanceOf(summary, today, display);
@@ -69,10 +70,25 @@ export function BatchHeader({ batch }: { batch: Batch }): ReactElement {
   return (
     <Column gap="md">
       <Column gap="xs">
-        <Row wrap style={styles.facts}>
-          <StageBadge stage={batch.stage} />
-          {glance !== '' && <Text variant="smallStrong">{glance}</Text>}
-        </Row>
+        <Column gap="sm" style={!isCramped && styles.standing}>
+          <Row wrap grow={!isCramped} style={styles.facts}>
+            <StageBadge stage={batch.stage} />
+            {glance !== '' && <Text variant="smallStrong">{glance}</Text>}
+          </Row>
+          {!fg && latest && (
+            <Column
+              accessible
+              role="group"
+              aria-label={`Current ${display.gravity(latest)}`}
+              style={!isCramped && styles.current}
+            >
+              <Text variant="caps" color="muted">
+                Current{unit}
+              </Text>
+              <Text variant="hero">{display.gravityNumber(latest)}</Text>
+            </Column>
+          )}
+        </Column>
         {plan.length > 0 && (
           <Text variant="small" color="muted" numberOfLines={3}>
             {plan.join(' · ')}
@@ -85,11 +101,7 @@ export function BatchHeader({ batch }: { batch: Batch }): ReactElement {
           value={display.gravityNumber(og)}
           caption={og && !ogIsMarked ? 'first reading' : null}
         />
-        <Figure
-          label={`FG${unit}`}
-          value={display.gravityNumber(fg)}
-          caption={!fg && latest ? `current ${display.gravityNumber(latest)}` : null}
-        />
+        <Figure label={`FG${unit}`} value={display.gravityNumber(fg)} />
         <Figure label="ABV" value={display.percent(abv)} isHero />
         <Figure label="Atten." name="Attenuation" value={display.percent(attenuation)} />
       </View>
@@ -102,6 +114,8 @@ export function BatchHeader({ batch }: { batch: Batch }): ReactElement {
 
 const useStyles = themed((colors) => ({
   facts: { rowGap: 2 },
+  standing: { flexDirection: 'row', alignItems: 'center' },
+  current: { alignItems: 'flex-end' },
   // The gaps between the cells show the ground, which draws the ledger's rules.
   figures: {
     flexDirection: 'row',

@@ -77,7 +77,7 @@ export function NewBatchSheet({ plan }: { plan?: Plan }): ReactElement {
   const create = async (changes: Partial<Plan>): Promise<void> => {
     const batch = newBatch({ ...start, ...changes }, env);
     await add(batch);
-    router[plan ? 'replace' : 'push'](`/batch/${batch.id}`);
+    router.push(`/batch/${batch.id}`);
   };
   return <PlanSheet title={plan ? 'Brew again' : 'New batch'} plan={start} onSave={create} />;
 }

@@ -27,7 +27,8 @@ const SORTS: [BoardSort, string][] = [
 
 interface Props {
   filters: Filters;
-  counts: Record<Filters['stage'], number>;
+  /** Left out during a search, which they take no account of. */
+  counts?: Record<Filters['stage'], number>;
   onChange(change: Partial<Filters>): void;
 }
 
@@ -65,7 +66,7 @@ export function BoardFilters({ filters, counts, onChange }: Props): ReactElement
             <Chip
               key={stage}
               label={stage === 'active' ? 'All' : STAGE_NAMES[stage]}
-              count={counts[stage]}
+              count={counts?.[stage]}
               selected={stage === filters.stage}
               onPress={() => onChange({ stage })}
             />

@@ -19,6 +19,7 @@ import { useStageCounts, useSummaries } from '../log/queries';
 import { useStoreCatchUp } from '../pro/use-store-catch-up';
 import { BackupReminder } from '../snapshots/BackupReminder';
 
+import { ArchivedMatches } from './ArchivedMatches';
 import { BatchCard } from './BatchCard';
 import { BoardFilters, type Filters } from './BoardFilters';
 import { BoardMenu } from './BoardMenu';
@@ -71,6 +72,8 @@ function Board({ onNewBatch }: { onNewBatch(): void }): ReactElement {
     );
   }
 
+  const showArchived = (): void => change({ stage: 'archived' });
+  const isSearching = filters.search.trim() !== '';
   const mayBeArchived = filters.stage === 'active' && counts.archived > 0;
   return (
     <View style={styles.board}>
@@ -84,9 +87,18 @@ function Board({ onNewBatch }: { onNewBatch(): void }): ReactElement {
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <>
-            <ArrivalsNotice onShow={() => change({ stage: 'archived' })} />
-            <BoardFilters filters={filters} counts={counts} onChange={change} />
+            <ArrivalsNotice onShow={showArchived} />
+            <BoardFilters
+              filters={filters}
+              counts={isSearching ? undefined : counts}
+              onChange={change}
+            />
           </>
+        }
+        ListFooterComponent={
+          mayBeArchived && isSearching && summaries.length > 0 ? (
+            <ArchivedMatches search={filters.search} onShow={showArchived} />
+          ) : null
         }
         ListEmptyComponent={
           <EmptyState
@@ -99,11 +111,7 @@ function Board({ onNewBatch }: { onNewBatch(): void }): ReactElement {
             }
           >
             {mayBeArchived ? (
-              <Button
-                label="Look in Archived"
-                kind="secondary"
-                onPress={() => change({ stage: 'archived' })}
-              />
+              <Button label="Look in Archived" kind="secondary" onPress={showArchived} />
             ) : (
               <Button label="Show all" kind="secondary" onPress={() => change(UNFILTERED)} />
             )}

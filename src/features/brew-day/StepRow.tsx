@@ -9,6 +9,7 @@ import type { TimelineRow } from '@/domain/timeline';
 import { STEP_NAMES } from '@/domain/words';
 import { Badge } from '@/ui/Badge';
 import { Button } from '@/ui/Button';
+import { useKeptInSight } from '@/ui/FormScroll';
 import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
@@ -32,16 +33,18 @@ export function StepRow({ row, isNext, onStamp, onEdit }: Props): ReactElement {
   const display = useDisplay();
   const today = useToday();
   const isCramped = useIsCramped();
+  const keptInSight = useKeptInSight(isNext);
   const { kind, stampedAt, note, isOptional, elapsed, isOutOfOrder } = row;
   const name = STEP_NAMES[kind];
   const detail = elapsed
     ? `${duration(elapsed.ms)} after ${STEP_NAMES[elapsed.since].toLowerCase()}`
     : isOptional && !stampedAt && 'Optional';
   const warning = isOutOfOrder && 'Out of order';
-  const spoken = [detail, warning, note].filter(Boolean);
+  const [time, day] = stampedAt ? [display.time(stampedAt), display.day(stampedAt, today)] : [];
+  const spoken = [detail, warning, note, time, day].filter(Boolean);
 
   return (
-    <View style={styles.row}>
+    <View ref={keptInSight} collapsable={false} style={styles.row}>
       <View style={styles.rail}>
         <View
           style={[
@@ -59,36 +62,37 @@ export function StepRow({ row, isNext, onStamp, onEdit }: Props): ReactElement {
           aria-label={[`Edit ${name}`, ...spoken].join(', ')}
           onPress={onEdit}
           onLongPress={onEdit}
-          style={[styles.step, !isCramped && styles.wide]}
+          style={!isCramped && styles.wide}
         >
-          <Row style={styles.title}>
-            <Text variant="heading" color={stampedAt || isNext ? 'ink' : 'muted'}>
-              {name}
-            </Text>
-            <Icon glyph={Pencil} size={14} color="muted" />
-          </Row>
-          {detail && (
-            <Text variant="small" color="muted">
-              {detail}
-            </Text>
-          )}
-          {warning && (
-            <Row style={styles.warning}>
-              <Badge tone="danger" icon={TriangleAlert} label={warning} />
+          <Column grow={!isCramped} style={styles.step}>
+            <Row style={styles.title}>
+              <Text variant="heading" color={stampedAt || isNext ? 'ink' : 'muted'}>
+                {name}
+              </Text>
+              <Icon glyph={Pencil} size={14} color="muted" />
             </Row>
-          )}
-          {!!note && <Text variant="small">{note}</Text>}
-        </Tappable>
-        {stampedAt ? (
-          <Column style={!isCramped && styles.time}>
-            <Text variant="figure" onLongPress={onEdit}>
-              {display.time(stampedAt)}
-            </Text>
-            <Text variant="small" color="muted" onLongPress={onEdit}>
-              {display.day(stampedAt, today)}
-            </Text>
+            {detail && (
+              <Text variant="small" color="muted">
+                {detail}
+              </Text>
+            )}
+            {warning && (
+              <Row style={styles.warning}>
+                <Badge tone="danger" icon={TriangleAlert} label={warning} />
+              </Row>
+            )}
+            {!!note && <Text variant="small">{note}</Text>}
           </Column>
-        ) : (
+          {stampedAt && (
+            <Column style={!isCramped && styles.time}>
+              <Text variant="figure">{time}</Text>
+              <Text variant="small" color="muted">
+                {day}
+              </Text>
+            </Column>
+          )}
+        </Tappable>
+        {!stampedAt && (
           <Button
             label="Stamp"
             name={`Stamp ${name}`}
@@ -131,7 +135,7 @@ const useStyles = themed((colors) => ({
   },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   step: { paddingTop: 9 },
-  wide: { flex: 1 },
+  wide: { flex: 1, flexDirection: 'row', gap: space.sm },
   title: { gap: space.sm - 2 },
   warning: { paddingVertical: 2 },
   time: { alignItems: 'flex-end', paddingTop: 6 },

@@ -9,24 +9,23 @@ import { files } from '@/platform/files';
 import { printer } from '@/platform/print';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
+import { PagePreview } from '@/ui/PagePreview';
 import { Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 
 import { useDisplay, useToday } from '../log/DisplayProvider';
 
-import { SheetPreview } from './SheetPreview';
-
 export function BrewSheetScreen({ batch }: { batch: Batch }): ReactElement {
   const display = useDisplay();
   const today = useToday();
-  const { run, isBusy, failure } = useAction((send: (html: string) => Promise<void>) =>
-    send(brewSheets([batch], display, today)),
-  );
-  const { print, toPdf } = printer;
+  const html = brewSheets([batch], display, today);
+  const { run, isBusy, failure } = useAction((send: () => Promise<void>) => send());
+  const { toPdf } = printer;
+  const print = (): Promise<void> => printer.print(html);
   const share =
     toPdf &&
-    (async (html: string): Promise<void> => {
+    (async (): Promise<void> => {
       const name = fileName(`Brew sheet ${batch.name}`, today, 'pdf');
       await files.share({ name, mimeType: 'application/pdf', pieces: [await toPdf(html)] });
     });
@@ -50,10 +49,9 @@ export function BrewSheetScreen({ batch }: { batch: Batch }): ReactElement {
   return (
     <Screen title="Brew sheet">
       <Page footer={actions}>
-        <SheetPreview batch={batch} />
+        <PagePreview html={html} label={`The brew sheet of ${batch.name}`} />
         <Text variant="small" color="muted">
-          The sheet is in your units, with the curve and your notes. A note too long for the page
-          ends in an ellipsis.
+          One A4 page, in your units.
           {!share && ' For a file, choose Save as PDF in the print dialog.'}
         </Text>
       </Page>

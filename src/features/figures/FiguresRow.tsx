@@ -27,6 +27,7 @@ export function FiguresRow({
   const grid = useGrid();
   const display = useDisplay();
   const today = useToday();
+  const brewed = figures.brewDate && display.day(figures.brewDate);
   const warnings = warningsOf(figures, today);
   const cells = FIGURE_COLUMNS.map((cell) => ({
     ...cell,
@@ -36,10 +37,15 @@ export function FiguresRow({
   return (
     // A screen reader joins the labels of the cells, so each figure comes with its name.
     <Tappable onPress={() => router.push(`/batch/${id}`)} style={[grid.row, styles.row]}>
-      <View style={grid.name}>
+      <View style={[grid.name, grid.nameAndDate]}>
         <Text aria-label={`${name},`} variant="name" numberOfLines={2}>
           {name}
         </Text>
+        {brewed && (
+          <Text aria-label={`${brewed},`} variant="caption" color="muted">
+            {brewed}
+          </Text>
+        )}
       </View>
       {cells.map(({ column, name: figure, text }) => (
         <View key={column} style={grid.cell}>

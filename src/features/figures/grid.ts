@@ -9,7 +9,7 @@ const ONE_LINE_WIDTH = 385;
  * The widths that the head and the rows share. On a narrow phone the name takes a line of its own,
  * and in large text the figures wrap as well, so the table never scrolls sideways.
  */
-export function useGrid(): Record<'row' | 'name' | 'cell', ViewStyle> {
+export function useGrid(): Record<'row' | 'name' | 'nameAndDate' | 'cell', ViewStyle> {
   const scale = Math.max(1, useTextScale());
   const width = Math.min(useWindowDimensions().width, PAGE_WIDTH);
   const isCramped = useIsCramped();
@@ -21,8 +21,14 @@ export function useGrid(): Record<'row' | 'name' | 'cell', ViewStyle> {
   } as const;
   if (width / scale >= ONE_LINE_WIDTH) {
     const cell = { width: Math.max(TARGET * scale, width / 8), alignItems: 'flex-end' } as const;
-    return { row, name: { flex: 1 }, cell };
+    return { row, name: { flex: 1 }, nameAndDate: {}, cell };
   }
   const cell = { width: isCramped ? '33%' : '20%', alignItems: 'flex-start' } as const;
-  return { row, name: { width: '100%' }, cell };
+  const nameAndDate = {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: space.sm,
+  } as const;
+  return { row, name: { width: '100%' }, nameAndDate, cell };
 }

@@ -71,7 +71,6 @@ function Steps(): ReactElement {
 
   return (
     <Page footer={<Button label="Choose file" icon={FolderOpen} onPress={choose} />}>
-      {failed}
       <EmptyState
         icon={ArchiveRestore}
         title={failure ? 'Nothing was changed' : 'Restore a backup'}
@@ -80,7 +79,9 @@ function Steps(): ReactElement {
             ? 'That file cannot be restored.'
             : 'Choose a JSON file that Export made, on this phone or another. You will see what it holds before anything changes.'
         }
-      />
+      >
+        {failed}
+      </EmptyState>
     </Page>
   );
 }

@@ -3,14 +3,14 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
 import type { Settings } from '@/domain/settings';
-import { INSTRUMENT_NAMES, UNKNOWN } from '@/domain/words';
+import { INSTRUMENT_NAMES } from '@/domain/words';
 import { SCHEMA_VERSION } from '@/formats/backup/upgrades';
 import { Icon } from '@/ui/Icon';
 import { Fact, ListRow } from '@/ui/ListRow';
 import { Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { ChoiceField } from '@/ui/fields/choices';
-import { Pair, Section } from '@/ui/layout';
+import { Section } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { showError } from '@/ui/toast';
 
@@ -35,18 +35,8 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings">
       <Page>
         <Section title="Units">
-          <Pair>
-            <ChoiceField
-              label="Gravity"
-              options={{ SG: 'SG', P: '°P' }}
-              {...bound('gravityUnit')}
-            />
-            <ChoiceField
-              label="Temperature"
-              options={{ C: '°C', F: '°F' }}
-              {...bound('tempUnit')}
-            />
-          </Pair>
+          <ChoiceField label="Gravity" options={{ SG: 'SG', P: '°P' }} {...bound('gravityUnit')} />
+          <ChoiceField label="Temperature" options={{ C: '°C', F: '°F' }} {...bound('tempUnit')} />
           <ChoiceField
             label="Volume"
             options={{ L: 'Litres', usGal: 'US gallons', impGal: 'Imperial gallons' }}
@@ -87,8 +77,8 @@ export function SettingsScreen(): ReactElement {
         <ProSettings />
         <BackupSettings />
         <Section title="About">
-          <Fact label="App version" value={Constants.expoConfig?.version ?? UNKNOWN} />
-          <Fact label="Data version" value={String(SCHEMA_VERSION)} />
+          <Fact label="App version" value={Constants.expoConfig?.version} />
+          <Fact label="Data version" value={SCHEMA_VERSION} />
           <Text variant="small" color="muted">
             Your log stays on this phone. There is no account, and nothing is collected.
           </Text>

@@ -96,6 +96,11 @@ jest.mock('@react-native-community/datetimepicker', () => {
   };
 });
 
+jest.mock('react-native-webview', () => {
+  const { View } = require('react-native');
+  return { WebView: (props) => <View testID="web-view" {...props} /> };
+});
+
 // The real one waits for a layout that never comes here. The app mounts a sheet only while it is open.
 jest.mock('@gorhom/bottom-sheet', () => {
   const { View } = require('react-native');
