@@ -66,7 +66,8 @@ const phone = (platform) => ({
 module.exports = {
   // With a cold cache, the first test that launches the app also compiles it, chart engine and all.
   testTimeout: 180_000,
-  maxWorkers: '100%',
+  // The bundlers run beside it.
+  maxWorkers: '50%',
   projects: [
     {
       ...shared,

@@ -1,5 +1,3 @@
-const { availableParallelism } = require('node:os');
-
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
@@ -14,8 +12,5 @@ config.transformer.getTransformOptions = async () => ({
 
 // Compressing takes a quarter of a cold web build, for a few percent. A phone's bundle skips it anyway.
 config.transformer.minifierConfig.compress = false;
-
-// Left alone, Metro uses only one of two cores.
-config.maxWorkers = availableParallelism();
 
 module.exports = config;
