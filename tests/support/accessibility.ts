@@ -27,14 +27,17 @@ function layoutFaults(selector) {
 
 /** In both themes: no axe violation, every target 48 points, and nothing off the side. */
 export async function expectAccessible(page) {
-  await page.evaluate(axe.source);
-  for (const colorScheme of ['dark', 'light']) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  // A theme changes only colours.
+  const rules = { dark: { runOnly: ['color-contrast', 'link-in-text-block'] }, light: {} };
+  for (const [colorScheme, chosen] of Object.entries(rules)) {
     await page.emulateMedia({ colorScheme });
     // Polled, since a sheet or a toast may still be fading in.
     await expect
       .poll(async () => {
-        const { violations } = await page.evaluate(() =>
-          window.axe.run({ resultTypes: ['violations'] }),
+        const { violations } = await page.evaluate(
+          (options) => window.axe.run({ ...options, resultTypes: ['violations'] }),
+          chosen,
         );
         const broken = violations.flatMap(({ id, nodes }) =>
           nodes.map(({ html }) => `${id}: ${html}`),
