@@ -112,7 +112,10 @@ export function displayFor(settings: Settings, locale: Locale): Display {
       return joined(', ', method && PRIMING_NAMES[method], sugar);
     },
     uncorrected,
-    correction: (reading) => uncorrected(reading) && `corrected from ${uncorrected(reading)}`,
+    correction(reading) {
+      const raw = uncorrected(reading);
+      return raw && `corrected from ${raw}`;
+    },
     when(when, today) {
       if (when === null) return 'Date unknown';
       return hasTime(when) ? `${day(when, today)}, ${time(when)}` : day(when, today);

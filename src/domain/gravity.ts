@@ -46,9 +46,16 @@ export function gravityIn(gravity: Gravity, unit: Unit): string {
     : inUnit(unroundedSg(gravity), unit);
 }
 
+function areReadAlike(one: Gravity, other: Gravity): boolean {
+  const isUncorrected = ![one, other].some((each) => each.hydrometer ?? each.refractometer);
+  const [typed, otherTyped] = [one.sgTyped, other.sgTyped];
+  return isUncorrected && typed?.text === otherTyped?.text && typed?.unit === otherTyped?.unit;
+}
+
 /** Below zero for a fall. Two readings in Plato can differ and still share a stored SG. */
 export function riseBetween(earlier: Gravity, later: Gravity): number {
-  const inPlato = (gravity: Gravity): number => Number(gravityIn(gravity, 'P'));
   if (earlier.sg !== later.sg || !(earlier.sgTyped || later.sgTyped)) return later.sg - earlier.sg;
-  return inPlato(later) - inPlato(earlier);
+  // A floating hydrometer repeats one value thousands of times, and converting is slow.
+  if (areReadAlike(earlier, later)) return 0;
+  return Number(gravityIn(later, 'P')) - Number(gravityIn(earlier, 'P'));
 }
