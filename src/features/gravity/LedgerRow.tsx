@@ -115,13 +115,15 @@ export function LedgerRow({ reading, previous }: Props): ReactElement {
         </View>
       </Row>
       {!!(note || correction) && (
-        <Row wrap style={styles.remarks}>
+        <Row wrap gap="xs">
           <Text variant="small" numberOfLines={4}>
             {note}
           </Text>
-          <Text variant="small" color="muted">
-            {correction}
-          </Text>
+          {correction && (
+            <Text variant="small" color="muted" style={styles.correction}>
+              {correction}
+            </Text>
+          )}
         </Row>
       )}
     </Tappable>
@@ -147,7 +149,7 @@ const useStyles = themed((colors) => ({
   },
   when: { flex: 1 },
   day: { rowGap: 0 },
-  remarks: { justifyContent: 'space-between', rowGap: 0 },
+  correction: { marginLeft: 'auto' },
   change: { minWidth: 58, flexShrink: 0, textAlign: 'right' },
   chevron: { marginLeft: -space.xs, marginRight: -space.xs },
 }));
