@@ -57,6 +57,21 @@ test.each([
   },
 );
 
+test('the Undo of an import ends with a restore, which has an Undo of its own', async () => {
+  const undos = () => screen.queryAllByText('Undo', { includeHiddenElements: true });
+  fake.savedValues.set('entitlement', '{"pro":true,"source":"purchase"}');
+  await launch('/import');
+  phone.fileToPick = { name: 'brews.csv', content: 'Name,OG\nCider,1.050' };
+  for (const control of ['Choose file', 'Import', 'Menu', 'Restore']) await tap(control);
+  phone.fileToPick = { name: 'backup.json', content: BACKUP };
+  for (const control of ['Choose file', 'Merge']) await tap(control);
+  expect(undos()).toHaveLength(1);
+  await tap('Confirm');
+  await findText('Backup restored');
+  await wait(1_000);
+  expect(undos()).toHaveLength(1);
+});
+
 test('a log that will not open is exported from the recovery screen', async () => {
   const path = join(phone.databaseFolder, 'log.db');
   writeFileSync(path, readFileSync('tests/fixtures/version-1.db'));

@@ -7,11 +7,11 @@ import { partOf } from '@/domain/progress';
 import { counted } from '@/domain/words';
 import { tallyOf } from '@/formats/importers/plan';
 import { buzzSaved } from '@/platform/haptics';
-import { showToast, showUndo } from '@/ui/toast';
+import { showToast } from '@/ui/toast';
 import { useLongAction } from '@/ui/use-long-action';
 
 import { useLog } from '../log/LogProvider';
-import { WHOLE_LOG_UNDO } from '../log/queries';
+import { showWholeLogUndo } from '../log/whole-log-undo';
 
 import { setArchivedArrivals } from './arrivals';
 import type { Preview } from './use-preview';
@@ -31,7 +31,7 @@ export function useImport({ finalPlan }: Preview): ReturnType<typeof useLongActi
     const { readings, archived } = tallyOf(plan);
     buzzSaved();
     setArchivedArrivals(archived);
-    showUndo(
+    showWholeLogUndo(
       `Imported ${counted(changed.length, 'batch')}, ${counted(readings, 'reading')}`,
       async () => {
         showToast('Undoing the import…');
@@ -39,7 +39,6 @@ export function useImport({ finalPlan }: Preview): ReturnType<typeof useLongActi
         setArchivedArrivals(0);
         showToast('Import undone');
       },
-      WHOLE_LOG_UNDO,
     );
     setIsDone(true);
   });

@@ -15,10 +15,8 @@ import type { Settings } from '@/domain/settings';
 import { type Day, dayOf, MINUTE_MS } from '@/domain/time';
 import { env } from '@/platform/env';
 import { deviceLocale } from '@/platform/locale';
-import { dismissToast } from '@/ui/toast';
 
 import { useLog } from './LogProvider';
-import { WHOLE_LOG_UNDO } from './queries';
 
 const SETTINGS = ['settings'];
 const DisplayContext = createContext<Display | null>(null);
@@ -71,8 +69,5 @@ export const useToday = (): Day => useContext(TodayContext);
 export function useChangeSettings(): (change: Partial<Settings>) => Promise<void> {
   const log = useLog();
   const client = useQueryClient();
-  return async (change) => {
-    client.setQueryData(SETTINGS, await log.changeSettings(change));
-    dismissToast(WHOLE_LOG_UNDO);
-  };
+  return async (change) => void client.setQueryData(SETTINGS, await log.changeSettings(change));
 }

@@ -12,12 +12,8 @@ import type { Edit } from '@/domain/edits';
 import type { Summary } from '@/domain/summary';
 import { buzzSaved } from '@/platform/haptics';
 import type { ListQuery } from '@/store/types';
-import { dismissToast } from '@/ui/toast';
 
 import { useLog } from './LogProvider';
-
-/** The topic of an Undo that puts the whole log back. The next write ends it, or would be lost. */
-export const WHOLE_LOG_UNDO = 'whole log';
 
 const PAGE_SIZE = 40;
 const LISTS = 'lists';
@@ -101,7 +97,6 @@ export function useWrites(): Writes {
     const committed = (id: string, batch: Batch | null): void => {
       client.setQueryData(batchKey(id), batch);
       void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'batch' });
-      dismissToast(WHOLE_LOG_UNDO);
       buzzSaved();
     };
     return {

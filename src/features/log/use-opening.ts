@@ -7,6 +7,7 @@ import type { Trouble } from '@/store/trouble';
 import type { Log } from '@/store/types';
 
 import { type Housekeeping, startHousekeeping } from './housekeeping';
+import { endingWholeLogUndo } from './whole-log-undo';
 
 interface Opening {
   open?: Housekeeping;
@@ -35,7 +36,7 @@ export function useOpening(setup: Setup): Opening & { retry(): void } {
         return result;
       };
 
-    const opened = closed.then(() => openLog(setup, { onTrouble: fail }));
+    const opened = closed.then(() => openLog(setup, { onTrouble: fail })).then(endingWholeLogUndo);
     opened.then(start, fail);
 
     function start(log: Log): void {

@@ -11,12 +11,11 @@ import { Text } from '@/ui/Text';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { EmptyState, ErrorState, Loading, Progress } from '@/ui/states';
-import { showUndo } from '@/ui/toast';
 import { useLongAction } from '@/ui/use-long-action';
 
 import { useDisplay } from '../log/DisplayProvider';
 import { useLog } from '../log/LogProvider';
-import { WHOLE_LOG_UNDO } from '../log/queries';
+import { showWholeLogUndo } from '../log/whole-log-undo';
 
 import { SnapshotList } from './SnapshotList';
 
@@ -42,11 +41,7 @@ function Snapshots(): ReactElement {
   });
   const goBack = useLongAction(async (progress, { id, batchCount }: Snapshot) => {
     const before = await log.goBack(id, progress);
-    showUndo(
-      `Went back to ${counted(batchCount, 'batch')}`,
-      () => log.goBack(before.id),
-      WHOLE_LOG_UNDO,
-    );
+    showWholeLogUndo(`Went back to ${counted(batchCount, 'batch')}`, () => log.goBack(before.id));
   });
   const askToClear = (): void =>
     open(
