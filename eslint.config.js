@@ -43,7 +43,7 @@ module.exports = defineConfig([
           name,
           message: notOnHermes,
         })),
-        { name: 'parseFloat', message: 'It reads "1,050" as 1. Use the parsers in domain/entry.' },
+        { name: 'parseFloat', message: 'It reads "1,050" as 1. Use the parsers in domain/parse.' },
         ...['fetch', 'XMLHttpRequest', 'WebSocket'].map((name) => ({
           name,
           message: 'The app makes no network request.',

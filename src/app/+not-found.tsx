@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { NotFound } from '@/features/board/NotFound';
+import { NotFound } from '@/ui/NotFound';
 
 export default function NotFoundRoute(): ReactElement {
   return <NotFound title="Page not found" text="This link leads nowhere in Batch Log." />;

@@ -3,6 +3,7 @@ export type Calibration = (typeof CALIBRATIONS)[number];
 
 export type Sugar = 'table' | 'corn';
 
+export const WORT_FACTOR_RANGE = { min: 0.9, max: 1.2 };
 /** Where the hydrometer correction holds. */
 export const SAMPLE_RANGE_C = { min: 0, max: 60 };
 /** Above this, the curve for the CO₂ left in beer turns wrong. */

@@ -1,7 +1,7 @@
 import { type Batch, type Reading, stepOf } from './batch';
 import { riseBetween } from './gravity';
 import { isLongAfterPitch, ledgerOf, ogReadingOf } from './ledger';
-import { steadyDaysOf } from './summary';
+import { steadyDaysOf } from './steady';
 import { hasTime, instantOf, type Moment } from './time';
 
 // Halfway between 0.010 and 0.011, out of the way of binary rounding.

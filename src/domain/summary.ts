@@ -1,8 +1,10 @@
+import { type AgendaItem, agendaOf } from './agenda';
 import type { Batch, Stage } from './batch';
+import { type Cellar, cellarOf } from './cellar';
+import { type BrewDay, brewDayOf } from './countdown';
 import { type Figures, figuresOf } from './figures';
-import { riseBetween } from './gravity';
-import { ledgerOf } from './ledger';
-import { type Day, daysBetween } from './time';
+import { steadyDaysOf } from './steady';
+import type { Day } from './time';
 
 /** All that a list shows of a batch, so that no list has to read the batches themselves. */
 export interface Summary {
@@ -15,21 +17,9 @@ export interface Summary {
   steadyDays: number;
   readyOn: Day | null;
   readingCount: number;
-}
-
-// Two readings either side of one midnight can be minutes apart.
-const LEAST_STEADY_DAYS = 2;
-
-export function steadyDaysOf(batch: Batch): number {
-  const ledger = ledgerOf(batch);
-  const latest = ledger.at(-1);
-  let since = latest?.takenAt;
-  for (let index = ledger.length - 2; latest && index >= 0; index--) {
-    if (riseBetween(ledger[index]!, latest) !== 0) break;
-    since = ledger[index]!.takenAt ?? since;
-  }
-  const days = since && latest?.takenAt ? daysBetween(since, latest.takenAt) : 0;
-  return days >= LEAST_STEADY_DAYS ? days : 0;
+  brewDay: BrewDay | null;
+  cellar: Cellar | null;
+  agenda: AgendaItem[];
 }
 
 export function summaryOf(batch: Batch): Summary {
@@ -42,5 +32,8 @@ export function summaryOf(batch: Batch): Summary {
     steadyDays: steadyDaysOf(batch),
     readyOn: batch.packaging?.readyOn ?? null,
     readingCount: batch.readings.length,
+    brewDay: brewDayOf(batch),
+    cellar: cellarOf(batch),
+    agenda: agendaOf(batch),
   };
 }

@@ -1,5 +1,4 @@
-import type { Container, Method, Priming, Stage, StepKind } from './batch';
-import type { Instrument } from './settings';
+import type { Container, Drink, Instrument, Method, Priming, Stage, StepKind } from './terms';
 
 export const UNKNOWN = '—';
 
@@ -15,6 +14,13 @@ export const METHOD_NAMES: Record<Method, string> = {
   extract: 'Extract',
   partial: 'Partial',
   allgrain: 'All-grain',
+};
+
+export const DRINK_NAMES: Record<Drink, string> = {
+  beer: 'Beer',
+  cider: 'Cider',
+  mead: 'Mead',
+  wine: 'Wine',
 };
 
 export const STEP_NAMES: Record<StepKind, string> = {
@@ -47,5 +53,5 @@ export const INSTRUMENT_NAMES: Record<Instrument, string> = {
 /** "1 batch", "12 batches". */
 export function counted(count: number, noun: string): string {
   if (count === 1) return `1 ${noun}`;
-  return `${count} ${noun}${noun.endsWith('ch') ? 'es' : 's'}`;
+  return `${count} ${noun.replace(/(ch)$/, '$1e').replace(/([^aeiou])y$/, '$1ie')}s`;
 }

@@ -1,16 +1,17 @@
 import type { Batch } from '@/domain/batch';
-import { isNewer, mergeBatch } from '@/domain/merge';
+import { IdRegister } from '@/domain/checks/id-register';
+import { mergeBatch } from '@/domain/merge';
 import { partOf, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
-import { CHILD_LISTS, IdRegister } from '@/formats/backup/faults';
 import { jsonOf } from '@/formats/backup/json';
 import type { Backup } from '@/formats/backup/read';
 import { FILE_LIMIT_BYTES } from '@/formats/limits';
 
+import { isEmpty } from './lists';
 import {
   batchIn,
-  checkedEntryOf,
-  entryOf,
+  checkedRowOf,
+  readyRowOf,
   liveIds,
   mapRows,
   REMOVE_ALL,
@@ -20,9 +21,9 @@ import {
 import type { Setup } from './setup';
 import { type Database, numberFrom } from './sql';
 import { readSettings, writeSettings } from './state';
-import { isEmpty } from './summaries';
 import type { RestoreMode, RestorePreview } from './types';
 
+const CHILD_LISTS = ['steps', 'readings', 'tastings'] as const;
 // A backup's heading and settings, generously. Each batch adds a comma and a line break.
 const HEADING_BYTES = 1024;
 
@@ -55,7 +56,7 @@ export async function importBatches(
   const share = others.length / (others.length + 3 * batches.length || 1);
   await mapRows(db, others, (row) => void batchIn(row, ids), partOf(progress, 0, share));
   await withinLimit(db, () =>
-    writeAll(db, batches, (batch) => checkedEntryOf(batch, ids), partOf(progress, share, 1)),
+    writeAll(db, batches, (batch) => checkedRowOf(batch, ids), partOf(progress, share, 1)),
   );
 }
 
@@ -106,8 +107,8 @@ export async function planRestore(
     const file = owners.size > 0 ? withOwnIds(given, owners) : given;
     const phone = differing.get(file.id);
     if (!phone) return [file];
-    if (isNewer(phone, file)) newerOnPhone++;
-    const batch = mergeBatch(phone, file);
+    const { batch, conflicts } = mergeBatch(phone, file, 'file');
+    if (conflicts.length > 0) newerOnPhone++;
     return isSame(batch, phone) ? [] : [batch];
   });
   const added = backup.batches.filter(({ id }) => !onPhone.has(id)).length;
@@ -128,6 +129,6 @@ export async function restoreBackup(
   }
   if (mode === 'replace') await db.exec(REMOVE_ALL);
   // The reader has checked these, and nothing is in the log that they could clash with.
-  await writeAll(db, backup.batches, entryOf, progress);
+  await writeAll(db, backup.batches, readyRowOf, progress);
   await writeSettings(db, { ...(await readSettings(db, firstSettings)), ...backup.settings });
 }

@@ -1,16 +1,16 @@
 import { type Batch, readingCountOf } from '@/domain/batch';
+import { IdRegister } from '@/domain/checks/id-register';
 import { partOf, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
-import { IdRegister } from '@/formats/backup/faults';
 import { readBackup } from '@/formats/backup/read';
-import { versionAfter } from '@/formats/backup/upgrades';
+import { versionAfter } from '@/formats/backup/versions';
 import { backupText } from '@/formats/backup/write';
 
+import { namesOf } from './lists';
 import { batchIn, liveIds, mapRows, type Row } from './rows';
 import type { Setup } from './setup';
 import type { Database } from './sql';
 import { readSettings } from './state';
-import { namesOf } from './summaries';
 import type { BackupFile } from './types';
 
 export async function readAll(

@@ -4,18 +4,21 @@ import { NO_PROGRESS } from '@/domain/progress';
 import { messageOf, Refusal } from '@/domain/refusal';
 import { instantOf } from '@/domain/time';
 
+import { agendaOn } from './agenda';
 import { importBatches, planRestore, restoreBackup } from './bulk';
+import type { Change, Listener } from './changes';
 import { exportBackup, readAll } from './export';
-import { upgraderFor } from './migrate';
 import {
-  batchIn,
-  checkedEntryOf,
-  mapRows,
-  REMOVE_ALL,
-  type Row,
-  writeAll,
-  writeEntries,
-} from './rows';
+  countByStage,
+  countReady,
+  facetsOf,
+  indexOf,
+  isEmpty,
+  listSummaries,
+  totalsOf,
+} from './lists';
+import { upgraderFor } from './migrate';
+import { batchIn, checkedRowOf, mapRows, REMOVE_ALL, type Row, writeAll, writeRows } from './rows';
 import type { Setup } from './setup';
 import {
   clearSnapshots,
@@ -33,7 +36,7 @@ import {
   readSettings,
   writeSettings,
 } from './state';
-import { countByStage, isEmpty, listSummaries, removeSummaries } from './summaries';
+import { removeSummaries } from './summaries';
 import { isDamage, notSaved, Trouble } from './trouble';
 import type { Log, Snapshot, SnapshotReason } from './types';
 
@@ -66,10 +69,18 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
     return result;
   }
 
-  const write = <T>(work: () => Promise<T>): Promise<T> =>
-    queued(work).catch((error: unknown) => {
+  const listeners = new Set<Listener>();
+
+  /** Queues a write, and announces what it has committed. */
+  async function write<T>(work: () => Promise<T>, changesOf: (result: T) => Change | Change[]) {
+    const result = await queued(work).catch((error: unknown) => {
       throw notSaved(error);
     });
+    for (const change of [changesOf(result)].flat()) {
+      for (const listener of [...listeners]) listener(change);
+    }
+    return result;
+  }
 
   const commitChange = <T>(work: () => Promise<T>): Promise<T> =>
     transaction(db, async () => {
@@ -78,74 +89,105 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
       return result;
     });
 
-  const change = <T>(work: () => Promise<T>): Promise<T> => write(() => commitChange(work));
+  /** `work` gives the batch as it now stands, or null. */
+  const changeBatch = <T extends Batch | null>(id: string, work: () => Promise<T>): Promise<T> =>
+    write(
+      () => commitChange(work),
+      (batch) => ({ of: 'batch', id, batch }),
+    );
+
+  const noteBackups = (work: () => Promise<void>): Promise<void> =>
+    write(work, () => ({ of: 'backups' }));
 
   const wholesale = (
     reason: SnapshotReason,
     work: () => Promise<void>,
     spare?: number,
   ): Promise<Snapshot> =>
-    write(async () => {
-      const snapshot = await takeSnapshot(setup, db, reason, spare);
-      await commitChange(work);
-      return snapshot;
-    });
+    write(
+      async () => {
+        const snapshot = await takeSnapshot(setup, db, reason, spare);
+        await commitChange(work);
+        return snapshot;
+      },
+      () => ({ of: 'log' }),
+    );
 
   return {
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
     list: (query, page) => queued(() => listSummaries(db, query, page)),
     countByStage: () => queued(() => countByStage(db)),
+    countReady: (today) => queued(() => countReady(db, today)),
+    totals: (narrowing) => queued(() => totalsOf(db, narrowing)),
+    facets: () => queued(() => facetsOf(db)),
+    index: () => queued(() => indexOf(db)),
+    agenda: (today) => queued(() => agendaOn(db, today)),
     get: (id) => queued(() => getBatch(db, id)),
 
     add: (batch) =>
-      change(async () => {
+      changeBatch(batch.id, async () => {
         if (await numberFrom(db, 'SELECT 1 FROM batches WHERE id = ?', [batch.id])) {
           throw new Refusal('This batch is already in the log.');
         }
-        await writeEntries(db, [checkedEntryOf(batch)]);
-      }),
+        await writeRows(db, [checkedRowOf(batch)]);
+        return batch;
+      }).then(() => {}),
 
     update: (id, edit) =>
-      change(async () => {
+      changeBatch(id, async () => {
         const stored = await getBatch(db, id);
         if (!stored) throw new Refusal(GONE);
         const batch = { ...edit(stored), id, updatedAt: env.now() };
-        await writeEntries(db, [checkedEntryOf(batch)]);
+        await writeRows(db, [checkedRowOf(batch)]);
         return batch;
       }),
 
     delete: (id) =>
-      change(async () => {
+      changeBatch(id, async () => {
         const values = [instantOf(env.now()), id];
         await db.query('UPDATE batches SET deleted_at = ? WHERE id = ?', values);
         await removeSummaries(db, [id]);
-      }),
+        return null;
+      }).then(() => {}),
 
     undelete: (id) =>
-      change(async () => {
+      changeBatch(id, async () => {
         const [row] = await db.query<Row>('SELECT id, json FROM batches WHERE id = ?', [id]);
         if (!row) throw new Refusal(GONE);
-        await writeEntries(db, [{ ...row, batch: batchIn(row) }]);
-      }),
+        const batch = batchIn(row);
+        await writeRows(db, [{ ...row, batch }]);
+        return batch;
+      }).then(() => {}),
 
     purge: () =>
-      write(async () => {
-        const latest = instantOf(env.now()) - UNDO_MS;
-        await db.query('DELETE FROM batches WHERE deleted_at <= ?', [latest]);
-      }),
+      write(
+        async () => {
+          const latest = instantOf(env.now()) - UNDO_MS;
+          await db.query('DELETE FROM batches WHERE deleted_at <= ?', [latest]);
+        },
+        () => [],
+      ),
 
     settings: () => queued(() => readSettings(db, firstSettings)),
     changeSettings: (changed) =>
-      write(async () => {
-        const settings = { ...(await readSettings(db, firstSettings)), ...changed };
-        await writeSettings(db, settings);
-        return settings;
-      }),
+      write(
+        async () => {
+          const settings = { ...(await readSettings(db, firstSettings)), ...changed };
+          await writeSettings(db, settings);
+          return settings;
+        },
+        (settings) => ({ of: 'settings', settings }),
+      ),
 
     readAll: (ids, progress = NO_PROGRESS) => queued(() => readAll(db, ids, progress)),
     exportBackup: (progress = NO_PROGRESS) => queued(() => exportBackup(setup, db, progress)),
-    markExported: () => write(() => markExported(db, env.now())),
+    markExported: () => noteBackups(() => markExported(db, env.now())),
     exportStatus: () => queued(() => exportStatus(db, env.now())),
-    dismissReminder: () => write(() => dismissReminder(db, env.now())),
+    dismissReminder: () => noteBackups(() => dismissReminder(db, env.now())),
 
     import: (batches, progress = NO_PROGRESS) =>
       wholesale('import', () => importBatches(db, batches, progress)),
@@ -157,9 +199,9 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
     goBack(snapshotId, progress = NO_PROGRESS) {
       const putBack = async (): Promise<void> => {
         const contents = await readSnapshot(setup, snapshotId);
-        const { settings, toEntry } = upgraderFor(setup, contents);
+        const { settings, toRow } = upgraderFor(setup, contents);
         await db.exec(REMOVE_ALL);
-        await writeAll(db, contents.rows, toEntry, progress);
+        await writeAll(db, contents.rows, toRow, progress);
         await writeSettings(db, settings);
       };
       return wholesale('goBack', putBack, snapshotId);
@@ -167,10 +209,10 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
 
     snapshots: () => queued(() => listSnapshots(setup)),
     takeDailySnapshot: () =>
-      write(async () => {
+      noteBackups(async () => {
         if (!(await isEmpty(db))) await takeSnapshotIfDue(setup, db, 'daily');
       }),
-    clearSnapshots: () => write(() => clearSnapshots(setup)),
+    clearSnapshots: () => noteBackups(() => clearSnapshots(setup)),
     close: () => queued(() => db.close()),
   };
 }

@@ -1,17 +1,10 @@
-import type { Batch } from '@/domain/batch';
 import { NO_PROGRESS } from '@/domain/progress';
 import { messageOf, Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
-import { describeFault, faultIn } from '@/formats/backup/faults';
-import {
-  stepsFrom,
-  type Upgrade,
-  upgradeBatch,
-  upgradeSettings,
-  versionAfter,
-} from '@/formats/backup/upgrades';
+import { stepsFrom, type Upgrade, upgradeSettings, versionAfter } from '@/formats/backup/versions';
+import { upgraded } from '@/formats/backup/versions/upgrade';
 
-import { batchIn, type Entry, entryOf, recordIn, type Row, writeAll } from './rows';
+import { type ReadyRow, readyRowOf, recordIn, type Row, writeAll } from './rows';
 import type { Setup } from './setup';
 import { type Contents, takeSnapshotIfDue } from './snapshots';
 import { chunksOf, type Database, marks, numberFrom, transaction } from './sql';
@@ -20,29 +13,24 @@ import { removeSummaries, RESET_SUMMARIES } from './summaries';
 import { isDamage, Trouble } from './trouble';
 
 /** A row that was damaged before is carried along. A sound one must come out sound, or it throws. */
-function upgradeRow(row: Row, steps: Upgrade[]): Entry {
-  const [first] = steps;
-  if (!first) return { ...row, batch: batchIn(row) };
+function upgradeRow(row: Row, steps: Upgrade[]): ReadyRow {
   const old = recordIn(row.json);
-  if (old?.id !== row.id || !first.accepts(old)) return { ...row, batch: null };
-  const batch = upgradeBatch(old, steps);
-  const fault = faultIn(batch);
-  if (fault) throw new Error(`The upgrade would have spoilt ${describeFault(fault, '', batch)}`);
-  return entryOf(batch as Batch);
+  const { batch = null } = old?.id === row.id ? upgraded(old, steps) : {};
+  return batch && batch !== old ? readyRowOf(batch) : { ...row, batch };
 }
 
 /** How to bring a log, or a snapshot of one, up to the current schema. */
 export function upgraderFor(
   { upgrades, firstSettings }: Setup,
   old: Pick<Contents, 'version' | 'settings'>,
-): { settings: Settings; toEntry: (row: Row) => Entry } {
+): { settings: Settings; toRow: (row: Row) => ReadyRow } {
   if (old.version > versionAfter(upgrades)) {
     throw new Refusal('That snapshot is from a newer Batch Log, so update the app first.');
   }
   const steps = stepsFrom(old.version, upgrades);
   return {
     settings: settingsOr(firstSettings, upgradeSettings(recordIn(old.settings) ?? {}, steps)),
-    toEntry: (row) => upgradeRow(row, steps),
+    toRow: (row) => upgradeRow(row, steps),
   };
 }
 
@@ -57,7 +45,7 @@ async function upgradeLog(setup: Setup, db: Database, version: number): Promise<
       `SELECT id, json FROM batches WHERE id IN (${marks(ids.length)})`,
       ids,
     );
-    await writeAll(db, rows, upgrader.toEntry, NO_PROGRESS);
+    await writeAll(db, rows, upgrader.toRow, NO_PROGRESS);
   }
   if ((await numberFrom(db, 'SELECT count(*) FROM summaries')) !== all.length) {
     throw new Error('The upgrade would have lost a batch.');
@@ -70,10 +58,13 @@ async function upgradeLog(setup: Setup, db: Database, version: number): Promise<
   await db.exec(`PRAGMA user_version = ${versionAfter(setup.upgrades)}`);
 }
 
-/** After a snapshot, upgrades and checks every batch in one transaction with the version number. */
+/**
+ * Upgrades and checks every batch and rebuilds the summaries, in one transaction with the version
+ * numbers. A new data version gets a snapshot first.
+ */
 export async function migrate(setup: Setup, db: Database, version: number): Promise<void> {
   try {
-    await takeSnapshotIfDue(setup, db, 'migration');
+    if (version < versionAfter(setup.upgrades)) await takeSnapshotIfDue(setup, db, 'migration');
     await transaction(db, () => upgradeLog(setup, db, version));
   } catch (error) {
     throw new Trouble(isDamage(error) ? 'damaged' : 'migration', messageOf(error));

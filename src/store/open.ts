@@ -1,5 +1,5 @@
 import type { Settings } from '@/domain/settings';
-import { versionAfter } from '@/formats/backup/upgrades';
+import { versionAfter } from '@/formats/backup/versions';
 
 import { logOn, type Watcher } from './log';
 import { migrate } from './migrate';
@@ -8,7 +8,7 @@ import { LOG_FILE, type Setup } from './setup';
 import { hasHadLog, noteLogExists } from './snapshots';
 import { connect, type Database, numberFrom, transaction } from './sql';
 import { createState, readState } from './state';
-import { RESET_SUMMARIES } from './summaries';
+import { RESET_SUMMARIES, SUMMARY_VERSION, summaryVersionOf } from './summaries';
 import { Trouble, troubleFrom } from './trouble';
 import type { Log } from './types';
 
@@ -25,7 +25,7 @@ async function makeCurrent(setup: Setup, db: Database): Promise<void> {
   if (version > current) {
     throw new Trouble('newer', `The log has data version ${version}, and this app has ${current}.`);
   }
-  if (version === current) {
+  if (version === current && (await summaryVersionOf(db)) === SUMMARY_VERSION) {
     await readState(db);
   } else if (version > 0) {
     await migrate(setup, db, version);

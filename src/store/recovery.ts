@@ -1,14 +1,14 @@
+import { IdRegister } from '@/domain/checks/id-register';
 import { NO_PROGRESS } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
-import { IdRegister } from '@/formats/backup/faults';
 import type { Backup } from '@/formats/backup/read';
-import { stepsFrom, versionAfter } from '@/formats/backup/upgrades';
+import { stepsFrom, versionAfter } from '@/formats/backup/versions';
 import { backupText } from '@/formats/backup/write';
 
 import { upgraderFor } from './migrate';
 import { createLog } from './open';
-import { batchIn, type Entry, entryOf, recordIn, type Row, writeAll } from './rows';
+import { batchIn, type ReadyRow, readyRowOf, recordIn, type Row, writeAll } from './rows';
 import { LOG_FILE, setAside, type Setup } from './setup';
 import { readSnapshot, takeSnapshot } from './snapshots';
 import { type Database, numberFrom, transaction, using } from './sql';
@@ -88,10 +88,10 @@ export async function rescue(
   });
 }
 
-/** Sets the old file aside and makes a new log. The entries are ready first, in case they fail. */
+/** Sets the old file aside and makes a new log. The rows are ready first, in case they fail. */
 async function beginAgain(
   setup: Setup,
-  entries: Entry[],
+  rows: ReadyRow[],
   settings: Settings,
   spare?: number,
 ): Promise<void> {
@@ -104,7 +104,7 @@ async function beginAgain(
     await using(setup.disk, LOG_FILE, (db) =>
       transaction(db, async () => {
         await createLog(setup, db, settings);
-        await writeAll(db, entries, (entry) => entry, NO_PROGRESS);
+        await writeAll(db, rows, (row) => row, NO_PROGRESS);
         await noteChange(db, setup.env.now());
       }),
     );
@@ -115,13 +115,13 @@ async function beginAgain(
 
 export async function recoverFromSnapshot(setup: Setup, snapshotId: number): Promise<void> {
   const contents = await readSnapshot(setup, snapshotId);
-  const { settings, toEntry } = upgraderFor(setup, contents);
-  await beginAgain(setup, contents.rows.map(toEntry), settings, snapshotId);
+  const { settings, toRow } = upgraderFor(setup, contents);
+  await beginAgain(setup, contents.rows.map(toRow), settings, snapshotId);
 }
 
 export function recoverFromBackup(
   setup: Setup,
   { batches, settings }: Pick<Backup, 'batches' | 'settings'>,
 ): Promise<void> {
-  return beginAgain(setup, batches.map(entryOf), { ...setup.firstSettings, ...settings });
+  return beginAgain(setup, batches.map(readyRowOf), { ...setup.firstSettings, ...settings });
 }

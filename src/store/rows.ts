@@ -1,9 +1,11 @@
 import type { Batch } from '@/domain/batch';
+import { faultIn } from '@/domain/checks';
+import { describeFault } from '@/domain/checks/fault';
+import type { IdRegister } from '@/domain/checks/id-register';
 import { NO_PROGRESS, type Progress } from '@/domain/progress';
+import { type Fields, isObject } from '@/domain/records/kind';
 import { Refusal } from '@/domain/refusal';
-import { describeFault, faultIn, type IdRegister } from '@/formats/backup/faults';
 import { jsonOf } from '@/formats/backup/json';
-import { isRecord, type Stored } from '@/formats/backup/upgrades';
 
 import { chunksOf, type Database, marks, valuesOf } from './sql';
 import { RESET_SUMMARIES, standIn, writeSummaries } from './summaries';
@@ -22,14 +24,14 @@ export interface Row {
 }
 
 /** A row that is ready to be written. A damaged one has no batch, and is carried as it is. */
-export interface Entry extends Row {
+export interface ReadyRow extends Row {
   batch: Batch | null;
 }
 
-export function recordIn(json: string): Stored | null {
+export function recordIn(json: string): Fields | null {
   try {
     const value: unknown = JSON.parse(json);
-    return isRecord(value) ? value : null;
+    return isObject(value) ? value : null;
   } catch {
     return null;
   }
@@ -41,20 +43,20 @@ export function batchIn({ id, json }: Row, ids?: IdRegister): Batch | null {
   return record?.id === id && !faultIn(record, ids) ? (record as Batch) : null;
 }
 
-export function entryOf(batch: Batch): Entry {
+export function readyRowOf(batch: Batch): ReadyRow {
   return { id: batch.id, json: jsonOf(batch), batch };
 }
 
 /** Refuses what Restore would refuse, so that every stored batch can be exported. */
-export function checkedEntryOf(batch: Batch, ids?: IdRegister): Entry {
+export function checkedRowOf(batch: Batch, ids?: IdRegister): ReadyRow {
   const fault = faultIn(batch, ids);
   if (fault) throw new Refusal(`Nothing was changed. ${describeFault(fault, '', batch)}`);
-  return entryOf(batch);
+  return readyRowOf(batch);
 }
 
-/** Adds the entries, or puts them in the place of those with their ids. */
-export async function writeEntries(db: Database, entries: Entry[]): Promise<void> {
-  const rows = entries.map(({ id, json }) => [id, json]);
+/** Adds the rows, or puts them in the place of those with their ids. */
+export async function writeRows(db: Database, ready: ReadyRow[]): Promise<void> {
+  const rows = ready.map(({ id, json }) => [id, json]);
   await db.query(
     `INSERT INTO batches (id, json) VALUES ${valuesOf(rows)}
      ON CONFLICT (id) DO UPDATE SET json = excluded.json, deleted_at = NULL`,
@@ -62,20 +64,20 @@ export async function writeEntries(db: Database, entries: Entry[]): Promise<void
   );
   await writeSummaries(
     db,
-    entries.map(({ id, batch }) => batch ?? standIn(id)),
+    ready.map(({ id, batch }) => batch ?? standIn(id)),
   );
 }
 
-/** Writes any number, turning each into an entry only when its turn comes. */
+/** Writes any number, turning each into a row only when its turn comes. */
 export async function writeAll<T>(
   db: Database,
   items: T[],
-  toEntry: (item: T) => Entry,
+  toRow: (item: T) => ReadyRow,
   progress: Progress,
 ): Promise<void> {
   const chunks = chunksOf(items);
   for (const [index, chunk] of chunks.entries()) {
-    await writeEntries(db, chunk.map(toEntry));
+    await writeRows(db, chunk.map(toRow));
     await progress((index + 1) / chunks.length);
   }
 }

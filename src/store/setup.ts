@@ -1,6 +1,6 @@
 import type { Env } from '@/domain/batch';
 import type { Settings } from '@/domain/settings';
-import type { Upgrade } from '@/formats/backup/upgrades';
+import type { Upgrade } from '@/formats/backup/versions';
 
 import type { Disk } from './sql';
 

@@ -1,5 +1,5 @@
-import { settingsSchema } from '@/domain/schema';
-import type { Settings } from '@/domain/settings';
+import { Refusal } from '@/domain/refusal';
+import { type Settings, sortSettings } from '@/domain/settings';
 import { DAY_MS, instantOf, type Moment } from '@/domain/time';
 
 import { recordIn } from './rows';
@@ -36,8 +36,7 @@ export async function readState(db: Database): Promise<State> {
 
 /** Damaged settings give way to the fallback: they must never keep the brewer from the log. */
 export function settingsOr(fallback: Settings, stored: object | null): Settings {
-  const settings = { ...fallback, ...stored };
-  return settingsSchema.allows(settings) ? settings : fallback;
+  return { ...fallback, ...sortSettings(stored ?? {}).good };
 }
 
 export async function readSettings(db: Database, fallback: Settings): Promise<Settings> {
@@ -45,7 +44,9 @@ export async function readSettings(db: Database, fallback: Settings): Promise<Se
 }
 
 export async function writeSettings(db: Database, settings: Settings): Promise<void> {
-  const json = JSON.stringify(settingsSchema.assert(settings));
+  const [bad] = sortSettings(settings).bad;
+  if (bad) throw new Refusal(`Nothing was changed. ${bad.key}: must be ${bad.expected}`);
+  const json = JSON.stringify(settings);
   await db.query('UPDATE state SET settings = ?, revision = revision + 1', [json]);
 }
 

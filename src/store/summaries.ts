@@ -1,32 +1,45 @@
-import { type Batch, type Stage, STAGES } from '@/domain/batch';
+import { type Batch, STAGES } from '@/domain/batch';
 import { unroundedSg } from '@/domain/gravity';
+import { searchTextOf } from '@/domain/records/search';
 import { type Summary, summaryOf } from '@/domain/summary';
 import { folded, nameSortKey } from '@/domain/text';
 import { dayNumber, instantOf } from '@/domain/time';
 
 import { type Database, marks, numberFrom, type SqlValue, valuesOf } from './sql';
-import type { FigureColumn, ListQuery } from './types';
 
-const IS_ACTIVE = `stage < ${STAGES.indexOf('archived')}`;
-const NEWEST = 'day DESC, created DESC, id';
-const BY_NAME = 'name_key, id';
+/**
+ * Raise it with any change to these tables or to what a summary holds. The next launch then rebuilds
+ * them from the batches. It is no part of the data version, so backups do not feel it.
+ */
+export const SUMMARY_VERSION = 2;
 
-// Everything here follows from the batches, so it is dropped and filled again at each migration.
+export const IS_ACTIVE = `stage < ${STAGES.indexOf('archived')}`;
+export const NEWEST = 'day DESC, created DESC, id';
+export const BY_NAME = 'name_key, id';
+const FIGURES =
+  'og, fg, abv, attenuation, tank_from, tank_until, year, style_key, yeast_key, litres';
+
 // The board's orders are indexed, so that a page costs the same however many are archived.
 export const RESET_SUMMARIES = `
   DROP TABLE IF EXISTS summaries;
   DROP TABLE IF EXISTS stage_counts;
+  DROP TABLE IF EXISTS summary_version;
+  CREATE TABLE summary_version AS SELECT ${SUMMARY_VERSION} AS version;
   CREATE TABLE summaries (
     id TEXT PRIMARY KEY, stage INTEGER NOT NULL, name_key TEXT, day INTEGER, created INTEGER,
     og REAL, fg REAL, abv REAL, attenuation REAL, tank_from INTEGER, tank_until INTEGER,
-    name TEXT, json TEXT, search TEXT
+    year INTEGER, style_key TEXT, yeast_key TEXT, litres REAL, ready_from INTEGER,
+    due_from INTEGER, due_until INTEGER, name TEXT, style TEXT, yeast TEXT, sources TEXT,
+    json TEXT, search TEXT
   );
   CREATE INDEX active_by_newest ON summaries (${NEWEST}) WHERE ${IS_ACTIVE};
   CREATE INDEX active_by_name ON summaries (${BY_NAME}) WHERE ${IS_ACTIVE};
   CREATE INDEX stage_by_newest ON summaries (stage, ${NEWEST});
   CREATE INDEX stage_by_name ON summaries (stage, ${BY_NAME});
   CREATE INDEX all_by_newest ON summaries (${NEWEST});
-  CREATE INDEX figures ON summaries (${BY_NAME}, og, fg, abv, attenuation, tank_from, tank_until);
+  CREATE INDEX figures ON summaries (${BY_NAME}, ${FIGURES});
+  CREATE INDEX ready_by_newest ON summaries (${NEWEST}, ready_from) WHERE ready_from NOT NULL;
+  CREATE INDEX agenda ON summaries (due_until, due_from) WHERE due_until NOT NULL;
   CREATE TABLE stage_counts (stage INTEGER PRIMARY KEY, count INTEGER NOT NULL);
   INSERT INTO stage_counts VALUES ${STAGES.map((_, stage) => `(${stage}, 0)`).join()};
   CREATE TRIGGER count_in AFTER INSERT ON summaries BEGIN
@@ -36,9 +49,21 @@ export const RESET_SUMMARIES = `
     UPDATE stage_counts SET count = count - 1 WHERE stage = old.stage;
   END`;
 
+/** 0 for a log that has none, as release 1's has not. */
+export async function summaryVersionOf(db: Database): Promise<number> {
+  const hasOne = await numberFrom(db, "SELECT 1 FROM sqlite_schema WHERE name = 'summary_version'");
+  return hasOne && numberFrom(db, 'SELECT version FROM summary_version');
+}
+
+/** How styles and yeasts are told apart: "NEIPA" and "neipa " are one. */
+export const facetKey = (text?: string | null): string | null => folded(text ?? '').trim() || null;
+
 function rowOf(batch: Batch): SqlValue[] {
   const summary = summaryOf(batch);
   const { og, fg, abv, attenuation, tank, brewDate } = summary.figures;
+  const isInCellar = batch.stage === 'packaged' && !summary.cellar?.isFinished;
+  const readyOn = summary.readyOn ?? batch.packaging?.packagedAt;
+  const due = summary.agenda.map(({ on }) => dayNumber(on)).sort((a, b) => a - b);
   return [
     batch.id,
     STAGES.indexOf(batch.stage),
@@ -51,9 +76,19 @@ function rowOf(batch: Batch): SqlValue[] {
     attenuation === null ? null : Number(attenuation),
     tank && dayNumber(tank.from),
     tank?.until ? dayNumber(tank.until) : null,
+    brewDate ? Number(brewDate.slice(0, 4)) : null,
+    facetKey(batch.style),
+    facetKey(batch.yeast),
+    batch.volumeL ?? null,
+    isInCellar ? (readyOn ? dayNumber(readyOn) : 0) : null,
+    due[0] ?? null,
+    due.at(-1) ?? null,
     batch.name,
+    batch.style ?? null,
+    batch.yeast ?? null,
+    batch.origins?.length ? JSON.stringify(batch.origins.map(({ source }) => source)) : null,
     JSON.stringify(summary),
-    folded([batch.name, batch.style, batch.notes].join(' ')),
+    searchTextOf(batch),
   ];
 }
 
@@ -77,46 +112,7 @@ export function standIn(id: string): Batch {
   return { ...blank, id, name: 'Damaged batch', stage: 'planned' };
 }
 
-function figureOf(column: FigureColumn, today: number): string {
-  if (column !== 'days') return column === 'name' ? 'name_key' : column;
-  const days = `coalesce(tank_until, ${today}) - tank_from`;
-  return `CASE WHEN ${days} >= 0 THEN ${days} END`;
-}
-
-function orderOf(sort: ListQuery['sort']): string {
-  if (typeof sort === 'string')
-    return { newest: NEWEST, name: BY_NAME, stage: `stage, ${NEWEST}` }[sort];
-  const figure = figureOf(sort.column, dayNumber(sort.today));
-  return `${figure} ${sort.descending ? 'DESC' : 'ASC'} NULLS LAST, ${BY_NAME}`;
-}
-
-function sourceOf({ stage, sort }: ListQuery): string {
-  if (stage === 'all') return 'summaries WHERE 1';
-  if (stage !== 'active') return `summaries WHERE stage = ${STAGES.indexOf(stage)}`;
-  // Left alone, SQLite takes the index on stage and then sorts every active batch.
-  const index = sort === 'newest' || sort === 'name' ? `INDEXED BY active_by_${sort}` : '';
-  return `summaries ${index} WHERE ${IS_ACTIVE}`;
-}
-
-// More words than this would pass SQLite's limit on the depth of an expression.
-const MOST_SEARCH_WORDS = 100;
-
-export async function listSummaries(
-  db: Database,
-  query: ListQuery,
-  page: { offset: number; limit: number },
-): Promise<Summary[]> {
-  const words = (folded(query.search ?? '').match(/\S+/g) ?? []).slice(0, MOST_SEARCH_WORDS);
-  const order = `ORDER BY ${orderOf(query.sort)}`;
-  const matching = `${sourceOf(query)} ${'AND instr(search, ?) '.repeat(words.length)}`;
-  const onPage = `FROM ${matching} ${order} LIMIT ? OFFSET ?`;
-  const rows = await db.query<{ id: string; json: string }>(
-    typeof query.sort === 'string'
-      ? `SELECT id, json ${onPage}`
-      : // Figures are ranked in their one narrow index, and only the page's own rows are read.
-        `SELECT id, json FROM summaries WHERE rowid IN (SELECT rowid ${onPage}) ${order}`,
-    [...words, page.limit, page.offset],
-  );
+export function summariesIn(rows: { id: string; json: string }[]): Summary[] {
   return rows.map(({ id, json }) => {
     try {
       return JSON.parse(json) as Summary;
@@ -124,22 +120,4 @@ export async function listSummaries(
       return summaryOf(standIn(id));
     }
   });
-}
-
-export async function countByStage(db: Database): Promise<Record<Stage, number>> {
-  const rows = await db.query<{ stage: number; count: number }>('SELECT * FROM stage_counts');
-  return Object.fromEntries(rows.map(({ stage, count }) => [STAGES[stage], count]));
-}
-
-export async function isEmpty(db: Database): Promise<boolean> {
-  return (await numberFrom(db, 'SELECT sum(count) FROM stage_counts')) === 0;
-}
-
-export async function namesOf(db: Database, ids: string[]): Promise<string[]> {
-  if (ids.length === 0) return [];
-  const rows = await db.query<{ name: string }>(
-    'SELECT name FROM summaries WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(ids)],
-  );
-  return rows.map(({ name }) => name);
 }

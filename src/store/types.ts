@@ -6,14 +6,44 @@ import type { Summary } from '@/domain/summary';
 import type { Day, Moment } from '@/domain/time';
 import type { Backup } from '@/formats/backup/read';
 
+import type { Listener } from './changes';
+
 export type BoardSort = 'newest' | 'name' | 'stage';
 export type FigureColumn = 'name' | 'og' | 'fg' | 'abv' | 'attenuation' | 'days';
 
-export interface ListQuery {
-  /** `active` is every stage but archived. */
-  stage: Stage | 'active' | 'all';
-  /** Every word must be in the name, style or notes, whatever its case or accents. */
+/** Each field that is given must match. */
+export interface Narrowing {
+  /** Every word must be somewhere in the batch's text, whatever its case or accents. */
   search?: string;
+  /** Of the brew date. */
+  year?: number;
+  style?: string;
+  yeast?: string;
+}
+
+/** What a list can be narrowed by. */
+export type Facets = { [Key in 'year' | 'style' | 'yeast']: NonNullable<Narrowing[Key]>[] };
+
+/** Of the batches that have a brew date. A mean leaves out those without the figure. */
+export interface Totals {
+  batches: number;
+  volumeL: number | null;
+  abv: number | null;
+  attenuation: number | null;
+}
+
+/** A batch, as far as telling it from the others goes. */
+export interface IndexLine {
+  id: string;
+  name: string;
+  brewDate: Day | null;
+  /** The `source` of each of its origins. */
+  sources: string[];
+}
+
+export interface ListQuery extends Narrowing {
+  /** `active` is every stage but archived. `readyBy` is what is in the cellar and ready that day. */
+  stage: Stage | 'active' | 'all' | { readyBy: Day };
   /** A batch without the figure sorts last in either direction. */
   sort: BoardSort | { column: FigureColumn; descending: boolean; today: Day };
 }
@@ -55,8 +85,16 @@ export interface ExportStatus {
 
 /** The brewer's log. Every write has committed, or changed nothing, when its promise settles. */
 export interface Log {
+  /** Hears of each change once it is committed, before its write settles. Gives the way to stop. */
+  onChange(listener: Listener): () => void;
+
   list(query: ListQuery, page: { offset: number; limit: number }): Promise<Summary[]>;
   countByStage(): Promise<Record<Stage, number>>;
+  countReady(today: Day): Promise<number>;
+  totals(narrowing: Narrowing): Promise<Totals>;
+  facets(): Promise<Facets>;
+  index(): Promise<IndexLine[]>;
+  agenda(today: Day): Promise<Summary[]>;
   /** Null for a batch that is deleted or never was. Rejects for a damaged one. */
   get(id: string): Promise<Batch | null>;
   add(batch: Batch): Promise<void>;
@@ -73,7 +111,7 @@ export interface Log {
   /** Every batch in the order of adding, or the chosen ones. Damaged ones are left out and named. */
   readAll(ids?: string[], progress?: Progress): Promise<{ batches: Batch[]; damaged: string[] }>;
   exportBackup(progress?: Progress): Promise<BackupFile>;
-  /** Call it once a backup has been handed to the share sheet. */
+  /** Call it once a backup is known to be saved outside the app. */
   markExported(): Promise<void>;
   exportStatus(): Promise<ExportStatus>;
   dismissReminder(): Promise<void>;

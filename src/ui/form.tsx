@@ -4,11 +4,11 @@ import {
   type FieldValues,
   type Path,
   type PathValue,
-  useForm,
+  useForm as useHookForm,
   useWatch,
 } from 'react-hook-form';
 
-import type { Errors } from '@/domain/entry';
+import type { Errors } from '@/domain/parse';
 
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -21,7 +21,7 @@ interface Saving {
   save: Action<[]>;
 }
 
-export interface Entry<Values, Draft> extends Saving {
+export interface Form<Values, Draft> extends Saving {
   values: Values;
   /** What the values mean, worked out again on every keystroke. */
   draft: Draft;
@@ -39,12 +39,12 @@ export interface Entry<Values, Draft> extends Saving {
 }
 
 /** A form whose rules are one pure function. A failed save keeps the input. */
-export function useEntry<Values extends FieldValues, Draft extends { errors: Errors<Values> }>(
+export function useForm<Values extends FieldValues, Draft extends { errors: Errors<Values> }>(
   initial: Values,
   read: (values: Values) => Draft,
   commit: (draft: Draft) => Promise<unknown>,
-): Entry<Values, Draft> {
-  const { control, setValue, formState } = useForm<Values>({
+): Form<Values, Draft> {
+  const { control, setValue, formState } = useHookForm<Values>({
     defaultValues: initial as DefaultValues<Values>,
     // A field that was left alone follows its first value, such as today's date.
     values: initial,
@@ -56,7 +56,7 @@ export function useEntry<Values extends FieldValues, Draft extends { errors: Err
   const isValid = Object.keys(draft.errors).length === 0;
   const action = useAction(() => commit(draft));
 
-  const set: Entry<Values, Draft>['set'] = (key, value) =>
+  const set: Form<Values, Draft>['set'] = (key, value) =>
     setValue(String(key) as Path<Values>, value as PathValue<Values, Path<Values>>, {
       shouldDirty: true,
       shouldTouch: true,
@@ -79,37 +79,37 @@ export function useEntry<Values extends FieldValues, Draft extends { errors: Err
 }
 
 export function SaveButton({
-  entry,
+  form,
   label = 'Save',
 }: {
-  entry: Saving;
+  form: Saving;
   label?: string;
 }): ReactElement {
-  const { run, isBusy, failure } = entry.save;
+  const { run, isBusy, failure } = form.save;
   return (
     <>
       {failure && <Notice tone="error" text={`Not saved. ${failure}`} />}
-      <Button label={label} disabled={!entry.isValid} busy={isBusy} onPress={run} />
+      <Button label={label} disabled={!form.isValid} busy={isBusy} onPress={run} />
     </>
   );
 }
 
 export function FormSheet({
   title,
-  entry,
+  form,
   saveLabel,
   children,
 }: {
   title: string;
-  entry: Saving;
+  form: Saving;
   saveLabel?: string;
   children: ReactNode;
 }): ReactElement {
   return (
     <Sheet
       title={title}
-      hasUnsavedInput={entry.isDirty}
-      footer={<SaveButton entry={entry} label={saveLabel} />}
+      hasUnsavedInput={form.isDirty}
+      footer={<SaveButton form={form} label={saveLabel} />}
     >
       {children}
     </Sheet>

@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { UPGRADES } from '@/formats/backup/upgrades';
+import { UPGRADES } from '@/formats/backup/versions';
 import { openLog } from '@/store/open';
 
 import { testEnv } from './batches';

@@ -11,7 +11,7 @@ import { Text } from '@/ui/Text';
 import { Column, Row } from '@/ui/layout';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
-import { useDisplay, useToday } from '../log/DisplayProvider';
+import { useDisplay, useToday } from '../display/DisplayProvider';
 
 import { StageBadge } from './StageBadge';
 

@@ -15,10 +15,10 @@ import { useSheets } from '@/ui/sheet/SheetHost';
 import { showError, showToast } from '@/ui/toast';
 
 import { useWrites } from '../log/queries';
+import { EditBatchSheet, NewBatchSheet } from '../plan/PlanSheet';
 import { ProBadge } from '../pro/ProBadge';
 
 import { DeleteSheet } from './DeleteSheet';
-import { EditBatchSheet, NewBatchSheet } from './PlanSheet';
 
 export function BatchMenu({ batch }: { batch: Batch }): ReactElement {
   const { open } = useSheets();

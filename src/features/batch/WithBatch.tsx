@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import type { Batch } from '@/domain/batch';
+import { NotFound } from '@/ui/NotFound';
 import { Page, Screen } from '@/ui/Screen';
 import { ErrorState, Loading } from '@/ui/states';
 
-import { NotFound } from '../board/NotFound';
 import { useBatch } from '../log/queries';
 
 /** Loads a route's batch, and stands in for its screen while there is none. */

@@ -16,8 +16,8 @@ import { Column, Row } from '@/ui/layout';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
 import { StageBadge } from '../batch/StageBadge';
+import { useDisplay, useToday } from '../display/DisplayProvider';
 import { useReadingSheet } from '../gravity/use-reading-sheet';
-import { useDisplay, useToday } from '../log/DisplayProvider';
 
 export function BatchCard({ summary }: { summary: Summary }): ReactElement {
   const styles = useStyles();

@@ -10,7 +10,7 @@ import { Column } from '@/ui/layout';
 import { EmptyState, ErrorState, Loading } from '@/ui/states';
 import { space, themed } from '@/ui/theme';
 
-import { useDisplay } from '../log/DisplayProvider';
+import { useDisplay } from '../display/DisplayProvider';
 import { useSummaries } from '../log/queries';
 
 interface Props {

@@ -13,11 +13,11 @@ import { useSheets } from '@/ui/sheet/SheetHost';
 import { EmptyState, ErrorState, Loading } from '@/ui/states';
 import { space, themed } from '@/ui/theme';
 
-import { NewBatchSheet } from '../batch/PlanSheet';
+import { BackupReminder } from '../backups/BackupReminder';
 import { ArrivalsNotice } from '../import/ArrivalsNotice';
 import { useStageCounts, useSummaries } from '../log/queries';
+import { NewBatchSheet } from '../plan/PlanSheet';
 import { useStoreCatchUp } from '../pro/use-store-catch-up';
-import { BackupReminder } from '../snapshots/BackupReminder';
 
 import { ArchivedMatches } from './ArchivedMatches';
 import { BatchCard } from './BatchCard';

@@ -16,7 +16,7 @@ import { Text } from '@/ui/Text';
 import { Column, Row } from '@/ui/layout';
 import { space, themed, useIsCramped } from '@/ui/theme';
 
-import { useDisplay, useToday } from '../log/DisplayProvider';
+import { useDisplay, useToday } from '../display/DisplayProvider';
 
 const DOT = 22;
 const DOT_TOP = 19;

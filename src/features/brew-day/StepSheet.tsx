@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 
 import { type Batch, type Step, type StepKind, stepOf } from '@/domain/batch';
 import { changeStep } from '@/domain/edits';
-import { parseMoment, parseNote, readChanges, unlessBlank } from '@/domain/entry';
+import { parseMoment, parseNote, readChanges, unlessBlank } from '@/domain/parse';
 import { wallClockOf } from '@/domain/time';
 import { STEP_NAMES } from '@/domain/words';
 import { env } from '@/platform/env';
 import { Button } from '@/ui/Button';
 import { TextField } from '@/ui/fields/TextField';
-import { FormSheet, useEntry } from '@/ui/form';
+import { FormSheet, useForm } from '@/ui/form';
 import { useSheets } from '@/ui/sheet/SheetHost';
 
-import { TimeField } from '../log/date-fields';
+import { TimeField } from '../display/date-fields';
 import { useWrites } from '../log/queries';
 
 export function StepSheet({ batch, kind }: { batch: Batch; kind: StepKind }): ReactElement {
@@ -19,7 +19,7 @@ export function StepSheet({ batch, kind }: { batch: Batch; kind: StepKind }): Re
   const { edit } = useWrites();
   const { stampedAt = null, note } = stepOf(batch, kind) ?? {};
   const initial = { time: stampedAt ? wallClockOf(stampedAt) : '', note: note ?? '' };
-  const entry = useEntry(
+  const form = useForm(
     initial,
     (values) =>
       readChanges<typeof initial, Step>(values, initial, {
@@ -30,19 +30,17 @@ export function StepSheet({ batch, kind }: { batch: Batch; kind: StepKind }): Re
       }),
     ({ changes }) => edit(batch.id, changeStep(kind, changes, env)).then(close),
   );
-  const hasTime = entry.values.time !== '';
+  const hasTime = form.values.time !== '';
 
   return (
-    <FormSheet title={STEP_NAMES[kind]} entry={entry}>
+    <FormSheet title={STEP_NAMES[kind]} form={form}>
       <TimeField
         label="Time"
         original={stampedAt}
-        {...entry.field('time', stampedAt && !hasTime ? 'Save will clear this stamp.' : null)}
+        {...form.field('time', stampedAt && !hasTime ? 'Save will clear this stamp.' : null)}
       />
-      <TextField label="Note" multiline {...entry.field('note')} />
-      {hasTime && (
-        <Button label="Clear stamp" kind="danger" onPress={() => entry.set('time', '')} />
-      )}
+      <TextField label="Note" multiline {...form.field('note')} />
+      {hasTime && <Button label="Clear stamp" kind="danger" onPress={() => form.set('time', '')} />}
     </FormSheet>
   );
 }

@@ -14,7 +14,7 @@ import { Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useAction } from '@/ui/use-action';
 
-import { useDisplay, useToday } from '../log/DisplayProvider';
+import { useDisplay, useToday } from '../display/DisplayProvider';
 
 export function BrewSheetScreen({ batch }: { batch: Batch }): ReactElement {
   const display = useDisplay();

@@ -10,7 +10,7 @@ import { ErrorState, Loading } from '@/ui/states';
 import { useOwnBack } from '@/ui/use-own-back';
 
 import { BatchPicker } from '../board/BatchPicker';
-import { useDisplay } from '../log/DisplayProvider';
+import { useDisplay } from '../display/DisplayProvider';
 import { useBatches } from '../log/queries';
 
 import { Overlay } from './Overlay';

@@ -11,8 +11,8 @@ import { PENS } from '@/ui/chart/pens';
 import { Card } from '@/ui/layout';
 import { space } from '@/ui/theme';
 
+import { useDisplay } from '../display/DisplayProvider';
 import { gravityTitle, spokenGravity } from '../gravity/curve-words';
-import { useDisplay } from '../log/DisplayProvider';
 
 const SNUG = { padding: space.md };
 

@@ -10,9 +10,9 @@ import { PENS } from '@/ui/chart/pens';
 import { Column, Row } from '@/ui/layout';
 import { space, themed, useIsCramped } from '@/ui/theme';
 
+import { useDisplay, useToday } from '../display/DisplayProvider';
 import { WarningLine } from '../figures/WarningLine';
 import { FIGURE_COLUMNS, headOf } from '../figures/columns';
-import { useDisplay, useToday } from '../log/DisplayProvider';
 
 /** A column for each batch. In large text there is no room for that, so each gets a line. */
 export function SideBySide({ batches }: { batches: Batch[] }): ReactElement {
@@ -26,7 +26,7 @@ export function SideBySide({ batches }: { batches: Batch[] }): ReactElement {
     ...FIGURE_COLUMNS.map((column) => ({
       name: headOf(column.name, column, display),
       isFigure: true,
-      values: figures.map((each) => column.textOf(each, display, today)),
+      values: figures.map((each) => column.show(each, display, today)),
     })),
     ...Object.entries({
       Brewed: figures.map(({ brewDate }) => brewDate && display.day(brewDate, today)),

@@ -5,7 +5,7 @@ import { files } from '@/platform/files';
 import { showToast } from '@/ui/toast';
 import { useLongAction } from '@/ui/use-long-action';
 
-import { useToday } from '../log/DisplayProvider';
+import { useToday } from '../display/DisplayProvider';
 import { useLog } from '../log/LogProvider';
 
 import { exportFile, type Format } from './export-file';

@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 import { Row } from '@/ui/layout';
 import { themed } from '@/ui/theme';
 
-import { useDisplay } from '../log/DisplayProvider';
+import { useDisplay } from '../display/DisplayProvider';
 
 import { FIGURE_COLUMNS, headOf } from './columns';
 import { useGrid } from './grid';

@@ -10,7 +10,7 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { space, themed } from '@/ui/theme';
 
-import { useDisplay, useToday } from '../log/DisplayProvider';
+import { useDisplay, useToday } from '../display/DisplayProvider';
 
 import { WarningLine } from './WarningLine';
 import { FIGURE_COLUMNS } from './columns';
@@ -31,7 +31,7 @@ export function FiguresRow({
   const warnings = warningsOf(figures, today);
   const cells = FIGURE_COLUMNS.map((cell) => ({
     ...cell,
-    text: cell.textOf(figures, display, today),
+    text: cell.show(figures, display, today),
   }));
 
   return (

@@ -6,7 +6,7 @@ import { List, type ListRef } from '@/ui/List';
 import { Page, Screen } from '@/ui/Screen';
 import { EmptyState, ErrorState, Loading } from '@/ui/states';
 
-import { useToday } from '../log/DisplayProvider';
+import { useToday } from '../display/DisplayProvider';
 import { useSummaries } from '../log/queries';
 
 import { FiguresHead, type Order } from './FiguresHead';

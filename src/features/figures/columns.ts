@@ -11,7 +11,7 @@ interface Column {
   short: string;
   /** In the brewer's gravity unit, which its head gives. */
   isGravity?: boolean;
-  textOf(figures: Figures, display: Display, today: Day): string;
+  show(figures: Figures, display: Display, today: Day): string;
 }
 
 /** "OG", or "OG °P": a gravity in SG needs no unit to be recognised. */
@@ -30,26 +30,26 @@ export const FIGURE_COLUMNS: Column[] = [
     name: 'OG',
     short: 'OG',
     isGravity: true,
-    textOf: ({ og }, display) => display.gravityNumber(og),
+    show: ({ og }, display) => display.gravityNumber(og),
   },
   {
     column: 'fg',
     name: 'FG',
     short: 'FG',
     isGravity: true,
-    textOf: ({ fg }, display) => display.gravityNumber(fg),
+    show: ({ fg }, display) => display.gravityNumber(fg),
   },
-  { column: 'abv', name: 'ABV', short: 'ABV', textOf: ({ abv }, display) => display.percent(abv) },
+  { column: 'abv', name: 'ABV', short: 'ABV', show: ({ abv }, display) => display.percent(abv) },
   {
     column: 'attenuation',
     name: 'Attenuation',
     short: 'Att.',
-    textOf: ({ attenuation }, display) => display.percent(attenuation),
+    show: ({ attenuation }, display) => display.percent(attenuation),
   },
   {
     column: 'days',
     name: 'Days in tank',
     short: 'Days',
-    textOf: (figures, _display, today) => String(daysInTank(figures, today).days ?? UNKNOWN),
+    show: (figures, _display, today) => String(daysInTank(figures, today).days ?? UNKNOWN),
   },
 ];

@@ -11,7 +11,7 @@ import { Chart, type ChartProps, type Series } from '@/ui/chart/Chart';
 import { PENS } from '@/ui/chart/pens';
 import { Column } from '@/ui/layout';
 
-import { useDisplay } from '../log/DisplayProvider';
+import { useDisplay } from '../display/DisplayProvider';
 
 import { gravityTitle, spokenGravity } from './curve-words';
 

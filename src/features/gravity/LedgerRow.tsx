@@ -13,7 +13,7 @@ import { Text } from '@/ui/Text';
 import { Column, Row } from '@/ui/layout';
 import { space, themed, useIsCramped } from '@/ui/theme';
 
-import { useDisplay, useToday } from '../log/DisplayProvider';
+import { useDisplay, useToday } from '../display/DisplayProvider';
 
 import { useReadingSheet } from './use-reading-sheet';
 

@@ -10,7 +10,7 @@ import { MenuSheet } from '@/ui/sheet/MenuSheet';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { showError } from '@/ui/toast';
 
-import { useDisplay } from '../log/DisplayProvider';
+import { useDisplay } from '../display/DisplayProvider';
 import { useWrites } from '../log/queries';
 
 import { ReadingSheet } from './ReadingSheet';

@@ -10,15 +10,15 @@ import { env } from '@/platform/env';
 import { Notice } from '@/ui/Notice';
 import { NumberField, TextField } from '@/ui/fields/TextField';
 import { Checkbox, ChoiceField } from '@/ui/fields/choices';
-import { FormSheet, useEntry } from '@/ui/form';
+import { FormSheet, useForm } from '@/ui/form';
 import { Pair } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { showToast } from '@/ui/toast';
 
-import { DeleteRecordButton } from '../log/DeleteRecordButton';
-import { useDisplay } from '../log/DisplayProvider';
-import { TimeField } from '../log/date-fields';
+import { useDisplay } from '../display/DisplayProvider';
+import { TimeField } from '../display/date-fields';
 import { useWrites } from '../log/queries';
+import { DeleteRecordButton } from '../undo/DeleteRecordButton';
 
 import { type ReadingDraft, readingValuesOf, readReading } from './reading-form';
 
@@ -48,10 +48,10 @@ export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Pro
     original: reading ?? { id: env.newId(), batchId: batch.id, takenAt: env.now(), role },
     spareId: env.newId(),
   }));
-  const form = { ...start, batch, display, now: env.now };
-  const entry = useEntry(
-    readingValuesOf(form),
-    (values) => readReading(values, form),
+  const context = { ...start, batch, display, now: env.now };
+  const form = useForm(
+    readingValuesOf(context),
+    (values) => readReading(values, context),
     async ({ outcome }) => {
       if (!outcome) return;
       await edit(batch.id, outcome.edit);
@@ -60,7 +60,7 @@ export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Pro
     },
   );
 
-  const { values, draft, field, set } = entry;
+  const { values, draft, field, set } = form;
   const { gravityUnit, tempUnit } = display.settings;
   const isBrix = values.instrument === 'refractometer';
   const isPlato = !isBrix && gravityUnit === 'P';
@@ -78,7 +78,7 @@ export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Pro
       title={
         reading ? 'Edit reading' : isFromBoard ? `Add reading to ${batch.name}` : 'Add reading'
       }
-      entry={entry}
+      form={form}
     >
       <NumberField
         hero
@@ -86,7 +86,7 @@ export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Pro
         label={isBrix ? 'Brix' : isPlato ? 'Plato' : 'SG'}
         unit={isBrix ? '°Bx' : isPlato ? symbolOf('P') : undefined}
         signed={isPlato}
-        onSubmitEditing={entry.save.run}
+        onSubmitEditing={form.save.run}
         {...field('gravity', howItReads(draft, display) ?? example)}
       />
       {draft.outcome?.isLikelySlip && (

@@ -3,6 +3,8 @@ import { correctedForTemperature, SAMPLE_RANGE_C, sgOfBrix } from '@/domain/brew
 import { isLikelySlip } from '@/domain/cautions';
 import type { Display } from '@/domain/display';
 import { type Edit, saveReading } from '@/domain/edits';
+import { unroundedSg } from '@/domain/gravity';
+import { ledgerOf, ogReadingOf } from '@/domain/ledger';
 import {
   type Errors,
   parseGravity,
@@ -11,13 +13,11 @@ import {
   parseNumber,
   parseTemperature,
   readChanges,
-  textOf,
+  fieldText,
   unlessBlank,
-} from '@/domain/entry';
-import { unroundedSg } from '@/domain/gravity';
-import { ledgerOf, ogReadingOf } from '@/domain/ledger';
+} from '@/domain/parse';
 import { Refusal } from '@/domain/refusal';
-import type { Instrument } from '@/domain/settings';
+import type { Instrument } from '@/domain/terms';
 import { hasTime, type Moment, wallClockOf } from '@/domain/time';
 import { isWithin, SG_RANGE, toStored } from '@/domain/units';
 
@@ -62,8 +62,8 @@ export function readingValuesOf({ original, display }: ReadingForm): ReadingValu
     instrument: sg === undefined ? instrument : refractometer ? 'refractometer' : 'hydrometer',
     gravity: refractometer
       ? display.number(refractometer.brix.toFixed(1))
-      : textOf(hydrometer?.rawSg ?? sg, gravityUnit, sgTyped, display),
-    temperature: textOf(original.tempC, tempUnit, original.tempTyped, display),
+      : fieldText(hydrometer?.rawSg ?? sg, gravityUnit, sgTyped, display),
+    temperature: fieldText(original.tempC, tempUnit, original.tempTyped, display),
     isCorrected: !!hydrometer,
     time: takenAt && hasTime(takenAt) ? wallClockOf(takenAt) : '',
     role: original.role,
@@ -130,7 +130,7 @@ function readOg(
   return { edit: changes.edit, errors };
 }
 
-function draftOf(values: ReadingValues, form: ReadingForm): ReadingDraft {
+function readValues(values: ReadingValues, form: ReadingForm): ReadingDraft {
   const { batch, original } = form;
   const { changes, errors } = readFields(values, form);
   const { hydrometer, ...uncorrected } = original;
@@ -171,7 +171,7 @@ function draftOf(values: ReadingValues, form: ReadingForm): ReadingDraft {
 
 export function readReading(values: ReadingValues, form: ReadingForm): ReadingDraft {
   try {
-    return draftOf(values, form);
+    return readValues(values, form);
   } catch (error) {
     // A Brix reading, this or another, would be corrected out of range.
     if (!(error instanceof Refusal)) throw error;

@@ -8,7 +8,7 @@ import { ErrorState, Loading, Progress } from '@/ui/states';
 import { useOwnBack } from '@/ui/use-own-back';
 
 import { BatchPicker } from '../board/BatchPicker';
-import { useDisplay } from '../log/DisplayProvider';
+import { useDisplay } from '../display/DisplayProvider';
 import { useStageCounts } from '../log/queries';
 
 import { Overview } from './Overview';

@@ -16,7 +16,7 @@ import { useSheets } from '@/ui/sheet/SheetHost';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
 import { StageBadge } from '../batch/StageBadge';
-import { useDisplay } from '../log/DisplayProvider';
+import { useDisplay } from '../display/DisplayProvider';
 
 export function BatchRow({
   planned: { batch, outcome, newReadings },

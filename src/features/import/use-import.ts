@@ -11,7 +11,7 @@ import { showToast } from '@/ui/toast';
 import { useLongAction } from '@/ui/use-long-action';
 
 import { useLog } from '../log/LogProvider';
-import { showWholeLogUndo } from '../log/whole-log-undo';
+import { showWholeLogUndo } from '../undo/whole-log-undo';
 
 import { setArchivedArrivals } from './arrivals';
 import type { Preview } from './use-preview';
@@ -32,6 +32,7 @@ export function useImport({ finalPlan }: Preview): ReturnType<typeof useLongActi
     buzzSaved();
     setArchivedArrivals(archived);
     showWholeLogUndo(
+      log,
       `Imported ${counted(changed.length, 'batch')}, ${counted(readings, 'reading')}`,
       async () => {
         showToast('Undoing the import…');

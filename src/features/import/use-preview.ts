@@ -11,7 +11,7 @@ import type { Doubt, Findings, Source } from '@/formats/importers/types';
 import { env } from '@/platform/env';
 import { drawingProgress } from '@/ui/use-long-action';
 
-import { useToday } from '../log/DisplayProvider';
+import { useToday } from '../display/DisplayProvider';
 import { useLog } from '../log/LogProvider';
 
 import { knownBatches } from './known-batches';

@@ -1,28 +1,26 @@
 import { createContext, type ReactNode, use, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import type { Setup } from '@/store/setup';
+import type { Trouble } from '@/store/trouble';
 import type { Log } from '@/store/types';
-
-import { RecoveryScreen } from '../recovery/RecoveryScreen';
 
 import { deviceSetup } from './setup';
 import { useOpening } from './use-opening';
 
 const LogContext = createContext<Log | null>(null);
 
-/** Shows its children once the log is open. After an import or restore it refreshes every query. */
-export function LogProvider({ children }: { children: ReactNode }): ReactNode {
+interface Props {
+  /** Shown in the children's place while the log will not open. */
+  fallback(props: { trouble: Trouble; setup: Setup; onRetry(): void }): ReactNode;
+  children: ReactNode;
+}
+
+/** Shows its children once the log is open. */
+export function LogProvider({ fallback: Fallback, children }: Props): ReactNode {
   const [setup] = useState(deviceSetup);
-  const { open, trouble, retry } = useOpening(setup);
-  if (trouble) return <RecoveryScreen trouble={trouble} setup={setup} onRetry={retry} />;
-  if (!open) return null;
-  return (
-    <LogContext value={open.log}>
-      <View style={styles.fill} onTouchStart={open.noteActivity} onPointerDown={open.noteActivity}>
-        {children}
-      </View>
-    </LogContext>
-  );
+  const { log, trouble, retry } = useOpening(setup);
+  if (trouble) return <Fallback trouble={trouble} setup={setup} onRetry={retry} />;
+  return log && <LogContext value={log}>{children}</LogContext>;
 }
 
 export function useLog(): Log {
@@ -30,5 +28,3 @@ export function useLog(): Log {
   if (!log) throw new Error('useLog needs a LogProvider above it.');
   return log;
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

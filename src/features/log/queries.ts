@@ -7,17 +7,16 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
-import { type Batch, STAGES } from '@/domain/batch';
+import { type Batch, type Stage, STAGES } from '@/domain/batch';
 import type { Edit } from '@/domain/edits';
 import type { Summary } from '@/domain/summary';
 import { buzzSaved } from '@/platform/haptics';
 import type { ListQuery } from '@/store/types';
 
 import { useLog } from './LogProvider';
+import { batchKey, LISTS } from './refresh';
 
 const PAGE_SIZE = 40;
-const LISTS = 'lists';
-const batchKey = (id: string): string[] => ['batch', id];
 
 /** `data` is null for a batch that does not exist. */
 export function useBatch(id: string): UseQueryResult<Batch | null> {
@@ -72,7 +71,7 @@ export function useSummaries(query: ListQuery): Summaries {
 }
 
 /** How many batches each of a list's filters would give. */
-export function useStageCounts(): Record<ListQuery['stage'], number> | undefined {
+export function useStageCounts(): Record<Stage | 'active' | 'all', number> | undefined {
   const log = useLog();
   const queryFn = async () => {
     const counts = await log.countByStage();
@@ -89,24 +88,16 @@ interface Writes {
   undelete(id: string): Promise<void>;
 }
 
-/** Each write commits first, and only then changes what the screens show. */
+/** The brewer's own writes, each of which buzzes once it is committed. */
 export function useWrites(): Writes {
   const log = useLog();
-  const client = useQueryClient();
-  return useMemo(() => {
-    const committed = (id: string, batch: Batch | null): void => {
-      client.setQueryData(batchKey(id), batch);
-      void client.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'batch' });
-      buzzSaved();
-    };
-    return {
-      add: (batch) => log.add(batch).then(() => committed(batch.id, batch)),
-      edit: async (id, edit) => committed(id, await log.update(id, edit)),
-      remove: (id) => log.delete(id).then(() => committed(id, null)),
-      async undelete(id) {
-        await log.undelete(id);
-        committed(id, await log.get(id));
-      },
-    };
-  }, [log, client]);
+  return useMemo(
+    () => ({
+      add: (batch) => log.add(batch).then(buzzSaved),
+      edit: (id, edit) => log.update(id, edit).then(buzzSaved),
+      remove: (id) => log.delete(id).then(buzzSaved),
+      undelete: (id) => log.undelete(id).then(buzzSaved),
+    }),
+    [log],
+  );
 }

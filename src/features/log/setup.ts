@@ -1,7 +1,7 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
-import { UPGRADES } from '@/formats/backup/upgrades';
+import { UPGRADES } from '@/formats/backup/versions';
 import { env } from '@/platform/env';
 import { disk } from '@/platform/sqlite';
 import type { Setup } from '@/store/setup';

@@ -6,11 +6,10 @@ import type { Setup } from '@/store/setup';
 import type { Trouble } from '@/store/trouble';
 import type { Log } from '@/store/types';
 
-import { type Housekeeping, startHousekeeping } from './housekeeping';
-import { endingWholeLogUndo } from './whole-log-undo';
+import { refreshQueries } from './refresh';
 
 interface Opening {
-  open?: Housekeeping;
+  log?: Log;
   trouble?: Trouble;
 }
 
@@ -24,37 +23,19 @@ export function useOpening(setup: Setup): Opening & { retry(): void } {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    let open: Housekeeping | undefined;
     let isOver = false;
-
-    const refreshing =
-      <Args extends unknown[], Result>(write: (...args: Args) => Promise<Result>) =>
-      async (...args: Args): Promise<Result> => {
-        const result = await write(...args);
-        void queryClient.resetQueries({ type: 'inactive' });
-        void queryClient.invalidateQueries();
-        return result;
-      };
-
-    const opened = closed.then(() => openLog(setup, { onTrouble: fail })).then(endingWholeLogUndo);
+    const opened = closed.then(() => openLog(setup, { onTrouble: fail }));
     opened.then(start, fail);
 
     function start(log: Log): void {
       if (isOver) return;
-      open = startHousekeeping({
-        ...log,
-        markExported: refreshing(log.markExported),
-        import: refreshing(log.import),
-        restore: refreshing(log.restore),
-        goBack: refreshing(log.goBack),
-      });
-      setOpening({ open });
+      log.onChange((change) => refreshQueries(queryClient, change));
+      setOpening({ log });
     }
 
     function end(): void {
       if (isOver) return;
       isOver = true;
-      open?.stop();
       closed = opened.then((log) => log.close()).catch(() => {});
     }
 

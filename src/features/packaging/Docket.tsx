@@ -13,7 +13,7 @@ import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { space } from '@/ui/theme';
 
-import { useDisplay, useToday } from '../log/DisplayProvider';
+import { useDisplay, useToday } from '../display/DisplayProvider';
 import { useWrites } from '../log/queries';
 
 interface Props {

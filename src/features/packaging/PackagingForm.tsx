@@ -11,14 +11,14 @@ import { Button } from '@/ui/Button';
 import { Page } from '@/ui/Screen';
 import { NumberField, TextField } from '@/ui/fields/TextField';
 import { ChoiceField } from '@/ui/fields/choices';
-import { SaveButton, useEntry } from '@/ui/form';
+import { SaveButton, useForm } from '@/ui/form';
 import { Column, Row } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { useAskBeforeLeaving } from '@/ui/sheet/use-ask-before-leaving';
 import { space } from '@/ui/theme';
 
-import { useDisplay, useToday } from '../log/DisplayProvider';
-import { DayField } from '../log/date-fields';
+import { useDisplay, useToday } from '../display/DisplayProvider';
+import { DayField } from '../display/date-fields';
 import { useWrites } from '../log/queries';
 
 import { PrimingSheet } from './PrimingSheet';
@@ -44,17 +44,17 @@ export function PackagingForm({ batch, header, onDone, children }: Props): React
     priming: 'none',
     packagedAt: today,
   };
-  const entry = useEntry(
+  const form = useForm(
     packagingValuesOf(original, display),
     (values) => readPackaging(values, original, display),
     ({ packaging }) => edit(batch.id, savePackaging(packaging)).then(onDone),
   );
-  const { values, draft, field, set } = entry;
-  const askFirst = useAskBeforeLeaving(entry.isDirty);
+  const { values, draft, field, set } = form;
+  const askFirst = useAskBeforeLeaving(form.isDirty);
   const sugar = display.priming(draft.packaging);
 
   return (
-    <Page footer={<SaveButton entry={entry} />}>
+    <Page footer={<SaveButton form={form} />}>
       {header}
       <Column gap="lg">
         <ChoiceField label="Container" options={CONTAINER_NAMES} {...field('container')} />

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import type { Batch } from '@/domain/batch';
 import { BOTTLE_SAFE_VOLUMES, type Sugar } from '@/domain/brewing-maths';
 import { trendOf } from '@/domain/cautions';
-import { textOf } from '@/domain/entry';
+import { fieldText } from '@/domain/parse';
 import { symbolOf } from '@/domain/units';
 import { Notice } from '@/ui/Notice';
 import { NumberField } from '@/ui/fields/TextField';
 import { ChoiceField } from '@/ui/fields/choices';
-import { FormSheet, useEntry } from '@/ui/form';
+import { FormSheet, useForm } from '@/ui/form';
 import { useSheets } from '@/ui/sheet/SheetHost';
 
-import { useDisplay } from '../log/DisplayProvider';
+import { useDisplay } from '../display/DisplayProvider';
 
 import { type PrimingValues, readPriming } from './priming-form';
 
@@ -39,21 +39,21 @@ export function PrimingSheet({
     target: display.number(2.4),
     sugar: 'table',
   };
-  const entry = useEntry(
+  const form = useForm(
     initial,
     (values) => readPriming(values, display),
     async ({ grams }) => {
-      onUse(textOf(grams, weightUnit, null, display));
+      onUse(fieldText(grams, weightUnit, null, display));
       close();
     },
   );
-  const { draft, field } = entry;
+  const { draft, field } = form;
   const caution = CAUTIONS[trendOf(batch)];
 
   return (
     <FormSheet
       title="Priming sugar"
-      entry={{ ...entry, isValid: !!draft.grams }}
+      form={{ ...form, isValid: !!draft.grams }}
       saveLabel={draft.grams ? `Use ${display.amount(draft.grams, weightUnit)}` : 'Use this amount'}
     >
       {caution && <Notice tone="warning" text={caution} />}

@@ -1,18 +1,18 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Tasting } from '@/domain/batch';
-import { deleteTasting, saveTasting } from '@/domain/edits';
-import { parseDay, parseNote, readChanges } from '@/domain/entry';
+import { deleteRecord, saveRecord } from '@/domain/edits';
+import { parseDay, parseNote, readChanges } from '@/domain/parse';
 import { env } from '@/platform/env';
 import { TextField } from '@/ui/fields/TextField';
 import { RatingField } from '@/ui/fields/rating';
-import { FormSheet, useEntry } from '@/ui/form';
+import { FormSheet, useForm } from '@/ui/form';
 import { useSheets } from '@/ui/sheet/SheetHost';
 
-import { DeleteRecordButton } from '../log/DeleteRecordButton';
-import { useToday } from '../log/DisplayProvider';
-import { DayField } from '../log/date-fields';
+import { useToday } from '../display/DisplayProvider';
+import { DayField } from '../display/date-fields';
 import { useWrites } from '../log/queries';
+import { DeleteRecordButton } from '../undo/DeleteRecordButton';
 
 export function TastingSheet({
   batchId,
@@ -32,7 +32,7 @@ export function TastingSheet({
     note: original.note ?? '',
     day: original.tastedOn,
   };
-  const entry = useEntry(
+  const form = useForm(
     initial,
     (values) => {
       const draft = readChanges<typeof initial, Tasting>(values, initial, {
@@ -44,25 +44,25 @@ export function TastingSheet({
         draft.errors.note = 'Give a rating, a note or both.';
       return draft;
     },
-    ({ changes }) => edit(batchId, saveTasting({ ...original, ...changes })).then(close),
+    ({ changes }) => edit(batchId, saveRecord('tastings', { ...original, ...changes })).then(close),
   );
 
   return (
-    <FormSheet title="Tasting note" entry={entry}>
-      <RatingField label="Rating" {...entry.field('rating')} />
+    <FormSheet title="Tasting note" form={form}>
+      <RatingField label="Rating" {...form.field('rating')} />
       <TextField
         label="Note"
         placeholder="Aroma, flavour, what to change"
         multiline
-        {...entry.field('note')}
+        {...form.field('note')}
       />
-      <DayField label="Tasted" isPast {...entry.field('day')} />
+      <DayField label="Tasted" isPast {...form.field('day')} />
       {tasting && (
         <DeleteRecordButton
           noun="tasting note"
           record={tasting}
-          remove={deleteTasting(tasting.id)}
-          putBack={saveTasting(tasting)}
+          remove={deleteRecord('tastings', tasting.id)}
+          putBack={saveRecord('tastings', tasting)}
         />
       )}
     </FormSheet>

@@ -10,7 +10,7 @@ import { Stars } from '@/ui/fields/rating';
 import { Row, Section } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
 
-import { useDisplay } from '../log/DisplayProvider';
+import { useDisplay } from '../display/DisplayProvider';
 
 import { TastingSheet } from './TastingSheet';
 

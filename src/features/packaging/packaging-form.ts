@@ -7,9 +7,9 @@ import {
   parseNumber,
   parseWeight,
   readChanges,
-  textOf,
+  fieldText,
   unlessBlank,
-} from '@/domain/entry';
+} from '@/domain/parse';
 
 const COUNT_RANGE = { min: 1, max: 100_000 };
 
@@ -29,7 +29,7 @@ export function packagingValuesOf(packaging: Packaging, display: Display): Packa
     container: packaging.container,
     count: String(packaging.count ?? ''),
     priming: packaging.priming,
-    sugar: textOf(primingGrams, display.settings.weightUnit, primingTyped, display),
+    sugar: fieldText(primingGrams, display.settings.weightUnit, primingTyped, display),
     packagedAt: packaging.packagedAt ?? '',
     readyOn: packaging.readyOn ?? '',
     notes: packaging.notes ?? '',

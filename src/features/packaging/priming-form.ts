@@ -11,7 +11,7 @@ import {
   parseTemperature,
   parseVolume,
   readChanges,
-} from '@/domain/entry';
+} from '@/domain/parse';
 import { TEMP_RANGE_C } from '@/domain/units';
 
 const WARMEST_RANGE_C = { min: TEMP_RANGE_C.min, max: WARMEST_PRIMING_C };

@@ -11,7 +11,7 @@ import { Card, Column, Row, Section } from '@/ui/layout';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 import { useSheets } from '@/ui/sheet/SheetHost';
 
-import { useDisplay } from '../log/DisplayProvider';
+import { useDisplay } from '../display/DisplayProvider';
 
 import type { Chosen } from './use-restore';
 import { batchesAre, outcomeOf } from './words';

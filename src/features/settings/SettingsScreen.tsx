@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 
 import type { Settings } from '@/domain/settings';
 import { INSTRUMENT_NAMES } from '@/domain/words';
-import { SCHEMA_VERSION } from '@/formats/backup/upgrades';
+import { SCHEMA_VERSION } from '@/formats/backup/versions';
 import { Icon } from '@/ui/Icon';
 import { Fact, ListRow } from '@/ui/ListRow';
 import { Page, Screen } from '@/ui/Screen';
@@ -14,9 +14,9 @@ import { Section } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { showError } from '@/ui/toast';
 
-import { useChangeSettings, useDisplay } from '../log/DisplayProvider';
+import { BackupSettings } from '../backups/BackupSettings';
+import { useChangeSettings, useDisplay } from '../display/DisplayProvider';
 import { ProSettings } from '../pro/ProSettings';
-import { BackupSettings } from '../snapshots/BackupSettings';
 
 import { WortFactorSheet } from './WortFactorSheet';
 

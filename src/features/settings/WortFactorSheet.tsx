@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { parseNumber, readChanges } from '@/domain/entry';
-import { type Settings, WORT_FACTOR_RANGE } from '@/domain/settings';
+import { WORT_FACTOR_RANGE } from '@/domain/brewing-maths';
+import { parseNumber, readChanges } from '@/domain/parse';
+import type { Settings } from '@/domain/settings';
 import { NumberField } from '@/ui/fields/TextField';
-import { FormSheet, useEntry } from '@/ui/form';
+import { FormSheet, useForm } from '@/ui/form';
 import { useSheets } from '@/ui/sheet/SheetHost';
 
-import { useChangeSettings, useDisplay } from '../log/DisplayProvider';
+import { useChangeSettings, useDisplay } from '../display/DisplayProvider';
 
 export function WortFactorSheet(): ReactElement {
   const display = useDisplay();
   const change = useChangeSettings();
   const { close } = useSheets();
   const initial = { factor: display.number(display.settings.wortFactor) };
-  const entry = useEntry(
+  const form = useForm(
     initial,
     (values) =>
       readChanges<typeof initial, Settings>(values, initial, {
@@ -24,8 +25,8 @@ export function WortFactorSheet(): ReactElement {
   const hint = `Each new Brix reading is divided by it. Most refractometers need ${display.number(1.04)}.`;
 
   return (
-    <FormSheet title="Refractometer" entry={entry}>
-      <NumberField label="Wort factor" autoFocus {...entry.field('factor', hint)} />
+    <FormSheet title="Refractometer" form={form}>
+      <NumberField label="Wort factor" autoFocus {...form.field('factor', hint)} />
     </FormSheet>
   );
 }

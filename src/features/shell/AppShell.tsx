@@ -9,11 +9,13 @@ import { ColorsContext, colorsFor } from '@/ui/theme';
 import { Toasts } from '@/ui/toast';
 import { useAppFonts } from '@/ui/use-app-fonts';
 
-import { DisplayProvider } from '../log/DisplayProvider';
+import { DisplayProvider } from '../display/DisplayProvider';
 import { LogProvider } from '../log/LogProvider';
 import { ProProvider } from '../pro/ProProvider';
+import { RecoveryScreen } from '../recovery/RecoveryScreen';
 
 import { AppStack } from './AppStack';
+import { Housekeeping } from './Housekeeping';
 import { newQueryClient } from './query-client';
 
 /** Everything that the screens stand on. */
@@ -28,13 +30,15 @@ export function AppShell(): ReactElement {
       <ColorsContext value={colors}>
         <QueryClientProvider client={client}>
           <ProProvider>
-            <LogProvider>
-              <DisplayProvider>
-                <SheetHost>
-                  {hasFonts && <AppStack />}
-                  <Toasts />
-                </SheetHost>
-              </DisplayProvider>
+            <LogProvider fallback={RecoveryScreen}>
+              <Housekeeping>
+                <DisplayProvider>
+                  <SheetHost>
+                    {hasFonts && <AppStack />}
+                    <Toasts />
+                  </SheetHost>
+                </DisplayProvider>
+              </Housekeeping>
             </LogProvider>
           </ProProvider>
         </QueryClientProvider>

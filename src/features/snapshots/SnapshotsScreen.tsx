@@ -13,9 +13,9 @@ import { useSheets } from '@/ui/sheet/SheetHost';
 import { EmptyState, ErrorState, Loading, Progress } from '@/ui/states';
 import { useLongAction } from '@/ui/use-long-action';
 
-import { useDisplay } from '../log/DisplayProvider';
+import { useDisplay } from '../display/DisplayProvider';
 import { useLog } from '../log/LogProvider';
-import { showWholeLogUndo } from '../log/whole-log-undo';
+import { showWholeLogUndo } from '../undo/whole-log-undo';
 
 import { SnapshotList } from './SnapshotList';
 
@@ -41,7 +41,9 @@ function Snapshots(): ReactElement {
   });
   const goBack = useLongAction(async (progress, { id, batchCount }: Snapshot) => {
     const before = await log.goBack(id, progress);
-    showWholeLogUndo(`Went back to ${counted(batchCount, 'batch')}`, () => log.goBack(before.id));
+    showWholeLogUndo(log, `Went back to ${counted(batchCount, 'batch')}`, () =>
+      log.goBack(before.id),
+    );
   });
   const askToClear = (): void =>
     open(

@@ -1,25 +1,18 @@
 import type { Batch } from '@/domain/batch';
+import { describeFault, shown } from '@/domain/checks/fault';
+import { IdRegister } from '@/domain/checks/id-register';
 import { NO_PROGRESS, partOf, type Progress } from '@/domain/progress';
+import { type Fields, isObject } from '@/domain/records/kind';
 import { Refusal } from '@/domain/refusal';
-import { settingsSchema } from '@/domain/schema';
-import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
+import { type Settings, sortSettings } from '@/domain/settings';
 import { isMoment, type Moment } from '@/domain/time';
 
 import { checkFileSize } from '../limits';
 
-import { describeFault, faultIn, IdRegister, schemaFault, shown } from './faults';
 import { noteSource } from './json';
 import { outlineOf } from './outline';
-import {
-  isRecord,
-  stepsFrom,
-  type Stored,
-  type Upgrade,
-  upgradeBatch,
-  UPGRADES,
-  upgradeSettings,
-  versionAfter,
-} from './upgrades';
+import { stepsFrom, type Upgrade, UPGRADES, upgradeSettings, versionAfter } from './versions';
+import { upgraded } from './versions/upgrade';
 
 /** A backup that has passed every check, in the current schema. */
 export interface Backup {
@@ -41,7 +34,7 @@ function parsed(json: string, where: string): unknown {
   }
 }
 
-function versionOf({ schemaVersion: version, batches }: Stored, newest: number): number {
+function versionOf({ schemaVersion: version, batches }: Fields, newest: number): number {
   if (version === undefined && batches === undefined) throw new Refusal(NOT_A_BACKUP);
   if (typeof version !== 'number' || !Number.isInteger(version) || version < 1) {
     throw new Refusal(`schemaVersion: must be a whole number from 1, is ${shown(version)}`);
@@ -55,7 +48,7 @@ function versionOf({ schemaVersion: version, batches }: Stored, newest: number):
   return version;
 }
 
-function exportedAtOf({ exportedAt = null }: Stored): Moment | null {
+function exportedAtOf({ exportedAt = null }: Fields): Moment | null {
   if (exportedAt === null || (typeof exportedAt === 'string' && isMoment(exportedAt))) {
     return exportedAt;
   }
@@ -64,16 +57,14 @@ function exportedAtOf({ exportedAt = null }: Stored): Moment | null {
   );
 }
 
-function settingsOf(envelope: Stored, steps: Upgrade[]): Partial<Settings> {
+function settingsOf(envelope: Fields, steps: Upgrade[]): Partial<Settings> {
   const given = envelope.settings ?? {};
-  if (!isRecord(given)) throw new Refusal(`settings: must be an object, is ${shown(given)}`);
-  const known = Object.entries(upgradeSettings(given, steps)).filter(
-    ([key, value]) => value != null && Object.hasOwn(DEFAULT_SETTINGS, key),
+  if (!isObject(given)) throw new Refusal(`settings: must be an object, is ${shown(given)}`);
+  const { good, bad } = sortSettings(upgradeSettings(given, steps));
+  if (!bad[0]) return good;
+  throw new Refusal(
+    `settings.${bad[0].key}: must be ${bad[0].expected}, is ${shown(bad[0].value)}`,
   );
-  const settings = Object.fromEntries(known);
-  const fault = schemaFault(settingsSchema, { ...DEFAULT_SETTINGS, ...settings });
-  if (fault) throw new Refusal(describeFault(fault, 'settings'));
-  return settings;
 }
 
 /** Checks the version, then every field, and throws a `Refusal` that names the first bad one. */
@@ -86,7 +77,7 @@ export async function readBackup(
   if (json === '') throw new Refusal('This file is empty.');
   if (!json.startsWith('{')) throw new Refusal(NOT_A_BACKUP);
   const outline = await outlineOf(json, partOf(progress, 0, 0.2));
-  const envelope = parsed(outline.envelope, 'outside the batches') as Stored;
+  const envelope = parsed(outline.envelope, 'outside the batches') as Fields;
   const steps = stepsFrom(versionOf(envelope, versionAfter(upgrades)), upgrades);
   const exportedAt = exportedAtOf(envelope);
   const settings = settingsOf(envelope, steps);
@@ -97,11 +88,10 @@ export async function readBackup(
   const all: Batch[] = [];
   const ids = new IdRegister();
   const take = (given: unknown, source?: string): void => {
-    const batch = steps[0]?.accepts(given) ? upgradeBatch(given as Stored, steps) : given;
-    const fault = faultIn(batch, ids);
-    if (fault) throw new Refusal(describeFault(fault, `batches[${all.length}]`, batch));
-    all.push(batch as Batch);
-    if (source && batch === given) noteSource(batch as Batch, source);
+    const { batch, fault } = upgraded(given, steps, ids);
+    if (fault) throw new Refusal(describeFault(fault, `batches[${all.length}]`, given));
+    all.push(batch);
+    if (source && batch === given) noteSource(batch, source);
   };
   for (const given of envelope.batches) take(given);
   for (let index = 0; index < outline.batchCount; index++) {
@@ -114,7 +104,7 @@ export async function readBackup(
   return { exportedAt, settings, batches, deletedCount: all.length - batches.length };
 }
 
-function textOf(bytes: Uint8Array): string {
+function decoded(bytes: Uint8Array): string {
   try {
     // Streaming holds back a character that is cut in two, so that the file is called incomplete.
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
@@ -129,5 +119,5 @@ export async function readBackupFile(
   progress: Progress = NO_PROGRESS,
 ): Promise<Backup> {
   checkFileSize(file.size);
-  return readBackup(textOf(await file.bytes()), progress);
+  return readBackup(decoded(await file.bytes()), progress);
 }

@@ -2,7 +2,7 @@ import type { Batch } from '@/domain/batch';
 import type { Settings } from '@/domain/settings';
 import type { Moment } from '@/domain/time';
 
-import { SCHEMA_VERSION } from './upgrades';
+import { SCHEMA_VERSION } from './versions';
 
 interface Heading {
   schemaVersion: number;

@@ -94,7 +94,7 @@ const filled = (text = ''): string => (/^[0\s.,:/T-]*$/.test(text) ? '' : text);
 const dateOf = ({ recipe, note }: Brew): string =>
   filled(note ? note.get('brewdate') : recipe.get('date'));
 
-function draftOf(brew: Brew, inquiry: Inquiry, parseWhen: Parser<string>): Draft {
+function draftFromBrew(brew: Brew, inquiry: Inquiry, parseWhen: Parser<string>): Draft {
   const { recipe, note } = brew;
   const draft = newDraft(recipe.get('name') ?? '');
   const place = quoted(draft.name);
@@ -166,7 +166,7 @@ export async function openBeerXml(bytes: Uint8Array, progress: Progress): Promis
       await eachPaced(
         brews,
         readProgress,
-        (brew) => void drafts.push(draftOf(brew, inquiry, parseWhen)),
+        (brew) => void drafts.push(draftFromBrew(brew, inquiry, parseWhen)),
       );
       return drafts;
     },

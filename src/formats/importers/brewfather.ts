@@ -53,7 +53,7 @@ function calendarDayOf(when: Moment | Day): Day {
   return dayOf(isMidnightElsewhere ? nearestMidnight : clock);
 }
 
-async function draftOf(
+async function draftFromBrewfather(
   batch: Json,
   inquiry: Inquiry,
   tick: () => Promise<void> | void,
@@ -124,7 +124,7 @@ export function openBrewfather(json: unknown): Source | null {
       const drafts: Draft[] = [];
       for (const batch of batches) {
         const tick = () => progress(drafts.length / batches.length);
-        drafts.push(await draftOf(batch, inquiry, tick));
+        drafts.push(await draftFromBrewfather(batch, inquiry, tick));
         await tick();
       }
       return drafts;

@@ -38,7 +38,7 @@ const SIGNATURES: [pattern: RegExp, what: string, advice?: string][] = [
 ];
 const SNIFF_BYTES = 4096;
 
-function textOf(bytes: Uint8Array, kind: 'table' | 'json'): string {
+function decoded(bytes: Uint8Array, kind: 'table' | 'json'): string {
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
   } catch {
@@ -69,7 +69,7 @@ async function openZip(bytes: Uint8Array, name: string, progress: Progress): Pro
 }
 
 async function openJson(bytes: Uint8Array, progress: Progress): Promise<Source> {
-  const text = textOf(bytes, 'json');
+  const text = decoded(bytes, 'json');
   if (/^\s*\{/.test(text) && /"schemaVersion"\s*:/.test(text) && /"batches"\s*:/.test(text)) {
     throw new IsBackup();
   }
@@ -113,7 +113,10 @@ export async function openFile(
   if (/^(\{\s*["}]|\[\s*[[{"\]\d]|\/\/.*\s*\{)/.test(start)) return openJson(bytes, progress);
   if (/[\0-\x08]{2}/.test(head)) throw seemsToBe('a file of data that is not text');
 
-  const { rows, separator } = await readDelimited(textOf(bytes, 'table'), partOf(progress, 0, 0.5));
+  const { rows, separator } = await readDelimited(
+    decoded(bytes, 'table'),
+    partOf(progress, 0, 0.5),
+  );
   if (rows.length === 0) throw new Refusal(`This file is empty. ${WHAT_WE_READ}`);
   if (!rows.some(({ cells }) => cells.length > 1)) throw seemsToBe('plain text, with no columns');
   return openTables([{ name, rows, separator }], partOf(progress, 0.5, 1));

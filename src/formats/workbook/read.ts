@@ -94,7 +94,7 @@ function noteMerge(rows: Sheet['rows'], range: string): void {
 async function readRows(
   walk: Walk,
   path: string,
-  textOf: (value: string, attributes: Record<string, string>) => string,
+  cellText: (value: string, attributes: Record<string, string>) => string,
 ): Promise<Sheet['rows']> {
   const rows: Sheet['rows'] = [];
   let row: Sheet['rows'][number] = { number: 0, cells: [] };
@@ -120,7 +120,7 @@ async function readRows(
         // The gaps in a row take memory too.
         for (; row.cells.length < cell.column; gaps++) row.cells.push('');
         checkRoomFor({ readings: rows.length + gaps / GAPS_PER_READING });
-        row.cells[cell.column] = textOf(cell.value, cell.attributes);
+        row.cells[cell.column] = cellText(cell.value, cell.attributes);
       }
     },
   });
@@ -168,7 +168,7 @@ export async function readWorkbook(archive: Archive, progress: Progress): Promis
   const styles = stylesPath ? await readStyles(walk, stylesPath) : [];
   const shared = sharedPath ? await readSharedText(walk, sharedPath) : [];
 
-  const textOf: Parameters<typeof readRows>[2] = (value, { t: type = 'n', s: style = 0 }) => {
+  const cellText: Parameters<typeof readRows>[2] = (value, { t: type = 'n', s: style = 0 }) => {
     if (type === 'n')
       return numberText(Number(value), styles[Number(style)] ?? 'number', epochShift);
     if (type === 'b') return value === '1' ? 'TRUE' : 'FALSE';
@@ -179,6 +179,6 @@ export async function readWorkbook(archive: Archive, progress: Progress): Promis
 
   const sheets: Sheet[] = [];
   for (const { name, path } of tabs)
-    sheets.push({ name, rows: await readRows(walk, path, textOf) });
+    sheets.push({ name, rows: await readRows(walk, path, cellText) });
   return sheets;
 }

@@ -1,4 +1,5 @@
-import { storage } from './storage';
+import { storage } from '../storage';
+
 import type { Entitlement } from './types';
 
 const KEY = 'entitlement';

@@ -21,7 +21,7 @@ interface Sheets {
   close(): void;
 }
 
-interface Entry {
+interface Shown {
   key: number;
   sheet: ReactElement;
   isClosing: boolean;
@@ -50,7 +50,7 @@ const CLIPPED = Platform.select<object>({ web: { overflow: 'clip' } });
  * events. Mount it below every provider that a sheet needs.
  */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
-  const [entry, setEntry] = useState<Entry | null>(null);
+  const [shown, setShown] = useState<Shown | null>(null);
   const giveFocusBack = useRef<(() => void) | null>(null);
 
   const sheets = useMemo<Sheets>(
@@ -58,15 +58,15 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
       open(sheet) {
         Keyboard.dismiss();
         giveFocusBack.current ??= rememberFocus();
-        setEntry({ key: ++lastKey, sheet, isClosing: false });
+        setShown({ key: ++lastKey, sheet, isClosing: false });
       },
       close() {
         const key = lastKey;
         Keyboard.dismiss();
-        setEntry((open) => open && { ...open, isClosing: true });
+        setShown((open) => open && { ...open, isClosing: true });
         setTimeout(() => {
           if (key !== lastKey) return;
-          setEntry(null);
+          setShown(null);
           giveFocusBack.current?.();
           giveFocusBack.current = null;
         }, SLIDE_MS);
@@ -77,7 +77,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <SheetsContext value={sheets}>
-      <View collapsable={false} style={styles.app} {...outOfReach(entry?.isClosing === false)}>
+      <View collapsable={false} style={styles.app} {...outOfReach(shown?.isClosing === false)}>
         {children}
       </View>
       {/* Always mounted: one that starts while the keyboard is up never hears of it. */}
@@ -86,15 +86,15 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
         pointerEvents="box-none"
         style={StyleSheet.absoluteFill}
       >
-        {entry && (
+        {shown && (
           // It takes taps while it slides away, so the second tap of a double tap hits nothing.
-          <View key={entry.key} collapsable={false} style={[styles.app, CLIPPED]}>
+          <View key={shown.key} collapsable={false} style={[styles.app, CLIPPED]}>
             <View
               collapsable={false}
-              style={[styles.app, entry.isClosing && styles.leaving]}
-              {...outOfReach(entry.isClosing)}
+              style={[styles.app, shown.isClosing && styles.leaving]}
+              {...outOfReach(shown.isClosing)}
             >
-              <IsClosing value={entry.isClosing}>{entry.sheet}</IsClosing>
+              <IsClosing value={shown.isClosing}>{shown.sheet}</IsClosing>
             </View>
           </View>
         )}

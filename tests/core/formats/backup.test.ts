@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { batchSchema } from '@/domain/schema';
+import { batchSchema } from '@/domain/records';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { readBackup, readBackupFile } from '@/formats/backup/read';
 import { writeBackup } from '@/formats/backup/write';

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { faultIn } from '@/domain/checks';
+import { IdRegister } from '@/domain/checks/id-register';
 import { NO_PROGRESS } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
-import { faultIn, IdRegister } from '@/formats/backup/faults';
 import { writeCsv } from '@/formats/csv';
 import { writeWorkbook } from '@/formats/workbook/log-sheets';
 

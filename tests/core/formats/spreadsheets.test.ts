@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { strFromU8, unzipSync } from 'fflate';
 
+import { faultIn } from '@/domain/checks';
 import { daysInTank, figuresOf } from '@/domain/figures';
 import { ledgerOf } from '@/domain/ledger';
 import { NO_PROGRESS } from '@/domain/progress';
 import { hasTime, instantOf } from '@/domain/time';
-import { faultIn } from '@/formats/backup/faults';
 import { writeCsv } from '@/formats/csv';
 import { writeWorkbook } from '@/formats/workbook/log-sheets';
 

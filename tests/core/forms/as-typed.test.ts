@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import { changePlan, newBatch, savePackaging } from '@/domain/edits';
-import { planValuesOf, readPlan } from '@/features/batch/plan-form';
 import { packagingValuesOf, readPackaging } from '@/features/packaging/packaging-form';
+import { planValuesOf, readPlan } from '@/features/plan/plan-form';
 import { readBackup } from '@/formats/backup/read';
 
 import { testEnv } from '../../support/batches';

@@ -88,7 +88,7 @@ const edit = fc.oneof(
     .record({ tastedOn: day, rating: maybe(fc.integer({ min: 1, max: 5 })), note: maybe(text) })
     .map(
       (fields) => (batch, env) =>
-        edits.saveTasting({ id: env.newId(), batchId: batch.id, ...fields }),
+        edits.saveRecord('tastings', { id: env.newId(), batchId: batch.id, ...fields }),
     ),
   fc.constantFrom(edits.archive, edits.unarchive, edits.removePackaging).map((one) => () => one),
 );

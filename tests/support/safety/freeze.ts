@@ -4,7 +4,7 @@ import { copyFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { DEFAULT_SETTINGS } from '@/domain/settings';
-import { SCHEMA_VERSION } from '@/formats/backup/upgrades';
+import { SCHEMA_VERSION } from '@/formats/backup/versions';
 
 import { removeTestDisks, testLog, testSetup } from '../sqlite';
 

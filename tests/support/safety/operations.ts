@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { join } from 'node:path';
 
 import { archive, changeStep, saveReading } from '@/domain/edits';
-import { batchSchema } from '@/domain/schema';
+import { batchSchema } from '@/domain/records';
 import { openLog } from '@/store/open';
 
 import { connectTo, testDisk, testSetup } from '../sqlite';

@@ -7,7 +7,7 @@ import { UNNAMED } from '../draft';
 import type { Inquiry } from '../inquiry';
 
 import type { Cells } from './cells';
-import { brewsAmong, type Entry, entryOf, isNewestFirst } from './readings';
+import { brewsAmong, type LedgerRow, ledgerRowOf, isNewestFirst } from './readings';
 import type { Row } from './rows';
 import type { Table } from './tables';
 
@@ -17,7 +17,7 @@ export interface Group {
   /** What another table may know the batch by: its number, then its name. */
   keys: string[];
   rows: Row[];
-  entries: Entry[];
+  entries: LedgerRow[];
   cells: Cells;
   isOurs: boolean;
 }
@@ -148,7 +148,7 @@ async function readingRows(
         called.set(call, [[label, group], ...namesakes]);
       }
     }
-    group.entries.push(entryOf(row, cells, inquiry));
+    group.entries.push(ledgerRowOf(row, cells, inquiry));
   });
 
   const isBackwards = !isOurs && isNewestFirst(groups.map(({ entries }) => entries));

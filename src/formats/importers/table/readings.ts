@@ -10,7 +10,7 @@ import { headingOf } from './heading';
 import type { Row } from './rows';
 
 /** A row of a table of readings. One that gives no reading may still have a note to keep. */
-export interface Entry {
+export interface LedgerRow {
   row: Row;
   reading?: DraftReading;
   note?: string;
@@ -20,7 +20,7 @@ const REBREW_GAP_MS = 30 * DAY_MS;
 const REBREW_RISE = 0.015;
 const START_TOLERANCE = 0.01;
 
-export function entryOf(row: Row, cells: Cells, inquiry: Inquiry): Entry {
+export function ledgerRowOf(row: Row, cells: Cells, inquiry: Inquiry): LedgerRow {
   const rows = [row];
   const notes = notesIn(cells, 'note', rows);
   const marker = cells.text('role', rows);
@@ -46,13 +46,13 @@ export function entryOf(row: Row, cells: Cells, inquiry: Inquiry): Entry {
   return { row, reading: { takenAt, ...gravity, tempC, tempTyped, note, role: role ?? 'none' } };
 }
 
-const timeOf = (entry?: Entry): number =>
+const timeOf = (entry?: LedgerRow): number =>
   entry?.reading?.takenAt ? instantOf(entry.reading.takenAt) : NaN;
 
-const sgOf = ({ reading }: Entry): number => reading?.sg ?? NaN;
+const sgOf = ({ reading }: LedgerRow): number => reading?.sg ?? NaN;
 
 /** Readings on one date keep their entry order, so a file that runs backwards is turned round. */
-export function isNewestFirst(groups: Entry[][]): boolean {
+export function isNewestFirst(groups: LedgerRow[][]): boolean {
   let direction = 0;
   for (const entries of groups) {
     const times = entries.map(timeOf).filter((time) => !Number.isNaN(time));
@@ -65,7 +65,7 @@ export function isNewestFirst(groups: Entry[][]): boolean {
  * A far higher gravity is the same recipe brewed again, after a month of silence or when it is back
  * at the start. Feeding a mead does not take it that far, and a logger's glitch comes within a day.
  */
-function isRebrew(entry: Entry, before: Entry, first: Entry): boolean {
+function isRebrew(entry: LedgerRow, before: LedgerRow, first: LedgerRow): boolean {
   const [sg, last, start] = [sgOf(entry), sgOf(before), sgOf(first)];
   const gap = timeOf(entry) - timeOf(before);
   const isBackAtStart = start - last > REBREW_RISE && sg > start - START_TOLERANCE;
@@ -73,10 +73,10 @@ function isRebrew(entry: Entry, before: Entry, first: Entry): boolean {
 }
 
 /** Parts the entries under one name into a list for each time that it was brewed. */
-export function brewsAmong(entries: Entry[], inquiry: Inquiry): Entry[][] {
+export function brewsAmong(entries: LedgerRow[], inquiry: Inquiry): LedgerRow[][] {
   const dated = entries.filter((entry) => !Number.isNaN(timeOf(entry)));
   dated.sort((a, b) => timeOf(a) - timeOf(b));
-  const brewOf = new Map<Entry, number>();
+  const brewOf = new Map<LedgerRow, number>();
   let count = 0;
   let [first] = dated;
   dated.forEach((entry, at) => {
@@ -88,7 +88,7 @@ export function brewsAmong(entries: Entry[], inquiry: Inquiry): Entry[][] {
     }
     brewOf.set(entry, count);
   });
-  const brews = Array.from({ length: count + 1 }, (): Entry[] => []);
+  const brews = Array.from({ length: count + 1 }, (): LedgerRow[] => []);
   let brew = 0;
   for (const entry of entries) brews[(brew = brewOf.get(entry) ?? brew)]?.push(entry);
   return brews;

@@ -1,0 +1,14 @@
+import type { Batch } from '@/domain/batch';
+import type { Settings } from '@/domain/settings';
+
+/** What a write has just committed. */
+export type Change =
+  /** `batch` is null once it is deleted. */
+  | { of: 'batch'; id: string; batch: Batch | null }
+  | { of: 'settings'; settings: Settings }
+  /** An import, a restore or a going back, after which any batch or setting may differ. */
+  | { of: 'log' }
+  /** The log itself is as it was: only when it was backed up, or its snapshots, have changed. */
+  | { of: 'backups' };
+
+export type Listener = (change: Change) => void;
