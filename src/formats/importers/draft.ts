@@ -1,5 +1,7 @@
 import { fitsIn, NAME_LIMIT, NOTE_LIMIT } from '@/domain/batch';
 import type { Gravity } from '@/domain/gravity';
+import { KINDS } from '@/domain/records';
+import type { Fields } from '@/domain/records/kind';
 import type { Day, Moment } from '@/domain/time';
 
 import { type Inquiry, quoted } from './inquiry';
@@ -11,7 +13,9 @@ export const UNNAMED = 'Unnamed batch';
 const BEERSMITH_DEFAULTS = { og: 1.046, fg: 1.01 };
 
 export function newDraft(name: string): Draft {
-  return { name: name || UNNAMED, method: null, notes: [], steps: [], readings: [], doubts: [] };
+  const draft: Fields = { name: name || UNNAMED, method: null, notes: [], doubts: [] };
+  for (const [place] of KINDS) if (place !== 'packaging') draft[place] = [];
+  return draft as unknown as Draft;
 }
 
 export function doubtOfBeerSmith(role: 'og' | 'fg', { sg }: Gravity): string | undefined {

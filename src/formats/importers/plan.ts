@@ -1,8 +1,9 @@
 import { max } from 'd3-array';
 
-import { type Batch, type Env, NOTE_LIMIT } from '@/domain/batch';
-import { newBatch, stageFromRecords } from '@/domain/edits';
+import { type Batch, type Env, NOTE_LIMIT, STEP_KINDS } from '@/domain/batch';
+import { stageFromRecords } from '@/domain/edits';
 import { partOf, type Progress } from '@/domain/progress';
+import { headingOf, KINDS, recordsAt } from '@/domain/records';
 import { type Day, dayOf, daysBetween } from '@/domain/time';
 
 import { eachPaced } from '../pace';
@@ -45,27 +46,34 @@ function isLongFinished(batch: Batch, today: Day): boolean {
 }
 
 function batchOf(draft: Draft, { isTicked }: PlanOptions, env: Env): Batch {
-  const { id: ownId, stage, brewedOn, notes, steps, readings, doubts, packaging, ...plan } = draft;
-  const blank = newBatch(plan, env);
-  const id = ownId ?? blank.id;
-  const ticked = doubts.filter(isTicked).map(({ reading }) => reading);
-  const batch: Batch = {
-    ...blank,
+  const { id = env.newId(), stage, notes, doubts, packaging, ...rest } = draft;
+  const given = {
+    ...draft,
+    steps: STEP_KINDS.map((kind) => draft.steps.find((step) => step.kind === kind) ?? { kind }),
+    readings: [...draft.readings, ...doubts.filter(isTicked).map(({ reading }) => reading)],
+  } as unknown as Batch;
+  const batch = {
     id,
-    brewedOn,
+    ...headingOf(rest as unknown as Batch),
     notes: withNotes([...notes, ...doubts.filter((doubt) => !isTicked(doubt)).map(doubtNote)]),
-    steps: blank.steps.map((step) => ({
-      ...step,
-      ...steps.find(({ kind }) => kind === step.kind),
-      batchId: id,
-    })),
-    readings: [...readings, ...ticked].map((reading) => ({
-      id: env.newId(),
-      batchId: id,
-      ...reading,
-    })),
+    createdAt: env.now(),
+    updatedAt: env.now(),
+    steps: [],
+    readings: [],
     packaging: packaging ? { batchId: id, ...packaging } : null,
-  };
+  } as unknown as Batch;
+  const ids = new Map<unknown, string>();
+  for (const [place] of KINDS) {
+    const records = place === 'packaging' ? [] : recordsAt(given, place);
+    if (records.length === 0) continue;
+    const withIds = records.map(({ id: called, ...record }) => {
+      const own = env.newId();
+      if (called) ids.set(called, own);
+      if (record.packageId) record.packageId = ids.get(record.packageId);
+      return { id: own, batchId: id, ...record };
+    });
+    Object.assign(batch, { [place]: withIds });
+  }
   const isOld = !packaging && isLongFinished(batch, dayOf(env.now()));
   return { ...batch, stage: stage ?? (isOld ? 'archived' : stageFromRecords(batch)) };
 }

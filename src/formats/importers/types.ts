@@ -1,11 +1,16 @@
-import type { Packaging, Plan, Reading, Stage, Step } from '@/domain/batch';
+import type { Batch, Stage } from '@/domain/batch';
 import type { Progress } from '@/domain/progress';
-import type { Day } from '@/domain/time';
+import type { Place, RecordAt } from '@/domain/records';
 
 import type { Inquiry } from './inquiry';
 import type { Field } from './table/fields';
 
-export type DraftReading = Omit<Reading, 'id' | 'batchId'>;
+/** An `id` here is only what other records of the draft call it by, as a taking does its package. */
+export type DraftRecord<At extends Place> = Omit<RecordAt<At>, 'id' | 'batchId'> & { id?: string };
+export type DraftReading = DraftRecord<'readings'>;
+
+type DraftLists = { [At in Exclude<Place, 'packaging'>]: DraftRecord<At>[] };
+type KeptByTheApp = 'id' | 'stage' | 'createdAt' | 'updatedAt' | 'deletedAt';
 
 /** An OG or FG that may never have been measured. It is a reading only once the brewer ticks it. */
 export interface Doubt {
@@ -16,17 +21,14 @@ export interface Doubt {
 }
 
 /** A batch as a file gives it, before it has ids or has met the log. */
-export interface Draft extends Omit<Plan, 'notes'> {
+export interface Draft extends Omit<Batch, Place | KeptByTheApp | 'notes'>, DraftLists {
   /** Only our own files give one. */
   id?: string;
   /** Only where the file settles it. Otherwise it follows from the records and their age. */
   stage?: Stage;
-  brewedOn?: Day;
   notes: string[];
-  steps: Omit<Step, 'id' | 'batchId'>[];
-  readings: DraftReading[];
   doubts: Doubt[];
-  packaging?: Omit<Packaging, 'batchId'>;
+  packaging?: DraftRecord<'packaging'>;
 }
 
 /** Something in the file that was not read, or not as it stands. */
