@@ -1,14 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
-import {
-  type DefaultValues,
-  type FieldValues,
-  type Path,
-  type PathValue,
-  useForm as useHookForm,
-  useWatch,
-} from 'react-hook-form';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import type { Errors } from '@/domain/parse';
+import { isSame } from '@/domain/records/same';
 
 import { Button } from './Button';
 import { Notice } from './Notice';
@@ -39,28 +32,21 @@ export interface Form<Values, Draft> extends Saving {
 }
 
 /** A form whose rules are one pure function. A failed save keeps the input. */
-export function useForm<Values extends FieldValues, Draft extends { errors: Errors<Values> }>(
+export function useForm<Values extends object, Draft extends { errors: Errors<Values> }>(
   initial: Values,
   read: (values: Values) => Draft,
   commit: (draft: Draft) => Promise<unknown>,
 ): Form<Values, Draft> {
-  const { control, setValue, formState } = useHookForm<Values>({
-    defaultValues: initial as DefaultValues<Values>,
-    // A field that was left alone follows its first value, such as today's date.
-    values: initial,
-    resetOptions: { keepDirtyValues: true, keepTouched: true },
-  });
-  const { isDirty, touchedFields } = formState;
-  const values = useWatch({ control }) as Values;
+  // A field that was left alone follows its first value, such as today's date.
+  const [entered, setEntered] = useState<Partial<Values>>({});
+  const values = { ...initial, ...entered };
+  const isDirty = !isSame(values, initial);
   const draft = read(values);
   const isValid = Object.keys(draft.errors).length === 0;
   const action = useAction(() => commit(draft));
 
   const set: Form<Values, Draft>['set'] = (key, value) =>
-    setValue(String(key) as Path<Values>, value as PathValue<Values, Path<Values>>, {
-      shouldDirty: true,
-      shouldTouch: true,
-    });
+    setEntered((old) => ({ ...old, [key]: value }));
 
   return {
     values,
@@ -71,7 +57,7 @@ export function useForm<Values extends FieldValues, Draft extends { errors: Erro
     save: { ...action, run: () => isValid && action.run() },
     field(key, hint) {
       const error = draft.errors[key];
-      const isUnstarted = values[key] === '' && !(key in touchedFields);
+      const isUnstarted = values[key] === '' && !(key in entered);
       const message = isUnstarted ? { hint: hint ?? error } : { hint, error };
       return { value: values[key], onChange: (value) => set(key, value), ...message };
     },
