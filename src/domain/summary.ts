@@ -1,5 +1,5 @@
 import { type AgendaItem, agendaOf } from './agenda';
-import type { Batch, Stage } from './batch';
+import type { Batch, Drink, Stage } from './batch';
 import { type Cellar, cellarOf } from './cellar';
 import { type BrewDay, brewDayOf } from './countdown';
 import { type Figures, figuresOf } from './figures';
@@ -11,6 +11,8 @@ export interface Summary {
   id: string;
   name: string;
   style: string | null;
+  drink: Drink | null;
+  colour: string | null;
   stage: Stage;
   figures: Figures;
   /** Days from the first to the last of the equal readings that end the ledger, or 0. */
@@ -27,6 +29,8 @@ export function summaryOf(batch: Batch): Summary {
     id: batch.id,
     name: batch.name,
     style: batch.style ?? null,
+    drink: batch.drink ?? null,
+    colour: batch.colour ?? null,
     stage: batch.stage,
     figures: figuresOf(batch),
     steadyDays: steadyDaysOf(batch),

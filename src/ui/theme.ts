@@ -17,6 +17,7 @@ const light = {
   danger: '#A32A1C',
   dangerWash: '#F8E0D8',
   scrim: '#261D1480',
+  glass: '#3A2C1E',
   // The lines of a chart.
   copper: '#B06800',
   slate: '#23697A',
@@ -38,6 +39,7 @@ const dark: Colors = {
   danger: '#FF9A8A',
   dangerWash: '#3F1D17',
   scrim: '#000000B3',
+  glass: '#CDBFA8',
   copper: '#EDAA3A',
   slate: '#7CC4D4',
 };
