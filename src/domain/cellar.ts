@@ -1,18 +1,57 @@
 import type { Batch } from './batch';
+import { type Package, packagesOf } from './packages';
+import { counted } from './words';
+
+/** What is left of one package. Where the docket gives no count, only Finished empties it. */
+export interface Stock {
+  pack: Package;
+  total: number | null;
+  left: number | null;
+  isFinished: boolean;
+}
 
 /** What a packaged batch has in the cellar. Plain data, since it is stored in the summary. */
 export interface Cellar {
+  /** Of the counted bottles, cans and the like. Kegs are apart, since one is not a drink. */
   total: number | null;
   left: number | null;
+  kegsLeft: number;
   /** It then no longer counts as ready to drink. */
   isFinished: boolean;
 }
 
-export function cellarOf({ packaging, packages, takings }: Batch): Cellar | null {
-  if (!packaging) return null;
-  const sum = (records: { count?: number | null }[]): number =>
-    records.reduce((total, { count }) => total + (count ?? 0), 0);
-  const total = sum([packaging, ...(packages ?? [])]) || null;
-  const left = total && Math.max(0, total - sum(takings ?? []));
-  return { total, left, isFinished: left === 0 };
+const sum = (counts: (number | null)[]): number =>
+  counts.reduce<number>((total, count) => total + (count ?? 0), 0);
+
+export const isKeg = ({ pack }: Stock): boolean => pack.container === 'keg';
+
+export function stocksOf(batch: Batch): Stock[] {
+  return packagesOf(batch).map((pack) => {
+    const takings = batch.takings?.filter(({ packageId }) => (packageId ?? undefined) === pack.id);
+    const total = pack.count || (pack.container === 'keg' ? 1 : null);
+    const taken = sum(takings?.map(({ count }) => count) ?? []);
+    const isFinished = !!takings?.some(({ isLast }) => isLast) || (!!total && taken >= total);
+    return { pack, total, left: total && (isFinished ? 0 : total - taken), isFinished };
+  });
+}
+
+export function cellarOf(batch: Batch): Cellar | null {
+  if (!batch.packaging) return null;
+  const stocks = stocksOf(batch);
+  const drinks = stocks.filter((stock) => !isKeg(stock));
+  const total = sum(drinks.map((stock) => stock.total)) || null;
+  return {
+    total,
+    left: total && sum(drinks.map((stock) => stock.left)),
+    kegsLeft: sum(stocks.filter(isKeg).map((stock) => stock.left)),
+    isFinished: stocks.every((stock) => stock.isFinished),
+  };
+}
+
+/** "18 of 40 left", "6 of 12 left, and 1 keg", "Finished". Null where nothing was counted. */
+export function cellarText({ total, left, kegsLeft, isFinished }: Cellar): string | null {
+  if (isFinished) return 'Finished';
+  const kegs = kegsLeft > 0 ? counted(kegsLeft, 'keg') : null;
+  if (!left) return kegs && `${kegs} left`;
+  return `${left} of ${total} left${kegs ? `, and ${kegs}` : ''}`;
 }

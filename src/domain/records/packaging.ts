@@ -1,19 +1,33 @@
 import { type } from 'arktype';
 
+import { SUGAR_NAMES, SUGARS } from '../sugars';
 import { CONTAINERS, PRIMINGS } from '../terms';
 import { CONTAINER_NAMES, PRIMING_NAMES } from '../words';
 
 import { kindOf } from './kind';
-import { amount, batchId, count, day, id, note, typed, UNSET } from './values';
+import { amount, batchId, count, day, id, note, tempC, typed, UNSET } from './values';
+
+const primingInputs = type({
+  volumeL: amount,
+  'volumeTyped?': typed.or(UNSET),
+  // The warmest that the beer got after it fermented.
+  tempC,
+  'tempTyped?': typed.or(UNSET),
+  targetVolumes: amount,
+});
 
 const contents = {
   container: type.enumerated(...CONTAINERS, null),
   'count?': count.or(UNSET),
+  // Of one container.
   'sizeL?': amount.or(UNSET),
   'sizeTyped?': typed.or(UNSET),
   priming: type.enumerated(...PRIMINGS, null),
+  // For the whole package.
   'primingGrams?': amount.or(UNSET),
   'primingTyped?': typed.or(UNSET),
+  'sugar?': type.enumerated(...SUGARS).or(UNSET),
+  'primingInputs?': primingInputs.or(UNSET),
 } as const;
 
 const CONTENT_FIELDS = {
@@ -24,6 +38,8 @@ const CONTENT_FIELDS = {
   priming: { label: 'Priming', names: PRIMING_NAMES },
   primingGrams: { label: 'Priming sugar', measure: 'weight', needs: 'priming' },
   primingTyped: { describes: ['primingGrams'] },
+  sugar: { label: 'Kind of sugar', names: SUGAR_NAMES, needs: 'primingGrams' },
+  primingInputs: { describes: ['primingGrams', 'sugar'] },
 } as const;
 
 /** One set of like containers on the docket, after the first. */

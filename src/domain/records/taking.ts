@@ -12,10 +12,17 @@ export const TAKING = kindOf(
     'packageId?': id.or(UNSET),
     takenAt: moment,
     count,
+    // Finished: the package is empty, whatever the counts add up to.
+    'isLast?': type('true').or(UNSET),
   }),
   {
     noun: 'cellar record',
     namedBy: 'takenAt',
-    fields: { packageId: 'own', takenAt: { label: 'Time' }, count: { label: 'Taken' } },
+    fields: {
+      packageId: 'own',
+      takenAt: { label: 'Time' },
+      count: { label: 'Taken' },
+      isLast: 'own',
+    },
   },
 );
