@@ -7,7 +7,6 @@ const untranspiled = [
   '@gorhom',
   'standard-navigation',
   'sonner-native',
-  'victory-native',
   'd3-.*',
   'internmap',
   'arktype',
@@ -54,8 +53,6 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/native/**/*.test.ts?(x)'],
   transform: libraryTransforms(platform),
-  testEnvironment: '<rootDir>/tests/support/native/environment.js',
-  setupFiles: ['@shopify/react-native-skia/jestSetup.js'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: [
     '<rootDir>/tests/support/hermes.js',
@@ -64,7 +61,7 @@ const phone = (platform) => ({
 });
 
 module.exports = {
-  // With a cold cache, the first test that launches the app also compiles it, chart engine and all.
+  // With a cold cache, the first test that launches the app also compiles it.
   testTimeout: 180_000,
   // The bundlers run beside it.
   maxWorkers: '50%',

@@ -1,13 +1,24 @@
 import { Refusal } from '@/domain/refusal';
 
 const MEGABYTE = 1024 * 1024;
-export const FILE_LIMIT_BYTES = 100 * MEGABYTE;
+/** The largest file that is read. */
+export const FILE_LIMIT_BYTES = 160 * MEGABYTE;
+/** Imports stop here, which leaves a lifetime of notes before a backup would be too large to read. */
+export const IMPORT_LIMIT_BYTES = 100 * MEGABYTE;
+/** The most that one batch in a backup may take, since it is parsed whole. */
+export const BATCH_LIMIT_BYTES = 40 * MEGABYTE;
+/** Imports stop here for one batch. */
+export const BATCH_IMPORT_LIMIT_BYTES = 25 * MEGABYTE;
 export const DEPTH_LIMIT = 64;
+
+export const inMegabytes = (bytes: number): string => `${Math.ceil(bytes / MEGABYTE)} MB`;
 
 /** Call it before the file's bytes are read. */
 export function checkFileSize(bytes: number, subject = 'This file'): void {
   if (bytes <= FILE_LIMIT_BYTES) return;
-  throw new Refusal(`${subject} is ${Math.ceil(bytes / MEGABYTE)} MB, and the limit is 100 MB.`);
+  throw new Refusal(
+    `${subject} is ${inMegabytes(bytes)}, and the limit is ${inMegabytes(FILE_LIMIT_BYTES)}.`,
+  );
 }
 
 export function tooDeep(): Refusal {
@@ -17,7 +28,7 @@ export function tooDeep(): Refusal {
 // The least that each takes in a backup, with its ids.
 const LEAST_BYTES = { batch: 600, reading: 100 };
 
-/** Refuses, before they fill the memory, more records than any backup could hold. */
+/** Refuses, before they fill the memory, more records than an import may bring. */
 export function checkRoomFor({
   batches = 0,
   readings = 0,
@@ -25,8 +36,8 @@ export function checkRoomFor({
   batches?: number;
   readings?: number;
 }): void {
-  if (batches * LEAST_BYTES.batch + readings * LEAST_BYTES.reading <= FILE_LIMIT_BYTES) return;
+  if (batches * LEAST_BYTES.batch + readings * LEAST_BYTES.reading <= IMPORT_LIMIT_BYTES) return;
   throw new Refusal(
-    'This file holds too much: the log would grow past 100 MB, the largest backup that Restore reads.',
+    `This file holds too much: the log would grow past ${inMegabytes(IMPORT_LIMIT_BYTES)}, which is the limit for imports.`,
   );
 }

@@ -5,7 +5,7 @@ import { partOf, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 import { jsonOf } from '@/formats/backup/json';
 import type { Backup } from '@/formats/backup/read';
-import { FILE_LIMIT_BYTES } from '@/formats/limits';
+import { IMPORT_LIMIT_BYTES } from '@/formats/limits';
 
 import { isEmpty } from './lists';
 import {
@@ -38,7 +38,7 @@ function exportSize(db: Database): Promise<number> {
 async function withinLimit(db: Database, write: () => Promise<void>): Promise<void> {
   const before = await exportSize(db);
   await write();
-  if ((await exportSize(db)) > Math.max(before, FILE_LIMIT_BYTES)) {
+  if ((await exportSize(db)) > Math.max(before, IMPORT_LIMIT_BYTES)) {
     throw new Refusal(
       'Nothing was changed. The log would grow past 100 MB, the largest backup that Restore reads.',
     );

@@ -95,7 +95,7 @@ async function copyLog(db: Database, takenAt: string, reason: SnapshotReason): P
   await db.exec(`
     INSERT INTO copies (id, json) SELECT id, json FROM ${LIVE} AND NOT EXISTS (${ITS_COPY});
     INSERT INTO members SELECT ${id}, batch.rowid, (${ITS_COPY}) FROM ${LIVE}`);
-  return { id, takenAt, reason, batchCount };
+  return { id, takenAt, reason, batchCount, isHeld: false };
 }
 
 /** Reads the committed snapshot back, and compares every batch with the log's. */

@@ -1,33 +1,37 @@
-import { daysBetween } from '@/domain/time';
-
-import type { Snapshot } from './types';
+import type { Day, Moment } from '@/domain/time';
 
 const DAILIES = 7;
 const MONTHLIES = 4;
 const OTHERS = 10;
-const OTHERS_DAYS = 31;
+
+function monthlies<Item>(items: Item[], dayOf: (item: Item) => Day | Moment): Item[] {
+  const firstOfMonth = new Map(items.map((item) => [dayOf(item).slice(0, 7), item]));
+  return [...firstOfMonth.values()].slice(0, MONTHLIES);
+}
 
 /**
- * Which snapshots to keep, of those given newest first. It counts snapshots and not days, so a
- * season without brewing or a wrong clock cannot empty the list.
+ * Which daily copies to keep, of those given newest first. It counts copies and not days, so neither
+ * a season without brewing nor a wrong clock can empty the list.
  */
-export function worthKeeping(snapshots: Snapshot[]): Snapshot[] {
-  const [newest] = snapshots;
-  if (!newest) return [];
-  const dailies = snapshots.filter(({ reason }) => reason === 'daily');
-  const others = snapshots.filter(
-    ({ reason, takenAt }) =>
-      reason !== 'daily' && daysBetween(takenAt, newest.takenAt) <= OTHERS_DAYS,
-  );
-  const firstOfMonth = new Map(
-    snapshots
-      .filter(({ batchCount }) => batchCount > 0)
-      .map((snapshot) => [snapshot.takenAt.slice(0, 7), snapshot]),
-  );
+export function thinnedByDate<Item>(items: Item[], dayOf: (item: Item) => Day | Moment): Item[] {
+  const kept = new Set([...items.slice(0, DAILIES), ...monthlies(items, dayOf)]);
+  return items.filter((item) => kept.has(item));
+}
+
+interface Candidate {
+  takenAt: Moment;
+  reason: string;
+  batchCount: number;
+  isHeld: boolean;
+}
+
+/** Which snapshots to keep, of those given newest first. */
+export function worthKeeping<Item extends Candidate>(snapshots: Item[]): Item[] {
+  const filled = snapshots.filter(({ batchCount }) => batchCount > 0);
   const kept = new Set([
-    ...dailies.slice(0, DAILIES),
-    ...others.slice(0, OTHERS),
-    ...[...firstOfMonth.values()].slice(0, MONTHLIES),
+    ...snapshots.filter(({ reason }) => reason === 'daily').slice(0, DAILIES),
+    ...snapshots.filter(({ reason, isHeld }) => reason !== 'daily' && !isHeld).slice(0, OTHERS),
+    ...monthlies(filled, ({ takenAt }) => takenAt),
   ]);
-  return snapshots.filter((snapshot) => kept.has(snapshot));
+  return snapshots.filter((snapshot) => snapshot.isHeld || kept.has(snapshot));
 }

@@ -75,6 +75,8 @@ export interface Snapshot {
   takenAt: Moment;
   reason: SnapshotReason;
   batchCount: number;
+  /** It may be the only copy of work that was replaced, so it stays until it is cleared. */
+  isHeld: boolean;
 }
 
 export interface ExportStatus {

@@ -1,4 +1,4 @@
-import { type } from 'arktype';
+import { type Type, type } from 'arktype';
 
 import { CALIBRATIONS, WORT_FACTOR_RANGE } from '../brewing-maths';
 import { isId } from '../ids';
@@ -10,10 +10,10 @@ import { isWithin, SG_RANGE, TEMP_RANGE_C, UNITS } from '../units';
 export const UNSET = 'null | undefined';
 
 // A test that takes no context lets arktype check a log without tracking where it is.
-export const textThatIs = (expected: string, test: (text: string) => boolean) =>
+export const textThatIs = (expected: string, test: (text: string) => boolean): Type<string> =>
   type.string.narrow((text) => test(text)).configure({ expected }, 'predicate');
 
-export const numberThatIs = (expected: string, test: (value: number) => boolean) =>
+export const numberThatIs = (expected: string, test: (value: number) => boolean): Type<number> =>
   type.number.narrow((value) => test(value)).configure({ expected }, 'predicate');
 
 export const id = textThatIs('1 to 64 letters, digits, "-" or "_"', isId);

@@ -1,89 +1,99 @@
-import { DashPathEffect, Group } from '@shopify/react-native-skia';
-import { type ReactElement, useMemo } from 'react';
-import { CartesianChart, Line, type PointsArray, Scatter } from 'victory-native';
+import { type ReactElement, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
-import type { Point } from '@/domain/curve';
+import type { Axis, Point } from '@/domain/curve';
 
-import { INSET, LINE_WIDTH, MARK_RADIUS, type Pen, RING_WIDTH } from './pens';
+import { useColors } from '../theme';
+
+import { Stroke } from './Stroke';
+import { fractionOn } from './axes';
+import { INSET, type Pen } from './pens';
+
+export interface Series {
+  label: string;
+  points: Point[];
+  pen: Pen;
+  /** A scale of its own, on the right. One series at most may have it, and is drawn fainter. */
+  axis?: Axis;
+  /** Drawn faintly, while another is singled out. */
+  isDimmed?: boolean;
+}
 
 export interface PlotProps {
-  /** Points run from 0 to 1 in both directions. */
-  lines: { points: Point[]; pen: Pen; color: string; isFaint?: boolean }[];
+  across: Axis;
+  up: Axis;
+  series: Series[];
+  /** Where something happened. Each is a dotted upright with a flag. */
+  marks?: { x: number }[];
+  /** An upright line, at the place that is being read off. */
+  cursor?: number | null;
+  /** Hears of where a finger is, along the horizontal axis. */
+  onPoint?(x: number): void;
 }
 
 const MOST_MARKS = 24;
-const UNIT_SQUARE = { x: [0, 1], y: [0, 1] } satisfies Record<string, [number, number]>;
-// Chart writes the axes as real text, which follows the user's text size and needs no engine.
-const NO_AXIS = { lineWidth: 0, tickCount: 0, labelOffset: 0 };
 
-function Stroke({
-  points,
-  line,
-}: {
-  points: PointsArray;
-  line: PlotProps['lines'][number];
-}): ReactElement {
-  const { pen, color, isFaint } = line;
-  const every = points.length <= MOST_MARKS ? 1 : Math.ceil(points.length / 8);
-  const isRing = pen.mark === 'ring';
-  return (
-    <Group>
-      <Line
-        points={points}
-        color={color}
-        strokeWidth={isFaint ? 1.5 : LINE_WIDTH}
-        strokeCap="round"
-        strokeJoin="round"
-      >
-        {pen.dash && <DashPathEffect intervals={pen.dash} />}
-      </Line>
-      <Scatter
-        points={points.filter((_, index) => index % every === 0)}
-        color={color}
-        radius={MARK_RADIUS[pen.mark] * (isFaint ? 0.7 : 1)}
-        shape={pen.mark === 'ring' ? 'circle' : pen.mark}
-        style={isRing ? 'stroke' : 'fill'}
-        strokeWidth={RING_WIDTH}
-      />
-    </Group>
-  );
-}
-
-/** The only module that loads victory-native and Skia. Reach it through `LazyPlot`. */
-export function Plot({ lines }: PlotProps): ReactElement {
-  const { data, keys } = useMemo(
-    () => ({
-      keys: lines.map((_, index) => `line${index}`),
-      data: lines.flatMap(({ points }, index) =>
-        points.map(({ x, y }): Record<string, number> => ({ x, [`line${index}`]: y })),
-      ),
-    }),
-    [lines],
-  );
+/** The lines of a chart. What lies beyond the horizontal axis runs off its edge. */
+export function Plot({ across, up, series, marks = [], cursor, onPoint }: PlotProps): ReactElement {
+  const colors = useColors();
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const [wide, high] = [width - 2 * INSET, height - 2 * INSET];
+  const xOf = (x: number): string => (INSET + fractionOn(across, x) * wide).toFixed(1);
+  const upright = (x: number): string => `M${xOf(x)} ${INSET}v${high}`;
+  const point = ({ nativeEvent: { locationX } }: GestureResponderEvent): void => {
+    const fraction = Math.min(1, Math.max(0, (locationX - INSET) / wide));
+    onPoint?.(across.min + fraction * (across.max - across.min));
+  };
 
   return (
-    <CartesianChart
-      data={data}
-      xKey="x"
-      yKeys={keys}
-      domain={UNIT_SQUARE}
-      padding={INSET}
-      xAxis={NO_AXIS}
-      yAxis={[NO_AXIS]}
-      // What the children draw is clipped to the plot, which would halve the marks on its edge.
-      renderOutside={({ points }) =>
-        lines
-          .map((line, index) => (
-            <Stroke
-              key={index}
-              line={line}
-              points={points[`line${index}`]!.filter(({ y }) => y != null)}
-            />
-          ))
-          .reverse()
-      }
+    <View
+      pointerEvents={onPoint ? 'box-only' : 'none'}
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={point}
+      onResponderMove={point}
     >
-      {() => null}
-    </CartesianChart>
+      {width > 0 && (
+        <Svg testID="plot" width={width} height={height}>
+          {marks.length > 0 && (
+            <>
+              <Path
+                d={marks.map(({ x }) => upright(x)).join('')}
+                stroke={colors.outline}
+                strokeDasharray={[2, 4]}
+              />
+              <Path
+                d={marks.map(({ x }) => `M${xOf(x)} ${INSET}l-4-7h8z`).join('')}
+                fill={colors.muted}
+              />
+            </>
+          )}
+          {cursor != null && <Path d={upright(cursor)} stroke={colors.ink} />}
+          {series
+            .map(({ points, pen, axis, isDimmed }, index) => {
+              const line = points.map(
+                ({ x, y }) =>
+                  `${xOf(x)} ${(INSET + (1 - fractionOn(axis ?? up, y)) * high).toFixed(1)}`,
+              );
+              const every = line.length <= MOST_MARKS ? 1 : Math.ceil(line.length / 8);
+              return (
+                line.length > 0 && (
+                  <Stroke
+                    key={index}
+                    pen={pen}
+                    line={line}
+                    marked={line.filter((_, at) => at % every === 0)}
+                    isThin={!!axis}
+                    opacity={isDimmed ? 0.18 : axis ? 0.8 : 1}
+                  />
+                )
+              );
+            })
+            .reverse()}
+        </Svg>
+      )}
+    </View>
   );
 }

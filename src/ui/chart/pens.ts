@@ -4,7 +4,7 @@ import type { Colors } from '../theme';
 export interface Pen {
   color: keyof Colors;
   dash?: number[];
-  mark: 'circle' | 'square' | 'star' | 'ring';
+  mark: keyof typeof MARKS;
 }
 
 export const PENS = [
@@ -14,9 +14,16 @@ export const PENS = [
   { color: 'danger', dash: [10, 5, 1, 5], mark: 'ring' },
 ] as const satisfies Pen[];
 
-export const LINE_WIDTH = 2.25;
-export const RING_WIDTH = 1.75;
-export const MARK_RADIUS = { circle: 3.75, square: 3.25, star: 5.5, ring: 4 };
+const disc = (radius: number): string =>
+  `m${-radius} 0a${radius} ${radius} 0 1 0 ${radius * 2} 0a${radius} ${radius} 0 1 0 ${-radius * 2} 0`;
+
+/** Paths that start from the point that they mark. */
+export const MARKS = {
+  circle: disc(3.75),
+  square: 'm-3.25-3.25h6.5v6.5h-6.5z',
+  star: 'm0-6 1.8 3.6 3.9.5-2.8 2.8.6 4-3.5-1.9-3.5 1.9.6-4-2.8-2.8 3.9-.5z',
+  ring: disc(4),
+};
 
 /** Room around the plot, so that a mark on its edge is drawn whole. */
 export const INSET = 8;

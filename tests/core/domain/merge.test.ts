@@ -64,7 +64,7 @@ test('what was typed for a volume or a temperature goes when the value changes',
     }),
   };
   const file = { volumeL: 23, ...readings({ id: 'a', tempC: 20 }) };
-  expect(merged(phone, file)).toEqual({ ...base, ...file }, 'file').batch;
+  expect(merged(phone, file)).toEqual({ ...base, ...file });
 });
 
 test("the phone's Brix readings follow the file's OG", () => {

@@ -1,5 +1,0 @@
-// Metro copies a WebAssembly file into the site, and gives its address.
-declare module '*.wasm' {
-  const url: string;
-  export default url;
-}
