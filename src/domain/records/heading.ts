@@ -29,9 +29,10 @@ export const HEADING = kindOf(
     'notes?': note.or(UNSET),
     stage: type.enumerated(...STAGES),
     'brewedOn?': day.or(UNSET),
-    // These two name other batches, which may since have been deleted.
+    // These name other batches, which may since have been deleted.
     'rebrewOf?': id.or(UNSET),
     'splitFrom?': id.or(UNSET),
+    'splitInto?': id.array().or(UNSET),
     createdAt: moment,
     updatedAt: moment,
     'deletedAt?': moment.or(UNSET),
@@ -57,6 +58,7 @@ export const HEADING = kindOf(
       brewedOn: { label: 'Brew date' },
       rebrewOf: 'own',
       splitFrom: 'own',
+      splitInto: 'set',
       createdAt: 'own',
       updatedAt: 'own',
       deletedAt: 'own',

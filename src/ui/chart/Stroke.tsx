@@ -3,7 +3,7 @@ import { G, Path } from 'react-native-svg';
 
 import { useColors } from '../theme';
 
-import { MARKS, type Pen } from './pens';
+import { LINE_WIDTH, MARKS, type Pen } from './pens';
 
 interface Props {
   pen: Pen;
@@ -24,7 +24,7 @@ export function Stroke({ pen, line, marked, isThin, opacity }: Props): ReactElem
         d={`M${line.join('L')}`}
         fill="none"
         stroke={ink}
-        strokeWidth={isThin ? 1.5 : 2.25}
+        strokeWidth={isThin ? 1.5 : LINE_WIDTH}
         strokeDasharray={pen.dash}
         strokeLinecap="round"
         strokeLinejoin="round"

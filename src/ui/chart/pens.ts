@@ -25,5 +25,7 @@ export const MARKS = {
   ring: disc(4),
 };
 
+export const LINE_WIDTH = 2.25;
+
 /** Room around the plot, so that a mark on its edge is drawn whole. */
 export const INSET = 8;
