@@ -1,75 +1,94 @@
-import { type Batch, STEP_KINDS, type StepKind, stepOf } from './batch';
-import { HOUR_MS, instantOf, MINUTE_MS, type Moment } from './time';
+import { type Batch, type Step, STEP_KINDS, type StepKind, stepOf } from './batch';
+import { duration } from './display';
+import { hasTime, instantOf, MINUTE_MS, type Moment } from './time';
+import { STEP_NAMES } from './words';
 
 export interface TimelineRow {
   kind: StepKind;
+  step: Step | undefined;
   stampedAt: Moment | null;
   note: string | null;
   isOptional: boolean;
   /** Since the stamped step above it. Null where there is none, or that one is later. */
   elapsed: { ms: number; since: StepKind } | null;
-  /** Stamped before a step above it, or with a required one above it skipped. */
+  /** Up to the stamped step below it. Null where there is none, or that one is earlier. */
+  length: { ms: number; until: StepKind } | null;
+  /** It shows an earlier minute than a step above it. */
   isOutOfOrder: boolean;
 }
 
-// Cleaning can wait until the evening, but a batch in the cellar is no longer being brewed.
-const CLEAN_UP_MS = 12 * HOUR_MS;
+/** The steps that only beer needs. */
+export const HOT_STEPS: StepKind[] = ['mash', 'sparge', 'boil', 'chill'];
 
-// Whole minutes, so that the elapsed time agrees with the two times shown.
-const minuteOf = (moment: Moment): number => Math.floor(instantOf(moment) / MINUTE_MS);
+export const isBeer = ({ drink }: Pick<Batch, 'drink'>): boolean => (drink ?? 'beer') === 'beer';
+
+/** Whole minutes, so that lengths and order agree with the times shown. */
+export const minuteOf = (moment: Moment): number => Math.floor(instantOf(moment) / MINUTE_MS);
+
+function isOptionalIn(batch: Batch, kind: StepKind): boolean {
+  if (!isBeer(batch)) return HOT_STEPS.includes(kind);
+  const mashes = batch.method === 'partial' || batch.method === 'allgrain';
+  return !mashes && (kind === 'mash' || kind === 'sparge');
+}
 
 export function timelineOf(batch: Batch): TimelineRow[] {
-  const mashes = batch.method === 'partial' || batch.method === 'allgrain';
-  const rows: TimelineRow[] = [];
-  let previous: { kind: StepKind; minute: number } | null = null;
-  let hasSkipped = false;
+  let above: { row: TimelineRow; minute: number } | null = null;
+  let latestMinute = -Infinity;
 
-  for (const kind of STEP_KINDS) {
-    const { stampedAt = null, note = null } = stepOf(batch, kind) ?? {};
-    const isOptional = !mashes && (kind === 'mash' || kind === 'sparge');
+  return STEP_KINDS.map((kind) => {
+    const step = stepOf(batch, kind);
     const row: TimelineRow = {
       kind,
-      stampedAt,
-      note,
-      isOptional,
+      step,
+      stampedAt: step?.stampedAt ?? null,
+      note: step?.note ?? null,
+      isOptional: isOptionalIn(batch, kind),
       elapsed: null,
+      length: null,
       isOutOfOrder: false,
     };
-    if (stampedAt) {
-      const minute = minuteOf(stampedAt);
-      row.isOutOfOrder =
-        hasSkipped ||
-        rows.some((above) => above.stampedAt && instantOf(above.stampedAt) > instantOf(stampedAt));
-      if (previous && minute >= previous.minute) {
-        row.elapsed = { ms: (minute - previous.minute) * MINUTE_MS, since: previous.kind };
-      }
-      previous = { kind, minute };
-      hasSkipped = false;
-    } else if (!isOptional) {
-      hasSkipped = true;
+    if (!row.stampedAt) return row;
+
+    const minute = minuteOf(row.stampedAt);
+    row.isOutOfOrder = minute < latestMinute;
+    if (above && minute >= above.minute) {
+      above.row.length = { ms: (minute - above.minute) * MINUTE_MS, until: kind };
+      row.elapsed = { ms: above.row.length.ms, since: above.row.kind };
     }
-    rows.push(row);
-  }
-  return rows;
+    above = { row, minute };
+    latestMinute = Math.max(latestMinute, minute);
+    return row;
+  });
+}
+
+/** "1 h 02 min". Where that is more than the step itself, it says so: "1 h 40 min until boil". */
+export function lengthText({ kind, length }: Pick<TimelineRow, 'kind' | 'length'>): string | null {
+  if (!length) return null;
+  const isOwn = kind !== 'pitch' && STEP_KINDS[STEP_KINDS.indexOf(kind) + 1] === length.until;
+  const time = duration(length.ms);
+  return isOwn ? time : `${time} until ${STEP_NAMES[length.until].toLowerCase()}`;
 }
 
 /** The first required step below the lowest stamp, while the batch is still on its way. */
 export function nextStepOf(batch: Batch): StepKind | null {
   if (batch.stage === 'packaged' || batch.stage === 'archived') return null;
-  const rows = timelineOf(batch);
-  const lowest = rows.map(({ stampedAt }) => stampedAt !== null).lastIndexOf(true);
-  return rows.slice(lowest + 1).find(({ isOptional }) => !isOptional)?.kind ?? null;
+  const lowest = STEP_KINDS.map((kind) => !!stepOf(batch, kind)?.stampedAt).lastIndexOf(true);
+  return STEP_KINDS.slice(lowest + 1).find((kind) => !isOptionalIn(batch, kind)) ?? null;
 }
 
-/** The latest stamp, for as long as brew day is under way. */
-export function runningStampOf(
-  batch: Batch,
-  now: number,
-): { kind: StepKind; instant: number } | null {
-  const [latest] = batch.steps
-    .flatMap(({ kind, stampedAt }) => (stampedAt ? { kind, instant: instantOf(stampedAt) } : []))
-    .reverse()
-    .sort((a, b) => b.instant - a.instant);
-  if (!latest || nextStepOf(batch) === null) return null;
-  return batch.stage === 'brewing' || now - latest.instant < CLEAN_UP_MS ? latest : null;
+/**
+ * The moment on whose clock a step's time is typed: its own stamp, else the nearest one, else a
+ * reading's. A step that is filled in after a journey then joins the rest of its brew day.
+ */
+export function clockFor(batch: Batch, kind: StepKind): Moment | null {
+  const place = STEP_KINDS.indexOf(kind);
+  const nearestFirst = [
+    ...STEP_KINDS.slice(0, place + 1).reverse(),
+    ...STEP_KINDS.slice(place + 1),
+  ];
+  return (
+    nearestFirst.map((each) => stepOf(batch, each)?.stampedAt).find(Boolean) ??
+    batch.readings.find(({ takenAt }) => takenAt && hasTime(takenAt))?.takenAt ??
+    null
+  );
 }

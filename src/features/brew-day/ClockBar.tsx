@@ -5,9 +5,9 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
+import { isRunning, stepUnderWay } from '@/domain/countdown';
 import { duration } from '@/domain/display';
 import { DAY_MS } from '@/domain/time';
-import { runningStampOf } from '@/domain/timeline';
 import { STEP_NAMES } from '@/domain/words';
 import { Button } from '@/ui/Button';
 import { Footer } from '@/ui/Screen';
@@ -39,7 +39,8 @@ export function ClockBar({
 }): ReactElement | null {
   const isFocused = useIsFocused();
   const [now, setNow] = useState(Date.now);
-  const running = runningStampOf(batch, now);
+  const underWay = stepUnderWay(batch);
+  const running = underWay && isRunning(underWay, now) ? underWay : null;
   const isTicking = isFocused && running !== null;
   const news = undoable && `${STEP_NAMES[undoable.kind]} stamped`;
   useAnnouncement(news);
@@ -60,7 +61,7 @@ export function ClockBar({
             <Text variant="caps" color="muted">
               Since {STEP_NAMES[running.kind]}
             </Text>
-            <Text variant="title">{stopwatch(Math.max(0, now - running.instant))}</Text>
+            <Text variant="title">{stopwatch(Math.max(0, now - running.startedAt))}</Text>
           </Column>
         ) : (
           <Text role="status">{news}</Text>

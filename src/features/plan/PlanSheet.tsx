@@ -70,12 +70,12 @@ function PlanSheet({ title, plan, onSave }: Props): ReactElement {
   );
 }
 
-/** With a `plan`, this is Brew again. */
-export function NewBatchSheet({ plan }: { plan?: Plan }): ReactElement {
+/** With `from`, a batch that is not yet saved, this is Brew again. */
+export function NewBatchSheet({ from, plan = from }: { from?: Batch; plan?: Plan }): ReactElement {
   const { add } = useWrites();
   const start = plan ?? BLANK_PLAN;
   const create = async (changes: Partial<Plan>): Promise<void> => {
-    const batch = newBatch({ ...start, ...changes }, env);
+    const batch = from ? { ...from, ...changes } : newBatch({ ...start, ...changes }, env);
     await add(batch);
     router.push(`/batch/${batch.id}`);
   };

@@ -1,4 +1,4 @@
-import { nextStepOf, runningStampOf, timelineOf } from '@/domain/timeline';
+import { nextStepOf, timelineOf } from '@/domain/timeline';
 
 import { aBatch } from '../../support/batches';
 
@@ -24,9 +24,9 @@ test('a step stamped before an earlier one is out of order, with no negative tim
   expect(timelineOf(aBatch({ stamps }))[1].elapsed).toBeNull();
 });
 
-test('skipping mash and sparge is out of order for all-grain, and fine for extract', () => {
+test('skipping mash and sparge is no fault', () => {
   const stamps = { boil: at('10:00:00'), chill: at('11:00:00') };
-  expect(warnings({ stamps, method: 'allgrain' })).toEqual(['boil']);
+  expect(warnings({ stamps, method: 'allgrain' })).toEqual([]);
   expect(warnings({ stamps, method: 'extract' })).toEqual([]);
 });
 
@@ -37,13 +37,3 @@ test.each([
   [{ stamps: { clean: at('10:00:00') } }, null],
   [{ stage: 'archived' }, null],
 ])('the next step of %j is %s', (fields, next) => expect(nextStepOf(aBatch(fields))).toBe(next));
-
-test('the clock runs from the latest stamp until brew day is over', () => {
-  const running = (stamps, now) => runningStampOf(aBatch({ stamps }), Date.parse(now))?.kind;
-  const nextDay = '2026-03-03T18:00:00+01:00';
-  expect(running({}, at('12:00:00'))).toBeUndefined();
-  expect(running({ mash: at('09:00:00'), boil: at('11:00:00') }, nextDay)).toBe('boil');
-  expect(running({ pitch: at('11:00:00') }, at('12:00:00'))).toBe('pitch');
-  expect(running({ pitch: at('11:00:00') }, nextDay)).toBeUndefined();
-  expect(running({ pitch: at('11:00:00'), clean: at('11:30:00') }, at('12:00:00'))).toBeUndefined();
-});
