@@ -1,27 +1,27 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { bytesOf } from '@/formats/incoming-file';
+
+import { emptied, writeInto } from './cache';
+import { incoming, takeIn } from './inbox';
 import type { Files } from './types';
 
 export const files: Files = {
-  async share({ name, mimeType, pieces }) {
+  async share(file) {
     // The receiving app may still be reading when the sheet closes, so a file stays until the next.
-    const outbox = new Directory(Paths.cache, 'outbox');
-    if (outbox.exists) outbox.delete();
-    outbox.create();
-    const file = new File(outbox, name);
-    file.create();
-    for (const piece of pieces) file.write(piece, { append: true });
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    const { uri } = await writeInto(emptied('outbox'), file);
+    await shareAsync(uri, { mimeType: file.mimeType, dialogTitle: file.name });
   },
 
   async pick() {
     // Android's file providers disagree on types, so any file is offered and judged by content.
-    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+    // The picker's own copy would be made on the main thread, whatever the size.
+    const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
     const asset = assets?.[0];
     if (!asset) return null;
-    const copy = new File(asset.uri);
-    return { name: asset.name, size: copy.size, bytes: () => copy.bytes() };
+    const file = incoming(asset.name, asset.size ?? 0, takeIn(new File(asset.uri)));
+    return { ...file, bytes: () => bytesOf(file) };
   },
 };

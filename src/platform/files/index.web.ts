@@ -4,6 +4,8 @@ import type { Files } from './types';
 
 // A browser gives no sign that a download has finished reading its address.
 const DOWNLOAD_GRACE_MS = 60_000;
+// Each read is a trip to another process, and a browser decodes far faster than a phone.
+const READ_BYTES = 4 * 1024 * 1024;
 
 export const files: Files = {
   async share({ name, mimeType, pieces }) {
@@ -19,7 +21,18 @@ export const files: Files = {
     const { assets } = await getDocumentAsync({ type: '*/*', base64: false });
     const file = assets?.[0]?.file;
     if (!file) return null;
+    const { name, size } = file;
     const bytes = async (): Promise<Uint8Array> => new Uint8Array(await file.arrayBuffer());
-    return { name: file.name, size: file.size, bytes };
+    return {
+      name,
+      size,
+      bytes,
+      async read(take) {
+        for (let start = 0; start < size; start += READ_BYTES) {
+          const piece = await file.slice(start, start + READ_BYTES).arrayBuffer();
+          await take(new Uint8Array(piece), (start + piece.byteLength) / size);
+        }
+      },
+    };
   },
 };

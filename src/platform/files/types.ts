@@ -1,3 +1,5 @@
+import type { IncomingFile } from '@/formats/incoming-file';
+
 export interface OutgoingFile {
   /** With its extension, from which iOS takes the type. */
   name: string;
@@ -6,16 +8,9 @@ export interface OutgoingFile {
   pieces: (string | Uint8Array)[];
 }
 
-/** Its size is known before its bytes are read, so that a huge file can be refused at once. */
-interface PickedFile {
-  name: string;
-  size: number;
-  bytes(): Promise<Uint8Array>;
-}
-
 export interface Files {
   /** Opens the share sheet, or downloads in a browser. Neither says whether the file was saved. */
   share(file: OutgoingFile): Promise<void>;
   /** Null when the brewer closes the picker. */
-  pick(): Promise<PickedFile | null>;
+  pick(): Promise<(IncomingFile & { bytes(): Promise<Uint8Array> }) | null>;
 }

@@ -1,29 +1,34 @@
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 
-import type { Printer } from './types';
+import { PAPER_POINTS } from '@/formats/paper';
 
-// In points. Left alone, expo-print makes US Letter.
-const A4 = { width: 595, height: 842, margins: { top: 0, right: 0, bottom: 0, left: 0 } };
+import { emptied } from '../files/cache';
 
-let lastPdf: File | undefined;
+import type { Printer, PrintJob } from './types';
 
-async function makePdf(html: string): Promise<File> {
-  // Android reads the file after its dialog has opened, so one stays until the next.
-  if (lastPdf?.exists) lastPdf.delete();
+const margins = { top: 0, right: 0, bottom: 0, left: 0 };
+
+async function makePdf(
+  html: string,
+  { name, paper }: PrintJob = { name: 'brew-sheet.pdf', paper: 'A4' },
+): Promise<File> {
   // Without `textZoom`, Android scales the page's text by the phone's font size.
-  const { uri } = await printToFileAsync({ html, ...A4, textZoom: 100 });
-  return (lastPdf = new File(uri));
+  const { uri } = await printToFileAsync({ html, ...PAPER_POINTS[paper], margins, textZoom: 100 });
+  // The job is named after the file. Android reads it late, so one stays until the next.
+  const pdf = new File(emptied('print'), name);
+  await new File(uri).move(pdf);
+  return pdf;
 }
 
 export const printer: Printer = {
-  async print(html) {
+  async print(html, job) {
     // A finished PDF is scaled to the printer's paper, where HTML would flow onto a second page.
-    const { uri } = await makePdf(html);
+    const { uri } = await makePdf(html, job);
     await printAsync({ uri }).catch((error: { code?: string }) => {
       const isCancelledOnIos = error.code === 'ERR_PRINT_INCOMPLETE';
       if (!isCancelledOnIos) throw error;
     });
   },
-  toPdf: async (html) => (await makePdf(html)).bytes(),
+  toPdf: async (html, job) => (await makePdf(html, job)).bytes(),
 };

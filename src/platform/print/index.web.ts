@@ -3,6 +3,7 @@ import type { Printer } from './types';
 let lastFrame: HTMLIFrameElement | undefined;
 
 // expo-print would print the app's own page here, so the document gets a frame of its own.
+// A browser takes the job's name from the document's title, and the paper from its `@page` rule.
 export const printer: Printer = {
   async print(html) {
     // Not every browser waits for its dialog to close, so a frame stays until the next.
