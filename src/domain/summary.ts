@@ -3,7 +3,9 @@ import type { Batch, Drink, Stage } from './batch';
 import { type Cellar, cellarOf } from './cellar';
 import { type BrewDay, brewDayOf } from './countdown';
 import { type Figures, figuresOf } from './figures';
+import { type Sketch, sketchOf } from './sketch';
 import { steadyDaysOf } from './steady';
+import { ratingOf } from './tastings';
 import type { Day } from './time';
 
 /** All that a list shows of a batch, so that no list has to read the batches themselves. */
@@ -19,6 +21,8 @@ export interface Summary {
   steadyDays: number;
   readyOn: Day | null;
   readingCount: number;
+  rating: number | null;
+  sketch: Sketch | null;
   brewDay: BrewDay | null;
   cellar: Cellar | null;
   agenda: AgendaItem[];
@@ -36,6 +40,8 @@ export function summaryOf(batch: Batch): Summary {
     steadyDays: steadyDaysOf(batch),
     readyOn: batch.packaging?.readyOn ?? null,
     readingCount: batch.readings.length,
+    rating: ratingOf(batch),
+    sketch: sketchOf(batch),
     brewDay: brewDayOf(batch),
     cellar: cellarOf(batch),
     agenda: agendaOf(batch),

@@ -23,6 +23,7 @@ interface Props {
   icon?: Glyph;
   disabled?: boolean;
   busy?: boolean;
+  shieldMs?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -34,6 +35,7 @@ export function Button({
   icon,
   disabled,
   busy,
+  shieldMs,
   style,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -43,6 +45,7 @@ export function Button({
     <Tappable
       aria-label={name ?? label}
       aria-busy={busy}
+      shieldMs={shieldMs}
       disabled={disabled || busy}
       onPress={() => onPress()}
       style={[styles.button, styles[kind], disabled && kind !== 'quiet' && styles.disabled, style]}

@@ -10,19 +10,14 @@ import { ScrollView, type ScrollViewProps, View } from 'react-native';
 
 import { space } from './theme';
 
-const FocusedField = createContext<RefObject<View | null>>({ current: null });
+/** Keeps a view in sight until the function that it gives is called. */
+const KeepInSight = createContext((_field: View | null) => (): void => {});
 
 /** A ref for a field, which the scroll around it keeps in sight while the field is in use. */
 export function useKeptInSight(isInUse: boolean): RefObject<View | null> {
   const field = useRef<View>(null);
-  const focusedRef = useContext(FocusedField);
-  useLayoutEffect(() => {
-    if (!isInUse) return;
-    const own = (focusedRef.current = field.current);
-    return () => {
-      if (focusedRef.current === own) focusedRef.current = null;
-    };
-  }, [isInUse, focusedRef]);
+  const keep = useContext(KeepInSight);
+  useLayoutEffect(() => (isInUse ? keep(field.current) : undefined), [isInUse, keep]);
   return field;
 }
 
@@ -38,11 +33,19 @@ export function FormScroll({
   const view = useRef({ top: 0, height: 0 });
 
   const reveal = (): void => {
-    if (!content.current) return;
+    if (!content.current || view.current.height === 0) return;
     focused.current?.measureLayout(content.current, (_x, top, _width, height) => {
       const y = Math.min(top, top + height + space.sm - view.current.height);
       if (y > view.current.top) scroll.current?.scrollTo({ y });
     });
+  };
+
+  const keep = (field: View | null) => {
+    focused.current = field;
+    reveal();
+    return (): void => {
+      if (focused.current === field) focused.current = null;
+    };
   };
 
   return (
@@ -62,7 +65,7 @@ export function FormScroll({
       {...props}
     >
       <View ref={content} collapsable={false} style={[{ flexGrow: 1 }, contentContainerStyle]}>
-        <FocusedField value={focused}>{children}</FocusedField>
+        <KeepInSight value={keep}>{children}</KeepInSight>
       </View>
     </ScrollView>
   );

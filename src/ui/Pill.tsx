@@ -24,6 +24,7 @@ interface Props {
   selected?: boolean;
   role?: 'checkbox';
   disabled?: boolean;
+  shieldMs?: number;
   onPress(): void;
 }
 
@@ -37,6 +38,7 @@ export function Pill({
   selected,
   role,
   disabled,
+  shieldMs,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -48,6 +50,7 @@ export function Pill({
       aria-label={name}
       aria-checked={selected}
       disabled={disabled}
+      shieldMs={shieldMs}
       onPress={() => onPress()}
       style={styles.target}
     >

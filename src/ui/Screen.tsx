@@ -7,6 +7,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { FormScroll } from './FormScroll';
 import { Text } from './Text';
+import { ToastArea, ToastsAboveFooter } from './ToastArea';
 import { Column, DoubleRule } from './layout';
 import { PAGE_WIDTH, space, themed, useIsCramped } from './theme';
 
@@ -50,7 +51,7 @@ export function Screen({ title, isRoot, actions, bar, children }: Props): ReactE
           {actions}
         </View>
         <DoubleRule />
-        {children}
+        <ToastArea>{children}</ToastArea>
       </KeyboardAvoidingView>
       {bar && <View style={styles.bar}>{bar}</View>}
     </SafeAreaView>
@@ -75,9 +76,12 @@ export function Page({
 
 export function Footer({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Column gap="sm" style={useStyles().footer}>
-      {children}
-    </Column>
+    <>
+      <ToastsAboveFooter />
+      <Column gap="sm" style={useStyles().footer}>
+        {children}
+      </Column>
+    </>
   );
 }
 

@@ -7,14 +7,15 @@ const SIZE = 56;
 interface Spot {
   left: number;
   top: number;
+  ms: number;
 }
 
 let cover: ((spot: Spot) => void) | undefined;
 
 /** A press from a keyboard or a screen reader has no place on the screen, and needs no shield. */
-export function shieldSpotOf(press?: GestureResponderEvent): void {
+export function shieldSpotOf(press?: GestureResponderEvent, ms = DOUBLE_TAP_MS): void {
   const { pageX, pageY } = press?.nativeEvent ?? {};
-  if (pageX && pageY) cover?.({ left: pageX - SIZE / 2, top: pageY - SIZE / 2 });
+  if (pageX && pageY) cover?.({ left: pageX - SIZE / 2, top: pageY - SIZE / 2, ms });
 }
 
 /**
@@ -29,7 +30,7 @@ export function TapShield(): ReactElement | null {
   }, []);
   useEffect(() => {
     if (!spot) return;
-    const timer = setTimeout(() => setSpot(null), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setSpot(null), spot.ms);
     return () => clearTimeout(timer);
   }, [spot]);
 
@@ -39,7 +40,7 @@ export function TapShield(): ReactElement | null {
       collapsable={false}
       // Also keeps a browser from taking the focus out of a field that has just been given it.
       onPointerDown={(event) => event.preventDefault()}
-      style={{ position: 'absolute', width: SIZE, height: SIZE, ...spot }}
+      style={{ position: 'absolute', width: SIZE, height: SIZE, left: spot.left, top: spot.top }}
     />
   );
 }

@@ -9,6 +9,8 @@ import { TARGET } from './theme';
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   pressedStyle?: ViewStyle;
+  /** How long a second tap on the same spot is ignored. */
+  shieldMs?: number;
 }
 
 const BIG_ENOUGH = { minHeight: TARGET, minWidth: TARGET };
@@ -19,6 +21,7 @@ export function Tappable({
   style,
   pressedStyle = PRESSED,
   role = 'button',
+  shieldMs,
   onPress,
   ...props
 }: Props): ReactElement {
@@ -26,7 +29,7 @@ export function Tappable({
     <Pressable
       role={role}
       onPress={(press) => {
-        if (role === 'button' || role === 'link') shieldSpotOf(press);
+        if (role === 'button' || role === 'link') shieldSpotOf(press, shieldMs);
         onPress?.(press);
       }}
       style={({ pressed }) => [BIG_ENOUGH, style, pressed && pressedStyle]}

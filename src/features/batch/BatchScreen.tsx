@@ -3,12 +3,12 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import type { Batch, Stage } from '@/domain/batch';
 import { IconButton } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { TabBar } from '@/ui/TabBar';
+import { Pane } from '@/ui/ToastArea';
 import { useSheets } from '@/ui/sheet/SheetHost';
 
 import { BrewDayTab } from '../brew-day/BrewDayTab';
@@ -57,12 +57,10 @@ export function BatchScreen({ batch }: { batch: Batch }): ReactElement {
       {tab === 'brewDay' && <BrewDayTab batch={batch} header={header} />}
       {tab === 'gravity' && <GravityTab batch={batch} header={header} />}
       {hasPackaging && (
-        <View style={tab === 'packaging' ? styles.shown : styles.hidden}>
+        <Pane isShown={tab === 'packaging'}>
           <PackagingTab batch={batch} header={tab === 'packaging' && header} />
-        </View>
+        </Pane>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
 import type { Batch } from '@/domain/batch';
+import { changeOf, tallyText } from '@/domain/changes';
 import { UNDO_MS } from '@/domain/edits';
 import { confirmsName } from '@/domain/text';
-import { counted } from '@/domain/words';
 import { TextField } from '@/ui/fields/TextField';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 import { showUndo } from '@/ui/toast';
@@ -13,6 +13,7 @@ import { useWrites } from '../log/queries';
 export function DeleteSheet({ batch }: { batch: Batch }): ReactElement {
   const { remove, undelete } = useWrites();
   const [typed, setTyped] = useState('');
+  const records = tallyText(changeOf(batch, null)!.removed);
 
   const confirm = async (): Promise<void> => {
     await remove(batch.id);
@@ -22,7 +23,7 @@ export function DeleteSheet({ batch }: { batch: Batch }): ReactElement {
   return (
     <ConfirmSheet
       title="Delete batch"
-      text={`This deletes “${batch.name}” and its ${counted(batch.readings.length, 'reading')}. You have ${UNDO_MS / 1000} seconds to undo it.`}
+      text={`This deletes “${batch.name}”${records && ` and its ${records}`}. You have ${UNDO_MS / 1000} seconds to undo it.`}
       confirmLabel="Delete"
       danger
       disabled={!confirmsName(typed, batch.name)}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import type { Batch } from '@/domain/batch';
@@ -8,6 +8,13 @@ import { ErrorState, Loading } from '@/ui/states';
 
 import { useBatch } from '../log/queries';
 
+// Only the screen in front leaves, or it would take those above it along.
+function Leave(): null {
+  const isFocused = useIsFocused();
+  useEffect(() => void (isFocused && router.dismissTo('/')), [isFocused]);
+  return null;
+}
+
 /** Loads a route's batch, and stands in for its screen while there is none. */
 export function WithBatch({
   id,
@@ -15,21 +22,21 @@ export function WithBatch({
 }: {
   id: string;
   children(batch: Batch): ReactElement;
-}): ReactElement | null {
+}): ReactElement {
   const { data: batch, error, refetch } = useBatch(id);
   const [wasShown, setWasShown] = useState(false);
   if (batch && !wasShown) setWasShown(true);
-  const isDeleted = wasShown && batch === null;
-  useEffect(() => void (isDeleted && router.dismissTo('/')), [isDeleted]);
 
   if (batch) return children(batch);
-  if (isDeleted) return null;
   if (batch === null) {
     return (
-      <NotFound
-        title="Batch not found"
-        text="It may have been deleted, or the link is from another phone."
-      />
+      <>
+        {wasShown && <Leave />}
+        <NotFound
+          title="Batch not found"
+          text="It may have been deleted, or the link is from another phone."
+        />
+      </>
     );
   }
   return (

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { WebView } from 'react-native-webview';
 
-import { A4, type PaperProps } from './types';
+import type { PaperProps } from './types';
 
-// A web view lays the page out at this width, and then shrinks it to its own.
-const VIEWPORT = `<meta name="viewport" content="width=${A4.width}">`;
-
-export function Paper({ html, width }: PaperProps): ReactElement {
+export function Paper({ html, size, width }: PaperProps): ReactElement {
+  // A web view lays the page out at this width, and then scales it to its own.
+  const viewport = `<meta name="viewport" content="width=${Math.ceil(size.width)}">`;
   return (
     <WebView
-      source={{ html: html.replace('<head>', `<head>${VIEWPORT}`) }}
+      source={{ html: html.replace('<head>', `<head>${viewport}`) }}
       javaScriptEnabled={false}
       scrollEnabled={false}
       textZoom={100}

@@ -6,18 +6,25 @@ import { themed } from '../theme';
 import { Paper } from './Paper';
 import { A4 } from './types';
 
-/** An HTML page of A4, shrunk to the width at hand. It is a picture: nothing in it can be used. */
-export function PagePreview({ html, label }: { html: string; label: string }): ReactElement {
+interface Props {
+  html: string;
+  label: string;
+  /** In CSS pixels. */
+  size?: typeof A4;
+}
+
+/** An HTML page, scaled to the width at hand. It is a picture: nothing in it can be used. */
+export function PagePreview({ html, label, size = A4 }: Props): ReactElement {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
   return (
     <View accessible role="img" aria-label={label} style={styles.frame}>
       <View
         aria-hidden
-        style={styles.page}
+        style={[styles.page, { aspectRatio: size.width / size.height }]}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
-        {width > 0 && <Paper html={html} width={width} />}
+        {width > 0 && <Paper html={html} size={size} width={width} />}
       </View>
     </View>
   );
@@ -26,7 +33,6 @@ export function PagePreview({ html, label }: { html: string; label: string }): R
 const useStyles = themed((colors) => ({
   frame: { borderWidth: 1, borderColor: colors.outline },
   page: {
-    aspectRatio: A4.width / A4.height,
     overflow: 'hidden',
     pointerEvents: 'none',
     backgroundColor: 'white',
