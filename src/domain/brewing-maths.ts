@@ -49,19 +49,27 @@ export function correctedForTemperature(
   );
 }
 
-/** Given the OG, corrects for alcohol with Novotný's quadratic. Without it, reads plain wort. */
+/** Novotný's quadratic for one original °P, as SG = a f² + b f + c. */
+function novotny(first: number): { a: number; b: number; c: number } {
+  return {
+    a: 2.916e-5,
+    b: 6.219e-3 - 3.239e-5 * first,
+    c: 1 + 1.335e-5 * first ** 2 - 2.421e-3 * first,
+  };
+}
+
+/** Given the OG, corrects for alcohol. Without it, reads plain wort. */
 export function sgOfBrix(brix: number, wortFactor: number, og?: number): number {
   const now = brix / wortFactor;
   if (og === undefined) return sgOfPlato(now);
-  const first = platoOf(og);
-  return (
-    1 +
-    1.335e-5 * first ** 2 -
-    3.239e-5 * first * now +
-    2.916e-5 * now ** 2 -
-    2.421e-3 * first +
-    6.219e-3 * now
-  );
+  const { a, b, c } = novotny(platoOf(og));
+  return a * now ** 2 + b * now + c;
+}
+
+/** What a refractometer with a wort factor of 1 would show for a fermenting drink. */
+export function brixOfSg(sg: number, og: number): number {
+  const { a, b, c } = novotny(platoOf(og));
+  return (Math.sqrt(b ** 2 - 4 * a * (c - sg)) - b) / (2 * a);
 }
 
 export function primingGrams(beer: {

@@ -1,9 +1,11 @@
 import { extent, greatest, groups, least, nice, ticks } from 'd3-array';
 
-import { type Batch, type Reading, stepOf } from './batch';
+import { type Batch, type Entry, type Reading, stepOf } from './batch';
 import type { Display } from './display';
+import { EVENT_NAMES } from './events';
 import { gravityIn } from './gravity';
-import { ledgerOf } from './ledger';
+import { entryTitle } from './journal';
+import { type Dated, ledgerOf } from './ledger';
 import { DAY_MS, instantOf } from './time';
 import { inUnit } from './units';
 
@@ -22,56 +24,96 @@ export interface Axis {
 // Finer than a phone or the brew sheet can show.
 const SLICES = 100;
 
-interface Dated {
+// More would hide the curve.
+const MOST_MARKS = 12;
+
+/** Something that happened, some days after the batch's start. */
+export interface Mark {
+  x: number;
+  label: string;
+}
+
+interface Placed<Item> {
   day: number;
-  reading: Reading;
+  record: Item;
 }
 
 /** Days count from the pitch, or from the first reading if that is earlier. */
-function datedReadings(batch: Batch): Dated[] {
-  const readings = ledgerOf(batch).filter(({ takenAt }) => takenAt !== null);
-  const instants = readings.map(({ takenAt }) => instantOf(takenAt!));
-  const pitchedAt = stepOf(batch, 'pitch')?.stampedAt;
-  const start = Math.min(instants[0] ?? Infinity, pitchedAt ? instantOf(pitchedAt) : Infinity);
-  let day = 0;
-  return readings.map((reading, index) => {
-    // A reading with only a date keeps its place in the ledger, so the line never doubles back.
-    day = Math.max(day, (instants[index]! - start) / DAY_MS);
-    return { day, reading };
-  });
+function startOf(batch: Batch, first: Dated | undefined): number {
+  const starts = [first?.takenAt, stepOf(batch, 'pitch')?.stampedAt];
+  return Math.min(...starts.map((when) => (when ? instantOf(when) : Infinity)));
 }
 
+const daysFrom = (start: number, { takenAt }: Dated): number =>
+  (instantOf(takenAt!) - start) / DAY_MS;
+
 /** Keeps the ends, and the lowest and highest of each slice of time, so that no spike is lost. */
-function thinned(all: Dated[], valueOf: (dated: Dated) => number): Dated[] {
+function thinned<Item>(all: Placed<Item>[], valueOf: (record: Item) => number): Placed<Item>[] {
   if (all.length <= SLICES * 2) return all;
   const sliceDays = all.at(-1)!.day / SLICES || 1;
   const slices = groups(all, ({ day }) => Math.floor(day / sliceDays));
-  const extremes = slices.flatMap(([, slice]) => [least(slice, valueOf), greatest(slice, valueOf)]);
+  const value = ({ record }: Placed<Item>): number => valueOf(record);
+  const extremes = slices.flatMap(([, slice]) => [least(slice, value), greatest(slice, value)]);
   const kept = new Set([all[0], ...extremes, all.at(-1)]);
-  return all.filter((dated) => kept.has(dated));
+  return all.filter((placed) => kept.has(placed));
 }
 
-/** A batch's dated readings, ready to draw. A long ledger is thinned to about 200 points. */
+/** Events and additions come before plain notes where there is no room for all. */
+function marksOf(readings: Placed<Reading>[], entries: Placed<Entry>[]): Mark[] {
+  const added = readings.filter(
+    ({ record }, place) =>
+      record.addition &&
+      // A logger takes several readings to show one addition.
+      !(
+        readings[place - 1]?.record.addition && readings[place - 1]!.day > readings[place]!.day - 1
+      ),
+  );
+  const titled = ({ day, record }: Placed<Entry>): Mark => ({ x: day, label: entryTitle(record) });
+  return [
+    ...added.map(({ day }) => ({ x: day, label: EVENT_NAMES.added })),
+    ...entries.filter(({ record }) => record.event).map(titled),
+    ...entries.filter(({ record }) => !record.event && (record.note || record.ph)).map(titled),
+  ]
+    .slice(0, MOST_MARKS)
+    .sort((a, b) => a.x - b.x);
+}
+
+/**
+ * A batch's dated readings and entries, ready to draw. A long ledger is thinned to about 200
+ * points. Temperatures and marks can lie past the last gravity.
+ */
 export function curveOf(
   batch: Batch,
   { settings }: Display,
-): { gravity: Point[]; temperature: Point[]; undated: number } {
-  const dated = datedReadings(batch);
-  const line = (
-    all: Dated[],
-    field: 'sg' | 'tempC',
-    shown: (reading: Reading) => string,
-  ): Point[] =>
-    thinned(all, ({ reading }) => reading[field]!).map(({ day, reading }) => ({
-      x: day,
-      y: Number(shown(reading)),
-    }));
-  const withTemperature = dated.filter(({ reading }) => reading.tempC != null);
+): { gravity: Point[]; temperature: Point[]; marks: Mark[]; undated: number } {
+  const isDated = ({ takenAt }: Dated): boolean => takenAt !== null;
+  const dated = ledgerOf(batch).filter(isDated);
+  const start = startOf(batch, dated[0]);
+  let latest = 0;
+  const readings = dated.map((record) => {
+    // A reading with only a date keeps its place in the ledger, so the line never doubles back.
+    latest = Math.max(latest, daysFrom(start, record));
+    return { day: latest, record };
+  });
+  const entries = (batch.journal ?? [])
+    .filter(isDated)
+    .map((record) => ({ day: daysFrom(start, record), record }))
+    .filter(({ day }) => day >= 0);
+
+  const temperatures: Placed<Reading | Entry>[] = [...readings, ...entries].filter(
+    ({ record }) => record.tempC != null,
+  );
+  if (entries.length > 0) temperatures.sort((a, b) => a.day - b.day);
   return {
-    gravity: line(dated, 'sg', (reading) => gravityIn(reading, settings.gravityUnit)),
-    temperature: line(withTemperature, 'tempC', ({ tempC, tempTyped }) =>
-      inUnit(tempC!, settings.tempUnit, tempTyped),
-    ),
+    gravity: thinned(readings, ({ sg }) => sg).map(({ day, record }) => ({
+      x: day,
+      y: Number(gravityIn(record, settings.gravityUnit)),
+    })),
+    temperature: thinned(temperatures, ({ tempC }) => tempC!).map(({ day, record }) => ({
+      x: day,
+      y: Number(inUnit(record.tempC!, settings.tempUnit, record.tempTyped)),
+    })),
+    marks: marksOf(readings, entries),
     undated: batch.readings.length - dated.length,
   };
 }
@@ -88,7 +130,7 @@ function valueAxis(points: Point[], span: number, label: (value: number) => stri
   return axisOver(low - margin, high + margin, label);
 }
 
-export function dayAxis(points: Point[]): Axis {
+export function dayAxis(points: Pick<Point, 'x'>[]): Axis {
   return axisOver(0, Math.max(4, ...points.map(({ x }) => x)), String);
 }
 

@@ -1,10 +1,19 @@
 import { type Batch, type Reading, stepOf } from './batch';
-import { sgOfBrix } from './brewing-maths';
+import { brixOfSg, platoOf, sgOfBrix, sgOfPlato } from './brewing-maths';
 import { Refusal } from './refusal';
-import { DAY_MS, hasTime, instantOf, isInOrder, offsetOf } from './time';
+import { DAY_MS, hasTime, instantOf, isInOrder, MINUTE_MS, type Moment, offsetOf } from './time';
 import { isWithin, SG_RANGE, toStored } from './units';
 
-function placeInTime({ takenAt, role }: Reading, offset: string): number {
+/** A reading, or a journal entry. */
+export type Dated = Pick<Reading, 'takenAt'> & Partial<Pick<Reading, 'role'>>;
+
+/** The clock by which a record with only a date is placed: that of the first one with a time. */
+export function clockOf(records: Dated[]): string {
+  const timed = records.find(({ takenAt }) => takenAt !== null && hasTime(takenAt));
+  return timed?.takenAt ? offsetOf(timed.takenAt) : 'Z';
+}
+
+export function placeInTime({ takenAt, role }: Dated, offset: string): number {
   if (takenAt === null) return role === 'og' ? -Number.MAX_SAFE_INTEGER : Number.MAX_SAFE_INTEGER;
   if (hasTime(takenAt)) return instantOf(takenAt);
   // A reading with only a date opens that day on the batch's own clock; an FG closes it.
@@ -19,8 +28,7 @@ function wereEnteredInOrder(readings: Reading[]): boolean {
 }
 
 function sortedByTime(readings: Reading[]): Reading[] {
-  const timed = readings.find(({ takenAt }) => takenAt !== null && hasTime(takenAt));
-  const offset = timed?.takenAt ? offsetOf(timed.takenAt) : 'Z';
+  const offset = clockOf(readings);
   const places = readings.map((reading) => placeInTime(reading, offset));
   return places
     .map((_, entry) => entry)
@@ -41,9 +49,15 @@ export function ledgerOf({ readings }: Pick<Batch, 'readings'>): Reading[] {
   return ledger;
 }
 
-export function isLongAfterPitch(batch: Batch, { takenAt }: Reading): boolean {
+export function isLongAfterPitch(batch: Batch, { takenAt }: Dated): boolean {
   const pitchedAt = stepOf(batch, 'pitch')?.stampedAt;
   return !!pitchedAt && !!takenAt && instantOf(takenAt) - instantOf(pitchedAt) > DAY_MS;
+}
+
+/** Only where it shows an earlier minute, since a typed time has no seconds. */
+export function isBeforeStamp({ takenAt }: Dated, stamp: Moment | null | undefined): boolean {
+  const minuteOf = (moment: Moment): number => Math.floor(instantOf(moment) / MINUTE_MS);
+  return !!stamp && !!takenAt && hasTime(takenAt) && minuteOf(takenAt) < minuteOf(stamp);
 }
 
 /** The reading marked OG, else the first one, unless that cannot be the OG. */
@@ -73,6 +87,16 @@ function sgGiven({ sg, refractometer }: Reading, og?: number): number {
   );
 }
 
+/** The OG that the wort would have had with an addition in it from the start. */
+function ogAcross(before: Reading, after: Reading, og: number): number {
+  const brixOf = ({ sg, refractometer }: Reading): number =>
+    refractometer ? refractometer.brix / refractometer.wortFactor : brixOfSg(sg, og);
+  const rise = after.refractometer
+    ? brixOf(after) - brixOf(before)
+    : platoOf(after.sg) - platoOf(before.sg);
+  return sgOfPlato(platoOf(og) + rise);
+}
+
 /** Works out each Brix reading's gravity from the OG as it now stands. With no OG they stay. */
 export function followOg(batch: Batch): Batch {
   if (!batch.readings.some(({ refractometer }) => refractometer)) return batch;
@@ -80,13 +104,20 @@ export function followOg(batch: Batch): Batch {
   if (!ogReading) return batch;
 
   const ledger = ledgerOf(batch);
-  const wort = new Set(ledger.slice(0, ledger.indexOf(ogReading) + 1));
-  const og = sgGiven(ogReading);
-  return {
-    ...batch,
-    readings: batch.readings.map((reading) => {
-      const sg = sgGiven(reading, wort.has(reading) ? undefined : og);
-      return sg === reading.sg ? reading : { ...reading, sg };
-    }),
-  };
+  const ogPlace = ledger.indexOf(ogReading);
+  const moved = new Map<Reading, Reading>();
+  let og = sgGiven(ogReading);
+  ledger.forEach((reading, place) => {
+    if (place > ogPlace && reading.addition) {
+      const before = ledger[place - 1]!;
+      og = ogAcross(moved.get(before) ?? before, reading, og);
+    }
+    const isWort =
+      place === ogPlace ||
+      (place < ogPlace && reading.role !== 'fg' && !isLongAfterPitch(batch, reading));
+    const sg = sgGiven(reading, isWort ? undefined : og);
+    if (sg !== reading.sg) moved.set(reading, { ...reading, sg });
+  });
+  if (moved.size === 0) return batch;
+  return { ...batch, readings: batch.readings.map((reading) => moved.get(reading) ?? reading) };
 }

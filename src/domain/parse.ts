@@ -28,6 +28,8 @@ interface Range {
 
 const VOLUME_RANGE_L = { min: 0.1, max: 10_000 };
 const WEIGHT_RANGE_G = { min: 0.5, max: 100_000 };
+const BRIX_RANGE = { min: 0, max: 45 };
+const PH_RANGE = { min: 0, max: 14 };
 const FUTURE_LIMIT_MS = 5 * MINUTE_MS;
 
 /** The one parser for typed numbers. Gives the digits with a point, or null. */
@@ -55,7 +57,7 @@ export function parseNumber(text: string, range: Range, places: number, display:
   return refuse(display.number(range.min), display.number(range.max), places);
 }
 
-function parseAmount(
+export function parseAmount(
   text: string,
   unit: Unit,
   range: Range,
@@ -63,10 +65,12 @@ function parseAmount(
   display: Display,
 ): Amount {
   const digits = digitsOf(text, places);
-  const stored = digits === null ? NaN : toStored(digits, unit);
-  if (digits === null || !isWithin(stored, range)) {
-    return refuse(display.number(inUnit(range.min, unit)), display.amount(range.max, unit), places);
+  // The limits as the message gives them: 44 °P is past 43.9, though both round to one SG.
+  const [min, max] = [inUnit(range.min, unit), inUnit(range.max, unit)];
+  if (digits === null || !isWithin(Number(digits), { min: Number(min), max: Number(max) })) {
+    return refuse(display.number(min), display.amount(range.max, unit), places);
   }
+  const stored = toStored(digits, unit);
   const comesBack = unit === 'SG' || inUnit(stored, unit) === digits;
   return comesBack ? { stored } : { stored, typed: { text: digits, unit } };
 }
@@ -77,6 +81,14 @@ export function parseGravity(text: string, display: Display): Amount {
   if (unit === 'P') return parseAmount(text, unit, SG_RANGE, 1, display);
   const pointed = text.trim().replace(/^(\d?)(\d{3})$/, '$1.$2');
   return parseAmount(pointed, unit, SG_RANGE, 3, display);
+}
+
+export function parseBrix(text: string, display: Display): number {
+  return parseNumber(text, BRIX_RANGE, 1, display);
+}
+
+export function parsePh(text: string, display: Display): number {
+  return parseNumber(text, PH_RANGE, 2, display);
 }
 
 export function parseTemperature(

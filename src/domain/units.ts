@@ -75,14 +75,19 @@ export function toStored(value: number | string, unit: Unit): number {
   return CONVERSIONS[unit].toStored(Big(value)).toNumber() + 0;
 }
 
+/** Converts back from SG, °C, litres or grams, without rounding. */
+export function fromStored(stored: number, unit: Unit): number {
+  return CONVERSIONS[unit].fromStored(Big(stored)).toNumber();
+}
+
 /**
  * A stored value in the given unit, with a point and no symbol. What was typed in that unit comes
  * back as typed, but only while it still gives the stored value.
  */
 export function inUnit(stored: number, unit: Unit, typed?: Typed | null): string {
   if (typed?.unit === unit && toStored(typed.text, unit) === stored) return typed.text;
-  const { fromStored, places, padded } = CONVERSIONS[unit];
-  const rounded = fromStored(Big(stored)).round(places);
+  const { places, padded } = CONVERSIONS[unit];
+  const rounded = CONVERSIONS[unit].fromStored(Big(stored)).round(places);
   return rounded.toFixed(padded ? places : undefined);
 }
 

@@ -17,7 +17,7 @@ import {
   UNSET,
 } from './values';
 
-const litres = numberThatIs('more than 0', (value) => value > 0 && Number.isFinite(value));
+const litres = numberThatIs('0.001 to 1,000,000', (value) => value >= 0.001 && value <= 1e6);
 
 const addition = type({
   'beforeL?': litres.or(UNSET),
@@ -42,6 +42,8 @@ export const READING = kindOf(
     'refractometer?': refractometer.or(UNSET),
     // On the reading taken just after sugar, fruit or water went in.
     'addition?': addition.or(UNSET),
+    // The brewer was asked about the rise to this reading, and said that nothing went in.
+    'nothingAdded?': type('true').or(UNSET),
   }),
   {
     noun: 'reading',
@@ -58,6 +60,7 @@ export const READING = kindOf(
       hydrometer: { describes: ['sg', 'tempC'] },
       refractometer: { describes: ['sg'] },
       addition: { label: 'Addition' },
+      nothingAdded: { label: 'Rise', names: { true: 'Nothing added' } },
     },
   },
 );

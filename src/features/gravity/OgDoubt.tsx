@@ -18,6 +18,7 @@ import { ReadingSheet } from './ReadingSheet';
 const DOUBTS = {
   missing: 'This batch has no OG yet, so it has no ABV.',
   beforeBoil: 'The first reading stands as the OG, but it was taken before the boil.',
+  datedLate: 'The OG is dated after readings that were taken while it fermented.',
   afterPitch: 'The first reading stands as the OG, but it was taken over 24 hours after the pitch.',
 };
 

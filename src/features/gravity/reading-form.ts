@@ -1,6 +1,6 @@
 import { type Batch, type Reading, type Role, stepOf } from '@/domain/batch';
 import { correctedForTemperature, SAMPLE_RANGE_C, sgOfBrix } from '@/domain/brewing-maths';
-import { isLikelySlip } from '@/domain/cautions';
+import { riseTo } from '@/domain/rises';
 import type { Display } from '@/domain/display';
 import { type Edit, saveReading } from '@/domain/edits';
 import { unroundedSg } from '@/domain/gravity';
@@ -164,7 +164,7 @@ function readValues(values: ReadingValues, form: ReadingForm): ReadingDraft {
     edit,
     reading,
     previous: ledger[place - 1],
-    isLikelySlip: isLikelySlip(next, reading),
+    isLikelySlip: riseTo(next, reading) === 'big',
   };
   return { errors, needsOg, outcome, ...offers };
 }

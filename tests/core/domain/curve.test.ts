@@ -24,6 +24,7 @@ test('undated readings are left out and counted', () => {
   expect(curveOf(batch, metric)).toEqual({
     gravity: [{ x: 0, y: 1.05 }],
     temperature: [],
+    marks: [],
     undated: 1,
   });
 });

@@ -39,7 +39,8 @@ test('gravity is steady only after two days of equal readings', () => {
   expect(trend(on(10, 1.05))).toBe('unknown');
   expect(trend(on(10, 1.012), on(12, 1.011))).toBe('falling');
   expect(trend(on(10, 1.05), on(12, 1.011), on(14, 1.011))).toBe('steady');
-  expect(trend(on(10, 1.06), on(12, 1.03), on(12, 1.03))).toBe('unknown');
+  expect(trend(on(10, 1.06), on(12, 1.03), on(12, 1.03))).toBe('falling');
+  expect(trend(on(10, 1.06), on(12, 1.011), on(13, 1.011))).toBe('unknown');
 });
 
 test('names sort as people expect', () => {

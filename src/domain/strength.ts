@@ -1,0 +1,74 @@
+import Big from 'big.js';
+
+import type { Reading } from './batch';
+
+/** For how many of the additions the volumes were given, so that dilution is allowed for. */
+export type Additions = 'allVolumes' | 'someVolumes' | 'noVolumes';
+
+export interface Strength {
+  /** Percent, rounded once, half up: "5.3". */
+  abv: string | null;
+  /** Percent, rounded once, half up: "80". */
+  attenuation: string | null;
+  additions: Additions | null;
+  warning: 'fgAboveOg' | 'roseOverall' | 'ogTooLow' | null;
+}
+
+const UNKNOWN = { abv: null, attenuation: null, additions: null };
+
+// Its one division rounds straight to a whole percent, which is also several times quicker.
+const WholeBig = Big();
+WholeBig.DP = 0;
+
+/**
+ * The gravity that has fermented away, as a fraction, since a dilution by a third has no decimal
+ * and would tip a figure that ends in exactly a half.
+ */
+interface Drop {
+  top: Big;
+  bottom: Big;
+  additions: Additions | null;
+}
+
+// Exact for any real batch, and it keeps a file with thousands of additions quick.
+const DIGITS = 60;
+
+function dropBetween(ledger: Reading[], og: Reading, end: Reading): Drop {
+  let top = WholeBig(og.sg);
+  let bottom = WholeBig(1);
+  const withVolumes = new Set<boolean>();
+  for (let place = ledger.indexOf(og) + 1, last = ledger.lastIndexOf(end); place <= last; place++) {
+    const { addition, sg } = ledger[place]!;
+    if (!addition) continue;
+    const { beforeL, afterL } = addition;
+    top = top.minus(bottom.times(ledger[place - 1]!.sg));
+    if (beforeL && afterL) {
+      top = top.times(beforeL).prec(DIGITS);
+      bottom = bottom.times(afterL).prec(DIGITS);
+    }
+    top = top.plus(bottom.times(sg));
+    withVolumes.add(!!(beforeL && afterL));
+  }
+  const given = withVolumes.has(false) ? 'someVolumes' : 'allVolumes';
+  return {
+    top: top.minus(bottom.times(end.sg)),
+    bottom,
+    additions: withVolumes.size === 0 ? null : withVolumes.has(true) ? given : 'noVolumes',
+  };
+}
+
+/** ABV and attenuation from the OG to another reading. With no addition, the plain formulas. */
+export function strengthOf(ledger: Reading[], og?: Reading, end?: Reading): Strength {
+  if (og && og.sg <= 1) return { ...UNKNOWN, warning: 'ogTooLow' };
+  if (!og || !end || og === end) return { ...UNKNOWN, warning: null };
+  const { top, bottom, additions } = dropBetween(ledger, og, end);
+  if (top.lt(0)) return { ...UNKNOWN, warning: additions ? 'roseOverall' : 'fgAboveOg' };
+  const sugar = top.plus(bottom.times(end.sg)).minus(bottom);
+  const tenths = top.times(1312.5);
+  return {
+    abv: (additions ? tenths.div(bottom) : tenths).times(0.1).toFixed(1),
+    attenuation: sugar.gt(0) ? top.times(100).div(sugar).toFixed(0) : null,
+    additions,
+    warning: null,
+  };
+}
