@@ -131,8 +131,6 @@ function clockText(seconds: number): string {
 // Rounding up makes a countdown reach 0:00 as its alarm sounds.
 const until = (instant: number, now: number): string =>
   clockText(Math.ceil((instant - now) / 1000));
-const since = (instant: number, now: number): string =>
-  clockText(Math.max(0, Math.floor((now - instant) / 1000)));
 
 export interface Cue extends Addition {
   isDue: boolean;
@@ -141,9 +139,9 @@ export interface Cue extends Addition {
 }
 
 export interface Countdown {
-  /** "Boil". */
+  /** "Boil", or "Since Chill" for a step that has no length. */
   step: string;
-  /** "42:10 left", "3:05 over", "12:30 so far" or "not pitched yet". */
+  /** "42:10 left", "3:05 over", "00:12:30" or "not pitched yet". */
   clock: string;
   isOver: boolean;
   /** The addition that is due, else the next one. */
@@ -164,7 +162,10 @@ export function countdownAt(brewDay: BrewDay, now: number): Countdown {
   const { kind, startedAt, endsAt, additions } = brewDay;
   const plain = { step: STEP_NAMES[kind], isOver: false, cue: null, other: null };
   if (!isRunning(brewDay, now)) return { ...plain, clock: 'not pitched yet' };
-  if (endsAt === null) return { ...plain, clock: `${since(startedAt, now)} so far` };
+  if (endsAt === null) {
+    const stopwatch = new Date(Math.max(0, now - startedAt)).toISOString().slice(11, 19);
+    return { ...plain, step: `Since ${plain.step}`, clock: stopwatch };
+  }
 
   const due = additions.findLast(({ at }) => at <= now);
   const coming = additions.find(({ at }) => at > now);
@@ -172,7 +173,9 @@ export function countdownAt(brewDay: BrewDay, now: number): Countdown {
   const isOver = now >= endsAt;
   return {
     ...plain,
-    clock: isOver ? `${since(endsAt, now)} over` : `${until(endsAt, now)} left`,
+    clock: isOver
+      ? `${clockText(Math.floor((now - endsAt) / 1000))} over`
+      : `${until(endsAt, now)} left`,
     isOver,
     cue: cueOf(dueLeads ? due : coming, now),
     other: cueOf(dueLeads ? coming : due, now),
