@@ -1,10 +1,13 @@
-import type { Batch } from './batch';
+import type { Batch, Env } from './batch';
 import { type Package, packagesOf } from './packages';
 import { counted } from './words';
+
+export type Taking = NonNullable<Batch['takings']>[number];
 
 /** What is left of one package. Where the docket gives no count, only Finished empties it. */
 export interface Stock {
   pack: Package;
+  takings: Taking[];
   total: number | null;
   left: number | null;
   isFinished: boolean;
@@ -27,11 +30,12 @@ export const isKeg = ({ pack }: Stock): boolean => pack.container === 'keg';
 
 export function stocksOf(batch: Batch): Stock[] {
   return packagesOf(batch).map((pack) => {
-    const takings = batch.takings?.filter(({ packageId }) => (packageId ?? undefined) === pack.id);
+    const takings =
+      batch.takings?.filter(({ packageId }) => (packageId ?? undefined) === pack.id) ?? [];
     const total = pack.count || (pack.container === 'keg' ? 1 : null);
-    const taken = sum(takings?.map(({ count }) => count) ?? []);
-    const isFinished = !!takings?.some(({ isLast }) => isLast) || (!!total && taken >= total);
-    return { pack, total, left: total && (isFinished ? 0 : total - taken), isFinished };
+    const taken = sum(takings.map(({ count }) => count));
+    const isFinished = takings.some(({ isLast }) => isLast) || (!!total && taken >= total);
+    return { pack, takings, total, left: total && (isFinished ? 0 : total - taken), isFinished };
   });
 }
 
@@ -54,4 +58,13 @@ export function cellarText({ total, left, kegsLeft, isFinished }: Cellar): strin
   const kegs = kegsLeft > 0 ? counted(kegsLeft, 'keg') : null;
   if (!left) return kegs && `${kegs} left`;
   return `${left} of ${total} left${kegs ? `, and ${kegs}` : ''}`;
+}
+
+export function oneFrom({ pack }: Stock, env: Env): Taking {
+  const { id: packageId, batchId } = pack;
+  return { id: env.newId(), batchId, packageId, takenAt: env.now(), count: 1 };
+}
+
+export function restOf(stock: Stock, env: Env): Taking {
+  return { ...oneFrom(stock, env), count: stock.left ?? 0, isLast: true };
 }

@@ -1,0 +1,33 @@
+import CopyPlus from 'lucide-react-native/icons/copy-plus';
+import Split from 'lucide-react-native/icons/split';
+import type { ReactElement } from 'react';
+
+import type { Batch } from '@/domain/batch';
+import { brewAgain } from '@/domain/lineage';
+import { env } from '@/platform/env';
+import type { ListRowProps } from '@/ui/ListRow';
+import { useSheets } from '@/ui/sheet/SheetHost';
+import { showError } from '@/ui/toast';
+
+import { useLog } from '../log/LogProvider';
+import { NewBatchSheet } from '../plan/PlanSheet';
+
+import { SplitSheet } from './SplitSheet';
+
+/** Brew again and, while the batch ferments, Split: the lines of its menu that make a new batch. */
+export function useLineageItems(batch: Batch): ListRowProps[] {
+  const log = useLog();
+  const { open } = useSheets();
+
+  const againSheet = async (): Promise<ReactElement> => {
+    const names = (await log.index()).map(({ name }) => name);
+    return <NewBatchSheet from={brewAgain(batch, names, env)} />;
+  };
+  const again = {
+    label: 'Brew again',
+    icon: CopyPlus,
+    onPress: () => void againSheet().then(open, showError),
+  };
+  const split = { label: 'Split', icon: Split, onPress: () => open(<SplitSheet batch={batch} />) };
+  return batch.stage === 'fermenting' ? [again, split] : [again];
+}
