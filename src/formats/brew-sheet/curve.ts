@@ -3,7 +3,7 @@ import { type Axis, curveOf, dayAxis, gravityAxis } from '@/domain/curve';
 import type { Display } from '@/domain/display';
 import { symbolOf } from '@/domain/units';
 
-import { type Html, html } from './html';
+import { type Html, html } from '../page/html';
 
 // In millimetres.
 const PLOT = { left: 9, right: 84.5, top: 2.5, bottom: 37 };

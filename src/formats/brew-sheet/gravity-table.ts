@@ -5,7 +5,7 @@ import type { Day } from '@/domain/time';
 import { symbolOf } from '@/domain/units';
 import { counted } from '@/domain/words';
 
-import { clamped, type Html, html } from './html';
+import { clamped, type Html, html } from '../page/html';
 
 export const MOST_ROWS = 20;
 const MOST_COLUMNS = 3;

@@ -5,7 +5,7 @@ import type { Day } from '@/domain/time';
 
 import { curve } from './curve';
 import { gravityTable, MOST_ROWS } from './gravity-table';
-import { type Html, html } from './html';
+import { type Html, html } from '../page/html';
 import { afterwords, brewDay, figureStrip, heading, packagingDocket } from './sections';
 import { STYLE } from './style';
 

@@ -5,7 +5,7 @@ import { type Day, instantOf } from '@/domain/time';
 import { timelineOf } from '@/domain/timeline';
 import { counted, METHOD_NAMES, STAGE_NAMES, STEP_NAMES, UNKNOWN } from '@/domain/words';
 
-import { clamped, type Content, type Html, html } from './html';
+import { clamped, type Content, type Html, html } from '../page/html';
 
 const LONG_NAME = 30;
 

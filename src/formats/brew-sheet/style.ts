@@ -1,4 +1,4 @@
-import { html } from './html';
+import { html } from '../page/html';
 
 // Every block has a greatest height, and together they fit the page. The page
 // is a little short of A4, so that no print engine's rounding starts a second one.
