@@ -1,64 +1,73 @@
-import Papa from 'papaparse';
-
 import type { Batch, Reading } from '@/domain/batch';
 import { figuresOf } from '@/domain/figures';
 import { ledgerOf } from '@/domain/ledger';
 import type { Progress } from '@/domain/progress';
-import { hasTime, inUtc } from '@/domain/time';
+import { hasTime, inUtc, offsetOf } from '@/domain/time';
 
+import { clockOfSeconds, secondsAheadAt, wallSecondsOf } from './clock';
 import { eachPaced } from './pace';
+import { joined, type LogWriter, textStream } from './pieces';
+import { RELEASED_TITLES } from './released-titles';
+import { remembered } from './remembered';
 
-export const CSV_COLUMNS = [
-  'batch_id',
-  'batch_name',
-  'style',
-  'method',
-  'stage',
-  'reading_time',
-  'sg',
-  'temp_c',
-  'role',
-  'note',
-  'og',
-  'fg',
-  'abv',
-  'attenuation',
-];
+export const CSV_COLUMNS = RELEASED_TITLES.csv;
 
 // Without it Excel garbles "Kölsch".
 const BYTE_ORDER_MARK = '\uFEFF';
-const CRLF = '\r\n';
 
 // Text that only looks guarded is guarded too, so that taking one apostrophe off is always right.
 const FORMULA = /^'*[=+\-@\t\r]/;
+const NEEDS_QUOTES = /[",\r\n\uFEFF]/;
 
-/** Keeps a spreadsheet from running the brewer's text as a formula. */
-function guarded(text?: string | null): string {
-  return text && FORMULA.test(text) ? `'${text}` : (text ?? '');
+/** Keeps a spreadsheet from running the brewer's text as a formula, or from parting it. */
+function textCell(text?: string | null): string {
+  if (!text) return '';
+  const guarded = FORMULA.test(text) ? `'${text}` : text;
+  const isQuoted = NEEDS_QUOTES.test(text) || text.startsWith(' ') || text.endsWith(' ');
+  return isQuoted ? `"${guarded.replace(/"/g, '""')}"` : guarded;
 }
 
 export function unguarded(text: string): string {
   return text.startsWith("'") && FORMULA.test(text) ? text.slice(1) : text;
 }
 
-function readingCells({ takenAt, sg, tempC, role, note }: Reading): unknown[] {
-  const time = takenAt && hasTime(takenAt) ? inUtc(takenAt) : takenAt;
-  return [time, sg.toFixed(3), tempC, role, guarded(note)];
+function timeCell({ takenAt }: Reading): string {
+  if (!takenAt || !hasTime(takenAt)) return takenAt ?? '';
+  if (takenAt[19] === '.') return inUtc(takenAt);
+  return `${clockOfSeconds(wallSecondsOf(takenAt) - secondsAheadAt(offsetOf(takenAt)))}Z`;
 }
 
-function rowsOf(batch: Batch): unknown[][] {
-  const { og, fg, abv, attenuation } = figuresOf(batch);
-  const before = [batch.id, guarded(batch.name), guarded(batch.style), batch.method, batch.stage];
-  const after = [og?.sg.toFixed(3), fg?.sg.toFixed(3), abv, attenuation];
-  const readings = batch.readings.length ? ledgerOf(batch).map(readingCells) : [Array(5).fill('')];
-  return readings.map((cells) => [...before, ...cells, ...after]);
-}
+const gravityCell = remembered((sg?: number) => sg?.toFixed(3) ?? '');
+const numberCell = remembered((number?: number | null) => String(number ?? ''));
 
 /** One row for each reading, with the batch's columns repeated. */
+export function csvWriter(): LogWriter {
+  const pieces: Uint8Array[] = [];
+  const { write, end } = textStream((piece) => pieces.push(piece));
+  write(`${BYTE_ORDER_MARK}${RELEASED_TITLES.csv.join(',')}\r\n`);
+  return {
+    add(batch) {
+      const { id, name, style, method, stage } = batch;
+      const { og, fg, abv, attenuation } = figuresOf(batch);
+      const before = `${id},${textCell(name)},${textCell(style)},${method ?? ''},${stage}`;
+      const after = `${gravityCell(og?.sg)},${gravityCell(fg?.sg)},${abv ?? ''},${attenuation ?? ''}`;
+      if (batch.readings.length === 0) write(`${before},,,,,,${after}\r\n`);
+      for (const reading of ledgerOf(batch)) {
+        const { sg, tempC, role, note } = reading;
+        write(
+          `${before},${timeCell(reading)},${gravityCell(sg)},${numberCell(tempC)},${role},${textCell(note)},${after}\r\n`,
+        );
+      }
+    },
+    finish() {
+      end();
+      return pieces;
+    },
+  };
+}
+
 export async function writeCsv(batches: Batch[], progress: Progress): Promise<string> {
-  const lines = [BYTE_ORDER_MARK + CSV_COLUMNS.join(',')];
-  await eachPaced(batches, progress, (batch) => {
-    lines.push(Papa.unparse(rowsOf(batch), { newline: CRLF }));
-  });
-  return lines.join(CRLF) + CRLF;
+  const writer = csvWriter();
+  await eachPaced(batches, progress, (batch) => writer.add(batch));
+  return new TextDecoder('utf-8', { ignoreBOM: true }).decode(joined(writer.finish()));
 }

@@ -1,17 +1,15 @@
-import { DAY_MS, instantOf } from '@/domain/time';
+import { clockOfSeconds, DAY_SECONDS } from '../clock';
 
 const SERIAL_OF_1970 = 25_569;
 
-/** A spreadsheet's number for a date, or for a time on the wall: days since 30 December 1899. */
-export function serialOf(dayOrClock: string): number {
-  const asUtc = dayOrClock.length > 10 ? `${dayOrClock}Z` : dayOrClock;
-  return instantOf(asUtc) / DAY_MS + SERIAL_OF_1970;
+/** A spreadsheet's number for a time on the wall: days since 30 December 1899. */
+export function serialOf(wallSeconds: number): number {
+  return wallSeconds / DAY_SECONDS + SERIAL_OF_1970;
 }
 
 /** `2026-03-02T20:40:00`, to the nearest second. */
 export function clockOfSerial(serial: number): string {
-  const seconds = Math.round(((serial - SERIAL_OF_1970) * DAY_MS) / 1000);
-  return new Date(seconds * 1000).toISOString().slice(0, 19);
+  return clockOfSeconds(Math.round((serial - SERIAL_OF_1970) * DAY_SECONDS));
 }
 
 // XML cannot hold control characters, so a workbook spells them `_x000D_`. An underscore that
@@ -24,6 +22,7 @@ export function escapeCellText(text: string): string {
 }
 
 export function unescapeCellText(text: string): string {
+  if (!text.includes('_')) return text;
   return text.replace(/_x([\da-f]{4})_/gi, (_spelling, code: string) =>
     String.fromCharCode(parseInt(code, 16)),
   );

@@ -19,6 +19,7 @@ const CELL_FORMATS = {
   tenths: cellFormat(165),
   day: cellFormat(166),
   clock: cellFormat(167),
+  hundredths: cellFormat(2),
 };
 
 export type CellStyle = keyof typeof CELL_FORMATS;
@@ -45,11 +46,18 @@ function relationships(links: { type: string; target: string }[]): string {
 /** The path of a sheet inside the `xl` folder. */
 export const sheetPath = (index: number): string => `worksheets/sheet${index + 1}.xml`;
 
-/** Every part but the sheets themselves, by path. */
+export const SHARED_TEXT = {
+  path: 'sharedStrings.xml',
+  start: `${DECLARATION}<sst xmlns="${MAIN}">`,
+  end: '</sst>',
+};
+
+/** Every part but the sheets and their text, by path. */
 export function fixedParts(sheetNames: string[]): [path: string, xml: string][] {
   const links = [
     ...sheetNames.map((_name, index) => ({ type: 'worksheet', target: sheetPath(index) })),
     { type: 'styles', target: 'styles.xml' },
+    { type: 'sharedStrings', target: SHARED_TEXT.path },
   ];
   const types = [...links, { type: 'sheet.main', target: 'workbook.xml' }].map(
     ({ type, target }) =>
@@ -61,7 +69,7 @@ export function fixedParts(sheetNames: string[]): [path: string, xml: string][] 
   return Object.entries({
     '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types"><Default Extension="rels" ContentType="application/vnd.openxmlformats-package.relationships+xml"/><Default Extension="xml" ContentType="application/xml"/>${types.join('')}</Types>`,
     '_rels/.rels': relationships([{ type: 'officeDocument', target: 'xl/workbook.xml' }]),
-    'xl/workbook.xml': `<workbook xmlns="${MAIN}" xmlns:r="${RELATIONSHIPS}"><sheets>${sheets.join('')}</sheets></workbook>`,
+    'xl/workbook.xml': `<workbook xmlns="${MAIN}" xmlns:r="${RELATIONSHIPS}"><bookViews><workbookView/></bookViews><sheets>${sheets.join('')}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': relationships(links),
     'xl/styles.xml': STYLES,
   }).map(([path, xml]) => [path, DECLARATION + xml]);

@@ -1,103 +1,135 @@
-import { escapeUTF8 } from 'entities';
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { escapeUTF8 } from 'entities/escape';
 
-import { columnLetters, escapeCellText, serialOf } from './cells';
-import { CELL_STYLES, type CellStyle, fixedParts, SHEET_END, sheetPath, sheetStart } from './parts';
+import { columnLetters, escapeCellText } from './cells';
+import { newPart, type Part, zipOf } from './pack';
+import {
+  CELL_STYLES,
+  type CellStyle,
+  fixedParts,
+  SHARED_TEXT,
+  SHEET_END,
+  sheetStart,
+  sheetPath,
+} from './parts';
+
+export type CellValue = string | number | null | undefined;
 
 export interface SheetColumn<Row> {
   title: string;
-  /** A `day` or `clock` is given as ISO text with no offset, and written as a real date. */
+  /** A `day` or `clock` is given as its serial number. */
   style: CellStyle;
   width?: number;
-  value(row: Row): string | number | null | undefined;
+  value(row: Row): CellValue;
+  /** For a `clock` column: this row has only a date. */
+  isDay?(row: Row): boolean;
 }
 
-interface Workbook {
-  /** Starts a sheet, and gives the function that adds a row to it. */
-  sheet<Row>(name: string, columns: SheetColumn<Row>[]): (row: Row) => void;
-  finish(): Promise<Uint8Array>;
+export interface Workbook {
+  /** Gives the function that adds a row. A sheet that `isOptional` appears with its first row. */
+  sheet<Row>(name: string, columns: SheetColumn<Row>[], isOptional?: boolean): (row: Row) => void;
+  finish(): Uint8Array[];
 }
+
+type Page = { name: string; part: Part };
 
 /** The most that Excel opens. Further rows go on to a further sheet. */
 const ROWS_PER_SHEET = 1_048_576;
-const PACK_EVERY = 200_000;
+/** Past this many letters, text that comes again is listed again, which bounds the memory. */
+const MOST_TEXT_REMEMBERED = 2_000_000;
+const WIDTHS: Partial<Record<CellStyle, number>> = { text: 12, day: 12, clock: 17 };
 
-function cellXml(reference: string, style: CellStyle, value?: string | number | null): string {
-  if (value == null || value === '') return '';
-  const cell = (shown: CellStyle, rest: string): string =>
-    `<c r="${reference}" s="${CELL_STYLES.indexOf(shown)}"${rest}</c>`;
-  const text = String(value);
-  if (style === 'text' || style === 'heading') {
-    const escaped = escapeUTF8(escapeCellText(text));
-    return cell(style, ` t="inlineStr"><is><t xml:space="preserve">${escaped}</t></is>`);
-  }
-  if (style !== 'day' && style !== 'clock') return cell(style, `><v>${text}</v>`);
-  return cell(text.length > 10 ? 'clock' : 'day', `><v>${serialOf(text)}</v>`);
+const afterReference = (style: CellStyle): string => {
+  const isText = style === 'text' || style === 'heading';
+  return `" s="${CELL_STYLES.indexOf(style)}"${isText ? ' t="s"' : ''}><v>`;
+};
+
+/** Lists each text once, and gives the number by which cells name it. */
+function sharedText(part: Part): (text: string) => string {
+  const numbers = new Map<string, string>();
+  let [count, letters] = [0, 0];
+  return (text) => {
+    let number = numbers.get(text);
+    if (number !== undefined) return number;
+    letters += text.length;
+    if (letters > MOST_TEXT_REMEMBERED) {
+      numbers.clear();
+      letters = 0;
+    }
+    const space = text.trim() === text && !text.includes('\n') ? '' : ' xml:space="preserve"';
+    part.write(`<si><t${space}>${escapeUTF8(escapeCellText(text))}</t></si>`);
+    numbers.set(text, (number = String(count++)));
+    return number;
+  };
 }
 
-function joined(chunks: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(chunks.reduce((size, chunk) => size + chunk.length, 0));
-  let at = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, at);
-    at += chunk.length;
-  }
-  return bytes;
+function rowWriter<Row>(
+  columns: SheetColumn<Row>[],
+  numberOfText: (text: string) => string,
+): (row: Row, number: string) => string {
+  const asDay = afterReference('day');
+  const cells = columns.map(({ style, value, isDay }, at) => ({
+    value,
+    isDay,
+    isText: style === 'text' || style === 'heading',
+    start: `<c r="${columnLetters(at)}`,
+    middle: afterReference(style),
+  }));
+  return (row, number) => {
+    let xml = `<row r="${number}">`;
+    for (let at = 0; at < cells.length; at++) {
+      const cell = cells[at]!;
+      const value = cell.value(row);
+      if (value == null || value === '') continue;
+      const content = cell.isText ? numberOfText(value as string) : value;
+      xml = `${xml}${cell.start}${number}${cell.isDay?.(row) ? asDay : cell.middle}${content}</v></c>`;
+    }
+    return `${xml}</row>`;
+  };
 }
 
 /** An .xlsx file that is packed as its rows come, on plain bytes and on the calling thread. */
-export function newWorkbook(): Workbook {
-  const zip = new Zip();
-  const packed = new Promise<Uint8Array>((resolve, reject) => {
-    const chunks: Uint8Array[] = [];
-    zip.ondata = (error, chunk, isLast) => {
-      if (error) return reject(error);
-      chunks.push(chunk);
-      if (isLast) resolve(joined(chunks));
-    };
-  });
-  const sheets: { name: string; part: ZipDeflate; unpacked: string; rows: number }[] = [];
+export function newWorkbook(rowsPerSheet = ROWS_PER_SHEET): Workbook {
+  const texts = newPart(SHARED_TEXT.start);
+  const numberOfText = sharedText(texts);
+  const pagesOfSheets: Page[][] = [];
 
-  function newPart(path: string): ZipDeflate {
-    const part = new ZipDeflate(path, { level: 1 });
-    zip.add(part);
-    return part;
-  }
-
-  function startSheet<Row>(name: string, columns: SheetColumn<Row>[]): (typeof sheets)[number] {
-    const widths = columns.map(({ title, width = 0 }) => Math.max(width, title.length + 3));
-    const titles = columns.map(({ title }, at) =>
-      cellXml(`${columnLetters(at)}1`, 'heading', title),
+  function newPage<Row>(name: string, columns: SheetColumn<Row>[]): Page {
+    const widths = columns.map(({ title, style, width = WIDTHS[style] ?? 8 }) =>
+      Math.max(width, title.length + 3),
     );
-    const unpacked = `${sheetStart(widths)}<row r="1">${titles.join('')}</row>`;
-    const sheet = { name, part: newPart(`xl/${sheetPath(sheets.length)}`), unpacked, rows: 1 };
-    sheets.push(sheet);
-    return sheet;
+    const titles = columns.map(({ title }): SheetColumn<null> => ({
+      title,
+      style: 'heading',
+      value: () => title,
+    }));
+    const start = sheetStart(widths) + rowWriter(titles, numberOfText)(null, '1');
+    return { name, part: newPart(start) };
   }
 
   return {
-    sheet(name, columns) {
-      let sheet = startSheet(name, columns);
-      let page = 1;
+    sheet(name, columns, isOptional) {
+      const pages = isOptional ? [] : [newPage(name, columns)];
+      pagesOfSheets.push(pages);
+      const xmlOf = rowWriter(columns, numberOfText);
+      let rows = isOptional ? rowsPerSheet : 1;
       return (row) => {
-        if (sheet.rows === ROWS_PER_SHEET) sheet = startSheet(`${name} ${++page}`, columns);
-        const number = ++sheet.rows;
-        const cells = columns.map(({ style, value }, at) =>
-          cellXml(columnLetters(at) + number, style, value(row)),
-        );
-        sheet.unpacked += `<row r="${number}">${cells.join('')}</row>`;
-        if (sheet.unpacked.length < PACK_EVERY) return;
-        sheet.part.push(strToU8(sheet.unpacked));
-        sheet.unpacked = '';
+        if (rows === rowsPerSheet) {
+          pages.push(newPage(pages[0] ? `${name} ${pages.length + 1}` : name, columns));
+          rows = 1;
+        }
+        pages[pages.length - 1]!.part.write(xmlOf(row, String(++rows)));
       };
     },
     finish() {
-      for (const { part, unpacked } of sheets) part.push(strToU8(unpacked + SHEET_END), true);
-      for (const [path, xml] of fixedParts(sheets.map(({ name }) => name))) {
-        newPart(path).push(strToU8(xml), true);
-      }
-      zip.end();
-      return packed;
+      const pages = pagesOfSheets.flat();
+      for (const { part } of pages) part.write(SHEET_END);
+      texts.write(SHARED_TEXT.end);
+      const fixed = fixedParts(pages.map(({ name }) => name));
+      return zipOf([
+        ...fixed.map(([path, xml]): [string, Part] => [path, newPart(xml)]),
+        ...pages.map(({ part }, at): [string, Part] => [`xl/${sheetPath(at)}`, part]),
+        [`xl/${SHARED_TEXT.path}`, texts],
+      ]);
     },
   };
 }
