@@ -6,7 +6,14 @@ export const GRAVITY_UNITS = ['SG', 'P'] as const;
 export const TEMP_UNITS = ['C', 'F'] as const;
 export const VOLUME_UNITS = ['L', 'usGal', 'impGal'] as const;
 export const WEIGHT_UNITS = ['g', 'oz'] as const;
-export const UNITS = [...GRAVITY_UNITS, ...TEMP_UNITS, ...VOLUME_UNITS, ...WEIGHT_UNITS] as const;
+const BOTTLE_UNITS = ['mL', 'flOz'] as const;
+export const UNITS = [
+  ...GRAVITY_UNITS,
+  ...TEMP_UNITS,
+  ...VOLUME_UNITS,
+  ...BOTTLE_UNITS,
+  ...WEIGHT_UNITS,
+] as const;
 
 export type Unit = (typeof UNITS)[number];
 
@@ -61,6 +68,8 @@ const CONVERSIONS: Record<Unit, Conversion> = {
   L: { symbol: 'L', places: 2, ...unconverted },
   usGal: { symbol: 'gal', places: 2, ...scaledBy('3.785411784') },
   impGal: { symbol: 'imp gal', places: 2, ...scaledBy('4.54609') },
+  mL: { symbol: 'mL', places: 0, ...scaledBy('0.001') },
+  flOz: { symbol: 'fl oz', places: 1, ...scaledBy('0.0295735295625') },
   g: { symbol: 'g', places: 1, ...unconverted },
   oz: { symbol: 'oz', places: 2, ...scaledBy('28.349523125') },
 };
