@@ -1,0 +1,69 @@
+import { type AgendaItem, agendaOf } from '../agenda';
+import type { Batch, Env, Reminder } from '../batch';
+import { brief } from '../brief';
+import { addDays, dayOf, type Moment } from '../time';
+
+import type { Edit } from './edit';
+import { deleteRecord, saveRecord } from './records';
+import { markAdded } from './steps';
+
+/** The brewer's answer to something due, and the edit that takes it back. */
+export interface Answer {
+  edit: Edit;
+  undo: Edit;
+}
+
+type Subject = Pick<AgendaItem, 'kind' | 'id' | 'text'>;
+
+/** Changes the reminder, or the record that keeps the answers to one that nobody wrote. */
+const amend =
+  (item: Subject, change: Pick<Reminder, 'laterOn' | 'doneAt'>, env: Env): Edit =>
+  (batch) => {
+    const isOwn = item.kind === 'reminder';
+    const stored = batch.reminders?.find(({ id, about }) => (isOwn ? id : about) === item.id);
+    if (isOwn) return stored ? saveRecord('reminders', { ...stored, ...change })(batch) : batch;
+    const blank = { id: env.newId(), batchId: batch.id, text: item.text, about: item.id };
+    const answers = { ...(stored ?? blank), ...change };
+    const isEmpty = !answers.laterOn && !answers.doneAt;
+    return (isEmpty ? deleteRecord('reminders', answers.id) : saveRecord('reminders', answers))(
+      batch,
+    );
+  };
+
+const setDone = (item: Subject, doneAt: Moment | undefined, env: Env): Edit =>
+  item.kind === 'ingredient' ? markAdded([item.id], doneAt) : amend(item, { doneAt }, env);
+
+function journalNoteOf({ kind, id, text }: Subject, batch: Batch): string | undefined {
+  // An item holds only the start of a long text.
+  if (kind === 'reminder') return batch.reminders?.find((record) => record.id === id)?.text;
+  if (kind === 'ingredient') return `Added ${brief(text)}`;
+  return kind === 'quiet' ? 'Checked on it' : text;
+}
+
+function isOpen({ kind, id }: Subject, batch: Batch): boolean {
+  return kind === 'ingredient'
+    ? !!batch.ingredients?.some((line) => line.id === id && !line.addedAt)
+    : agendaOf(batch).some((item) => item.kind === kind && item.id === id);
+}
+
+/** Takes the item off the agenda, and writes it in the journal. */
+export function done(item: Subject, env: Env): Answer {
+  const entryId = env.newId();
+  const takenAt = env.now();
+  return {
+    edit(batch) {
+      if (!isOpen(item, batch)) return batch;
+      const entry = { id: entryId, batchId: batch.id, takenAt, note: journalNoteOf(item, batch) };
+      return saveRecord('journal', entry)(setDone(item, takenAt, env)(batch));
+    },
+    undo: (batch) => deleteRecord('journal', entryId)(setDone(item, undefined, env)(batch)),
+  };
+}
+
+/** Puts the item off until tomorrow. The day in the plan stays, for Brew again. */
+export function later(item: AgendaItem, env: Env): Answer {
+  return {
+    edit: amend(item, { laterOn: addDays(dayOf(env.now()), 1) }, env),
+    undo: amend(item, { laterOn: item.isPutOff && item.on }, env),
+  };
+}
