@@ -17,3 +17,5 @@ export const RELEASED_TITLES = {
   ],
   readings: ['Batch', 'Time', 'Time zone', 'SG', 'Temperature (°C)', 'Marker', 'Note', 'Batch ID'],
 };
+
+export const RELEASED_SHEETS = ['Batches', 'Readings'] as const;

@@ -12,6 +12,7 @@ const PACKED_SLICE = 8192;
 export interface Archive {
   has(path: string): boolean;
   unpackedSize: number;
+  sizeOf(path: string): number;
   /**
    * Unpacks a part a slice at a time, and throws at its end if it was not sound. Each is given only
    * once, so that a limit on `unpackedSize` also limits the work.
@@ -61,6 +62,7 @@ export function openArchive(zip: Uint8Array): Archive {
   return {
     has: (path) => untaken.has(path),
     unpackedSize: parts.reduce((sum, { unpackedSize }) => sum + unpackedSize, 0),
+    sizeOf: (path) => untaken.get(path)?.unpackedSize ?? 0,
     take(path) {
       const part = untaken.get(path);
       if (!part?.packed.length) throw damaged();
