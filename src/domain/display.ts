@@ -38,6 +38,8 @@ export interface Display {
   uncorrected(reading: Reading): string | null;
   /** "corrected from 6.5 °Bx". */
   correction(reading: Reading): string | null;
+  /** "4.5 → 4.9 L", for an addition that has both volumes. */
+  dilution(reading: Pick<Reading, 'addition'>): string | null;
   /** "2 Mar 2026". With `today`, the current year is left out. */
   day(when: Moment | Day, today?: Day): string;
   time(moment: Moment): string;
@@ -115,6 +117,11 @@ export function displayFor(settings: Settings, locale: Locale): Display {
     correction(reading) {
       const raw = uncorrected(reading);
       return raw && `corrected from ${raw}`;
+    },
+    dilution({ addition }) {
+      if (!addition?.beforeL || !addition.afterL) return null;
+      const before = number(inUnit(addition.beforeL, volumeUnit, addition.beforeTyped));
+      return `${before} → ${amount(addition.afterL, volumeUnit, addition.afterTyped)}`;
     },
     when(when, today) {
       if (when === null) return 'Date unknown';

@@ -13,6 +13,7 @@ async function startBatch(name) {
 async function addReading(sg, time) {
   await tap('Add reading');
   await type('SG', sg);
+  await tap('More');
   await pick('Time', time);
   await tap('Save');
 }
@@ -27,7 +28,7 @@ test('a batch goes from the kettle to the bottle, and is there after a restart',
   expect(phone.wakeLocks).toBe(0);
   await addReading('1050', '2026-03-02T19:40');
   await addReading('1,010', '2026-03-14T08:05');
-  await find('Edit reading, 14 Mar 2026, 08:05, 1.010, −0.040');
+  await find('Edit reading, 14 Mar 2026, 08:05, 1.010, −0.040, Day 12');
 
   await tap('Packaging');
   await pick('Packaged', '2026-03-16T12:00');
@@ -81,9 +82,10 @@ test('the first settings come from the phone, and a frost can be typed on a pad 
   await tap('Gravity');
   await tap('Add reading');
   await type('SG', '1.020');
+  await tap('More');
   await type('Temperature', '2');
   await tap('Change the sign of Temperature');
   await pick('Time', '2026-03-02T19:40');
   await tap('Save');
-  await find('Edit reading, Mar 2, 2026, 7:40 PM, −2 °C, 1.020, —');
+  await find('Edit reading, Mar 2, 2026, 7:40 PM, −2 °C, 1.020, —, Day 0');
 });

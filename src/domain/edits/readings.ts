@@ -1,9 +1,11 @@
-import type { Reading } from '../batch';
+import { type Env, type Reading, stepOf } from '../batch';
 import { followOg } from '../ledger';
+import { lateOgTimeOf } from '../placing';
 
 import type { Edit } from './edit';
 import { upsert } from './records';
 import { advanced } from './stage';
+import { changeStep } from './steps';
 
 /** Adds the reading, or replaces the one with its id. Its marker leaves any other reading. */
 export const saveReading =
@@ -27,5 +29,41 @@ export const undeleteReading =
     const readings = batch.readings.filter(({ id }) => id !== reading.id);
     const isMarkerTaken = readings.some(({ role }) => role === reading.role);
     readings.splice(entry, 0, isMarkerTaken ? { ...reading, role: 'none' } : reading);
+    return followOg({ ...batch, readings });
+  };
+
+/** Moves the marked OG to where one that is entered late would start. */
+export const redateOg: Edit = (batch) => {
+  const og = batch.readings.find(({ role }) => role === 'og');
+  if (!og) return batch;
+  const takenAt = lateOgTimeOf({
+    ...batch,
+    readings: batch.readings.filter((each) => each !== og),
+  });
+  return saveReading({ ...og, takenAt })(batch);
+};
+
+/** Files a sample with the boil, where it moves no figure. It leaves the ledger if it was there. */
+export const fileAsPreBoil =
+  (reading: Reading, env: Env): Edit =>
+  (batch) => {
+    const { sg, sgTyped, tempC, tempTyped, hydrometer, refractometer } = reading;
+    const notes = new Set([stepOf(batch, 'boil')?.note, reading.note].filter(Boolean));
+    const note = [...notes].join('\n') || undefined;
+    const sample = { sg, sgTyped, tempC, tempTyped, hydrometer, refractometer, note };
+    return changeStep('boil', sample, env)(deleteReading(reading.id)(batch));
+  };
+
+/** Records for each of these readings, by id, whether something was added just before it. */
+export const explainRises =
+  (wasAdded: Map<string, boolean>): Edit =>
+  (batch) => {
+    const readings = batch.readings.map((reading): Reading => {
+      if (!wasAdded.has(reading.id)) return reading;
+      return {
+        ...reading,
+        ...(wasAdded.get(reading.id) ? { addition: {} } : { nothingAdded: true }),
+      };
+    });
     return followOg({ ...batch, readings });
   };

@@ -15,8 +15,8 @@ import { useDisplay } from '../display/DisplayProvider';
 
 import { gravityTitle, spokenGravity } from './curve-words';
 
-function chartOf(batch: Batch, display: Display): { chart: ChartProps; undated: number } | null {
-  const { gravity, temperature, undated } = curveOf(batch, display);
+function chartOf(batch: Batch, display: Display): { chart: ChartProps; caption: string } | null {
+  const { gravity, temperature, marks, undated } = curveOf(batch, display);
   if (gravity.length < 2) return null;
 
   const up = { ...gravityAxis(gravity, display), title: gravityTitle(display) };
@@ -31,9 +31,16 @@ function chartOf(batch: Batch, display: Display): { chart: ChartProps; undated: 
     description += ` Temperature ${range} ${degrees}.`;
   }
 
-  const across = { ...dayAxis(gravity), title: 'Days' };
-  const chart = { description, across, up, series, height: 150, hasLegend: series.length > 1 };
-  return { chart, undated };
+  const across = { ...dayAxis([...gravity, ...temperature, ...marks]), title: 'Days' };
+  const hasLegend = series.length > 1;
+  const caption = [
+    marks.length > 0 && `Marked, from the left: ${marks.map(({ label }) => label).join(', ')}.`,
+    undated > 0 && `The curve leaves out ${counted(undated, 'reading')} without a date.`,
+  ];
+  return {
+    chart: { description, across, up, series, marks, height: 130, hasLegend },
+    caption: caption.filter(Boolean).join(' '),
+  };
 }
 
 /** The batch's own curve, with its temperature. Shows once two readings have a date. */
@@ -44,9 +51,9 @@ export function GravityCurve({ batch }: { batch: Batch }): ReactElement | null {
   return (
     <Column gap="xs">
       <Chart {...curve.chart} />
-      {curve.undated > 0 && (
+      {curve.caption !== '' && (
         <Text variant="small" color="muted">
-          The curve leaves out {counted(curve.undated, 'reading')} without a date.
+          {curve.caption}
         </Text>
       )}
     </Column>

@@ -1,51 +1,72 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
-import { Button } from '@/ui/Button';
-import { Footer, Page } from '@/ui/Screen';
+import { ogDoubtOf } from '@/domain/cautions';
+import { FIGURE_MEANINGS } from '@/domain/figure-words';
+import { openRisesOf } from '@/domain/rises';
+import { useTextScale } from '@/platform/text-scale';
+import { Page } from '@/ui/Screen';
 import { Column } from '@/ui/layout';
-import { useSheets } from '@/ui/sheet/SheetHost';
 import { EmptyState } from '@/ui/states';
 
+import { BatchReminders } from '../reminders/BatchReminders';
+
+import { GravityActions } from './GravityActions';
 import { GravityCurve } from './GravityCurve';
 import { Ledger } from './Ledger';
 import { OgDoubt } from './OgDoubt';
-import { ReadingSheet } from './ReadingSheet';
+import { RiseQuestion } from './RiseQuestion';
+
+// On a lower screen anything above the ledger would push its newest row out of sight.
+const TALL = 840;
+
+/** One at a time, and the OG first, since a rise is measured from it. */
+function questionFor(batch: Batch): ReactElement | null {
+  const doubt = ogDoubtOf(batch);
+  if (doubt) return <OgDoubt batch={batch} doubt={doubt} />;
+  const rises = openRisesOf(batch);
+  return rises.length > 0 ? <RiseQuestion batchId={batch.id} rises={rises} /> : null;
+}
 
 export function GravityTab({ batch, header }: { batch: Batch; header: ReactNode }): ReactElement {
-  const { open } = useSheets();
+  const height = useWindowDimensions().height / useTextScale();
+  const question = questionFor(batch);
+  const curve = <GravityCurve batch={batch} />;
+  const isTall = height >= TALL;
+
   return (
     <>
-      {batch.readings.length === 0 ? (
+      {batch.readings.length === 0 && !batch.journal?.length ? (
         <Page>
           {header}
+          <BatchReminders batch={batch} />
           <EmptyState
             icon={FlaskConical}
             title="No readings yet"
-            text="Take the first one just before you pitch the yeast. That is your OG."
+            text={`Take the first one just before you pitch the yeast. ${FIGURE_MEANINGS.og} ${FIGURE_MEANINGS.fg}`}
           />
         </Page>
       ) : (
         <Ledger
           batch={batch}
           header={
-            <Column gap="lg">
+            <Column gap="md">
               {header}
-              <OgDoubt batch={batch} />
-              <GravityCurve batch={batch} />
+              {isTall && (question ?? curve)}
             </Column>
+          }
+          urgent={!isTall && question}
+          aside={
+            <>
+              {(!isTall || question) && curve}
+              <BatchReminders batch={batch} />
+            </>
           }
         />
       )}
-      <Footer>
-        <Button
-          label="Add reading"
-          icon={Plus}
-          onPress={() => open(<ReadingSheet batch={batch} />)}
-        />
-      </Footer>
+      <GravityActions batch={batch} />
     </>
   );
 }

@@ -1,155 +1,191 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Hop from 'lucide-react-native/icons/hop';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { Reading } from '@/domain/batch';
-import { hasTime } from '@/domain/time';
-import { symbolOf } from '@/domain/units';
+import type { Entry, Reading } from '@/domain/batch';
+import type { Display } from '@/domain/display';
+import { EVENT_NAMES, type JournalEvent } from '@/domain/events';
+import { isAhead } from '@/domain/figures';
+import { entryTitle } from '@/domain/journal';
+import { type Day, hasTime } from '@/domain/time';
 import { Badge } from '@/ui/Badge';
-import { Icon } from '@/ui/Icon';
+import { type Glyph, Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { Column, Row } from '@/ui/layout';
-import { space, themed, useIsCramped } from '@/ui/theme';
+import { Row } from '@/ui/layout';
+import { space, themed } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../display/DisplayProvider';
 
-import { useReadingSheet } from './use-reading-sheet';
+import { EntrySheet } from './EntrySheet';
+import { CHANGE_WIDTH, CHEVRON } from './LedgerHead';
+import { useBatchSheet, useReadingSheet } from './use-reading-sheet';
 
-const CHEVRON = 16;
+const FUTURE = 'In the future';
 
-interface Props {
-  reading: Reading;
-  previous?: Reading;
+const EVENT_ICONS: Record<JournalEvent, Glyph> = {
+  dryHop: Hop,
+  racked: ArrowRightLeft,
+  coldCrash: Snowflake,
+  diacetylRest: ThermometerSun,
+  added: CirclePlus,
+};
+
+type Words = (string | null | undefined | false)[];
+
+const listed = (words: Words, separator: string): string => words.filter(Boolean).join(separator);
+
+function dateAndTime(
+  { takenAt }: Entry | Reading,
+  display: Display,
+  today: Day,
+): [string, ...Words] {
+  if (!takenAt) return [display.when(null)];
+  return [display.day(takenAt, today), hasTime(takenAt) && display.time(takenAt)];
 }
 
-export function LedgerHead({
-  isNewestFirst,
-  onFlip,
+function Line({
+  record,
+  day,
+  spoken,
+  details,
+  badge,
+  children,
+  onPress,
 }: {
-  isNewestFirst: boolean;
-  onFlip(): void;
+  record: Entry | Reading;
+  day: number | null;
+  spoken: Words;
+  details: Words;
+  badge?: ReactNode;
+  /** What the line is about, at its right. */
+  children: ReactNode;
+  onPress(): void;
 }): ReactElement {
   const styles = useStyles();
-  const { gravityUnit } = useDisplay().settings;
-  const isCramped = useIsCramped();
-  const order = isNewestFirst ? 'Newest first' : 'Oldest first';
+  const today = useToday();
+  const [date, time] = dateAndTime(record, useDisplay(), today);
+  const dayText = day !== null && `Day ${day}`;
+  const isFuture = isAhead(record.takenAt, today);
+  const small = listed([listed([dayText && date, time], ', '), ...details], ' · ');
   return (
-    <Tappable accessibilityHint="Reverses the order" onPress={onFlip} style={styles.head}>
-      <Row gap="xs" grow>
-        <Text variant="caps" color="accentInk">
-          {order}
-        </Text>
-        <Icon glyph={ArrowDownUp} size={13} color="accentInk" />
+    <Tappable
+      aria-label={listed([...spoken, isFuture && FUTURE, dayText], ', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Row wrap style={styles.top}>
+        <Text variant="strong">{dayText || date}</Text>
+        {badge}
+        <Row style={styles.subject}>
+          {children}
+          <View style={styles.chevron}>
+            <Icon glyph={ChevronRight} size={CHEVRON} color="outline" />
+          </View>
+        </Row>
       </Row>
-      {!isCramped && (
-        <>
-          <Text variant="caps" color="muted">
-            {symbolOf(gravityUnit)}
-          </Text>
-          <Text variant="caps" color="muted" style={styles.change}>
-            Change
-          </Text>
-        </>
+      {small !== '' && (
+        <Text variant="small" color="muted">
+          {small}
+        </Text>
+      )}
+      {isFuture && (
+        <Text variant="smallStrong" color="danger">
+          {FUTURE}. Tap to correct its time.
+        </Text>
+      )}
+      {!!record.note && (
+        <Text variant="small" numberOfLines={4}>
+          {record.note}
+        </Text>
       )}
     </Tappable>
   );
 }
 
-export function LedgerRow({ reading, previous }: Props): ReactElement {
+export function ReadingRow({
+  reading,
+  previous,
+  day,
+}: {
+  reading: Reading;
+  previous: Reading | undefined;
+  day: number | null;
+}): ReactElement {
   const styles = useStyles();
   const display = useDisplay();
-  const today = useToday();
   const openReading = useReadingSheet();
-  const isCramped = useIsCramped();
-  const { takenAt, role, note } = reading;
+  const [date, time] = dateAndTime(reading, display, useToday());
+  const gravity = display.gravityNumber(reading);
   const change = display.change(previous, reading);
-  const marker = role !== 'none' && role.toUpperCase();
+  const marker = reading.role !== 'none' && reading.role.toUpperCase();
+  const added = !!reading.addition && EVENT_NAMES.added;
   const temperature = display.temperature(reading);
-  const correction = display.correction(reading);
-  const detail = [takenAt && hasTime(takenAt) && display.time(takenAt), temperature].filter(
-    Boolean,
-  );
-  const day = takenAt ? display.day(takenAt, today) : display.when(null);
-  const spoken = [
-    'Edit reading',
-    day,
-    marker,
-    ...detail,
-    display.gravityNumber(reading),
-    change,
-    note,
-    correction,
-  ];
-
-  const when = (
-    <Column grow={!isCramped}>
-      <Row wrap style={styles.day}>
-        <Text variant="strong">{day}</Text>
-        {marker && <Badge tone="accent" label={marker} />}
-      </Row>
-      {detail.length > 0 && (
-        <Text variant="small" color="muted">
-          {detail.join(' · ')}
-        </Text>
-      )}
-    </Column>
-  );
-
+  const more = [display.correction(reading), display.dilution(reading)];
+  const facts = [date, marker, time, temperature, gravity, change, reading.note];
   return (
-    <Tappable
-      aria-label={spoken.filter(Boolean).join(', ')}
+    <Line
+      record={reading}
+      day={day}
+      spoken={['Edit reading', ...facts, added, ...more]}
+      details={[temperature, ...more]}
+      badge={
+        <>
+          {marker && <Badge tone="accent" label={marker} />}
+          {added && <Badge tone="wash" label={added} />}
+        </>
+      }
       onPress={() => openReading(reading.batchId, { reading })}
-      style={styles.row}
     >
-      {isCramped && when}
-      <Row>
-        {!isCramped && when}
-        <Text variant="figure">{display.gravityNumber(reading)}</Text>
-        <Text variant="small" color="muted" style={[styles.change, isCramped && styles.when]}>
-          {change}
-        </Text>
-        <View style={styles.chevron}>
-          <Icon glyph={ChevronRight} size={CHEVRON} color="outline" />
-        </View>
-      </Row>
-      {!!(note || correction) && (
-        <Row wrap gap="xs">
-          <Text variant="small" numberOfLines={4}>
-            {note}
-          </Text>
-          {correction && (
-            <Text variant="small" color="muted" style={styles.correction}>
-              {correction}
-            </Text>
-          )}
-        </Row>
-      )}
-    </Tappable>
+      <Text variant="figure">{gravity}</Text>
+      <Text variant="small" color="muted" style={styles.change}>
+        {change}
+      </Text>
+    </Line>
+  );
+}
+
+export function EntryRow({ entry, day }: { entry: Entry; day: number | null }): ReactElement {
+  const display = useDisplay();
+  const openSheet = useBatchSheet();
+  const when = dateAndTime(entry, display, useToday());
+  const { event, ph, note } = entry;
+  const measured = [display.temperature(entry), ph != null && `pH ${display.number(ph)}`];
+  // Where there is nothing else to it, the measurement is its title.
+  const isMeasurement = !event && !note && measured.some(Boolean);
+  return (
+    <Line
+      record={entry}
+      day={day}
+      spoken={['Edit note', ...when, event && EVENT_NAMES[event], ...measured, note]}
+      details={isMeasurement ? [] : measured}
+      onPress={() =>
+        openSheet(entry.batchId, (batch) => <EntrySheet batch={batch} entry={entry} />)
+      }
+    >
+      {event && <Icon glyph={EVENT_ICONS[event]} size={18} color="accentInk" />}
+      <Text variant="name" color={event ? 'accentInk' : 'muted'}>
+        {isMeasurement ? listed(measured, ' · ') : entryTitle(entry)}
+      </Text>
+    </Line>
   );
 }
 
 const useStyles = themed((colors) => ({
-  head: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    gap: space.sm,
-    paddingRight: CHEVRON,
-    paddingBottom: space.xs,
-    borderBottomWidth: 1,
-    borderColor: colors.outline,
-  },
   row: {
     justifyContent: 'center',
     minHeight: 58,
-    paddingVertical: space.sm,
+    paddingVertical: space.sm - 2,
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
-  when: { flex: 1 },
-  day: { rowGap: 0 },
-  correction: { marginLeft: 'auto' },
-  change: { minWidth: 58, flexShrink: 0, textAlign: 'right' },
+  top: { rowGap: 0 },
+  subject: { marginLeft: 'auto', maxWidth: '100%' },
+  change: { minWidth: CHANGE_WIDTH, flexShrink: 0, textAlign: 'right' },
   chevron: { marginLeft: -space.xs, marginRight: -space.xs },
 }));

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
 import type { Batch, Reading } from '@/domain/batch';
-import { ogDoubtOf } from '@/domain/cautions';
-import { saveReading } from '@/domain/edits';
+import type { OgDoubt as Doubt } from '@/domain/cautions';
+import { redateOg, saveReading } from '@/domain/edits';
 import { ledgerOf } from '@/domain/ledger';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -25,12 +25,10 @@ const DOUBTS = {
 // The OG is among the first few. Any other reading can be marked in its own sheet.
 const CANDIDATES = 8;
 
-export function OgDoubt({ batch }: { batch: Batch }): ReactElement | null {
+export function OgDoubt({ batch, doubt }: { batch: Batch; doubt: Doubt }): ReactElement {
   const { open } = useSheets();
   const { edit } = useWrites();
   const display = useDisplay();
-  const doubt = ogDoubtOf(batch);
-  if (!doubt) return null;
 
   const mark = (reading: Reading): void =>
     void edit(batch.id, saveReading({ ...reading, role: 'og' })).catch(showError);
@@ -52,13 +50,17 @@ export function OgDoubt({ batch }: { batch: Batch }): ReactElement | null {
     );
   };
 
+  const redate = (): void => void edit(batch.id, redateOg).catch(showError);
+  const remedies = {
+    missing: { label: 'Add the OG', onPress: add },
+    beforeBoil: { label: 'Mark the OG', onPress: choose },
+    afterPitch: { label: 'Mark the OG', onPress: choose },
+    datedLate: { label: 'Move it to the start', onPress: redate },
+  };
+
   return (
     <Notice tone="warning" text={DOUBTS[doubt]}>
-      {doubt === 'missing' ? (
-        <Button label="Add the OG" kind="secondary" onPress={add} />
-      ) : (
-        <Button label="Mark the OG" kind="secondary" onPress={choose} />
-      )}
+      <Button kind="secondary" {...remedies[doubt]} />
     </Notice>
   );
 }

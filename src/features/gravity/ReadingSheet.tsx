@@ -4,23 +4,27 @@ import type { Batch, Reading, Role } from '@/domain/batch';
 import { SAMPLE_RANGE_C } from '@/domain/brewing-maths';
 import type { Display } from '@/domain/display';
 import { deleteReading, undeleteReading } from '@/domain/edits';
-import { symbolOf } from '@/domain/units';
 import { INSTRUMENT_NAMES } from '@/domain/words';
 import { env } from '@/platform/env';
-import { Notice } from '@/ui/Notice';
-import { NumberField, TextField } from '@/ui/fields/TextField';
+import { Fold } from '@/ui/Fold';
+import { TextField } from '@/ui/fields/TextField';
 import { Checkbox, ChoiceField } from '@/ui/fields/choices';
 import { FormSheet, useForm } from '@/ui/form';
-import { Pair } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { showToast } from '@/ui/toast';
 
-import { useDisplay } from '../display/DisplayProvider';
-import { TimeField } from '../display/date-fields';
+import { useDisplay, useToday } from '../display/DisplayProvider';
 import { useWrites } from '../log/queries';
 import { DeleteRecordButton } from '../undo/DeleteRecordButton';
 
-import { type ReadingDraft, readingValuesOf, readReading } from './reading-form';
+import { AdditionQuestion, Markers, OgQuestion } from './ReadingQuestions';
+import { GravityField, TakenAtField, TemperatureField } from './SharedFields';
+import {
+  type ReadingDraft,
+  type ReadingValues,
+  readingValuesOf,
+  readReading,
+} from './reading-form';
 
 interface Props {
   batch: Batch;
@@ -31,8 +35,12 @@ interface Props {
   isFromBoard?: boolean;
 }
 
-function howItReads({ outcome }: ReadingDraft, display: Display): string | null {
-  if (!outcome) return null;
+function howItReads(values: ReadingValues, { outcome }: ReadingDraft, display: Display): string {
+  if (!outcome) {
+    return values.instrument === 'hydrometer' && display.settings.gravityUnit === 'SG'
+      ? `Such as ${display.number('1.050')}, or just 1050`
+      : `Such as ${display.number(12.5)}`;
+  }
   const { reading, previous } = outcome;
   const change =
     previous && `${display.change(previous, reading)} from ${display.gravity(previous)}`;
@@ -42,13 +50,14 @@ function howItReads({ outcome }: ReadingDraft, display: Display): string | null 
 
 export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Props): ReactElement {
   const display = useDisplay();
+  const today = useToday();
   const { close } = useSheets();
   const { edit } = useWrites();
   const [start] = useState(() => ({
     original: reading ?? { id: env.newId(), batchId: batch.id, takenAt: env.now(), role },
     spareId: env.newId(),
   }));
-  const context = { ...start, batch, display, now: env.now };
+  const context = { ...start, batch, display, env };
   const form = useForm(
     readingValuesOf(context),
     (values) => readReading(values, context),
@@ -56,22 +65,18 @@ export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Pro
       if (!outcome) return;
       await edit(batch.id, outcome.edit);
       close();
-      if (isFromBoard) showToast(`${display.gravity(outcome.reading)} saved to ${batch.name}`);
+      const gravity = display.gravity(outcome.reading);
+      if (outcome.isPreBoil) showToast(`Pre-boil ${gravity} saved with the boil`);
+      else if (isFromBoard) showToast(`${gravity} saved to ${batch.name}`);
     },
   );
 
   const { values, draft, field, set } = form;
-  const { gravityUnit, tempUnit } = display.settings;
-  const isBrix = values.instrument === 'refractometer';
-  const isPlato = !isBrix && gravityUnit === 'P';
-  const example =
-    isBrix || isPlato
-      ? `Such as ${display.number(12.5)}`
-      : `Such as ${display.number('1.050')}, or just 1050`;
-  const marker = (own: Role) => ({
-    checked: values.role === own,
-    onChange: (checked: boolean) => set('role', checked ? own : 'none'),
-  });
+  const { errors, startsAt, corrected } = draft;
+  const isBackdated = startsAt !== start.original.takenAt;
+  const coolest = display.amount(SAMPLE_RANGE_C.max, display.settings.tempUnit);
+  const tooHot = `Too hot to correct. Cool the sample to ${coolest} or less.`;
+  const asksOfAddition = !!(draft.rise ?? reading?.addition) || values.wasAdded === 'yes';
 
   return (
     <FormSheet
@@ -80,65 +85,47 @@ export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Pro
       }
       form={form}
     >
-      <NumberField
+      <GravityField
         hero
         autoFocus={!reading}
-        label={isBrix ? 'Brix' : isPlato ? 'Plato' : 'SG'}
-        unit={isBrix ? '°Bx' : isPlato ? symbolOf('P') : undefined}
-        signed={isPlato}
+        instrument={values.instrument}
         onSubmitEditing={form.save.run}
-        {...field('gravity', howItReads(draft, display) ?? example)}
+        {...field('gravity', howItReads(values, draft, display))}
       />
-      {draft.outcome?.isLikelySlip && (
-        <Notice
-          tone="warning"
-          text="That is a big rise for a fermenting beer. Check the digits before you save."
+      <Markers form={form} batch={batch} />
+      {draft.needsOg && <OgQuestion form={form} />}
+      {asksOfAddition && <AdditionQuestion form={form} />}
+      {isBackdated && (
+        <TakenAtField
+          field={field}
+          startsAt={startsAt}
+          hint="An OG belongs at the start of the fermentation."
         />
       )}
-      {draft.needsOg && (
-        <>
-          <Notice text="Alcohol bends the light, so this Brix reading needs the batch’s OG." />
-          <NumberField
-            label="OG"
-            unit={symbolOf(gravityUnit)}
-            {...field('og', 'Saved as a reading of its own.')}
+      <Fold
+        detail={
+          isBackdated ? 'Temperature, note, instrument' : 'Temperature, time, note, instrument'
+        }
+        startsOpen={!!reading}
+        mustShow={!!(errors.temperature ?? errors.time ?? errors.note)}
+      >
+        <TemperatureField field={field} hint={draft.isTooHot ? tooHot : null} />
+        {corrected && (
+          <Checkbox
+            label={`Correct to ${display.gravity(corrected)}`}
+            detail="For the sample’s temperature. Both values are kept."
+            checked={values.isCorrected}
+            onChange={(checked) => set('isCorrected', checked)}
           />
-        </>
-      )}
-      <Pair>
-        <Checkbox label="Is OG" {...marker('og')} />
-        <Checkbox label="Is FG" {...marker('fg')} />
-      </Pair>
-      <NumberField
-        label="Temperature"
-        placeholder="Optional"
-        unit={symbolOf(tempUnit)}
-        signed
-        {...field(
-          'temperature',
-          draft.isTooHot
-            ? `Too hot to correct. Cool the sample to ${display.amount(SAMPLE_RANGE_C.max, tempUnit)} or less.`
-            : null,
         )}
-      />
-      {draft.corrected && (
-        <Checkbox
-          label={`Correct to ${display.gravity(draft.corrected)}`}
-          detail="For the sample’s temperature. Both values are kept."
-          checked={values.isCorrected}
-          onChange={(checked) => set('isCorrected', checked)}
-        />
-      )}
-      <TimeField
-        label="Time"
-        original={reading?.takenAt}
-        {...field('time', reading && values.time === '' ? display.when(reading.takenAt) : null)}
-      />
-      <TextField label="Note" placeholder="Optional" multiline {...field('note')} />
-      <ChoiceField label="Measured with" options={INSTRUMENT_NAMES} {...field('instrument')} />
+        {!isBackdated && <TakenAtField field={field} startsAt={startsAt} />}
+        <TextField label="Note" placeholder="Optional" multiline {...field('note')} />
+        <ChoiceField label="Measured with" options={INSTRUMENT_NAMES} {...field('instrument')} />
+      </Fold>
       {reading && (
         <DeleteRecordButton
           noun="reading"
+          which={`${display.gravity(reading)}, ${display.when(reading.takenAt, today)}`}
           record={reading}
           remove={deleteReading(reading.id)}
           putBack={undeleteReading(reading, batch.readings.indexOf(reading))}

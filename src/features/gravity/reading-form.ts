@@ -1,74 +1,76 @@
-import { type Batch, type Reading, type Role, stepOf } from '@/domain/batch';
-import { correctedForTemperature, SAMPLE_RANGE_C, sgOfBrix } from '@/domain/brewing-maths';
-import { riseTo } from '@/domain/rises';
-import type { Display } from '@/domain/display';
-import { type Edit, saveReading } from '@/domain/edits';
+import type { Instrument, Reading, Role } from '@/domain/batch';
+import { correctedForTemperature, SAMPLE_RANGE_C } from '@/domain/brewing-maths';
+import { type Edit, fileAsPreBoil, saveReading } from '@/domain/edits';
 import { unroundedSg } from '@/domain/gravity';
 import { ledgerOf, ogReadingOf } from '@/domain/ledger';
-import {
-  type Errors,
-  parseGravity,
-  parseMoment,
-  parseNote,
-  parseNumber,
-  parseTemperature,
-  readChanges,
-  fieldText,
-  unlessBlank,
-} from '@/domain/parse';
+import { type Errors, readChanges } from '@/domain/parse';
+import { isBeforeChill, isLateForOg, lateOgTimeOf } from '@/domain/placing';
 import { Refusal } from '@/domain/refusal';
-import type { Instrument } from '@/domain/terms';
-import { hasTime, type Moment, wallClockOf } from '@/domain/time';
+import { riseTo } from '@/domain/rises';
+import { isBeer } from '@/domain/timeline';
 import { isWithin, SG_RANGE, toStored } from '@/domain/units';
 
-const BRIX_RANGE = { min: 0, max: 45 };
+import {
+  gravityText,
+  type JottedValues,
+  jottedValuesOf,
+  readAddition,
+  readGravity,
+  readJotted,
+  type SheetContext,
+  type VolumeValues,
+  volumeValuesOf,
+} from './field-rules';
 
-export interface ReadingValues {
+export interface ReadingValues extends JottedValues, VolumeValues {
   instrument: Instrument;
   gravity: string;
-  temperature: string;
   isCorrected: boolean;
-  time: string;
-  role: Role;
-  note: string;
+  role: Role | 'preBoil';
+  wasAdded: 'yes' | 'no' | null;
   /** Asked for only when a Brix reading has no OG to be corrected by. */
   og: string;
+  ogInstrument: Instrument;
 }
 
-export interface ReadingForm {
-  batch: Batch;
+export interface ReadingForm extends SheetContext {
   /** The reading to edit. A new one has no gravity yet. */
   original: Omit<Reading, 'sg'> & { sg?: number };
   /** For the OG reading, should the sheet have to ask for one. */
   spareId: string;
-  display: Display;
-  now(): Moment;
 }
 
 export interface ReadingDraft {
   errors: Errors<ReadingValues>;
+  /** The time that it has until the brewer sets one. */
+  startsAt: Reading['takenAt'];
+  canBePreBoil: boolean;
   needsOg?: boolean;
+  /** The time that the OG which is asked for will have. */
+  ogTakenAt?: Reading['takenAt'];
   /** The reading corrected for a warm or cold sample, where that differs. */
   corrected?: Reading;
   isTooHot?: boolean;
+  rise?: ReturnType<typeof riseTo>;
   /** The ledger as Save would leave it. */
-  outcome?: { edit: Edit; reading: Reading; previous?: Reading; isLikelySlip: boolean };
+  outcome?: { edit: Edit; reading: Reading; previous?: Reading; isPreBoil?: boolean };
 }
 
+type Findings = Omit<ReadingDraft, 'startsAt' | 'canBePreBoil'>;
+
 export function readingValuesOf({ original, display }: ReadingForm): ReadingValues {
-  const { gravityUnit, tempUnit, instrument } = display.settings;
-  const { sg, sgTyped, hydrometer, refractometer, takenAt } = original;
+  const { sg, hydrometer, refractometer, addition, nothingAdded } = original;
+  const instrument = refractometer ? 'refractometer' : 'hydrometer';
   return {
-    instrument: sg === undefined ? instrument : refractometer ? 'refractometer' : 'hydrometer',
-    gravity: refractometer
-      ? display.number(refractometer.brix.toFixed(1))
-      : fieldText(hydrometer?.rawSg ?? sg, gravityUnit, sgTyped, display),
-    temperature: fieldText(original.tempC, tempUnit, original.tempTyped, display),
+    ...jottedValuesOf(original, display),
+    ...volumeValuesOf(addition, display),
+    instrument: sg === undefined ? display.settings.instrument : instrument,
+    gravity: gravityText(original, display),
     isCorrected: !!hydrometer,
-    time: takenAt && hasTime(takenAt) ? wallClockOf(takenAt) : '',
     role: original.role,
-    note: original.note ?? '',
+    wasAdded: addition ? 'yes' : nothingAdded ? 'no' : null,
     og: '',
+    ogInstrument: 'refractometer',
   };
 }
 
@@ -76,31 +78,23 @@ function readFields(
   values: ReadingValues,
   form: ReadingForm,
 ): { changes: Partial<Reading>; errors: Errors<ReadingValues> } {
-  const { original, display, now } = form;
+  const { original, display } = form;
   const untouched: Partial<ReadingValues> = readingValuesOf(form);
-  if (original.sg === undefined || values.instrument !== untouched.instrument)
+  if (original.sg === undefined || values.instrument !== untouched.instrument) {
     delete untouched.gravity;
-
-  return readChanges<ReadingValues, Reading>(values, untouched, {
-    gravity(text) {
-      if (values.instrument === 'hydrometer') {
-        const { stored, typed } = parseGravity(text, display);
-        return { sg: stored, sgTyped: typed, refractometer: undefined };
-      }
-      const brix = parseNumber(text, BRIX_RANGE, 1, display);
-      const { wortFactor } = original.refractometer ?? display.settings;
-      // As plain wort for now: saving it corrects it by the batch's OG.
-      const sg = toStored(sgOfBrix(brix, wortFactor), 'SG');
-      return { sg, sgTyped: undefined, refractometer: { brix, wortFactor } };
-    },
-    temperature(text) {
-      const temperature = unlessBlank(text, () => parseTemperature(text, display));
-      return { tempC: temperature?.stored, tempTyped: temperature?.typed };
-    },
-    time: (clock) => ({ takenAt: parseMoment(clock, original.takenAt, now()) }),
-    role: (role) => ({ role }),
-    note: (text) => ({ note: parseNote(text) }),
+  }
+  const own = readChanges<ReadingValues, Reading>(values, untouched, {
+    gravity: (text) =>
+      readGravity(text, values.instrument, display, original.refractometer?.wortFactor),
+    role: (role) => ({ role: role === 'preBoil' ? 'none' : role }),
+    wasAdded: (answer) => ({ addition: undefined, nothingAdded: answer === 'no' || undefined }),
   });
+  const jotted = readJotted(values, { ...original, place: 'readings' }, form);
+  const added = values.wasAdded === 'yes' ? readAddition(values, original.addition, display) : null;
+  return {
+    changes: { ...own.changes, ...jotted.changes, ...(added && { addition: added.addition }) },
+    errors: { ...own.errors, ...jotted.errors, ...added?.errors },
+  };
 }
 
 function correctionOf(raw: Reading, { original, display }: ReadingForm): Reading | undefined {
@@ -110,71 +104,66 @@ function correctionOf(raw: Reading, { original, display }: ReadingForm): Reading
   return sg === raw.sg ? undefined : { ...raw, sg, hydrometer: { rawSg: raw.sg, calibration } };
 }
 
-function readOg(
-  text: string,
-  { batch, spareId, display }: ReadingForm,
-): { edit?: Edit; errors: Errors<ReadingValues> } {
-  const takenAt = stepOf(batch, 'pitch')?.stampedAt ?? null;
-  const { changes, errors } = readChanges<{ og: string }, { edit: Edit }>(
-    { og: text },
-    {},
-    {
-      og() {
-        const { stored: sg, typed: sgTyped } = parseGravity(text, display);
-        return {
-          edit: saveReading({ id: spareId, batchId: batch.id, takenAt, sg, sgTyped, role: 'og' }),
-        };
-      },
-    },
-  );
-  return { edit: changes.edit, errors };
-}
-
-function readValues(values: ReadingValues, form: ReadingForm): ReadingDraft {
-  const { batch, original } = form;
-  const { changes, errors } = readFields(values, form);
-  const { hydrometer, ...uncorrected } = original;
-  const sg = changes.sg ?? hydrometer?.rawSg ?? original.sg;
-  if (sg === undefined || errors.gravity) return { errors };
-
-  const raw: Reading = { ...uncorrected, ...changes, sg };
-  const corrected = correctionOf(raw, form);
-  const offers = {
-    corrected,
-    isTooHot: !raw.refractometer && (raw.tempC ?? 0) > SAMPLE_RANGE_C.max,
-  };
-
-  if (values.isCorrected && corrected && !isWithin(corrected.sg, SG_RANGE)) {
-    const gravity = `Corrected, it would be ${form.display.gravity(corrected)}, which is out of range.`;
-    return { errors: { ...errors, gravity }, ...offers };
+function readLedger(values: ReadingValues, reading: Reading, form: ReadingForm): Findings {
+  const { batch, spareId, display } = form;
+  let edit = saveReading(reading);
+  let next = edit(batch);
+  const needsOg = !!reading.refractometer && !ogReadingOf(next);
+  const asked = needsOg && { needsOg, ogTakenAt: lateOgTimeOf(next) };
+  if (asked) {
+    const { changes, errors } = readChanges<ReadingValues, Reading>(
+      values,
+      {},
+      { og: (text) => readGravity(text, values.ogInstrument, display) },
+    );
+    if (changes.sg === undefined) return { errors, ...asked };
+    const og = { ...changes, sg: changes.sg, id: spareId, batchId: batch.id };
+    const saveOg = saveReading({ ...og, takenAt: asked.ogTakenAt, role: 'og' });
+    edit = (stored) => saveReading(reading)(saveOg(stored));
+    next = edit(batch);
   }
-
-  const save = saveReading(values.isCorrected && corrected ? corrected : raw);
-  const needsOg = !!raw.refractometer && !ogReadingOf(save(batch));
-  const og = needsOg ? readOg(values.og, form) : null;
-  if (og && !og.edit) return { errors: { ...errors, ...og.errors }, needsOg };
-
-  const edit: Edit = (stored) => save(og?.edit?.(stored) ?? stored);
-  const next = edit(batch);
-
   const ledger = ledgerOf(next);
-  const place = ledger.findIndex(({ id }) => id === raw.id);
-  const reading = ledger[place] ?? raw;
-  const outcome = {
-    edit,
-    reading,
-    previous: ledger[place - 1],
-    isLikelySlip: riseTo(next, reading) === 'big',
-  };
-  return { errors, needsOg, outcome, ...offers };
+  const place = ledger.findIndex(({ id }) => id === reading.id);
+  const saved = ledger[place]!;
+  const outcome = { edit, reading: saved, previous: ledger[place - 1] };
+  return { errors: {}, ...asked, rise: riseTo(next, saved), outcome };
 }
 
-export function readReading(values: ReadingValues, form: ReadingForm): ReadingDraft {
+function readSample(values: ReadingValues, raw: Reading, form: ReadingForm): Findings {
+  const corrected = correctionOf(raw, form);
+  const isTooHot = !raw.refractometer && (raw.tempC ?? 0) > SAMPLE_RANGE_C.max;
+  const reading = values.isCorrected && corrected ? corrected : raw;
+  const offers = { corrected, isTooHot };
+  if (reading === corrected && !isWithin(reading.sg, SG_RANGE)) {
+    const gravity = `Corrected, it would be ${form.display.gravity(reading)}, which is out of range.`;
+    return { errors: { gravity }, ...offers };
+  }
+  if (values.role === 'preBoil') {
+    const edit = fileAsPreBoil(reading, form.env);
+    return { errors: {}, ...offers, outcome: { edit, reading, isPreBoil: true } };
+  }
   try {
-    return readValues(values, form);
+    return { ...offers, ...readLedger(values, reading, form) };
   } catch (error) {
     // A Brix reading, this or another, would be corrected out of range.
     if (!(error instanceof Refusal)) throw error;
     return { errors: { gravity: error.message }, needsOg: values.og !== '' };
   }
+}
+
+export function readReading(values: ReadingValues, form: ReadingForm): ReadingDraft {
+  const { batch, env } = form;
+  const isLateOg =
+    form.original.sg === undefined && values.role === 'og' && isLateForOg(batch, env.now());
+  const startsAt = isLateOg ? lateOgTimeOf(batch) : form.original.takenAt;
+  const original = { ...form.original, takenAt: startsAt };
+  const { changes, errors } = readFields(values, { ...form, original });
+  const { hydrometer, ...typed } = { ...original, ...changes };
+  const isInTheKettle = isBeer(batch) && !batch.packaging && isBeforeChill(batch, typed);
+  const always = { startsAt, canBePreBoil: isInTheKettle || values.role === 'preBoil' };
+
+  const sg = changes.sg ?? hydrometer?.rawSg ?? original.sg;
+  if (sg === undefined || errors.gravity) return { ...always, errors };
+  const findings = readSample(values, { ...typed, sg }, form);
+  return { ...always, ...findings, errors: { ...errors, ...findings.errors } };
 }

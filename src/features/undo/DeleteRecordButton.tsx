@@ -12,19 +12,22 @@ import { useWrites } from '../log/queries';
 interface Props {
   /** "reading" gives "Delete reading". */
   noun: string;
+  /** Tells this record's toast from another's: "1.012, 5 Jan, 14:00". */
+  which?: string;
   record: { id: string; batchId: string };
   remove: Edit;
   putBack: Edit;
 }
 
 /** In a record's sheet: deletes it at once, closes the sheet and offers Undo. */
-export function DeleteRecordButton({ noun, record, remove, putBack }: Props): ReactElement {
+export function DeleteRecordButton({ noun, which, record, remove, putBack }: Props): ReactElement {
   const { close } = useSheets();
   const { edit } = useWrites();
   const { run, isBusy, failure } = useAction(async () => {
     await edit(record.batchId, remove);
     close();
-    showUndo(`Deleted the ${noun}`, () => edit(record.batchId, putBack), record.id);
+    const message = which ? `Deleted the ${noun}: ${which}` : `Deleted the ${noun}`;
+    showUndo(message, () => edit(record.batchId, putBack), record.id);
   });
   return (
     <>

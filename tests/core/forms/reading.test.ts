@@ -17,7 +17,7 @@ test('needs a gravity, and knows the reading before it', () => {
 });
 
 test('points out a rise of over 0.010 without blocking it, but not for a new OG or in the kettle', () => {
-  const slips = (typed, batch = brewed) => fillReading(batch, typed).outcome.isLikelySlip;
+  const slips = (typed, batch = brewed) => fillReading(batch, typed).rise === 'big';
   expect(slips({ gravity: '1.056' })).toBe(false);
   expect(slips({ gravity: '1.057' })).toBe(true);
   expect(fillReading(brewed, { gravity: '1.057' }).errors).toEqual({});
@@ -106,7 +106,7 @@ describe('a Brix reading', () => {
       ['og'],
       undefined,
     ]);
-    const { saved } = fillReading(pitched, { ...typed, og: '1046' });
+    const { saved } = fillReading(pitched, { ...typed, og: '1046', ogInstrument: 'hydrometer' });
     expect(figuresOf(saved)).toMatchObject({ og: { sg: 1.046 }, latest: { sg: 1.012 } });
   });
 
