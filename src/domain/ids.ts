@@ -3,8 +3,16 @@ import { customRandom } from 'nanoid';
 // No "-" or "_": a spreadsheet reads an id that starts with "-" as a formula.
 const ALPHABET = '0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuvwxyz';
 
+// Each draw is a call into the system, and an import needs an id for every row.
+const POOL_BYTES = 8192;
+
 export function idMaker(randomBytes: (count: number) => Uint8Array): () => string {
-  const next = customRandom(ALPHABET, 21, randomBytes);
+  let pool: Uint8Array = new Uint8Array();
+  let used = 0;
+  const next = customRandom(ALPHABET, 21, (count) => {
+    if (used + count > pool.length) [pool, used] = [randomBytes(POOL_BYTES), 0];
+    return pool.subarray(used, (used += count));
+  });
   return () => next();
 }
 

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { minutesAheadAt } from './zone';
 
 /** An instant with the offset in which it was recorded: `2026-03-02T20:40:00+01:00`. */
 export type Moment = string;
@@ -66,9 +66,28 @@ export function addDays(day: Day, days: number): Day {
   return dayOf(new Date(instantOf(day) + days * DAY_MS).toISOString());
 }
 
+const twoDigits = (number: number): string => (number < 10 ? `0${number}` : `${number}`);
+
+function offsetText(minutesAhead: number): string {
+  const minutes = Math.abs(minutesAhead);
+  const sign = minutesAhead < 0 ? '-' : '+';
+  return `${sign}${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
+}
+
 /** The instant as this device's clock shows it. */
 export function momentAt(instant: Date | number): Moment {
-  return format(instant, "yyyy-MM-dd'T'HH:mm:ssxxx");
+  const ahead = minutesAheadAt(+instant);
+  return new Date(+instant + ahead * MINUTE_MS).toISOString().slice(0, 19) + offsetText(ahead);
+}
+
+/** A time that comes twice is the first. One that the clocks skip moves forward with them. */
+function momentShowing(clock: WallClock): Moment {
+  const digits = instantOf(`${clock}:00Z`);
+  const fits = (ahead: number): boolean => minutesAheadAt(digits - ahead * MINUTE_MS) === ahead;
+  const before = minutesAheadAt(digits - DAY_MS);
+  if (fits(before)) return `${clock}:00${offsetText(before)}`;
+  const after = minutesAheadAt(digits + DAY_MS);
+  return momentAt(digits - (fits(after) ? after : before) * MINUTE_MS);
 }
 
 export function offsetOf(moment: Moment): string {
@@ -84,7 +103,7 @@ export function wallClockOf(moment: Moment): WallClock {
 export function foreignOffsetOf(when: Moment | Day | null | undefined): string | null {
   if (!when || !hasTime(when)) return null;
   const offset = offsetOf(when);
-  return offset === 'Z' || offset === offsetOf(momentAt(instantOf(when))) ? null : offset;
+  return offset === 'Z' || offset === offsetText(minutesAheadAt(instantOf(when))) ? null : offset;
 }
 
 /** Sets the clock of a moment. One recorded abroad stays on its own clock. */
@@ -96,7 +115,7 @@ export function withWallClock(original: Moment | Day | null, clock: WallClock): 
     // When the clocks go back an hour comes twice, and only the old offset says which is meant.
     if (abroad || !foreignOffsetOf(kept)) return kept;
   }
-  return momentAt(new Date(`${clock}:00`));
+  return momentShowing(clock);
 }
 
 /** `2026-03-02T19:40:00Z`, with milliseconds only where there are some. */

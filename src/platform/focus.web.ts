@@ -1,5 +1,8 @@
 import type { KeyboardEvent } from 'react';
-import type { PressableProps, View } from 'react-native';
+import type { GestureResponderEvent, PressableProps, View } from 'react-native';
+
+// A browser knows where its focus is.
+export function notePress(_press?: GestureResponderEvent): void {}
 
 export function rememberFocus(): () => void {
   const focused = document.activeElement as HTMLElement | null;

@@ -107,7 +107,7 @@ test('a failure says so and leaves the tier', async () => {
   expect([app.current.isPro, saved()]).toEqual([false, null]);
 });
 
-test('a pending purchase unlocks nothing until it is confirmed', async () => {
+async function buyPending() {
   const app = await openPaymentSheet();
   await does(() =>
     isIos
@@ -115,10 +115,41 @@ test('a pending purchase unlocks nothing until it is confirmed', async () => {
       : fake.billing.pay({ purchaseState: 'pending' }),
   );
   expect(app.current.outcome.text).toMatch('pending');
+}
+
+test('a purchase stays pending through Restore purchase and a restart, until it is approved', async () => {
+  await buyPending();
+  const app = await launch();
+  expect(app.current.outcome.text).toMatch('pending');
+  await does(() => app.current.start('restore'));
+  expect(app.current.outcome.text).toMatch('pending');
   expect([app.current.isPro, fake.billing.finished]).toEqual([false, []]);
   await does(fake.billing.pay);
-  expect(app.current.isPro).toBe(true);
+  expect(app.current).toMatchObject({ isPro: true, outcome: null });
 });
+
+test('a pending purchase that is declined is forgotten', async () => {
+  await buyPending();
+  fake.billing.purchases = [];
+  // Google Play stops listing it. The App Store never tells, but a request lapses after a day.
+  if (isIos) jest.setSystemTime(Date.now() + 24 * 3_600_000);
+  expect((await launch()).current.outcome).toBeNull();
+});
+
+if (isIos) {
+  test('with the sign-in cancelled, Restore purchase still asks what the phone knows', async () => {
+    const app = await launch();
+    fake.billing.cancelsSignIn = true;
+    await does(() => app.current.start('restore'));
+    expect(app.current.outcome).toEqual({
+      text: expect.stringMatching('sign in'),
+      isProblem: false,
+    });
+    fake.billing.record();
+    await does(() => app.current.start('restore'));
+    expect(app.current.isPro).toBe(true);
+  });
+}
 
 test('buying what is already owned unlocks it', async () => {
   const app = await launch();

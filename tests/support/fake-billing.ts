@@ -22,6 +22,8 @@ function createBilling() {
     isOnSale: true,
     /** Whether Google's acknowledgement takes. Its call resolves either way. */
     acknowledges: true,
+    /** Whether the brewer closes the App Store's sign-in. */
+    cancelsSignIn: false,
     purchases: [],
     finished: [],
 
@@ -74,7 +76,10 @@ function createBilling() {
 
   const replies = {
     initConnection: () => true,
-    syncIOS: () => true,
+    syncIOS() {
+      if (store.cancelsSignIn) throw failure('sync-error');
+      return true;
+    },
     fetchProducts: () =>
       store.isOnSale ? [{ id: proProductId, platform: Platform.OS, displayPrice: '7,99 €' }] : [],
     getAvailableItems: () => store.purchases.map((purchase) => ({ ...purchase })),

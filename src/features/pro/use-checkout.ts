@@ -14,17 +14,24 @@ export interface Outcome {
 
 export const UNREACHABLE: Outcome = { text: 'Store not reachable, try later', isProblem: true };
 
-type Result = PurchaseResult | 'notOwned';
+type Result = PurchaseResult | 'notOwned' | 'notSignedIn';
+
+const PENDING: Outcome = {
+  text: 'Your purchase is pending. Pro unlocks by itself once the store confirms it.',
+  isProblem: false,
+};
 
 const OUTCOMES: Record<Result, Outcome | null> = {
   success: null,
   cancelled: null,
   failed: { text: 'The purchase did not go through. You can try again.', isProblem: true },
-  pending: {
-    text: 'Your purchase is pending. Pro unlocks by itself once the store confirms it.',
+  // Said for as long as it is true, and not only after the tap.
+  pending: null,
+  notOwned: { text: 'This store account has no purchase of Pro.', isProblem: false },
+  notSignedIn: {
+    text: 'This phone knows of no purchase of Pro. To ask the App Store, try again and sign in.',
     isProblem: false,
   },
-  notOwned: { text: 'This store account has no purchase of Pro.', isProblem: false },
 };
 
 type Action = 'buy' | 'restore';
@@ -46,19 +53,26 @@ export function useProduct(): UseQueryResult<{ price: string; charges: boolean }
 
 /** Buy and Restore purchase, one at a time, and what to say afterwards. */
 export function useCheckout(): Checkout {
-  const { store } = usePro();
+  const { store, isPro, isPending, notePending } = usePro();
   const [last, setLast] = useState<{ action: Action; result?: Result }>();
-  const restore = async (): Promise<Result> =>
-    (await store().restorePurchases()).includes(PRO_PRODUCT_ID) ? 'success' : 'notOwned';
+  const restore = async (): Promise<Result> => {
+    const owned = await store().restorePurchases();
+    if (!owned) return 'notSignedIn';
+    return owned.includes(PRO_PRODUCT_ID) ? 'success' : 'notOwned';
+  };
   const { run, isBusy, failure } = useAction(async (action: Action) => {
     setLast({ action });
-    setLast({ action, result: await (action === 'buy' ? store().purchase() : restore()) });
+    const result = await (action === 'buy' ? store().purchase() : restore());
+    if (result === 'pending') notePending(true);
+    setLast({ action, result });
   });
 
-  const outcome = last?.result ? OUTCOMES[last.result] : null;
+  let outcome = last?.result ? OUTCOMES[last.result] : null;
+  if (isPending && !outcome?.isProblem) outcome = PENDING;
+  if (failure !== null) outcome = UNREACHABLE;
   return {
     start: run,
     busyWith: isBusy && last ? last.action : null,
-    outcome: failure === null ? outcome : UNREACHABLE,
+    outcome: isPro ? null : outcome,
   };
 }

@@ -14,7 +14,7 @@ import { Platform } from 'react-native';
 
 import { PRO_PRODUCT_ID } from './product';
 import { withinTimeout } from './timeout';
-import type { Entitlement, Grant, PurchaseResult, PurchaseService } from './types';
+import type { Entitlement, Grant, NotePending, PurchaseResult, PurchaseService } from './types';
 
 const isPro = ({ productId }: Purchase): boolean => productId === PRO_PRODUCT_ID;
 
@@ -22,11 +22,13 @@ const isPaid = (purchase: Purchase): boolean =>
   purchase.purchaseState === 'purchased' &&
   !('revocationDateIOS' in purchase && purchase.revocationDateIOS);
 
+const isPending = ({ purchaseState }: Purchase): boolean => purchaseState === 'pending';
+
 const isAcknowledged = (purchase: Purchase): boolean =>
   'isAcknowledgedAndroid' in purchase && purchase.isAcknowledgedAndroid === true;
 
 /** The App Store or Google Play. Make one only: it listens for as long as the app runs. */
-export function createPurchaseService(grant: Grant): PurchaseService {
+export function createPurchaseService(grant: Grant, notePending: NotePending): PurchaseService {
   // The store answers a purchase by event, by exception or by both. The first answer counts.
   let answer: ((result: PurchaseResult) => void) | undefined;
 
@@ -38,24 +40,23 @@ export function createPurchaseService(grant: Grant): PurchaseService {
   }
 
   async function collect(source: Entitlement['source']): Promise<Purchase[]> {
-    const purchases = await getAvailablePurchases();
-    const paid = purchases.filter(isPro).find(isPaid);
+    const purchases = (await getAvailablePurchases()).filter(isPro);
+    const paid = purchases.find(isPaid);
     if (paid) await deliver(paid, source);
+    // The App Store does not list a purchase that is pending.
+    if (Platform.OS === 'android') notePending(purchases.some(isPending));
     return purchases;
   }
 
   async function resultOnRecord(): Promise<PurchaseResult> {
-    const purchases = (await withinTimeout(collect('purchase')).catch(() => [])).filter(isPro);
+    const purchases = await withinTimeout(collect('purchase')).catch(() => []);
     if (purchases.some(isPaid)) return 'success';
-    const isPending = purchases.some(({ purchaseState }) => purchaseState === 'pending');
-    return isPending ? 'pending' : 'failed';
+    return purchases.some(isPending) ? 'pending' : 'failed';
   }
 
   async function onUpdate(purchase: Purchase): Promise<void> {
     if (!isPro(purchase)) return;
-    if (!isPaid(purchase)) {
-      return answer?.(purchase.purchaseState === 'pending' ? 'pending' : 'failed');
-    }
+    if (!isPaid(purchase)) return answer?.(isPending(purchase) ? 'pending' : 'failed');
     await deliver(purchase, 'purchase').then(
       () => answer?.('success'),
       () => answer?.('failed'),
@@ -106,15 +107,16 @@ export function createPurchaseService(grant: Grant): PurchaseService {
 
     async restorePurchases() {
       // Only the App Store syncs, and may ask for a sign-in. Google Play is simply asked.
+      let isSynced = true;
       if (Platform.OS === 'ios') {
         // The sign-in has no timeout, so the store must first show that it is there.
         await listProducts();
-        await restorePurchases().catch((error: { code?: ErrorCode }) => {
-          if (error.code !== ErrorCode.UserCancelled) throw error;
-        });
+        // A cancelled sign-in comes as any of several errors. What the phone knows still counts.
+        await restorePurchases().catch(() => (isSynced = false));
       }
       const purchases = await reach(() => collect('restore'));
-      return purchases.filter(isPaid).map(({ productId }) => productId);
+      if (purchases.some(isPaid)) return [PRO_PRODUCT_ID];
+      return isSynced ? [] : null;
     },
 
     async catchUp() {

@@ -18,18 +18,22 @@ export const SLIDE_MS = 180;
 interface Sheets {
   /** Shows an element that renders a `Sheet`, in place of any that is open. */
   open(sheet: ReactElement): void;
+  /** Inside a sheet it closes only that sheet, so a slow save cannot close a later one. */
   close(): void;
 }
 
 interface Shown {
   key: number;
   sheet: ReactElement;
+  /** What `useSheets` gives inside it. */
+  own: Sheets;
   isClosing: boolean;
 }
 
 const SheetsContext = createContext<Sheets | null>(null);
 const IsClosing = createContext(false);
 let lastKey = 0;
+const nextKey = (): number => ++lastKey;
 
 export function useSheets(): Sheets {
   const sheets = useContext(SheetsContext);
@@ -53,27 +57,26 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [shown, setShown] = useState<Shown | null>(null);
   const giveFocusBack = useRef<(() => void) | null>(null);
 
-  const sheets = useMemo<Sheets>(
-    () => ({
-      open(sheet) {
-        Keyboard.dismiss();
-        giveFocusBack.current ??= rememberFocus();
-        setShown({ key: ++lastKey, sheet, isClosing: false });
-      },
-      close() {
-        const key = lastKey;
-        Keyboard.dismiss();
-        setShown((open) => open && { ...open, isClosing: true });
-        setTimeout(() => {
-          if (key !== lastKey) return;
-          setShown(null);
-          giveFocusBack.current?.();
-          giveFocusBack.current = null;
-        }, SLIDE_MS);
-      },
-    }),
-    [],
-  );
+  const sheets = useMemo<Sheets>(() => {
+    function close(key: number): void {
+      if (key !== lastKey) return;
+      Keyboard.dismiss();
+      setShown((open) => open && { ...open, isClosing: true });
+      setTimeout(() => {
+        if (key !== lastKey) return;
+        setShown(null);
+        giveFocusBack.current?.();
+        giveFocusBack.current = null;
+      }, SLIDE_MS);
+    }
+    function open(sheet: ReactElement): void {
+      const key = nextKey();
+      Keyboard.dismiss();
+      giveFocusBack.current ??= rememberFocus();
+      setShown({ key, sheet, own: { open, close: () => close(key) }, isClosing: false });
+    }
+    return { open, close: () => close(lastKey) };
+  }, []);
 
   return (
     <SheetsContext value={sheets}>
@@ -94,7 +97,9 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
               style={[styles.app, shown.isClosing && styles.leaving]}
               {...outOfReach(shown.isClosing)}
             >
-              <IsClosing value={shown.isClosing}>{shown.sheet}</IsClosing>
+              <SheetsContext value={shown.own}>
+                <IsClosing value={shown.isClosing}>{shown.sheet}</IsClosing>
+              </SheetsContext>
             </View>
           </View>
         )}

@@ -39,7 +39,7 @@ jest.mock('expo-sqlite', () => {
 });
 
 jest.mock('expo-crypto', () => ({
-  getRandomBytes: (count) => Uint8Array.from(require('node:crypto').randomBytes(count)),
+  getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
 
 jest.mock('expo-localization', () => {

@@ -4,7 +4,8 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 
-import { dayOf, momentAt, wallClockOf } from '@/domain/time';
+import { dayOf, momentAt, wallClockOf, withWallClock } from '@/domain/time';
+import { appleLocale } from '@/platform/locale';
 
 import { IconButton } from '../../Button';
 import { useKeptInSight } from '../../FormScroll';
@@ -28,9 +29,9 @@ export function DateField({
   const { box, invalid } = useFieldStyles();
   const [isSpinning, setIsSpinning] = useState(false);
   const inSight = useKeptInSight(isSpinning);
-  // With a time of day it is read as local; noon is there on every date, whatever the clocks do.
+  // The pickers show the phone's current zone, which `Date` may not know. Noon is on every date.
   const shown = (): Date =>
-    value ? new Date(withTime ? `${value}:00` : `${value}T12:00:00`) : new Date();
+    value ? new Date(withWallClock(null, withTime ? value : `${value}T12:00`)) : new Date();
   const choose = (date: Date): void => onChange((withTime ? wallClockOf : dayOf)(momentAt(date)));
 
   const pickOnAndroid = (): void =>
@@ -77,6 +78,7 @@ export function DateField({
         <DateTimePicker
           mode={withTime ? 'datetime' : 'date'}
           display="spinner"
+          locale={clock24 === undefined ? undefined : appleLocale(clock24)}
           value={shown()}
           onValueChange={(_event, date) => choose(date)}
         />
