@@ -1,4 +1,5 @@
 import { type Batch, type Ingredient, type StepKind, stepOf } from './batch';
+import { brief } from './brief';
 import { duration } from './display';
 import { inOrderOfUse } from './ingredients';
 import { HOUR_MS, instantOf, MINUTE_MS } from './time';
@@ -10,7 +11,6 @@ const USUAL_MINUTES = 60;
 const PATIENCE_MS = 12 * HOUR_MS;
 // After this, an addition that was not logged gives way to the next one.
 const DUE_FOR_MS = 5 * MINUTE_MS;
-const TEXT_LIMIT = 120;
 
 export type TimedKind = 'mash' | 'boil';
 
@@ -46,11 +46,6 @@ function dueAt({ use, minutesLeft }: Ingredient, start: number, end: number): nu
   return Math.max(start, end - minutesLeft * MINUTE_MS);
 }
 
-function clipped(text: string): string {
-  const letters = [...text];
-  return letters.length > TEXT_LIMIT ? `${letters.slice(0, TEXT_LIMIT - 1).join('')}…` : text;
-}
-
 function additionsOf(batch: Batch, kind: TimedKind, start: number, end: number): Addition[] {
   const byInstant = new Map<number, Ingredient[]>();
   for (const ingredient of inOrderOfUse(batch.ingredients)) {
@@ -62,7 +57,7 @@ function additionsOf(batch: Batch, kind: TimedKind, start: number, end: number):
   return [...byInstant].map(([at, together]) => ({
     at,
     ids: together.map(({ id }) => id),
-    text: clipped(together.map(({ text }) => text).join(', ')),
+    text: brief(together.map(({ text }) => text).join(', ')),
   }));
 }
 

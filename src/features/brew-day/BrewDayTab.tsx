@@ -1,44 +1,80 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import type { Batch } from '@/domain/batch';
-import { nextStepOf, timelineOf } from '@/domain/timeline';
+import type { Batch, StepKind } from '@/domain/batch';
+import { stepUnderWay } from '@/domain/countdown';
+import { env } from '@/platform/env';
+import { Fact } from '@/ui/ListRow';
 import { Page } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Column, Section } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
+import { showError } from '@/ui/toast';
+import { useAnnouncement } from '@/ui/use-announcement';
+
+import { LastTime } from '../lineage/LastTime';
+import { useFetchBatch } from '../log/queries';
+import { IngredientsSheet } from '../plan/IngredientsSheet';
 
 import { ClockBar } from './ClockBar';
-import { StepRow } from './StepRow';
+import { IngredientList } from './IngredientList';
 import { StepSheet } from './StepSheet';
-import { useStamping } from './use-stamping';
+import { Timeline } from './Timeline';
+import { stampTap } from './taps';
+import { useTaps } from './use-taps';
+
+/** What the rows can do. It goes by the batch's id, so that they need not redraw when it changes. */
+function useSheetsOf(id: string): { editStep(kind: StepKind): void; editIngredients(): void } {
+  const { open } = useSheets();
+  const fetchBatch = useFetchBatch();
+  const show = (sheet: (batch: Batch) => ReactElement): void =>
+    void fetchBatch(id).then((batch) => batch && open(sheet(batch)), showError);
+  return {
+    editStep: (kind) => show((batch) => <StepSheet batch={batch} kind={kind} />),
+    editIngredients: () => show((batch) => <IngredientsSheet batch={batch} />),
+  };
+}
 
 export function BrewDayTab({ batch, header }: { batch: Batch; header: ReactNode }): ReactElement {
-  const { open } = useSheets();
-  const { stamp, undoable } = useStamping(batch);
-  const next = nextStepOf(batch);
+  const { id, stage, ingredients, yeast, fermenter, notes } = batch;
+  const { editStep, editIngredients } = useSheetsOf(id);
+  const { run, undoable } = useTaps(batch);
+  useAnnouncement(undoable?.news);
+  const underWay = stepUnderWay(batch);
+  const stamp = (kind: StepKind): void => void run(stampTap(kind, env));
+  const lastTime = !!batch.rebrewOf && <LastTime batch={batch} />;
 
   return (
     <>
       <Page>
         {header}
-        <Column>
-          {timelineOf(batch).map((row) => (
-            <StepRow
-              key={row.kind}
-              row={row}
-              isNext={row.kind === next}
-              onStamp={() => stamp(row.kind)}
-              onEdit={() => open(<StepSheet batch={batch} kind={row.kind} />)}
-            />
-          ))}
-        </Column>
-        {!!batch.notes && (
+        {stage === 'planned' && lastTime}
+        <Timeline batch={batch} underWay={underWay?.kind} onStamp={stamp} onEdit={editStep} />
+        <IngredientList
+          batchId={id}
+          ingredients={ingredients}
+          isAhead={stage === 'planned' || stage === 'brewing'}
+          onEdit={editIngredients}
+        />
+        {!!(yeast || fermenter) && (
+          <Column gap="sm">
+            {!!yeast && <Fact label="Yeast" value={yeast} />}
+            {!!fermenter && <Fact label="Fermenter" value={fermenter} />}
+          </Column>
+        )}
+        {stage !== 'planned' && lastTime}
+        {!!notes && (
           <Section title="Notes">
-            <Text selectable>{batch.notes}</Text>
+            <Text selectable>{notes}</Text>
           </Section>
         )}
       </Page>
-      <ClockBar batch={batch} undoable={undoable} />
+      <ClockBar
+        key={underWay?.startedAt}
+        underWay={underWay}
+        run={run}
+        undoable={undoable}
+        onFillInPitch={stage === 'brewing' ? () => editStep('pitch') : undefined}
+      />
     </>
   );
 }

@@ -4,9 +4,9 @@ import { useEffect, useState } from 'react';
 import { type BrewDay, isRunning } from '@/domain/countdown';
 
 /** The time, renewed each second for as long as the step's clock runs and its screen is in front. */
-export function useNow(brewDay: BrewDay): { now: number; isTicking: boolean } {
+export function useNow(brewDay: BrewDay | null): { now: number; isTicking: boolean } {
   const [now, setNow] = useState(Date.now);
-  const isTicking = useIsFocused() && isRunning(brewDay, now);
+  const isTicking = useIsFocused() && !!brewDay && isRunning(brewDay, now);
 
   useEffect(() => {
     if (!isTicking) return;

@@ -1,0 +1,89 @@
+import type { Timing, Use } from './ingredients';
+
+export interface WrittenLine extends Timing {
+  text: string;
+}
+
+/** Finds a phrase at either end of a line, with the punctuation that sets it apart. */
+function atEitherEnd(phrase: string): RegExp[] {
+  const whole = String.raw`(?:(?:at|on|in|for) )?(?:the )?(?:${phrase})`;
+  return [
+    new RegExp(String.raw`(?: ?[,;:(@–—-] ?| )${whole}\)?\.?$`, 'i'),
+    new RegExp(String.raw`^${whole}(?: ?[,:–—] ?| - )`, 'i'),
+  ];
+}
+
+const MINUTES = String.raw`(\d{1,3}) ?(?:min(?:ute)?s?\.?|['′’])(?: left)?`;
+const PHRASES: [Use, RegExp[]][] = [
+  ['fermenter', atEitherEnd(String.raw`(?:fermenter,? )?day (\d{1,3})|fermenter`)],
+  ['afterBoil', atEitherEnd('after (?:the )?boil|flame[ -]?out|knock[ -]?out')],
+  ['boil', atEitherEnd(`(?:boil,? (?:for )?)?${MINUTES}(?: in the boil| boil)?`)],
+  ['boil', [/ ?@ ?(\d{1,3})$/, ...atEitherEnd('boil')]],
+  // Not a bare last word, as in "sour mash".
+  ['mash', [/(?:, ?| \(| [–—-] )mash\)?$/i, ...atEitherEnd('in (?:the )?mash|mash(?=:)')]],
+];
+
+// These say more than when, so they stay in the line. Minutes beside them are not the boil's.
+const PLACES: [Use, RegExp][] = [
+  ['fermenter', /\bdry[ -]?hop/i],
+  ['afterBoil', /\b(?:whirlpool|hop[ -]?stand)/i],
+];
+
+// What is left of "after 15 min", "1 h 15 min" or "steep 30 min", none of which counts down.
+const OTHER_SENSE =
+  /\b(?:mash|sparge|steep|soak|rest|rehydrat|flame|knock|min(?:ute)?s?\b|h(?:ou)?rs?\b)|\b(?:after|before|into|until|to|of|pre|post|no|first|every|\d+ ?h)$/i;
+
+function withoutPhrase(line: string): WrittenLine | null {
+  for (const [use, patterns] of PHRASES) {
+    for (const pattern of patterns) {
+      const match = pattern.exec(line);
+      const text = match && line.replace(pattern, '').trim();
+      if (!text) continue;
+      // As in "10-15 min" or "7,5 min".
+      const isSplitNumber = /\d$/.test(text) && /^(?: ?[–—-] ?|,)\d/.test(match[0]);
+      if (isSplitNumber || (use === 'boil' && OTHER_SENSE.test(text))) return null;
+      if (match[1] === undefined) return { text, use };
+      return { text, use, [use === 'boil' ? 'minutesLeft' : 'day']: Number(match[1]) };
+    }
+  }
+  return null;
+}
+
+function readLine(line: string): WrittenLine {
+  const [place] = PLACES.find(([, words]) => words.test(line)) ?? [];
+  const timed = withoutPhrase(line);
+  if (place && timed?.use !== place) return { text: line, use: place };
+  return timed ?? { text: line };
+}
+
+const HEADINGS: [Use, RegExp][] = [
+  ['mash', /^mash:?$/i],
+  ['boil', /^boil:?$/i],
+  ['afterBoil', /^(?:after (?:the )?boil|flame[ -]?out|whirlpool):?$/i],
+  ['fermenter', /^(?:fermenter|dry[ -]?hops?):?$/i],
+];
+
+/**
+ * Turns typed or pasted text into lines. One that says when it goes in ("25 g Citra at 15 min")
+ * gets that moment. Any other takes the moment of the heading above it, if there is one.
+ */
+export function readLines(text: string): WrittenLine[] {
+  const lines = text
+    .split(/[\r\n\u2028]+/)
+    .map((line) => line.replace(/\s+/g, ' ').trim())
+    .map((line) => line.replace(/^(?:[-*–] |[•·] ?)/, ''))
+    .filter(Boolean);
+
+  let heading: Use | undefined;
+  return lines.flatMap((line, index) => {
+    const [named] = HEADINGS.find(([, words]) => words.test(line)) ?? [];
+    if (index < lines.length - 1 && (named || /^[^\d]+:$/.test(line))) {
+      heading = named;
+      return [];
+    }
+    const read = readLine(line);
+    // Under "Mash" or "Whirlpool", minutes say how long, and not when.
+    const isHowLong = read.minutesLeft != null && heading !== 'boil';
+    return heading && (!read.use || isHowLong) ? { text: line, use: heading } : read;
+  });
+}

@@ -1,0 +1,65 @@
+import Bubbles from 'lucide-react-native/icons/bubbles';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Flame from 'lucide-react-native/icons/flame';
+import Snowflake from 'lucide-react-native/icons/snowflake';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Wheat from 'lucide-react-native/icons/wheat';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { StepKind } from '@/domain/batch';
+import { type Glyph, Icon } from '@/ui/Icon';
+import { themed } from '@/ui/theme';
+
+const RING = 36;
+const RING_TOP = 14;
+
+const GLYPHS: Record<StepKind, Glyph> = {
+  mash: Wheat,
+  sparge: Droplets,
+  boil: Flame,
+  chill: Snowflake,
+  pitch: Bubbles,
+  clean: Sparkles,
+};
+
+interface Props {
+  kind: StepKind;
+  isFirst: boolean;
+  isNext: boolean;
+  isStamped: boolean;
+}
+
+/** A step's mark, on the line that runs through the day. */
+export function StepRail({ kind, isFirst, isNext, isStamped }: Props): ReactElement {
+  const styles = useStyles();
+  const ink = isStamped ? 'ground' : isNext ? 'accentInk' : 'muted';
+  return (
+    <View style={styles.rail}>
+      <View style={[styles.line, isFirst && styles.start, kind === 'clean' && styles.end]} />
+      <View style={[styles.ring, isNext && styles.next, isStamped && styles.stamped]}>
+        <Icon glyph={GLYPHS[kind]} size={19} color={ink} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  rail: { width: RING, alignItems: 'center' },
+  line: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: colors.rule },
+  start: { top: RING_TOP },
+  end: { bottom: undefined, height: RING_TOP },
+  ring: {
+    width: RING,
+    height: RING,
+    marginTop: RING_TOP,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RING / 2,
+    borderWidth: 2,
+    borderColor: colors.rule,
+    backgroundColor: colors.surface,
+  },
+  next: { borderColor: colors.accent, backgroundColor: colors.accentWash },
+  stamped: { borderColor: colors.ink, backgroundColor: colors.ink },
+}));
