@@ -3,6 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 
 import { resetPurchases } from '../fake-billing';
 
+import './notifications';
 import { resetPhone } from './phone';
 
 beforeEach(() => {
