@@ -1,0 +1,118 @@
+import { router } from 'expo-router';
+import Tags from 'lucide-react-native/icons/tags';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { type Batch, TOP_RATING } from '@/domain/batch';
+import { inkOn } from '@/domain/colours';
+import { FOAM } from '@/domain/glasses';
+import { ratingOf } from '@/domain/tastings';
+import { BUBBLES, HEAD_WAVE, INK } from '@/formats/labels/designs';
+import { labelOf } from '@/formats/labels/label';
+import { Pill } from '@/ui/Pill';
+import { Text } from '@/ui/Text';
+import { Stars } from '@/ui/fields/rating';
+import { Column, Row } from '@/ui/layout';
+import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
+
+import { useDisplay } from '../display/DisplayProvider';
+
+/** A packaged batch as its printed label shows it, in text that follows the reader's size. */
+export function BatchLabel({ batch }: { batch: Batch }): ReactElement {
+  const styles = useStyles();
+  const display = useDisplay();
+  const isCramped = useIsCramped();
+  const label = labelOf(batch, display, display.settings.brewerName);
+  const { name, style, abv, dates, colour, brewer } = label;
+  const rating = ratingOf(batch);
+  const ink = { color: inkOn(colour) };
+
+  return (
+    <Column gap="xs">
+      <View role="group" aria-label="Label" style={[styles.label, { backgroundColor: colour }]}>
+        <Svg aria-hidden viewBox="800 150 100 320" width={40} height={128} style={styles.bubbles}>
+          {BUBBLES.map(([x, y, r]) => (
+            <Circle key={y} cx={x} cy={y} r={r} fill={FOAM} opacity={0.3} />
+          ))}
+        </Svg>
+        <View style={styles.head}>
+          {!!brewer && (
+            <Text variant="smallStrong" style={{ color: INK }}>
+              {brewer}
+            </Text>
+          )}
+        </View>
+        <Svg aria-hidden viewBox="0 90 900 60" preserveAspectRatio="none" style={styles.wave}>
+          <Path d={HEAD_WAVE} fill={FOAM} />
+        </Svg>
+        <Column gap="md" style={styles.body}>
+          <Column style={styles.words}>
+            <Text variant={name.length > 30 || isCramped ? 'heading' : 'hero'} style={ink}>
+              {name}
+            </Text>
+            {style && (
+              <Text variant="strong" numberOfLines={2} style={ink}>
+                {style}
+              </Text>
+            )}
+          </Column>
+          <Row wrap gap="md" style={[styles.facts, { borderColor: ink.color }]}>
+            <Row wrap grow gap="md" style={styles.dates}>
+              {dates.map(({ title, day }) => (
+                <View key={title}>
+                  <Text variant="caps" style={ink}>
+                    {title}
+                  </Text>
+                  <Text variant="small" style={ink}>
+                    {day}
+                  </Text>
+                </View>
+              ))}
+            </Row>
+            {abv && (
+              <Text variant="title" style={ink}>
+                {abv}
+                <Text variant="caps" style={ink}>
+                  {' ABV'}
+                </Text>
+              </Text>
+            )}
+          </Row>
+        </Column>
+      </View>
+      <Row wrap style={styles.foot}>
+        {!!rating && (
+          <View accessible role="img" aria-label={`Rated ${rating} of ${TOP_RATING} stars`}>
+            <Stars rating={rating} />
+          </View>
+        )}
+        <View style={styles.print}>
+          <Pill
+            label="Print labels"
+            icon={Tags}
+            onPress={() => router.push(`/labels/${batch.id}`)}
+          />
+        </View>
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  label: { overflow: 'hidden', borderWidth: 1, borderRadius: RADIUS, borderColor: colors.rule },
+  head: {
+    minHeight: space.xl,
+    paddingTop: space.sm,
+    paddingHorizontal: space.lg,
+    backgroundColor: FOAM,
+  },
+  wave: { width: '100%', height: space.xl, marginTop: -1 },
+  bubbles: { position: 'absolute', top: 52, right: space.xs },
+  body: { padding: space.lg, paddingTop: space.md },
+  words: { paddingRight: space.xl },
+  facts: { alignItems: 'flex-end', paddingTop: space.sm, borderTopWidth: 1 },
+  dates: { minWidth: 150, rowGap: space.xs },
+  foot: { rowGap: 0 },
+  print: { marginLeft: 'auto' },
+}));
