@@ -60,6 +60,11 @@ export function cellarText({ total, left, kegsLeft, isFinished }: Cellar): strin
   return `${left} of ${total} left${kegs ? `, and ${kegs}` : ''}`;
 }
 
+export function stockText({ total, left, isFinished }: Stock): string {
+  if (isFinished) return 'Finished';
+  return total && total > 1 ? `${left} of ${total} left` : 'In the cellar';
+}
+
 export function oneFrom({ pack }: Stock, env: Env): Taking {
   const { id: packageId, batchId } = pack;
   return { id: env.newId(), batchId, packageId, takenAt: env.now(), count: 1 };

@@ -1,6 +1,8 @@
-import type { Batch, Packaging } from './batch';
+import type { Batch, Container, Packaging } from './batch';
 import type { Display } from './display';
+import type { Settings } from './settings';
 import { SUGAR_NAMES } from './sugars';
+import type { Unit } from './units';
 import { CONTAINER_NAMES, PRIMING_NAMES } from './words';
 
 /** A set of like containers. The docket's own fields describe the first, which has no id. */
@@ -13,9 +15,19 @@ export function packagesOf({ packaging, packages }: Batch): Package[] {
 const joined = (separator: string, ...parts: unknown[]): string | null =>
   parts.filter((part) => part != null).join(separator) || null;
 
+/** Bottles and cans hold a drink each, so they are sized, primed and labelled one by one. */
+export const isSmall = (container: Container | null): boolean =>
+  container === 'bottles' || container === 'cans';
+
+export function sizeUnitOf(container: Container | null, { volumeUnit }: Settings): Unit {
+  if (!isSmall(container)) return volumeUnit;
+  return volumeUnit === 'usGal' ? 'flOz' : 'mL';
+}
+
 /** "500 mL", "19 L". */
-export function sizeText({ sizeL, sizeTyped }: Package, display: Display): string | null {
-  return sizeL == null ? null : display.amount(sizeL, display.settings.volumeUnit, sizeTyped);
+export function sizeText(pack: Package, display: Display): string | null {
+  const { container, sizeL, sizeTyped } = pack;
+  return sizeL ? display.amount(sizeL, sizeUnitOf(container, display.settings), sizeTyped) : null;
 }
 
 /** "Bottles × 40, 500 mL". */

@@ -1,28 +1,29 @@
-import Calculator from 'lucide-react-native/icons/calculator';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import type { Batch, Packaging } from '@/domain/batch';
 import { savePackaging } from '@/domain/edits';
 import { addDays, isDay } from '@/domain/time';
-import { symbolOf } from '@/domain/units';
-import { CONTAINER_NAMES, counted, PRIMING_NAMES } from '@/domain/words';
-import { Button } from '@/ui/Button';
+import { counted } from '@/domain/words';
+import { env } from '@/platform/env';
+import { Button, IconButton } from '@/ui/Button';
+import { Pill } from '@/ui/Pill';
 import { Page } from '@/ui/Screen';
-import { NumberField, TextField } from '@/ui/fields/TextField';
-import { ChoiceField } from '@/ui/fields/choices';
+import { Heading } from '@/ui/Text';
+import { TextField } from '@/ui/fields/TextField';
 import { SaveButton, useForm } from '@/ui/form';
 import { Column, Row } from '@/ui/layout';
-import { useSheets } from '@/ui/sheet/SheetHost';
 import { useAskBeforeLeaving } from '@/ui/sheet/use-ask-before-leaving';
-import { space } from '@/ui/theme';
+import { themed } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../display/DisplayProvider';
 import { DayField } from '../display/date-fields';
 import { useWrites } from '../log/queries';
 
-import { PrimingSheet } from './PrimingSheet';
-import { packagingValuesOf, readPackaging } from './packaging-form';
+import { PackageFields } from './PackageFields';
+import type { PackageValues } from './package-form';
+import { blankFurtherValues, packagingValuesOf, readPackaging } from './packaging-form';
 
 const READY_WEEKS = [1, 2, 4];
 
@@ -34,9 +35,9 @@ interface Props {
 }
 
 export function PackagingForm({ batch, header, onDone, children }: Props): ReactElement {
+  const styles = useStyles();
   const display = useDisplay();
   const today = useToday();
-  const { open } = useSheets();
   const { edit } = useWrites();
   const original: Packaging = batch.packaging ?? {
     batchId: batch.id,
@@ -45,51 +46,72 @@ export function PackagingForm({ batch, header, onDone, children }: Props): React
     packagedAt: today,
   };
   const form = useForm(
-    packagingValuesOf(original, display),
-    (values) => readPackaging(values, original, display),
-    ({ packaging }) => edit(batch.id, savePackaging(packaging)).then(onDone),
+    packagingValuesOf(original, display, batch.packages),
+    (values) => readPackaging(values, original, display, batch.packages),
+    ({ packaging, further }) => {
+      const packages = further.map(({ pack }) => pack);
+      return edit(batch.id, savePackaging(packaging, packages)).then(onDone);
+    },
   );
   const { values, draft, field, set } = form;
   const askFirst = useAskBeforeLeaving(form.isDirty);
-  const sugar = display.priming(draft.packaging);
+
+  const changeFirst = (changed: Partial<PackageValues>): void => {
+    for (const key of Object.keys(changed) as (keyof PackageValues)[]) set(key, changed[key]!);
+  };
+  const furtherPackages = values.further.map((typed, index) => {
+    const name = `Package ${index + 2}`;
+    const replaceWith = (...others: typeof values.further): void =>
+      set(
+        'further',
+        values.further.flatMap((each) => (each === typed ? others : each)),
+      );
+    return (
+      <Column key={typed.id} role="group" aria-label={name} gap="lg">
+        <Row style={styles.packageHead}>
+          <Heading style={styles.grow}>{name}</Heading>
+          <IconButton
+            label={`Remove ${name.toLowerCase()}`}
+            icon={Trash}
+            color="muted"
+            onPress={() => replaceWith()}
+          />
+        </Row>
+        <PackageFields
+          batch={batch}
+          values={typed}
+          draft={draft.further[index]!}
+          onChange={(changed) => replaceWith({ ...typed, ...changed })}
+        />
+      </Column>
+    );
+  });
+  const addPackage = (): void =>
+    set('further', [...values.further, blankFurtherValues(env.newId(), batch.id, display)]);
 
   return (
     <Page footer={<SaveButton form={form} />}>
       {header}
       <Column gap="lg">
-        <ChoiceField label="Container" options={CONTAINER_NAMES} {...field('container')} />
-        <NumberField label="Count" placeholder="Optional" inputMode="numeric" {...field('count')} />
-        <ChoiceField label="Priming" options={PRIMING_NAMES} {...field('priming')} />
-        {values.priming === 'sugar' && (
-          <Column gap="sm">
-            <NumberField
-              label="Priming sugar"
-              unit={symbolOf(display.settings.weightUnit)}
-              {...field('sugar', sugar ? `Reads as ${sugar}` : 'Needed when you prime with sugar.')}
-            />
-            <Button
-              label="Work out the sugar"
-              kind="secondary"
-              icon={Calculator}
-              onPress={() =>
-                open(<PrimingSheet batch={batch} onUse={(amount) => set('sugar', amount)} />)
-              }
-            />
-          </Column>
-        )}
+        <PackageFields
+          batch={batch}
+          values={values}
+          draft={{ pack: draft.packaging, errors: draft.errors }}
+          onChange={changeFirst}
+        />
+        {furtherPackages}
+        <Button label="Add another package" kind="link" icon={Plus} onPress={addPackage} />
         <DayField label="Packaged" isPast {...field('packagedAt')} />
-        <Column gap="sm">
+        <Column gap="xs">
           <DayField label="Ready to drink" clearable {...field('readyOn')} />
-          <Row wrap>
+          <Row wrap style={styles.shortcuts}>
             {READY_WEEKS.map((weeks) => (
-              <Button
+              <Pill
                 key={weeks}
-                kind="secondary"
                 label={counted(weeks, 'week')}
                 name={`Ready in ${counted(weeks, 'week')}`}
                 disabled={!isDay(values.packagedAt)}
                 onPress={() => set('readyOn', addDays(values.packagedAt, weeks * 7))}
-                style={styles.shortcut}
               />
             ))}
           </Row>
@@ -102,4 +124,8 @@ export function PackagingForm({ batch, header, onDone, children }: Props): React
   );
 }
 
-const styles = StyleSheet.create({ shortcut: { flexGrow: 1, paddingHorizontal: space.sm } });
+const useStyles = themed((colors) => ({
+  packageHead: { borderBottomWidth: 1, borderColor: colors.rule },
+  grow: { flex: 1 },
+  shortcuts: { rowGap: 0 },
+}));

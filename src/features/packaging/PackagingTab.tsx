@@ -3,6 +3,9 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import type { Batch } from '@/domain/batch';
 import { Page } from '@/ui/Screen';
 
+import { Shelves } from '../cellar/Shelves';
+import { BatchLabel } from '../labels/BatchLabel';
+
 import { Docket } from './Docket';
 import { PackagingForm } from './PackagingForm';
 import { Tastings } from './Tastings';
@@ -20,8 +23,10 @@ export function PackagingTab({ batch, header }: { batch: Batch; header: ReactNod
   return (
     <Page>
       {header}
-      <Docket batch={batch} packaging={batch.packaging} onEdit={() => setIsEditing(true)} />
+      <BatchLabel batch={batch} />
+      <Shelves batch={batch} />
       <Tastings batch={batch} />
+      <Docket batch={batch} packaging={batch.packaging} onEdit={() => setIsEditing(true)} />
     </Page>
   );
 }

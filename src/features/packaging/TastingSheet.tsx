@@ -30,6 +30,7 @@ export function TastingSheet({
   const initial = {
     rating: original.rating ?? 0,
     note: original.note ?? '',
+    nextTime: original.nextTime ?? '',
     day: original.tastedOn,
   };
   const form = useForm(
@@ -38,9 +39,10 @@ export function TastingSheet({
       const draft = readChanges<typeof initial, Tasting>(values, initial, {
         rating: (rating) => ({ rating: rating || undefined }),
         note: (text) => ({ note: parseNote(text) }),
+        nextTime: (text) => ({ nextTime: parseNote(text) }),
         day: (text) => ({ tastedOn: parseDay(text) }),
       });
-      if (values.rating === 0 && values.note.trim() === '')
+      if (values.rating === 0 && (values.note + values.nextTime).trim() === '')
         draft.errors.note = 'Give a rating, a note or both.';
       return draft;
     },
@@ -52,9 +54,15 @@ export function TastingSheet({
       <RatingField label="Rating" {...form.field('rating')} />
       <TextField
         label="Note"
-        placeholder="Aroma, flavour, what to change"
+        placeholder="Aroma, flavour, head"
         multiline
         {...form.field('note')}
+      />
+      <TextField
+        label="Next time"
+        placeholder="What to change"
+        multiline
+        {...form.field('nextTime', 'Shown when you brew it again.')}
       />
       <DayField label="Tasted" isPast {...form.field('day')} />
       {tasting && (

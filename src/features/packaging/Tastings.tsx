@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
 import { type Batch, TOP_RATING } from '@/domain/batch';
-import { daysBetween } from '@/domain/time';
+import { tastingsOf } from '@/domain/tastings';
 import { Button } from '@/ui/Button';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
@@ -17,17 +17,18 @@ import { TastingSheet } from './TastingSheet';
 export function Tastings({ batch }: { batch: Batch }): ReactElement {
   const display = useDisplay();
   const { open } = useSheets();
-  const tastings = [...(batch.tastings ?? [])].sort((a, b) => daysBetween(b.tastedOn, a.tastedOn));
+  const tastings = tastingsOf(batch);
 
   return (
     <Section title="Tasting notes">
       {tastings.length === 0 && <Text color="muted">Open one, and note how it turned out.</Text>}
       {tastings.map((tasting) => {
-        const { id, rating, note } = tasting;
+        const { id, rating, note, nextTime } = tasting;
         const day = display.day(tasting.tastedOn);
         const spoken = [
           `Edit tasting of ${day}`,
           note,
+          nextTime && `Next time: ${nextTime}`,
           rating && `${rating} of ${TOP_RATING} stars`,
         ];
         return (
@@ -41,6 +42,14 @@ export function Tastings({ batch }: { batch: Batch }): ReactElement {
               {!!rating && <Stars rating={rating} />}
             </Row>
             {!!note && <Text>{note}</Text>}
+            {!!nextTime && (
+              <Text>
+                <Text variant="strong" color="accentInk">
+                  Next time:
+                </Text>{' '}
+                {nextTime}
+              </Text>
+            )}
           </Tappable>
         );
       })}

@@ -1,35 +1,55 @@
-import type { Container, Packaging, Priming } from '@/domain/batch';
+import type { Batch, Packaging } from '@/domain/batch';
 import type { Display } from '@/domain/display';
+import { type Errors, parseDay, parseNote, readChanges, unlessBlank } from '@/domain/parse';
+
 import {
-  type Errors,
-  parseDay,
-  parseNote,
-  parseNumber,
-  parseWeight,
-  readChanges,
-  fieldText,
-  unlessBlank,
-} from '@/domain/parse';
+  type PackageDraft,
+  type PackageValues,
+  packageValuesOf,
+  readPackage,
+} from './package-form';
 
-const COUNT_RANGE = { min: 1, max: 100_000 };
+type FurtherPackage = NonNullable<Batch['packages']>[number];
 
-export interface PackagingValues {
-  container: Container | null;
-  count: string;
-  priming: Priming | null;
-  sugar: string;
+export type FurtherValues = PackageValues & { id: string };
+
+/** The first package's fields stand beside the docket's own, as they are stored. */
+export interface PackagingValues extends PackageValues {
+  further: FurtherValues[];
   packagedAt: string;
   readyOn: string;
   notes: string;
 }
 
-export function packagingValuesOf(packaging: Packaging, display: Display): PackagingValues {
-  const { primingGrams, primingTyped } = packaging;
+export interface PackagingDraft {
+  packaging: Packaging;
+  further: PackageDraft<FurtherPackage>[];
+  errors: Errors<PackagingValues>;
+}
+
+const furtherValuesOf = (pack: FurtherPackage, display: Display): FurtherValues => ({
+  id: pack.id,
+  ...packageValuesOf(pack, display),
+});
+
+const blankPackage = (id: string, batchId: string): FurtherPackage => ({
+  id,
+  batchId,
+  container: 'bottles',
+  priming: 'none',
+});
+
+export const blankFurtherValues = (id: string, batchId: string, display: Display): FurtherValues =>
+  furtherValuesOf(blankPackage(id, batchId), display);
+
+export function packagingValuesOf(
+  packaging: Packaging,
+  display: Display,
+  packages?: Batch['packages'],
+): PackagingValues {
   return {
-    container: packaging.container,
-    count: String(packaging.count ?? ''),
-    priming: packaging.priming,
-    sugar: fieldText(primingGrams, display.settings.weightUnit, primingTyped, display),
+    ...packageValuesOf(packaging, display),
+    further: packages?.map((pack) => furtherValuesOf(pack, display)) ?? [],
     packagedAt: packaging.packagedAt ?? '',
     readyOn: packaging.readyOn ?? '',
     notes: packaging.notes ?? '',
@@ -40,32 +60,29 @@ export function readPackaging(
   values: PackagingValues,
   original: Packaging,
   display: Display,
-): { packaging: Packaging; errors: Errors<PackagingValues> } {
-  const untouched: Partial<PackagingValues> = packagingValuesOf(original, display);
-  // The amount is required with sugar and dropped without it, so it follows the priming.
-  if (values.priming !== original.priming || (values.priming === 'sugar' && values.sugar === '')) {
-    delete untouched.sugar;
-  }
-
-  const { changes, errors } = readChanges<PackagingValues, Packaging>(values, untouched, {
-    container: (container) => ({ container }),
-    count: (text) => ({
-      count: unlessBlank(text, () => parseNumber(text, COUNT_RANGE, 0, display)),
-    }),
-    priming: (priming) => ({ priming }),
-    sugar(text) {
-      const sugar = values.priming === 'sugar' ? parseWeight(text, display) : undefined;
-      return { primingGrams: sugar?.stored, primingTyped: sugar?.typed };
-    },
-    packagedAt: (text) => ({ packagedAt: parseDay(text) }),
-    readyOn: (text) => ({ readyOn: unlessBlank(text, () => parseDay(text)) }),
-    notes: (text) => ({ notes: parseNote(text) }),
+  packages?: Batch['packages'],
+): PackagingDraft {
+  const first = readPackage(values, original, display);
+  const further = values.further.map((typed) => {
+    const stored = packages?.find(({ id }) => id === typed.id);
+    return readPackage(typed, stored ?? blankPackage(typed.id, original.batchId), display);
   });
+  const { changes, errors } = readChanges<PackagingValues, Packaging>(
+    values,
+    packagingValuesOf(original, display),
+    {
+      packagedAt: (text) => ({ packagedAt: parseDay(text) }),
+      readyOn: (text) => ({ readyOn: unlessBlank(text, () => parseDay(text)) }),
+      notes: (text) => ({ notes: parseNote(text) }),
+    },
+  );
 
-  const packaging = { ...original, ...changes };
+  const packaging = { ...first.pack, ...changes };
   const { packagedAt, readyOn } = packaging;
   if (packagedAt && readyOn && readyOn < packagedAt) {
     errors.readyOn = 'Must be on or after the packaged date.';
   }
-  return { packaging, errors };
+  const [furtherError] = further.flatMap((draft) => Object.values(draft.errors));
+  if (furtherError) errors.further = furtherError;
+  return { packaging, further, errors: { ...first.errors, ...errors } };
 }
