@@ -29,6 +29,7 @@ export interface Summary {
 }
 
 export function summaryOf(batch: Batch): Summary {
+  const figures = figuresOf(batch);
   return {
     id: batch.id,
     name: batch.name,
@@ -36,7 +37,7 @@ export function summaryOf(batch: Batch): Summary {
     drink: batch.drink ?? null,
     colour: batch.colour ?? null,
     stage: batch.stage,
-    figures: figuresOf(batch),
+    figures,
     steadyDays: steadyDaysOf(batch),
     readyOn: batch.packaging?.readyOn ?? null,
     readingCount: batch.readings.length,
@@ -44,6 +45,6 @@ export function summaryOf(batch: Batch): Summary {
     sketch: sketchOf(batch),
     brewDay: brewDayOf(batch),
     cellar: cellarOf(batch),
-    agenda: agendaOf(batch),
+    agenda: agendaOf(batch, figures),
   };
 }

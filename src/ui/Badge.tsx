@@ -46,7 +46,7 @@ const useStyles = themed((colors) => ({
   },
   plain: { borderColor: colors.outline },
   dashed: { borderColor: colors.outline, borderStyle: 'dashed' },
-  wash: { backgroundColor: colors.accentWash, borderRadius: 12 },
+  wash: { backgroundColor: colors.accentWash, borderColor: colors.accent, borderRadius: 12 },
   accent: { backgroundColor: colors.accent, borderRadius: 12 },
   ink: { backgroundColor: colors.ink },
   danger: { backgroundColor: colors.dangerWash },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { View } from 'react-native';
 
 import { type Glyph, Icon } from './Icon';
@@ -25,6 +25,7 @@ interface Props {
   role?: 'checkbox';
   disabled?: boolean;
   shieldMs?: number;
+  ref?: Ref<View>;
   onPress(): void;
 }
 
@@ -39,6 +40,7 @@ export function Pill({
   role,
   disabled,
   shieldMs,
+  ref,
   onPress,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -46,6 +48,7 @@ export function Pill({
   const ink = disabled ? 'muted' : INKS[look];
   return (
     <Tappable
+      ref={ref}
       role={role ?? (selected === undefined ? 'button' : 'radio')}
       aria-label={name}
       aria-checked={selected}

@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type View,
+  type ViewStyle,
+} from 'react-native';
 
 import { pressOnSpace } from '@/platform/focus';
 
@@ -9,6 +15,7 @@ import { TARGET } from './theme';
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   pressedStyle?: ViewStyle;
+  ref?: Ref<View>;
   /** How long a second tap on the same spot is ignored. */
   shieldMs?: number;
 }

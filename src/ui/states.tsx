@@ -11,22 +11,27 @@ import { Column } from './layout';
 import { space, themed, useColors } from './theme';
 
 interface EmptyProps {
-  icon: Glyph;
+  icon?: Glyph;
+  /** In the icon's place. */
+  picture?: ReactNode;
   title: string;
   /** What to do next. */
   text: string;
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, text, children }: EmptyProps): ReactElement {
+export function EmptyState({ icon, picture, title, text, children }: EmptyProps): ReactElement {
   const styles = useStyles();
   return (
     <Column gap="md" style={styles.centre}>
-      <View style={styles.outerRing}>
-        <View style={styles.innerRing}>
-          <Icon glyph={icon} size={36} color="accentInk" />
+      {picture}
+      {icon && (
+        <View style={styles.outerRing}>
+          <View style={styles.innerRing}>
+            <Icon glyph={icon} size={36} color="accentInk" />
+          </View>
         </View>
-      </View>
+      )}
       <Heading variant="title" align="center">
         {title}
       </Heading>

@@ -64,6 +64,13 @@ export async function chooseFromMenu(page, item) {
   await button(sheet(page), item).click();
 }
 
+/** Opens a sheet's fold, unless it is open already. */
+export async function openFold(page, label = 'More') {
+  const fold = button(sheet(page), label);
+  if ((await fold.count()) && (await fold.getAttribute('aria-expanded')) === 'false')
+    await fold.click();
+}
+
 /** From the board; ends on the new batch. */
 export async function createBatch(page, name) {
   await button(page, 'New batch').click();
@@ -77,6 +84,7 @@ export async function addReading(page, sg, { time, temperature, note, marker } =
   await tab(page, 'Gravity').click();
   await button(page, 'Add reading').click();
   await textbox(page, 'SG').fill(sg);
+  if (temperature || time || note) await openFold(page);
   if (temperature) await textbox(page, 'Temperature').fill(temperature);
   if (time) await page.getByLabel('Time', { exact: true }).fill(time);
   if (note) await textbox(page, 'Note').fill(note);

@@ -2,138 +2,132 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
-import { warningsOf } from '@/domain/figures';
-import { glanceOf } from '@/domain/glance';
+import { colourOf } from '@/domain/colours';
+import { additionsNote, ageOfLatest } from '@/domain/figure-words';
+import { type Figures, warningsOf } from '@/domain/figures';
+import { glanceOf, styleOf } from '@/domain/glance';
 import { summaryOf } from '@/domain/summary';
-import { METHOD_NAMES, UNKNOWN } from '@/domain/words';
+import { METHOD_NAMES } from '@/domain/words';
+import { Glass } from '@/ui/Glass';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
-import { Column, Row } from '@/ui/layout';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../display/DisplayProvider';
+import { Siblings } from '../lineage/Siblings';
 
+import { FourFigures } from './FourFigures';
 import { StageBadge } from './StageBadge';
 
-interface FigureProps {
-  label: string;
-  name?: string;
-  value: string;
-  caption?: string | null;
-  isHero?: boolean;
-}
-
-function Figure({ label, name = label, value, caption, isHero }: FigureProps): ReactElement {
+function Current({ figures }: { figures: Figures }): ReactElement {
   const styles = useStyles();
-  const isCramped = useIsCramped();
-  const isKnown = value !== UNKNOWN;
+  const display = useDisplay();
+  const age = ageOfLatest(figures, useToday());
   return (
     <View
       accessible
       role="group"
-      aria-label={`${name} ${isKnown ? value : 'unknown'}${caption ? `, ${caption}` : ''}`}
-      style={[styles.figure, isCramped && styles.half]}
+      aria-label={`Current ${display.gravity(figures.latest)}${age ? `, ${age}` : ''}`}
+      style={useIsCramped() ? styles.below : styles.current}
     >
       <Text variant="caps" color="muted">
-        {label}
+        Current{display.settings.gravityUnit === 'P' && ' °P'}
       </Text>
-      <Text variant="figure" color={isKnown ? (isHero ? 'accentInk' : 'ink') : 'muted'}>
-        {value}
-      </Text>
-      {caption && (
-        <Text variant="caption" color="muted" align="center">
-          {caption}
+      <Text variant="hero">{display.gravityNumber(figures.latest)}</Text>
+      {age && (
+        <Text variant="caption" color="muted">
+          {age}
         </Text>
       )}
     </View>
   );
 }
 
-/** The top of each tab: where the batch stands, and its four figures. */
-export function BatchHeader({ batch }: { batch: Batch }): ReactElement {
+interface Props {
+  batch: Batch;
+  /** For a tab that shows the batch's label, which has its glass and its plan already. */
+  isBrief?: boolean;
+}
+
+/** The top of each tab: the batch's glass, where it stands, and its four figures. */
+export function BatchHeader({ batch, isBrief }: Props): ReactElement {
   const styles = useStyles();
   const display = useDisplay();
   const today = useToday();
-  const isCramped = useIsCramped();
   const summary = summaryOf(batch);
-  const { og, ogIsMarked, fg, latest, abv, attenuation } = summary.figures;
+  const { figures } = summary;
   const glance = glanceOf(summary, today, display);
-  const unit = display.settings.gravityUnit === 'P' ? ' °P' : '';
+  const additions = additionsNote(figures);
+  const hasCurrent = !figures.fg && !!figures.latest;
   const targetOg = display.targetOg(batch);
   const plan = [
-    batch.style,
+    styleOf(batch),
     batch.method && METHOD_NAMES[batch.method],
     display.volume(batch),
     targetOg && `Target ${targetOg}`,
   ].filter(Boolean);
 
   return (
-    <Column gap="md">
-      <Column gap="xs">
-        <Column gap="sm" style={!isCramped && styles.standing}>
-          <Row wrap grow={!isCramped} style={styles.facts}>
+    <View style={styles.header}>
+      <View style={styles.card}>
+        <View style={[styles.top, { backgroundColor: `${colourOf(batch)}1F` }]}>
+          {!isBrief && <Glass of={batch} height={figures.latest ? 52 : 64} />}
+          <View style={styles.facts}>
             <StageBadge stage={batch.stage} />
             {glance !== '' && <Text variant="smallStrong">{glance}</Text>}
-          </Row>
-          {!fg && latest && (
-            <Column
-              accessible
-              role="group"
-              aria-label={`Current ${display.gravity(latest)}`}
-              style={!isCramped && styles.current}
-            >
-              <Text variant="caps" color="muted">
-                Current{unit}
+            {!isBrief && plan.length > 0 && (
+              <Text
+                variant={figures.latest ? 'small' : 'name'}
+                color={figures.latest ? 'muted' : 'ink'}
+                numberOfLines={hasCurrent ? 2 : 3}
+                style={styles.below}
+              >
+                {plan.join(' · ')}
               </Text>
-              <Text variant="hero">{display.gravityNumber(latest)}</Text>
-            </Column>
-          )}
-        </Column>
-        {plan.length > 0 && (
-          <Text variant="small" color="muted" numberOfLines={3}>
-            {plan.join(' · ')}
-          </Text>
-        )}
-      </Column>
-      <View style={styles.figures}>
-        <Figure
-          label={`OG${unit}`}
-          value={display.gravityNumber(og)}
-          caption={og && !ogIsMarked ? 'first reading' : null}
-        />
-        <Figure label={`FG${unit}`} value={display.gravityNumber(fg)} />
-        <Figure label="ABV" value={display.percent(abv)} isHero />
-        <Figure label="Atten." name="Attenuation" value={display.percent(attenuation)} />
+            )}
+          </View>
+          {hasCurrent && <Current figures={figures} />}
+        </View>
+        <FourFigures figures={figures} />
       </View>
-      {warningsOf(summary.figures, today).map((warning) => (
+      {additions && (
+        <Text variant="small" color="muted">
+          {additions}
+        </Text>
+      )}
+      {warningsOf(figures, today).map((warning) => (
         <Notice key={warning} tone="warning" text={warning} />
       ))}
-    </Column>
+      <Siblings batch={batch} />
+    </View>
   );
 }
 
 const useStyles = themed((colors) => ({
-  facts: { rowGap: 2 },
-  standing: { flexDirection: 'row', alignItems: 'center' },
-  current: { alignItems: 'flex-end' },
-  // The gaps between the cells show the ground, which draws the ledger's rules.
-  figures: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: 1,
+  header: { gap: space.sm },
+  card: {
     overflow: 'hidden',
     borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: colors.rule,
-    backgroundColor: colors.rule,
-  },
-  figure: {
-    flexGrow: 1,
-    flexBasis: '20%',
-    alignItems: 'center',
-    paddingVertical: space.sm,
-    paddingHorizontal: 2,
     backgroundColor: colors.surface,
   },
-  half: { flexBasis: '40%' },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.md - 2,
+    paddingHorizontal: space.md - 2,
+    paddingVertical: space.sm,
+  },
+  facts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: 2,
+  },
+  current: { alignItems: 'flex-end' },
+  below: { width: '100%' },
 }));

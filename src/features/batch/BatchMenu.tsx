@@ -1,21 +1,22 @@
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
+import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
-import { type Batch, planOf } from '@/domain/batch';
+import type { Batch } from '@/domain/batch';
 import { archive, type Edit, unarchive } from '@/domain/edits';
 import { MenuSheet } from '@/ui/sheet/MenuSheet';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { showError, showToast } from '@/ui/toast';
 
+import { useLineageItems } from '../lineage/use-lineage-items';
 import { useWrites } from '../log/queries';
-import { EditBatchSheet, NewBatchSheet } from '../plan/PlanSheet';
+import { EditBatchSheet } from '../plan/PlanSheet';
 import { ProBadge } from '../pro/ProBadge';
 
 import { DeleteSheet } from './DeleteSheet';
@@ -23,6 +24,12 @@ import { DeleteSheet } from './DeleteSheet';
 export function BatchMenu({ batch }: { batch: Batch }): ReactElement {
   const { open } = useSheets();
   const { edit } = useWrites();
+  const lineage = useLineageItems(batch);
+  const labels = {
+    label: 'Print labels',
+    icon: Tags,
+    onPress: () => router.push(`/labels/${batch.id}`),
+  };
   const apply = (change: Edit, news: string) => () =>
     void edit(batch.id, change).then(() => showToast(news), showError);
 
@@ -31,11 +38,8 @@ export function BatchMenu({ batch }: { batch: Batch }): ReactElement {
       title={batch.name}
       items={[
         { label: 'Edit', icon: Pencil, onPress: () => open(<EditBatchSheet batch={batch} />) },
-        {
-          label: 'Brew again',
-          icon: CopyPlus,
-          onPress: () => open(<NewBatchSheet plan={planOf(batch)} />),
-        },
+        ...lineage,
+        ...(batch.packaging || batch.stage === 'packaged' ? [labels] : []),
         {
           label: 'Print brew sheet',
           icon: Printer,

@@ -6,7 +6,7 @@ import { Column } from '@/ui/layout';
 
 import { useSummaries } from '../log/queries';
 
-/** Below a search's results, says that the archive has more. Most of an imported history is there. */
+/** Below the cards, says that the archive has matches, if it has. Most of an imported history is there. */
 export function ArchivedMatches({
   search,
   onShow,
@@ -19,7 +19,9 @@ export function ArchivedMatches({
   return (
     <Column>
       <Text variant="small" color="muted" align="center">
-        This search also finds archived batches.
+        {search.trim()
+          ? 'This search also finds archived batches.'
+          : 'Your other batches are archived.'}
       </Text>
       <Button label="Look in Archived" kind="quiet" onPress={onShow} />
     </Column>

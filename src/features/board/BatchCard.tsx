@@ -1,84 +1,94 @@
-import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { WARNINGS } from '@/domain/figures';
-import { glanceOf } from '@/domain/glance';
+import { colourOf } from '@/domain/colours';
 import type { Summary } from '@/domain/summary';
-import { STAGE_NAMES } from '@/domain/words';
-import { Button } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
+import { Pill } from '@/ui/Pill';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { Column, Row } from '@/ui/layout';
+import { Stars } from '@/ui/fields/rating';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
 import { StageBadge } from '../batch/StageBadge';
+import { CardCountdown } from '../brew-day/CardCountdown';
+import { CellarActions } from '../cellar/CellarActions';
 import { useDisplay, useToday } from '../display/DisplayProvider';
 import { useReadingSheet } from '../gravity/use-reading-sheet';
 
+import { GlassTop, LabelTop } from './CardTop';
+import { SmallCurve } from './SmallCurve';
+import { cardWordsOf } from './card-words';
+import { useOpenBatch } from './use-open-batch';
+
+function AddReading({ id, name }: Pick<Summary, 'id' | 'name'>): ReactElement {
+  const openReading = useReadingSheet();
+  return (
+    <Pill
+      tone="wash"
+      icon={Plus}
+      label="Add reading"
+      name={`Add reading to ${name}`}
+      onPress={() => openReading(id, { isFromBoard: true })}
+    />
+  );
+}
+
 export function BatchCard({ summary }: { summary: Summary }): ReactElement {
   const styles = useStyles();
-  const display = useDisplay();
-  const today = useToday();
-  const openReading = useReadingSheet();
   const isCramped = useIsCramped();
-  const { id, name, style, stage, figures } = summary;
-  // The style goes last, where right-to-left text cannot pull the date apart.
-  const about = [figures.brewDate && display.day(figures.brewDate, today), style].filter(Boolean);
-  const gravity = figures.latest && display.gravity(figures.latest);
-  const abv = figures.abv && `${display.percent(figures.abv)} ABV`;
-  const warning = figures.warning && WARNINGS[figures.warning];
-  const glance = glanceOf(summary, today, display);
-  const spoken = [name, ...about, gravity, abv, STAGE_NAMES[stage], glance, warning];
+  const words = cardWordsOf(summary, useToday(), useDisplay());
+  const { id, name, stage, figures, cellar, rating, sketch, brewDay } = summary;
+  const { glance, next, foot } = words;
+  const opening = useOpenBatch(id);
+  const Top = cellar || stage === 'packaged' ? LabelTop : GlassTop;
+  const isInCellar = stage === 'packaged' && cellar?.isFinished === false;
 
   return (
     <View style={styles.card}>
-      <Tappable
-        role="link"
-        aria-label={spoken.filter(Boolean).join(', ')}
-        onPress={() => router.navigate(`/batch/${id}`)}
-        style={styles.body}
-      >
-        <View style={[styles.top, isCramped && styles.stacked]}>
-          <Column grow={!isCramped}>
-            <Text variant="heading" numberOfLines={2}>
-              {name}
-            </Text>
-            {about.length > 0 && (
-              <Text variant="small" color="muted" numberOfLines={2}>
-                {about.join(' · ')}
-              </Text>
+      <Tappable role="link" aria-label={words.spoken} {...opening}>
+        <Top summary={summary} words={words} />
+        <View style={styles.standing}>
+          <View style={[styles.facts, !isCramped && styles.grown]}>
+            <StageBadge stage={stage} />
+            {figures.warning && <Icon glyph={TriangleAlert} size={18} color="danger" />}
+            {glance !== '' && <Text variant="small">{glance}</Text>}
+            {brewDay && (
+              <View style={styles.next}>
+                <CardCountdown brewDay={brewDay} />
+              </View>
             )}
-          </Column>
-          {gravity && (
-            <View style={!isCramped && styles.figures}>
-              <Text variant="title">{gravity}</Text>
-              {abv && (
-                <Text variant="smallStrong" color="accentInk">
-                  {abv}
+            {next && (
+              <View style={styles.next}>
+                <Icon glyph={Bell} size={15} color={next.isDue ? 'accentInk' : 'muted'} />
+                <Text
+                  variant={next.isDue ? 'smallStrong' : 'small'}
+                  color={next.isDue ? 'accentInk' : 'ink'}
+                  numberOfLines={2}
+                >
+                  {next.text}
                 </Text>
-              )}
-              {warning && <Icon glyph={TriangleAlert} size={18} color="danger" />}
-            </View>
-          )}
+              </View>
+            )}
+          </View>
+          {sketch && !isCramped && <SmallCurve sketch={sketch} colour={colourOf(summary)} />}
+          {rating !== null && <Stars rating={rating} size={16} />}
         </View>
-        <Row wrap style={styles.facts}>
-          <StageBadge stage={stage} />
-          {glance !== '' && <Text variant="small">{glance}</Text>}
-        </Row>
       </Tappable>
-      {stage === 'fermenting' && (
-        <Button
-          kind="quiet"
-          icon={Plus}
-          label="Add reading"
-          name={`Add reading to ${name}`}
-          onPress={() => openReading(id, { isFromBoard: true })}
-          style={styles.action}
-        />
+      {(stage === 'fermenting' || isInCellar) && (
+        <View style={styles.foot}>
+          <Text
+            variant={isInCellar ? 'name' : 'small'}
+            color={isInCellar ? 'ink' : 'muted'}
+            style={isCramped ? styles.whole : styles.footWords}
+          >
+            {foot}
+          </Text>
+          {isInCellar ? <CellarActions summary={summary} /> : <AddReading id={id} name={name} />}
+        </View>
       )}
     </View>
   );
@@ -86,17 +96,42 @@ export function BatchCard({ summary }: { summary: Summary }): ReactElement {
 
 const useStyles = themed((colors) => ({
   card: {
-    marginHorizontal: space.lg,
-    marginBottom: space.md,
+    marginHorizontal: space.md,
+    marginBottom: space.md - 2,
     borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: colors.rule,
     backgroundColor: colors.surface,
   },
-  body: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
-  top: { flexDirection: 'row', gap: space.md },
-  stacked: { flexDirection: 'column', gap: 0 },
-  figures: { alignItems: 'flex-end', marginTop: -4 },
-  facts: { rowGap: space.xs },
-  action: { borderRadius: 0, borderTopColor: colors.rule },
+  standing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.md - 2,
+  },
+  facts: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  grown: { flex: 1 },
+  next: { flexDirection: 'row', alignItems: 'center', width: '100%', gap: space.sm - 2 },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: space.sm - 2,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+  whole: { width: '100%', paddingTop: space.xs },
+  footWords: { flexGrow: 1, flexBasis: 0, minWidth: 64, paddingVertical: space.xs },
 }));

@@ -47,6 +47,7 @@ export const useFieldStyles = themed((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  round: { borderRadius: TARGET },
   focused: { borderColor: colors.accentInk, boxShadow: `0 0 0 1px ${colors.accentInk}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {

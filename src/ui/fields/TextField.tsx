@@ -38,17 +38,26 @@ function InputBox({
   onChange,
   hero,
   leading,
+  isRound,
   trailing,
   focus: [isFocused, setIsFocused],
   ...input
 }: Omit<Props, 'hint'> & {
   leading?: ReactNode;
+  isRound?: boolean;
   focus: [isFocused: boolean, setIsFocused: (isFocused: boolean) => void];
 }): ReactElement {
   const styles = useFieldStyles();
   const colors = useColors();
   return (
-    <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
+    <View
+      style={[
+        styles.box,
+        isRound && styles.round,
+        isFocused && styles.focused,
+        !!error && styles.invalid,
+      ]}
+    >
       {leading && <View style={styles.leading}>{leading}</View>}
       <TextInput
         aria-label={label}
@@ -122,6 +131,7 @@ export function SearchField(
   return (
     <InputBox
       focus={focus}
+      isRound
       label="Search"
       inputMode="search"
       autoCapitalize="none"

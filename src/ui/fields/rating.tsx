@@ -1,6 +1,7 @@
 import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { TOP_RATING } from '@/domain/batch';
 import { counted } from '@/domain/words';
@@ -8,22 +9,37 @@ import { counted } from '@/domain/words';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Row } from '../layout';
+import { useColors } from '../theme';
 
 import { Field, type FieldProps } from './Field';
 
 const RATINGS = Array.from({ length: TOP_RATING }, (_, index) => index + 1);
 
-function OneStar({ isLit, size }: { isLit: boolean; size: number }): ReactElement {
-  return <Icon glyph={Star} size={size} filled={isLit} color={isLit ? 'accentInk' : 'outline'} />;
-}
+const STAR_BOX = 20;
 
-export function Stars({ rating }: { rating: number }): ReactElement {
+const pathOf = (stars: number[]): string =>
+  stars
+    .map(
+      (star) =>
+        `M${(star - 0.5) * STAR_BOX} 2l2.5 5 5.5.8-4 3.9 1 5.5-5-2.6-5 2.6 1-5.5-4-3.9 5.5-.8z`,
+    )
+    .join('');
+
+/** One drawing and not five icons, since every card of a long list may have it. */
+export function Stars({ rating, size = 20 }: { rating: number; size?: number }): ReactElement {
+  const { accentInk, outline } = useColors();
   return (
-    <Row style={styles.stars}>
-      {RATINGS.map((star) => (
-        <OneStar key={star} size={18} isLit={star <= rating} />
-      ))}
-    </Row>
+    <Svg
+      aria-hidden
+      width={size * TOP_RATING}
+      height={size}
+      viewBox={`0 0 ${STAR_BOX * TOP_RATING} ${STAR_BOX}`}
+      strokeWidth={1.4}
+      strokeLinejoin="round"
+    >
+      <Path d={pathOf(RATINGS.slice(0, rating))} fill={accentInk} stroke={accentInk} />
+      <Path d={pathOf(RATINGS.slice(rating))} fill="none" stroke={outline} />
+    </Svg>
   );
 }
 
@@ -45,7 +61,12 @@ export function RatingField({
             onPress={() => onChange(star === value ? 0 : star)}
             style={styles.target}
           >
-            <OneStar size={32} isLit={star <= value} />
+            <Icon
+              glyph={Star}
+              size={32}
+              filled={star <= value}
+              color={star <= value ? 'accentInk' : 'outline'}
+            />
           </Tappable>
         ))}
       </Row>

@@ -1,0 +1,143 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+
+import type { Summary } from '@/domain/summary';
+import type { BoardSort } from '@/store/types';
+import { Button, IconButton } from '@/ui/Button';
+import { List, type ListRef } from '@/ui/List';
+import { Footer, Page } from '@/ui/Screen';
+import { SearchField } from '@/ui/fields/TextField';
+import { Column, Row } from '@/ui/layout';
+import { useSheets } from '@/ui/sheet/SheetHost';
+import { EmptyState, ErrorState, Loading } from '@/ui/states';
+import { themed } from '@/ui/theme';
+
+import { BackupReminder } from '../backups/BackupReminder';
+import { useToday } from '../display/DisplayProvider';
+import { ArrivalsNotice } from '../import/ArrivalsNotice';
+import { useStageCounts, useSummaries } from '../log/queries';
+import { useChanges } from '../log/use-changes';
+import { NewBatchSheet } from '../plan/PlanSheet';
+import { useStoreCatchUp } from '../pro/use-store-catch-up';
+
+import { ArchivedMatches } from './ArchivedMatches';
+import { BatchCard } from './BatchCard';
+import { GlassRow } from './GlassRow';
+import { NoMatches } from './NoMatches';
+import { type Shelf, StageChips } from './StageChips';
+
+const PLUS_SIZE = 52;
+
+const keyOf = ({ id }: Summary): string => id;
+const stageOf = ({ stage }: Summary): string => stage;
+const cardOf = ({ item }: { item: Summary }): ReactElement => <BatchCard summary={item} />;
+
+export function Board({ sort }: { sort: BoardSort }): ReactElement {
+  const styles = useStyles();
+  const { open } = useSheets();
+  const today = useToday();
+  const [shelf, setShelf] = useState<Shelf>('active');
+  const [search, setSearch] = useState('');
+  const stage = shelf === 'ready' ? { readyBy: today } : shelf;
+  const { summaries, error, loadMore, retry } = useSummaries({ stage, search, sort });
+  const counts = useStageCounts();
+  useStoreCatchUp(summaries !== undefined);
+
+  const list = useRef<ListRef<Summary>>(null);
+  const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
+  useEffect(toTop, [shelf, search, sort]);
+
+  const showAll = (): void => {
+    setShelf('active');
+    setSearch('');
+  };
+  const showArchived = (): void => setShelf('archived');
+  const startBatch = (): void => open(<NewBatchSheet />);
+
+  // A leftover filter would hide what has just arrived.
+  useChanges((change) => {
+    if (change.of !== 'log' && !(change.of === 'batch' && 'isNew' in change)) return;
+    showAll();
+    toTop();
+  });
+
+  if (error) {
+    return (
+      <Page>
+        <ErrorState title="The board cannot be read" error={error} onRetry={retry} />
+      </Page>
+    );
+  }
+  if (!summaries || !counts) return <Loading />;
+
+  if (counts.all === 0) {
+    return (
+      <Page>
+        <EmptyState
+          picture={<GlassRow />}
+          title="No batches yet"
+          text="Stamp your brew day, log each gravity and follow the batch to the bottle. It all stays on this phone."
+        >
+          <Button label="New batch" icon={Plus} onPress={startBatch} />
+          <Button label="Import an old log" kind="quiet" onPress={() => router.push('/import')} />
+        </EmptyState>
+      </Page>
+    );
+  }
+
+  const isSearching = search.trim() !== '';
+  const isUnfiltered = shelf === 'active' && !isSearching;
+  const isEmpty = summaries.length === 0;
+  const mayBeArchived =
+    counts.archived > 0 && (isSearching ? shelf !== 'archived' : isUnfiltered && isEmpty);
+  return (
+    <>
+      <StageChips shelf={shelf} counts={isSearching ? undefined : counts} onChange={setShelf} />
+      <List
+        ref={list}
+        data={summaries}
+        keyExtractor={keyOf}
+        getItemType={stageOf}
+        renderItem={cardOf}
+        onEndReached={loadMore}
+        ListHeaderComponent={
+          <>
+            <BackupReminder />
+            <ArrivalsNotice onShow={showArchived} />
+          </>
+        }
+        ListEmptyComponent={
+          <NoMatches shelf={shelf} isSearching={isSearching} onShowAll={showAll} />
+        }
+        ListFooterComponent={
+          mayBeArchived ? <ArchivedMatches search={search} onShow={showArchived} /> : null
+        }
+      />
+      <Footer>
+        <Row gap="md">
+          <Column grow>
+            <SearchField placeholder="Name, style or notes" value={search} onChange={setSearch} />
+          </Column>
+          <IconButton
+            label="New batch"
+            icon={Plus}
+            color="onAccent"
+            onPress={startBatch}
+            style={styles.plus}
+          />
+        </Row>
+      </Footer>
+    </>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  plus: {
+    width: PLUS_SIZE,
+    height: PLUS_SIZE,
+    borderRadius: PLUS_SIZE / 2,
+    backgroundColor: colors.accent,
+    boxShadow: '0 2px 6px #00000038',
+  },
+}));
