@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { pressOnSpace } from '@/platform/focus';
+import { notePress, pressOnSpace } from '@/platform/focus';
 
 import { shieldSpotOf } from './TapShield';
 import { TARGET } from './theme';
@@ -36,6 +36,7 @@ export function Tappable({
     <Pressable
       role={role}
       onPress={(press) => {
+        notePress(press);
         if (role === 'button' || role === 'link') shieldSpotOf(press, shieldMs);
         onPress?.(press);
       }}
