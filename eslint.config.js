@@ -24,7 +24,7 @@ module.exports = defineConfig([
     settings: { 'import/internal-regex': '^@/' },
   },
   {
-    files: ['*.js', 'scripts/**', 'bench/**', 'tests/**'],
+    files: ['*.js', 'plugins/**', 'scripts/**', 'bench/**', 'tests/**'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
   {

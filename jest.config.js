@@ -6,7 +6,6 @@ const untranspiled = [
   '@shopify',
   '@gorhom',
   'standard-navigation',
-  'sonner-native',
   'd3-.*',
   'internmap',
   'arktype',

@@ -3,6 +3,7 @@ import { figuresOf } from './figures';
 import { BATCH_KIND, headingOf, keyOf, KINDS, recordsAt } from './records';
 import { type Fields, isDetail, type Kind } from './records/kind';
 import { isSame, isUnset } from './records/same';
+import { valueFieldOf } from './records/wording';
 import { counted } from './words';
 
 /** How many records of each kind, by the kind's noun. */
@@ -16,6 +17,8 @@ export interface BatchChange {
   added: Tally;
   changed: Tally;
   removed: Tally;
+  /** The labels of its own fields, such as Notes, whose values would go. */
+  overwritten: string[];
   /** Whether a record or a value that it holds now would go, or be overwritten. */
   loses: boolean;
   /** Set only where the two differ. */
@@ -32,8 +35,11 @@ function enteredIn(kind: Kind, record: Fields): string[] {
   });
 }
 
+const lostFrom = (kind: Kind, before: Fields, after: Fields): string[] =>
+  enteredIn(kind, before).filter((key) => !isSame(before[key], after[key]));
+
 const losesAny = (kind: Kind, before: Fields, after: Fields): boolean =>
-  enteredIn(kind, before).some((key) => !isSame(before[key], after[key]));
+  lostFrom(kind, before, after).length > 0;
 
 /** Null where nothing differs that the brewer could see. Either copy may be missing. */
 export function changeOf(before: Batch | null, after: Batch | null): BatchChange | null {
@@ -72,10 +78,21 @@ export function changeOf(before: Batch | null, after: Batch | null): BatchChange
 
   const { id, name } = either;
   if (!before || !after) {
-    return { id, name, outcome: after ? 'added' : 'removed', ...tallies, loses, abv: null };
+    return {
+      id,
+      name,
+      outcome: after ? 'added' : 'removed',
+      ...tallies,
+      overwritten: [],
+      loses,
+      abv: null,
+    };
   }
   const [was, now] = [headingOf(before), headingOf(after)];
-  loses ||= losesAny(BATCH_KIND, was, now);
+  const overwritten = lostFrom(BATCH_KIND, was, now).map(
+    (key) => valueFieldOf(BATCH_KIND, key).label,
+  );
+  loses ||= overwritten.length > 0;
   if (!differs && !loses && !losesAny(BATCH_KIND, now, was)) return null;
   const abv = { before: figuresOf(before).abv, after: figuresOf(after).abv };
   return {
@@ -83,6 +100,7 @@ export function changeOf(before: Batch | null, after: Batch | null): BatchChange
     name,
     outcome: 'changed',
     ...tallies,
+    overwritten,
     loses,
     abv: abv.before === abv.after ? null : abv,
   };

@@ -1,13 +1,10 @@
 import type { Batch } from '@/domain/batch';
-import { UNDO_MS } from '@/domain/edits';
 import { NO_PROGRESS } from '@/domain/progress';
-import { messageOf, Refusal } from '@/domain/refusal';
-import { instantOf } from '@/domain/time';
 
-import { agendaOn } from './agenda';
-import { importBatches, planRestore, restoreBackup } from './bulk';
-import type { Change, Listener } from './changes';
-import { exportBackup, readAll } from './export';
+import { readAgenda } from './agenda';
+import { Batches } from './batches';
+import { eachBatch, exportBackup } from './export';
+import { importBatches } from './import';
 import {
   countByStage,
   countReady,
@@ -17,17 +14,15 @@ import {
   listSummaries,
   totalsOf,
 } from './lists';
-import { upgraderFor } from './migrate';
-import { batchIn, checkedRowOf, mapRows, REMOVE_ALL, type Row, writeAll, writeRows } from './rows';
+import { Queue } from './queue';
+import { putBatch, restoreBackup } from './restore';
+import { previewRestore } from './restore/preview';
 import type { Setup } from './setup';
-import {
-  clearSnapshots,
-  listSnapshots,
-  readSnapshot,
-  takeSnapshot,
-  takeSnapshotIfDue,
-} from './snapshots';
-import { type Database, numberFrom, transaction } from './sql';
+import { clearSnapshots, listSnapshots, removeSnapshot } from './snapshots/list';
+import { readSnapshot } from './snapshots/read';
+import { type Occasion, takeSnapshot, takeSnapshotIfDue } from './snapshots/take';
+import { batchOf, goBackTo, viewOf } from './snapshots/use';
+import { type Database, transaction } from './sql';
 import {
   dismissReminder,
   exportStatus,
@@ -36,9 +31,8 @@ import {
   readSettings,
   writeSettings,
 } from './state';
-import { removeSummaries } from './summaries';
-import { isDamage, notSaved, Trouble } from './trouble';
-import type { Log, Snapshot, SnapshotReason } from './types';
+import type { Trouble } from './trouble';
+import type { Log, Snapshot } from './types';
 
 /** Hears of what the app has to act on. */
 export interface Watcher {
@@ -46,173 +40,109 @@ export interface Watcher {
   onTrouble?(trouble: Trouble): void;
 }
 
-const GONE = 'This batch is no longer in the log.';
-
-async function getBatch(db: Database, id: string): Promise<Batch | null> {
-  const [batch] = await mapRows(db, [id], (row) => batchIn(row));
-  if (batch !== null) return batch ?? null;
-  throw new Refusal(
-    'This batch is damaged and cannot be read. The others are safe, and a snapshot in Settings may hold a sound copy.',
-  );
-}
-
-/** The log on an open connection. One queue orders all work, so no two transactions ever mix. */
+/** The log on an open connection. */
 export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
   const { env, firstSettings } = setup;
-  let last: Promise<unknown> = Promise.resolve();
-
-  function queued<T>(work: () => Promise<T>): Promise<T> {
-    const result = last.then(work);
-    last = result.catch((error: unknown) => {
-      if (isDamage(error)) watcher.onTrouble?.(new Trouble('damaged', messageOf(error)));
-    });
-    return result;
-  }
-
-  const listeners = new Set<Listener>();
-
-  /** Queues a write, and announces what it has committed. */
-  async function write<T>(work: () => Promise<T>, changesOf: (result: T) => Change | Change[]) {
-    const result = await queued(work).catch((error: unknown) => {
-      throw notSaved(error);
-    });
-    for (const change of [changesOf(result)].flat()) {
-      for (const listener of [...listeners]) listener(change);
-    }
-    return result;
-  }
-
-  const commitChange = <T>(work: () => Promise<T>): Promise<T> =>
-    transaction(db, async () => {
-      const result = await work();
-      await noteChange(db, env.now());
-      return result;
-    });
+  const queue = new Queue(watcher.onTrouble);
+  const batches = new Batches(db, env);
 
   /** `work` gives the batch as it now stands, or null. */
-  const changeBatch = <T extends Batch | null>(id: string, work: () => Promise<T>): Promise<T> =>
-    write(
-      () => commitChange(work),
-      (batch) => ({ of: 'batch', id, batch }),
-    );
+  const changeBatch = <T extends Batch | null>(
+    id: string,
+    work: () => Promise<T>,
+    isNew = false,
+  ): Promise<T> => queue.write(work, (batch) => ({ of: 'batch', id, batch, isNew }));
+  const changeBackups = (work: () => Promise<void>): Promise<void> =>
+    queue.write(work, () => ({ of: 'backups' }));
+  const changeLog = <T>(work: () => Promise<T>): Promise<T> =>
+    queue.write(work, () => ({ of: 'log' }));
 
-  const noteBackups = (work: () => Promise<void>): Promise<void> =>
-    write(work, () => ({ of: 'backups' }));
-
-  const wholesale = (
-    reason: SnapshotReason,
-    work: () => Promise<void>,
-    spare?: number,
-  ): Promise<Snapshot> =>
-    write(
-      async () => {
-        const snapshot = await takeSnapshot(setup, db, reason, spare);
-        await commitChange(work);
-        return snapshot;
-      },
-      () => ({ of: 'log' }),
-    );
+  async function afterSnapshot(occasion: Occasion, work: () => Promise<void>): Promise<Snapshot> {
+    const snapshot = await takeSnapshot(setup, db, occasion);
+    batches.forget();
+    await transaction(db, () => work().then(() => noteChange(db, env.now())));
+    return snapshot;
+  }
 
   return {
-    onChange(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onChange: (listener) => queue.listen(listener),
 
-    list: (query, page) => queued(() => listSummaries(db, query, page)),
-    countByStage: () => queued(() => countByStage(db)),
-    countReady: (today) => queued(() => countReady(db, today)),
-    totals: (narrowing) => queued(() => totalsOf(db, narrowing)),
-    facets: () => queued(() => facetsOf(db)),
-    index: () => queued(() => indexOf(db)),
-    agenda: (today) => queued(() => agendaOn(db, today)),
-    get: (id) => queued(() => getBatch(db, id)),
+    list: (query, page) => queue.read(() => listSummaries(db, query, page)),
+    countByStage: () => queue.read(() => countByStage(db)),
+    countReady: (today) => queue.read(() => countReady(db, today)),
+    totals: (narrowing) => queue.read(() => totalsOf(db, narrowing)),
+    facets: () => queue.read(() => facetsOf(db)),
+    index: () => queue.read(() => indexOf(db)),
+    agenda: (query) => queue.read(() => readAgenda(db, query)),
 
-    add: (batch) =>
-      changeBatch(batch.id, async () => {
-        if (await numberFrom(db, 'SELECT 1 FROM batches WHERE id = ?', [batch.id])) {
-          throw new Refusal('This batch is already in the log.');
-        }
-        await writeRows(db, [checkedRowOf(batch)]);
-        return batch;
-      }).then(() => {}),
-
-    update: (id, edit) =>
-      changeBatch(id, async () => {
-        const stored = await getBatch(db, id);
-        if (!stored) throw new Refusal(GONE);
-        const batch = { ...edit(stored), id, updatedAt: env.now() };
-        await writeRows(db, [checkedRowOf(batch)]);
-        return batch;
-      }),
-
-    delete: (id) =>
-      changeBatch(id, async () => {
-        const values = [instantOf(env.now()), id];
-        await db.query('UPDATE batches SET deleted_at = ? WHERE id = ?', values);
-        await removeSummaries(db, [id]);
-        return null;
-      }).then(() => {}),
-
-    undelete: (id) =>
-      changeBatch(id, async () => {
-        const [row] = await db.query<Row>('SELECT id, json FROM batches WHERE id = ?', [id]);
-        if (!row) throw new Refusal(GONE);
-        const batch = batchIn(row);
-        await writeRows(db, [{ ...row, batch }]);
-        return batch;
-      }).then(() => {}),
-
+    get: (id) => queue.read(() => batches.get(id)),
+    add: async (batch) => void (await changeBatch(batch.id, () => batches.add(batch), true)),
+    update: (id, edit) => changeBatch(id, () => batches.update(id, edit)),
+    delete: async (id) => void (await changeBatch(id, () => batches.delete(id))),
+    undelete: async (id) => void (await changeBatch(id, () => batches.undelete(id), true)),
     purge: () =>
-      write(
-        async () => {
-          const latest = instantOf(env.now()) - UNDO_MS;
-          await db.query('DELETE FROM batches WHERE deleted_at <= ?', [latest]);
-        },
-        () => [],
+      queue.write(
+        () => batches.purge(),
+        () => null,
       ),
 
-    settings: () => queued(() => readSettings(db, firstSettings)),
+    settings: () => queue.read(() => readSettings(db, firstSettings)),
     changeSettings: (changed) =>
-      write(
-        async () => {
-          const settings = { ...(await readSettings(db, firstSettings)), ...changed };
-          await writeSettings(db, settings);
-          return settings;
-        },
+      queue.write(
+        async () => writeSettings(db, { ...(await readSettings(db, firstSettings)), ...changed }),
         (settings) => ({ of: 'settings', settings }),
       ),
 
-    readAll: (ids, progress = NO_PROGRESS) => queued(() => readAll(db, ids, progress)),
-    exportBackup: (progress = NO_PROGRESS) => queued(() => exportBackup(setup, db, progress)),
-    markExported: () => noteBackups(() => markExported(db, env.now())),
-    exportStatus: () => queued(() => exportStatus(db, env.now())),
-    dismissReminder: () => noteBackups(() => dismissReminder(db, env.now())),
-
-    import: (batches, progress = NO_PROGRESS) =>
-      wholesale('import', () => importBatches(db, batches, progress)),
-    restore: (backup, mode, progress = NO_PROGRESS) =>
-      wholesale('restore', () => restoreBackup(setup, db, { backup, mode }, progress)),
-    previewRestore: (backup, progress = NO_PROGRESS) =>
-      queued(async () => (await planRestore(db, backup, progress)).preview),
-
-    goBack(snapshotId, progress = NO_PROGRESS) {
-      const putBack = async (): Promise<void> => {
-        const contents = await readSnapshot(setup, snapshotId);
-        const { settings, toRow } = upgraderFor(setup, contents);
-        await db.exec(REMOVE_ALL);
-        await writeAll(db, contents.rows, toRow, progress);
-        await writeSettings(db, settings);
-      };
-      return wholesale('goBack', putBack, snapshotId);
+    eachBatch: (ids, visit, progress = NO_PROGRESS) =>
+      queue.read(() => eachBatch(db, ids, visit, progress)),
+    async readAll(ids, progress = NO_PROGRESS) {
+      const all: Batch[] = [];
+      const { damaged } = await queue.read(() =>
+        eachBatch(db, ids, (one) => all.push(one), progress),
+      );
+      return { batches: all, damaged };
     },
+    exportBackup: (progress = NO_PROGRESS) => queue.read(() => exportBackup(setup, db, progress)),
+    markExported: (revision) => changeBackups(() => markExported(db, env.now(), revision)),
+    exportStatus: () => queue.read(() => exportStatus(db, env.now())),
+    dismissReminder: () => changeBackups(() => dismissReminder(db, env.now())),
 
-    snapshots: () => queued(() => listSnapshots(setup)),
+    import: (incoming, progress = NO_PROGRESS, { isOurs } = {}) =>
+      changeLog(() =>
+        afterSnapshot({ reason: 'import' }, () =>
+          importBatches(db, { batches: incoming, isOurs }, progress),
+        ),
+      ),
+    previewRestore: (backup, progress = NO_PROGRESS) =>
+      queue.read(() => previewRestore(db, backup.batches, progress)),
+    restore: (backup, mode, progress = NO_PROGRESS) =>
+      changeLog(() =>
+        afterSnapshot({ reason: 'restore', isHeld: mode !== 'keepPhones' }, () =>
+          restoreBackup(setup, db, { backup, mode }, progress),
+        ),
+      ),
+    goBack: (spare, progress = NO_PROGRESS) =>
+      changeLog(async () => {
+        const contents = await readSnapshot(setup, spare);
+        const occasion = { reason: 'goBack', isHeld: true, spare } as const;
+        return afterSnapshot(occasion, () => goBackTo(db, contents, progress));
+      }),
+    bringBack: (spare, id) =>
+      changeLog(async () => {
+        const batch = batchOf(await readSnapshot(setup, spare), id);
+        const isHeld = await batches.get(id).then(Boolean, () => true);
+        return afterSnapshot({ reason: 'goBack', isHeld, spare }, () => putBatch(db, batch));
+      }),
+
+    snapshots: () => queue.read(() => listSnapshots(setup)),
+    viewSnapshot: (id, progress = NO_PROGRESS) =>
+      queue.read(async () => viewOf(db, await readSnapshot(setup, id), progress)),
     takeDailySnapshot: () =>
-      noteBackups(async () => {
+      changeBackups(async () => {
         if (!(await isEmpty(db))) await takeSnapshotIfDue(setup, db, 'daily');
       }),
-    clearSnapshots: () => noteBackups(() => clearSnapshots(setup)),
-    close: () => queued(() => db.close()),
+    removeSnapshot: (id) => changeBackups(() => removeSnapshot(setup, id)),
+    clearSnapshots: () => changeBackups(() => batches.erase().then(() => clearSnapshots(setup))),
+    close: () => queue.read(() => db.close()),
   };
 }

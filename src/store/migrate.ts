@@ -1,15 +1,22 @@
-import { NO_PROGRESS } from '@/domain/progress';
 import { messageOf, Refusal } from '@/domain/refusal';
 import type { Settings } from '@/domain/settings';
 import { stepsFrom, type Upgrade, upgradeSettings, versionAfter } from '@/formats/backup/versions';
 import { upgraded } from '@/formats/backup/versions/upgrade';
 
-import { type ReadyRow, readyRowOf, recordIn, type Row, writeAll } from './rows';
+import {
+  type Listed,
+  type ReadyRow,
+  readyRowOf,
+  recordIn,
+  type Row,
+  rowsById,
+  writeRows,
+} from './rows';
 import type { Setup } from './setup';
-import { type Contents, takeSnapshotIfDue } from './snapshots';
-import { chunksOf, type Database, marks, numberFrom, transaction } from './sql';
+import { takeSnapshotIfDue } from './snapshots/take';
+import { chunksOf, type Database, numberFrom, transaction } from './sql';
 import { readState, settingsOr, writeSettings } from './state';
-import { removeSummaries, RESET_SUMMARIES } from './summaries';
+import { RESET_SUMMARIES } from './summaries';
 import { isDamage, Trouble } from './trouble';
 
 /** A row that was damaged before is carried along. A sound one must come out sound, or it throws. */
@@ -22,7 +29,7 @@ function upgradeRow(row: Row, steps: Upgrade[]): ReadyRow {
 /** How to bring a log, or a snapshot of one, up to the current schema. */
 export function upgraderFor(
   { upgrades, firstSettings }: Setup,
-  old: Pick<Contents, 'version' | 'settings'>,
+  old: { version: number; settings: string },
 ): { settings: Settings; toRow: (row: Row) => ReadyRow } {
   if (old.version > versionAfter(upgrades)) {
     throw new Refusal('That snapshot is from a newer Batch Log, so update the app first.');
@@ -36,23 +43,23 @@ export function upgraderFor(
 
 async function upgradeLog(setup: Setup, db: Database, version: number): Promise<void> {
   const upgrader = upgraderFor(setup, { version, settings: (await readState(db)).settings });
-  const all = await db.query<{ id: string; deleted_at: number | null }>(
-    'SELECT id, deleted_at FROM batches',
+  const all = await db.query<Listed & { deleted_at: number | null }>(
+    'SELECT id, deleted_at, octet_length(json) AS bytes FROM batches',
   );
   await db.exec(RESET_SUMMARIES);
-  for (const ids of chunksOf(all.map(({ id }) => id))) {
-    const rows = await db.query<Row>(
-      `SELECT id, json FROM batches WHERE id IN (${marks(ids.length)})`,
-      ids,
+  for (const chunk of chunksOf(all, ({ bytes }) => bytes)) {
+    const rows = await rowsById(
+      db,
+      chunk.map(({ id }) => id),
     );
-    await writeAll(db, rows, upgrader.toRow, NO_PROGRESS);
+    await writeRows(db, [...rows.values()].map(upgrader.toRow));
   }
   if ((await numberFrom(db, 'SELECT count(*) FROM summaries')) !== all.length) {
     throw new Error('The upgrade would have lost a batch.');
   }
   for (const { id, deleted_at: deletedAt } of all.filter((row) => row.deleted_at !== null)) {
     await db.query('UPDATE batches SET deleted_at = ? WHERE id = ?', [deletedAt, id]);
-    await removeSummaries(db, [id]);
+    await db.query('DELETE FROM summaries WHERE id = ?', [id]);
   }
   await writeSettings(db, upgrader.settings);
   await db.exec(`PRAGMA user_version = ${versionAfter(setup.upgrades)}`);

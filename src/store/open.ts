@@ -3,9 +3,9 @@ import { versionAfter } from '@/formats/backup/versions';
 
 import { logOn, type Watcher } from './log';
 import { migrate } from './migrate';
-import { CREATE_BATCHES } from './rows';
+import { CREATE_BATCHES, CREATE_INTAKE } from './rows';
 import { LOG_FILE, type Setup } from './setup';
-import { hasHadLog, noteLogExists } from './snapshots';
+import { hasHadLog, noteLogExists } from './snapshots/file';
 import { connect, type Database, numberFrom, transaction } from './sql';
 import { createState, readState } from './state';
 import { RESET_SUMMARIES, SUMMARY_VERSION, summaryVersionOf } from './summaries';
@@ -40,6 +40,7 @@ async function makeCurrent(setup: Setup, db: Database): Promise<void> {
 export async function openLog(setup: Setup, watcher: Watcher = {}): Promise<Log> {
   try {
     return await connect(setup.disk, LOG_FILE, async (db) => {
+      await db.exec(CREATE_INTAKE);
       await makeCurrent(setup, db);
       return logOn(db, setup, watcher);
     });

@@ -1,86 +1,73 @@
 import { IdRegister } from '@/domain/checks/id-register';
 import { NO_PROGRESS } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
-import type { Settings } from '@/domain/settings';
+import { type Settings, sortSettings } from '@/domain/settings';
 import type { Backup } from '@/formats/backup/read';
 import { stepsFrom, versionAfter } from '@/formats/backup/versions';
-import { backupText } from '@/formats/backup/write';
+import { BackupWriter } from '@/formats/backup/write';
 
-import { upgraderFor } from './migrate';
 import { createLog } from './open';
-import { batchIn, type ReadyRow, readyRowOf, recordIn, type Row, writeAll } from './rows';
+import {
+  batchIn,
+  CREATE_INTAKE,
+  lazily,
+  type ReadyRow,
+  readyRowOf,
+  recordIn,
+  type Row,
+  writeAll,
+} from './rows';
+import { salvageTable } from './salvage';
 import { LOG_FILE, setAside, type Setup } from './setup';
-import { readSnapshot, takeSnapshot } from './snapshots';
+import { readSnapshot } from './snapshots/read';
+import { takeSnapshot } from './snapshots/take';
 import { type Database, numberFrom, transaction, using } from './sql';
-import { noteChange, readState, settingsOr } from './state';
+import { noteChange, readState } from './state';
 import { isDamage, notSaved } from './trouble';
 
 // What can be done while the log will not open. None of it needs the log's schema to be current.
 
-const PAGE = 200;
-const BLANK_PAGES_BEFORE_GIVING_UP = 25;
-const ROWS = 'SELECT rowid AS place, id, json, deleted_at FROM batches';
-
-type PlacedRow = Row & { place: number; deleted_at: number | null };
-
-/** Reads past damaged parts of the file, by asking for the rows around them one at a time. */
-async function salvage(db: Database): Promise<{ rows: Row[]; isWhole: boolean }> {
-  const attempt = (clause: string, place: number): Promise<PlacedRow[] | null> =>
-    db.query<PlacedRow>(`${ROWS} ${clause}`, [place]).catch((error: unknown) => {
-      if (isDamage(error)) return null;
-      throw error;
-    });
-  const found: PlacedRow[] = [];
-  let isWhole = true;
-  for (let after = 0, blank = 0; blank < BLANK_PAGES_BEFORE_GIVING_UP;) {
-    const page = await attempt(`WHERE rowid > ? ORDER BY rowid LIMIT ${PAGE}`, after);
-    if (page?.length === 0) break;
-    const before = found.length;
-    if (page) {
-      found.push(...page);
-      after = Math.max(after + 1, ...page.map(({ place }) => place));
-    } else {
-      isWhole = false;
-      for (let tries = 0; tries < PAGE; tries++) {
-        found.push(...((await attempt('WHERE rowid = ?', ++after)) ?? []));
-      }
-    }
-    blank = found.length > before ? 0 : blank + 1;
-  }
-  return { rows: found.filter((row) => row.deleted_at === null), isWhole };
-}
-
+/** Whether Restore would take the row, in a backup of that data version, after the rows before it. */
 function soundnessIn({ upgrades }: Setup, version: number): (row: Row) => boolean {
   const ids = new IdRegister();
   if (version === versionAfter(upgrades)) return (row) => batchIn(row, ids) !== null;
   const [step] = stepsFrom(version, upgrades);
-  return ({ json }) => {
+  return ({ id, json }) => {
     const record = recordIn(json);
-    return record !== null && (step?.accepts(record) ?? true);
+    // Only a newer app can judge a newer log.
+    return record?.id === id && (!step || (step.accepts(record) && !ids.claim(record)));
   };
 }
 
-/** A backup of all that can still be read, in the log's own schema version. */
+/** A backup of all that can still be read, in the log's own data version. */
 export async function rescue(
   setup: Setup,
-): Promise<{ text: string; batchCount: number; isWhole: boolean }> {
+): Promise<{ pieces: Uint8Array[]; batchCount: number; isWhole: boolean }> {
   const nothing = new Refusal('No batch can be read from this file. Try a snapshot or a backup.');
   const read = async (db: Database) => {
     const schemaVersion = await numberFrom(db, 'PRAGMA user_version');
     if (schemaVersion < 1) throw nothing;
-    const { rows, isWhole } = await salvage(db);
-    const sound = rows.filter(soundnessIn(setup, schemaVersion)).map(({ json }) => json);
-    if (sound.length === 0) throw nothing;
     const stored = await readState(db).then(
-      (state) => recordIn(state.settings),
-      () => null,
+      (state) => recordIn(state.settings) ?? {},
+      () => ({}),
     );
-    const isCurrent = schemaVersion === versionAfter(setup.upgrades);
-    const settings = isCurrent ? settingsOr(setup.firstSettings, stored) : (stored ?? undefined);
+    const settings =
+      schemaVersion > versionAfter(setup.upgrades) ? stored : sortSettings(stored).good;
+    const writer = new BackupWriter({ schemaVersion, exportedAt: setup.env.now(), settings });
+    const isSound = soundnessIn(setup, schemaVersion);
+    const counts = { found: 0, sound: 0 };
+    const isRead = await salvageTable<Row & { deleted_at: number | null }>(db, 'batches', (row) => {
+      if (row.deleted_at !== null) return;
+      counts.found++;
+      if (!isSound(row)) return;
+      counts.sound++;
+      writer.add(row.json);
+    });
+    if (counts.sound === 0) throw nothing;
     return {
-      text: backupText({ schemaVersion, exportedAt: setup.env.now(), settings }, sound),
-      batchCount: sound.length,
-      isWhole: isWhole && sound.length === rows.length,
+      pieces: writer.finish(),
+      batchCount: counts.sound,
+      isWhole: isRead && counts.sound === counts.found,
     };
   };
   return using(setup.disk, LOG_FILE, read).catch((error: unknown) => {
@@ -88,26 +75,25 @@ export async function rescue(
   });
 }
 
-/** Sets the old file aside and makes a new log. The rows are ready first, in case they fail. */
+/** Sets the old file aside and makes a new log. */
 async function beginAgain(
   setup: Setup,
-  rows: ReadyRow[],
-  settings: Settings,
+  { rows, count, settings }: { rows(): Iterable<ReadyRow>; count: number; settings: Settings },
   spare?: number,
 ): Promise<void> {
   // Where the old log can still be copied, the brewer can return to it from Settings.
-  await using(setup.disk, LOG_FILE, (db) => takeSnapshot(setup, db, 'goBack', spare)).catch(
-    () => {},
-  );
+  const occasion = { reason: 'goBack', isHeld: true, spare } as const;
+  await using(setup.disk, LOG_FILE, (db) => takeSnapshot(setup, db, occasion)).catch(() => {});
   try {
     await setAside(setup, LOG_FILE);
-    await using(setup.disk, LOG_FILE, (db) =>
-      transaction(db, async () => {
+    await using(setup.disk, LOG_FILE, async (db) => {
+      await db.exec(CREATE_INTAKE);
+      await transaction(db, async () => {
         await createLog(setup, db, settings);
-        await writeAll(db, rows, (row) => row, NO_PROGRESS);
+        await writeAll(db, rows(), count, NO_PROGRESS);
         await noteChange(db, setup.env.now());
-      }),
-    );
+      });
+    });
   } catch (error) {
     throw notSaved(error);
   }
@@ -115,13 +101,23 @@ async function beginAgain(
 
 export async function recoverFromSnapshot(setup: Setup, snapshotId: number): Promise<void> {
   const contents = await readSnapshot(setup, snapshotId);
-  const { settings, toRow } = upgraderFor(setup, contents);
-  await beginAgain(setup, contents.rows.map(toRow), settings, snapshotId);
+  // An upgrade that fails must do so while the old file is still in its place.
+  for (const row of contents.rows()) void row;
+  await beginAgain(setup, contents, snapshotId);
+}
+
+/** How many of a snapshot's batches can no longer be read. */
+export async function lostFrom(setup: Setup, snapshotId: number): Promise<number> {
+  return (await readSnapshot(setup, snapshotId)).lostCount;
 }
 
 export function recoverFromBackup(
   setup: Setup,
   { batches, settings }: Pick<Backup, 'batches' | 'settings'>,
 ): Promise<void> {
-  return beginAgain(setup, batches.map(readyRowOf), { ...setup.firstSettings, ...settings });
+  return beginAgain(setup, {
+    rows: () => lazily(batches, readyRowOf),
+    count: batches.length,
+    settings: { ...setup.firstSettings, ...settings },
+  });
 }

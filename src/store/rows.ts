@@ -5,10 +5,11 @@ import type { IdRegister } from '@/domain/checks/id-register';
 import { NO_PROGRESS, type Progress } from '@/domain/progress';
 import { type Fields, isObject } from '@/domain/records/kind';
 import { Refusal } from '@/domain/refusal';
+import type { Moment } from '@/domain/time';
 import { jsonOf } from '@/formats/backup/json';
 
 import { chunksOf, type Database, marks, valuesOf } from './sql';
-import { RESET_SUMMARIES, standIn, writeSummaries } from './summaries';
+import { RESET_SUMMARIES, standIn, SUMMARY_COLUMNS, summaryRowOf } from './summaries';
 
 // This table is the same in every schema version, so any log can be copied and exported.
 export const CREATE_BATCHES = `
@@ -16,6 +17,25 @@ export const CREATE_BATCHES = `
   CREATE INDEX awaiting_purge ON batches (deleted_at) WHERE deleted_at IS NOT NULL`;
 
 export const REMOVE_ALL = `DELETE FROM batches; ${RESET_SUMMARIES}`;
+
+/** Counts a change, and starts the backup reminder's wait unless that is running. */
+export const noteChangeAt = (moment: string): string =>
+  `UPDATE state SET revision = revision + 1, unexported_since = coalesce(unexported_since, ${moment})`;
+
+/**
+ * Run it on a connection before it writes batches. A row put into this view goes to the batches, the
+ * summaries and the state, so an edit is one statement, and one call across the bridge to SQLite.
+ */
+export const CREATE_INTAKE = `
+  CREATE TEMP VIEW intake (batch, changed_at, ${SUMMARY_COLUMNS.join()})
+    AS SELECT NULL, NULL, ${SUMMARY_COLUMNS.map(() => 'NULL').join()};
+  CREATE TEMP TRIGGER take_in INSTEAD OF INSERT ON intake BEGIN
+    INSERT INTO batches (id, json) VALUES (new.id, new.batch)
+      ON CONFLICT (id) DO UPDATE SET json = excluded.json, deleted_at = NULL;
+    DELETE FROM summaries WHERE id = new.id;
+    INSERT INTO summaries VALUES (${SUMMARY_COLUMNS.map((column) => `new.${column}`).join()});
+    ${noteChangeAt('new.changed_at')} WHERE new.changed_at NOT NULL;
+  END`;
 
 /** A batch as it lies on the disk. */
 export interface Row {
@@ -54,58 +74,74 @@ export function checkedRowOf(batch: Batch, ids?: IdRegister): ReadyRow {
   return readyRowOf(batch);
 }
 
-/** Adds the rows, or puts them in the place of those with their ids. */
-export async function writeRows(db: Database, ready: ReadyRow[]): Promise<void> {
-  const rows = ready.map(({ id, json }) => [id, json]);
-  await db.query(
-    `INSERT INTO batches (id, json) VALUES ${valuesOf(rows)}
-     ON CONFLICT (id) DO UPDATE SET json = excluded.json, deleted_at = NULL`,
-    rows.flat(),
-  );
-  await writeSummaries(
-    db,
-    ready.map(({ id, batch }) => batch ?? standIn(id)),
-  );
+/** Adds the rows, or puts them in the place of those with their ids. `changedAt` counts a change. */
+export async function writeRows(
+  db: Database,
+  ready: ReadyRow[],
+  changedAt?: Moment,
+): Promise<void> {
+  if (ready.length === 0) return;
+  const rows = ready.map(({ id, json, batch }) => [
+    json,
+    changedAt ?? null,
+    ...summaryRowOf(batch ?? standIn(id)),
+  ]);
+  await db.query(`INSERT INTO intake VALUES ${valuesOf(rows)}`, rows.flat());
 }
 
-/** Writes any number, turning each into a row only when its turn comes. */
-export async function writeAll<T>(
+/** Writes any number, a chunk at a time. Make the rows lazily, so that few are in memory at once. */
+export async function writeAll(
   db: Database,
-  items: T[],
-  toRow: (item: T) => ReadyRow,
+  rows: Iterable<ReadyRow>,
+  count: number,
   progress: Progress,
 ): Promise<void> {
-  const chunks = chunksOf(items);
-  for (const [index, chunk] of chunks.entries()) {
-    await writeRows(db, chunk.map(toRow));
-    await progress((index + 1) / chunks.length);
+  let written = 0;
+  for (const chunk of chunksOf(rows, ({ json }) => json.length)) {
+    await writeRows(db, chunk);
+    await progress((written += chunk.length) / count);
   }
 }
 
-export async function liveIds(db: Database): Promise<string[]> {
-  const rows = await db.query<{ id: string }>(
-    'SELECT id FROM batches WHERE deleted_at IS NULL ORDER BY rowid',
+export function* lazily<From, To>(items: Iterable<From>, map: (item: From) => To): Iterable<To> {
+  for (const item of items) yield map(item);
+}
+
+export interface Listed {
+  id: string;
+  bytes: number;
+}
+
+/** The live batches in the order of adding, or the chosen ones in their own order. */
+export async function listRows(db: Database, ids?: string[]): Promise<Listed[]> {
+  const columns = 'SELECT batches.id, octet_length(batches.json) AS bytes';
+  if (!ids) return db.query(`${columns} FROM batches WHERE deleted_at IS NULL ORDER BY rowid`);
+  return db.query(
+    `${columns} FROM json_each(?) AS chosen JOIN batches ON batches.id = chosen.value
+     WHERE deleted_at IS NULL ORDER BY chosen.key`,
+    [JSON.stringify(ids)],
   );
-  return rows.map(({ id }) => id);
 }
 
-/** Reads the rows in the order of the ids, a chunk at a time. Deleted ones are left out. */
-export async function mapRows<T>(
+export async function rowsById(db: Database, ids: string[]): Promise<Map<string, Row>> {
+  const sql = `SELECT id, json FROM batches WHERE id IN (${marks(ids.length)})`;
+  return new Map((await db.query<Row>(sql, ids)).map((row) => [row.id, row]));
+}
+
+/** Reads the rows in the order listed, a chunk at a time. */
+export async function eachRow(
   db: Database,
-  ids: string[],
-  read: (row: Row) => T,
+  listed: Listed[],
+  visit: (row: Row) => unknown,
   progress: Progress = NO_PROGRESS,
-): Promise<T[]> {
-  const results: T[] = [];
-  const chunks = chunksOf(ids);
-  for (const [index, chunk] of chunks.entries()) {
-    const rows = await db.query<Row>(
-      `SELECT id, json FROM batches WHERE id IN (${marks(chunk.length)}) AND deleted_at IS NULL`,
-      chunk,
+): Promise<void> {
+  let read = 0;
+  for (const chunk of chunksOf(listed, ({ bytes }) => bytes)) {
+    const rows = await rowsById(
+      db,
+      chunk.map(({ id }) => id),
     );
-    const byId = new Map(rows.map((row) => [row.id, row]));
-    for (const row of chunk.flatMap((id) => byId.get(id) ?? [])) results.push(read(row));
-    await progress((index + 1) / chunks.length);
+    for (const { id } of chunk) await visit(rows.get(id)!);
+    await progress((read += chunk.length) / listed.length);
   }
-  return results;
 }

@@ -2,7 +2,7 @@ import type { Env } from '@/domain/batch';
 import type { Settings } from '@/domain/settings';
 import type { Upgrade } from '@/formats/backup/versions';
 
-import type { Disk } from './sql';
+import { type Disk, SET_ASIDE } from './sql';
 
 /** All that the store is handed from outside. */
 export interface Setup {
@@ -15,7 +15,7 @@ export interface Setup {
 
 export const LOG_FILE = 'log.db';
 
-/** Moves a file out of the way under a name that says when. Nothing ever deletes it. */
+/** Moves a file out of the way under a name that says when. */
 export function setAside({ disk, env }: Setup, name: string): Promise<void> {
-  return disk.setAside(name, `set-aside-${env.now().slice(0, 10)}-${env.newId()}-${name}`);
+  return disk.setAside(name, `${SET_ASIDE}${env.now().slice(0, 10)}-${env.newId()}-${name}`);
 }

@@ -17,6 +17,14 @@ export interface Disk {
   open(name: string): Promise<Database>;
   /** Keeps a closed file and its journal under another name, and frees the old name. */
   setAside(name: string, newName: string): Promise<void>;
+  /** Deletes the files that were set aside from this name. */
+  eraseSetAside(name: string): Promise<void>;
+}
+
+export const SET_ASIDE = 'set-aside-';
+
+export function isSetAside(file: string, name: string): boolean {
+  return file.startsWith(SET_ASIDE) && file.includes(`-${name}`);
 }
 
 /** `?,?,?` */
@@ -30,11 +38,20 @@ export function valuesOf(rows: SqlValue[][]): string {
 }
 
 const ROWS_PER_STATEMENT = 200;
+const BYTES_PER_STATEMENT = 2_000_000;
 
-export function chunksOf<T>(items: T[]): T[][] {
-  return Array.from({ length: Math.ceil(items.length / ROWS_PER_STATEMENT) }, (_, index) =>
-    items.slice(index * ROWS_PER_STATEMENT, (index + 1) * ROWS_PER_STATEMENT),
-  );
+/** As many as suit one statement: few enough for SQLite, and for the memory. */
+export function* chunksOf<T>(items: Iterable<T>, sizeOf: (item: T) => number): Iterable<T[]> {
+  let chunk: T[] = [];
+  let size = 0;
+  for (const item of items) {
+    size += sizeOf(item);
+    if (chunk.push(item) < ROWS_PER_STATEMENT && size < BYTES_PER_STATEMENT) continue;
+    yield chunk;
+    chunk = [];
+    size = 0;
+  }
+  if (chunk.length > 0) yield chunk;
 }
 
 export async function numberFrom(db: Database, sql: string, values?: SqlValue[]): Promise<number> {
@@ -57,9 +74,10 @@ export async function transaction<T>(db: Database, work: () => Promise<T>): Prom
 
 // A commit reaches the disk before it is reported. Temporary files stay in memory, as the browser
 // has room for only six files. It also pays for each page that it moves, so pages are large.
+// Emptying the journal is as safe as deleting it, and spares making a file for every commit.
 const PRAGMAS = `
   PRAGMA page_size = 16384; PRAGMA synchronous = FULL; PRAGMA fullfsync = ON;
-  PRAGMA temp_store = MEMORY`;
+  PRAGMA temp_store = MEMORY; PRAGMA journal_mode = TRUNCATE`;
 
 /** The connection is closed again if `prepare` throws. */
 export async function connect<T>(

@@ -2,7 +2,7 @@ import { Refusal } from '@/domain/refusal';
 import { type Settings, sortSettings } from '@/domain/settings';
 import { DAY_MS, instantOf, type Moment } from '@/domain/time';
 
-import { recordIn } from './rows';
+import { noteChangeAt, recordIn } from './rows';
 import type { Database } from './sql';
 import { Trouble } from './trouble';
 import type { ExportStatus } from './types';
@@ -43,30 +43,44 @@ export async function readSettings(db: Database, fallback: Settings): Promise<Se
   return settingsOr(fallback, recordIn((await readState(db)).settings));
 }
 
-export async function writeSettings(db: Database, settings: Settings): Promise<void> {
+export async function writeSettings(db: Database, settings: Settings): Promise<Settings> {
   const [bad] = sortSettings(settings).bad;
   if (bad) throw new Refusal(`Nothing was changed. ${bad.key}: must be ${bad.expected}`);
   const json = JSON.stringify(settings);
   await db.query('UPDATE state SET settings = ?, revision = revision + 1', [json]);
+  return settings;
 }
 
 export async function noteChange(db: Database, now: Moment): Promise<void> {
-  await db.query(
-    'UPDATE state SET revision = revision + 1, unexported_since = coalesce(unexported_since, ?)',
-    [now],
-  );
+  await db.query(noteChangeAt('?'), [now]);
 }
 
-export async function markExported(db: Database, now: Moment): Promise<void> {
-  await db.query('UPDATE state SET exported_at = ?, unexported_since = NULL', [now]);
+export async function markExported(db: Database, now: Moment, revision?: number): Promise<void> {
+  await db.query(
+    'UPDATE state SET exported_at = ?, unexported_since = iif(revision > ?, ?, NULL)',
+    [now, revision ?? null, now],
+  );
 }
 
 export async function dismissReminder(db: Database, now: Moment): Promise<void> {
   await db.query('UPDATE state SET unexported_since = ? WHERE unexported_since NOT NULL', [now]);
 }
 
+/** For a change that a wrong clock dated in the future: the earliest that it can have been. */
+async function redated(db: Database, exportedAt: Moment | null, now: Moment): Promise<Moment> {
+  const [oldest] = await db.query<{ created: number | null }>(
+    'SELECT min(created) AS created FROM summaries',
+  );
+  const earliest = exportedAt ? instantOf(exportedAt) : (oldest?.created ?? Infinity);
+  const since = new Date(Math.min(earliest, instantOf(now))).toISOString();
+  await db.query('UPDATE state SET unexported_since = ?', [since]);
+  return since;
+}
+
 export async function exportStatus(db: Database, now: Moment): Promise<ExportStatus> {
-  const { exported_at: exportedAt, unexported_since: since } = await readState(db);
+  const { revision, exported_at: exportedAt, unexported_since: stored } = await readState(db);
+  const isAhead = stored !== null && instantOf(stored) > instantOf(now) + DAY_MS;
+  const since = isAhead ? await redated(db, exportedAt, now) : stored;
   const needsReminder = since !== null && instantOf(now) - instantOf(since) >= REMIND_AFTER_MS;
-  return { exportedAt, needsReminder };
+  return { revision, exportedAt, needsReminder };
 }

@@ -5,7 +5,8 @@ import { type Summary, summaryOf } from '@/domain/summary';
 import { folded, nameSortKey } from '@/domain/text';
 import { dayNumber, instantOf } from '@/domain/time';
 
-import { type Database, marks, numberFrom, type SqlValue, valuesOf } from './sql';
+import { agendaCellOf, RESET_AGENDA } from './agenda';
+import { type Database, numberFrom, type SqlValue } from './sql';
 
 /**
  * Raise it with any change to these tables or to what a summary holds. The next launch then rebuilds
@@ -19,19 +20,20 @@ export const BY_NAME = 'name_key, id';
 const FIGURES =
   'og, fg, abv, attenuation, tank_from, tank_until, year, style_key, yeast_key, litres';
 
+// In the order of `summaryRowOf`.
+const COLUMNS = `id TEXT PRIMARY KEY, stage INTEGER NOT NULL, name_key TEXT, day INTEGER,
+  created INTEGER, og REAL, fg REAL, abv REAL, attenuation REAL, tank_from INTEGER,
+  tank_until INTEGER, year INTEGER, style_key TEXT, yeast_key TEXT, litres REAL, ready_from INTEGER,
+  agenda TEXT, name TEXT, style TEXT, yeast TEXT, sources TEXT, json TEXT, search TEXT`;
+export const SUMMARY_COLUMNS = COLUMNS.split(',').map((column) => column.trim().split(' ')[0]!);
+
 // The board's orders are indexed, so that a page costs the same however many are archived.
 export const RESET_SUMMARIES = `
   DROP TABLE IF EXISTS summaries;
   DROP TABLE IF EXISTS stage_counts;
   DROP TABLE IF EXISTS summary_version;
   CREATE TABLE summary_version AS SELECT ${SUMMARY_VERSION} AS version;
-  CREATE TABLE summaries (
-    id TEXT PRIMARY KEY, stage INTEGER NOT NULL, name_key TEXT, day INTEGER, created INTEGER,
-    og REAL, fg REAL, abv REAL, attenuation REAL, tank_from INTEGER, tank_until INTEGER,
-    year INTEGER, style_key TEXT, yeast_key TEXT, litres REAL, ready_from INTEGER,
-    due_from INTEGER, due_until INTEGER, name TEXT, style TEXT, yeast TEXT, sources TEXT,
-    json TEXT, search TEXT
-  );
+  CREATE TABLE summaries (${COLUMNS});
   CREATE INDEX active_by_newest ON summaries (${NEWEST}) WHERE ${IS_ACTIVE};
   CREATE INDEX active_by_name ON summaries (${BY_NAME}) WHERE ${IS_ACTIVE};
   CREATE INDEX stage_by_newest ON summaries (stage, ${NEWEST});
@@ -39,7 +41,6 @@ export const RESET_SUMMARIES = `
   CREATE INDEX all_by_newest ON summaries (${NEWEST});
   CREATE INDEX figures ON summaries (${BY_NAME}, ${FIGURES});
   CREATE INDEX ready_by_newest ON summaries (${NEWEST}, ready_from) WHERE ready_from NOT NULL;
-  CREATE INDEX agenda ON summaries (due_until, due_from) WHERE due_until NOT NULL;
   CREATE TABLE stage_counts (stage INTEGER PRIMARY KEY, count INTEGER NOT NULL);
   INSERT INTO stage_counts VALUES ${STAGES.map((_, stage) => `(${stage}, 0)`).join()};
   CREATE TRIGGER count_in AFTER INSERT ON summaries BEGIN
@@ -47,7 +48,8 @@ export const RESET_SUMMARIES = `
   END;
   CREATE TRIGGER count_out AFTER DELETE ON summaries BEGIN
     UPDATE stage_counts SET count = count - 1 WHERE stage = old.stage;
-  END`;
+  END;
+  ${RESET_AGENDA}`;
 
 /** 0 for a log that has none, as release 1's has not. */
 export async function summaryVersionOf(db: Database): Promise<number> {
@@ -58,12 +60,11 @@ export async function summaryVersionOf(db: Database): Promise<number> {
 /** How styles and yeasts are told apart: "NEIPA" and "neipa " are one. */
 export const facetKey = (text?: string | null): string | null => folded(text ?? '').trim() || null;
 
-function rowOf(batch: Batch): SqlValue[] {
+export function summaryRowOf(batch: Batch): SqlValue[] {
   const summary = summaryOf(batch);
   const { og, fg, abv, attenuation, tank, brewDate } = summary.figures;
   const isInCellar = batch.stage === 'packaged' && !summary.cellar?.isFinished;
   const readyOn = summary.readyOn ?? batch.packaging?.packagedAt;
-  const due = summary.agenda.map(({ on }) => dayNumber(on)).sort((a, b) => a - b);
   return [
     batch.id,
     STAGES.indexOf(batch.stage),
@@ -81,8 +82,7 @@ function rowOf(batch: Batch): SqlValue[] {
     facetKey(batch.yeast),
     batch.volumeL ?? null,
     isInCellar ? (readyOn ? dayNumber(readyOn) : 0) : null,
-    due[0] ?? null,
-    due.at(-1) ?? null,
+    agendaCellOf(summary),
     batch.name,
     batch.style ?? null,
     batch.yeast ?? null,
@@ -90,19 +90,6 @@ function rowOf(batch: Batch): SqlValue[] {
     JSON.stringify(summary),
     searchTextOf(batch),
   ];
-}
-
-export async function removeSummaries(db: Database, ids: string[]): Promise<void> {
-  await db.query(`DELETE FROM summaries WHERE id IN (${marks(ids.length)})`, ids);
-}
-
-export async function writeSummaries(db: Database, batches: Batch[]): Promise<void> {
-  const rows = batches.map(rowOf);
-  await removeSummaries(
-    db,
-    batches.map(({ id }) => id),
-  );
-  await db.query(`INSERT INTO summaries VALUES ${valuesOf(rows)}`, rows.flat());
 }
 
 /** Stands for a damaged batch in lists, so that it can still be seen and deleted. */

@@ -1,11 +1,14 @@
 import type { Batch, Stage } from '@/domain/batch';
+import type { BatchChange } from '@/domain/changes';
 import type { Edit } from '@/domain/edits';
+import type { Conflict, Side } from '@/domain/merge/types';
 import type { Progress } from '@/domain/progress';
 import type { Settings } from '@/domain/settings';
 import type { Summary } from '@/domain/summary';
 import type { Day, Moment } from '@/domain/time';
 import type { Backup } from '@/formats/backup/read';
 
+import type { Agenda, AgendaQuery } from './agenda';
 import type { Listener } from './changes';
 
 export type BoardSort = 'newest' | 'name' | 'stage';
@@ -48,27 +51,50 @@ export interface ListQuery extends Narrowing {
   sort: BoardSort | { column: FigureColumn; descending: boolean; today: Day };
 }
 
-/** A backup's text, which Restore's reader has read back. */
-export interface BackupFile {
-  text: string;
+/** What went into an export. */
+export interface Covered {
   batchCount: number;
   readingCount: number;
   /** The names of the damaged batches that had to be left out. */
   damaged: string[];
 }
 
-export type RestoreMode = 'merge' | 'replace';
-
-/** What each way of restoring would do, in batches. */
-export interface RestorePreview {
-  added: number;
-  updated: Record<RestoreMode, number>;
-  /** Only on the phone: Replace all removes them. */
-  removed: number;
-  newerOnPhone: number;
+/** A backup, which Restore's reader has read back. */
+export interface BackupFile extends Covered {
+  pieces: Uint8Array[];
+  /** Of the log that it holds. */
+  revision: number;
 }
 
-export type SnapshotReason = 'daily' | 'migration' | 'restore' | 'import' | 'goBack';
+/** Replace all, or Merge with the brewer's choice for the values that differ. */
+export type RestoreMode = 'replace' | 'keepPhones' | 'takeBackups';
+
+/** What each way of restoring would do. */
+export interface RestorePreview {
+  replace: BatchChange[];
+  /** By whose values win. An obstacle is a batch that stays as it is, since it cannot be merged. */
+  merge: Record<Side, { changes: BatchChange[]; obstacles: { name: string; reason: string }[] }>;
+  /** The first 10,000, each with its batch's name. */
+  conflicts: { name: string; conflict: Conflict }[];
+  conflictCount: number;
+}
+
+export type SnapshotReason = 'daily' | 'migration' | 'restore' | 'import' | 'goBack' | 'salvaged';
+
+export interface Snapshots {
+  /** Newest first. Those that hold one and the same log are listed once. */
+  list: Snapshot[];
+  /** When their file was found damaged, if it was since they were last cleared. */
+  repairedAt: Moment | null;
+}
+
+export interface SnapshotView {
+  batches: { id: string; name: string; stage: Stage; readingCount: number }[];
+  /** What going back would do to the log. */
+  changes: BatchChange[];
+  /** How many of its batches are damaged, and so not among `batches`. */
+  lostCount: number;
+}
 
 export interface Snapshot {
   id: number;
@@ -80,6 +106,8 @@ export interface Snapshot {
 }
 
 export interface ExportStatus {
+  /** Goes up with every change to the batches or the settings. */
+  revision: number;
   exportedAt: Moment | null;
   /** True after 30 days with changes that no backup holds, until it is dismissed for 30 more. */
   needsReminder: boolean;
@@ -96,7 +124,7 @@ export interface Log {
   totals(narrowing: Narrowing): Promise<Totals>;
   facets(): Promise<Facets>;
   index(): Promise<IndexLine[]>;
-  agenda(today: Day): Promise<Summary[]>;
+  agenda(query: AgendaQuery): Promise<Agenda>;
   /** Null for a batch that is deleted or never was. Rejects for a damaged one. */
   get(id: string): Promise<Batch | null>;
   add(batch: Batch): Promise<void>;
@@ -110,25 +138,36 @@ export interface Log {
   settings(): Promise<Settings>;
   changeSettings(change: Partial<Settings>): Promise<Settings>;
 
-  /** Every batch in the order of adding, or the chosen ones. Damaged ones are left out and named. */
+  /** Visits every batch in the order of adding, or the chosen ones, holding few at a time. */
+  eachBatch(
+    ids: string[] | undefined,
+    visit: (batch: Batch) => unknown,
+    progress?: Progress,
+  ): Promise<Covered>;
+  /** The same batches, all at once. Damaged ones are left out and named. */
   readAll(ids?: string[], progress?: Progress): Promise<{ batches: Batch[]; damaged: string[] }>;
   exportBackup(progress?: Progress): Promise<BackupFile>;
-  /** Call it once a backup is known to be saved outside the app. */
-  markExported(): Promise<void>;
+  /** Call it once a backup is known to be saved outside the app. With the backup's `revision`, later changes still count as not backed up. */
+  markExported(revision?: number): Promise<void>;
   exportStatus(): Promise<ExportStatus>;
   dismissReminder(): Promise<void>;
 
-  // These three are one transaction each, after a snapshot. `goBack` to that snapshot undoes them.
+  // These four are one transaction each, after a snapshot. `goBack` to that snapshot undoes them.
   /** Adds each batch, or puts it in the place of the one with its id. */
-  import(batches: Batch[], progress?: Progress): Promise<Snapshot>;
+  import(batches: Batch[], progress?: Progress, file?: { isOurs?: boolean }): Promise<Snapshot>;
   restore(backup: Backup, mode: RestoreMode, progress?: Progress): Promise<Snapshot>;
   goBack(snapshotId: number, progress?: Progress): Promise<Snapshot>;
+  /** Puts one batch of a snapshot in the place of the log's copy, or adds it. */
+  bringBack(snapshotId: number, batchId: string): Promise<Snapshot>;
+
   previewRestore(backup: Backup, progress?: Progress): Promise<RestorePreview>;
 
-  /** Newest first. */
-  snapshots(): Promise<Snapshot[]>;
+  snapshots(): Promise<Snapshots>;
+  viewSnapshot(id: number, progress?: Progress): Promise<SnapshotView>;
   /** Does nothing if today has one, or if nothing has changed since the last snapshot. */
   takeDailySnapshot(): Promise<void>;
+  removeSnapshot(id: number): Promise<void>;
+  /** Also erases every trace of deleted batches from the log's own file. */
   clearSnapshots(): Promise<void>;
   close(): Promise<void>;
 }

@@ -1,5 +1,5 @@
 import { Buffer } from 'node:buffer';
-import { existsSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
@@ -8,6 +8,7 @@ import Sqlite from 'better-sqlite3';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { UPGRADES } from '@/formats/backup/versions';
 import { openLog } from '@/store/open';
+import { isSetAside } from '@/store/sql';
 
 import { testEnv } from './batches';
 
@@ -69,6 +70,10 @@ export function testDisk(folder = tempFolder(), { durable = false } = {}) {
         const path = join(folder, name + suffix);
         if (existsSync(path)) renameSync(path, join(folder, newName + suffix));
       }
+    },
+    async eraseSetAside(name) {
+      for (const file of readdirSync(folder))
+        if (isSetAside(file, name)) rmSync(join(folder, file));
     },
   };
 }

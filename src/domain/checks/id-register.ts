@@ -1,5 +1,5 @@
-import type { Batch } from '../batch';
-import { KINDS, pathOf, recordsAt } from '../records';
+import { KINDS, pathOf } from '../records';
+import type { Fields } from '../records/kind';
 
 import { type Fault, shown } from './fault';
 
@@ -10,15 +10,15 @@ const taken = (path: string, id: unknown): Fault => ({
 
 /** The ids met so far in a log. Each may be used once among the records of its kind. */
 export class IdRegister {
-  private readonly batches = new Set<string>();
+  private readonly batches = new Set<unknown>();
   private readonly records = KINDS.map(([place]) => ({ place, ids: new Set<unknown>() }));
 
   /** Notes the batch's ids, and names the first that was already taken. */
-  claim(batch: Batch): Fault | null {
+  claim(batch: Fields): Fault | null {
     if (this.batches.size === this.batches.add(batch.id).size) return taken('', batch.id);
     for (const { place, ids } of this.records) {
-      if (place === 'packaging') continue;
-      const records = recordsAt(batch, place);
+      const records = batch[place] as Fields[] | null | undefined;
+      if (!Array.isArray(records)) continue;
       const index = records.findIndex(({ id }) => ids.size === ids.add(id).size);
       if (index >= 0) return taken(pathOf(place, index), records[index]?.id);
     }

@@ -7,9 +7,10 @@ import { counted } from '@/domain/words';
 import { readBackupFile } from '@/formats/backup/read';
 import { files } from '@/platform/files';
 import { deviceLocale } from '@/platform/locale';
-import { recoverFromBackup, recoverFromSnapshot } from '@/store/recovery';
+import { lostFrom, recoverFromBackup, recoverFromSnapshot } from '@/store/recovery';
 import type { Setup } from '@/store/setup';
-import { listSnapshots } from '@/store/snapshots';
+import { listSnapshots } from '@/store/snapshots/list';
+import type { Snapshot } from '@/store/types';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
@@ -17,9 +18,10 @@ import { Section } from '@/ui/layout';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { Loading } from '@/ui/states';
+import { useAction } from '@/ui/use-action';
 import { useLongAction } from '@/ui/use-long-action';
 
-import { SnapshotList } from '../snapshots/SnapshotList';
+import { lostText, SnapshotList } from '../snapshots/SnapshotList';
 
 const ASSURANCE = 'The old file is set aside on this phone, not deleted.';
 
@@ -33,19 +35,28 @@ export function FromSnapshot({ setup, onRecovered }: Props): ReactElement {
     queryKey: ['recovery-snapshots'],
     queryFn: () => listSnapshots(setup),
   });
+  const { open } = useSheets();
+  const display = displayFor(setup.firstSettings, deviceLocale());
+  const choose = useAction(async ({ id, takenAt, batchCount }: Snapshot) => {
+    const lostCount = await lostFrom(setup, id);
+    open(
+      <ConfirmSheet
+        title="Go back to this snapshot?"
+        text={`Your log becomes what it was on ${display.when(takenAt)}, with ${counted(batchCount - lostCount, 'batch')}. ${ASSURANCE}`}
+        confirmLabel="Go back"
+        onConfirm={() => recoverFromSnapshot(setup, id).then(onRecovered)}
+      >
+        {lostCount > 0 && <Notice tone="warning" text={lostText(lostCount)} />}
+      </ConfirmSheet>,
+    );
+  });
   return (
     <Section title="Go back to a snapshot">
       {isPending && <Loading />}
       {error && <Notice tone="error" text={`The snapshots cannot be read. (${error.message})`} />}
-      {data?.length === 0 && <Text color="muted">There are no snapshots on this phone.</Text>}
-      {!!data?.length && (
-        <SnapshotList
-          snapshots={data}
-          display={displayFor(setup.firstSettings, deviceLocale())}
-          assurance={ASSURANCE}
-          onGoBack={({ id }) => recoverFromSnapshot(setup, id).then(onRecovered)}
-        />
-      )}
+      {data?.list.length === 0 && <Text color="muted">There are no snapshots on this phone.</Text>}
+      {choose.failure && <Notice tone="error" text={choose.failure} />}
+      {data && <SnapshotList snapshots={data} display={display} onChoose={choose.run} />}
     </Section>
   );
 }

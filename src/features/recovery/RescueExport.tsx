@@ -15,9 +15,9 @@ import { useAction } from '@/ui/use-action';
 export function RescueExport({ setup }: { setup: Setup }): ReactElement {
   const [result, setResult] = useState<string | null>(null);
   const { run, isBusy, failure } = useAction(async () => {
-    const { text, batchCount, isWhole } = await rescue(setup);
+    const { pieces, batchCount, isWhole } = await rescue(setup);
     const name = fileName('Batch Log rescued', dayOf(setup.env.now()), 'json');
-    await files.share({ name, mimeType: 'application/json', pieces: [text] });
+    await files.share({ name, mimeType: 'application/json', pieces });
     const rest = isWhole ? '' : ' Others may be missing, as part of the log could not be read.';
     setResult(`JSON ready: ${counted(batchCount, 'batch')}.${rest}`);
   });

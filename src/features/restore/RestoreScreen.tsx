@@ -10,9 +10,12 @@ import { Notice } from '@/ui/Notice';
 import { Page, Screen } from '@/ui/Screen';
 import { EmptyState, Progress } from '@/ui/states';
 
+import { outcomeText } from '../changes/words';
+
+import { Obstacles } from './Obstacles';
 import { Preview } from './Preview';
 import { useRestore } from './use-restore';
-import { outcomeOf } from './words';
+import { outcomeOf } from './ways';
 
 export function RestoreScreen(): ReactElement {
   return (
@@ -41,6 +44,10 @@ function Steps(): ReactElement {
   }
 
   if (restored) {
+    const { changes, obstacles } = outcomeOf(restored.preview, restored.mode);
+    const kept = restored.before.isHeld
+      ? ' The log as it was stays under Snapshots in Settings, until you clear it.'
+      : '';
     const footer = (
       <>
         <Button label="Undo" kind="secondary" icon={Undo} onPress={() => undo(restored)} />
@@ -50,22 +57,20 @@ function Steps(): ReactElement {
     return (
       <Page footer={footer}>
         {failed}
-        <EmptyState
-          icon={CircleCheck}
-          title="Backup restored"
-          text={`${outcomeOf(restored.preview, restored.mode)}. The log as it was is kept under Snapshots in Settings.`}
-        />
+        <EmptyState icon={CircleCheck} title="Backup restored" text={outcomeText(changes) + kept} />
+        <Obstacles obstacles={obstacles} />
       </Page>
     );
   }
 
   if (chosen) {
     return (
-      <Page>
-        {failed}
-        <Preview chosen={chosen} onRestore={(mode) => restore(chosen, mode)} />
-        <Button label="Choose another file" kind="quiet" onPress={choose} />
-      </Page>
+      <Preview
+        chosen={chosen}
+        failure={failed}
+        onRestore={(mode) => restore(chosen, mode)}
+        onChooseAnother={choose}
+      />
     );
   }
 

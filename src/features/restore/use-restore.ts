@@ -2,12 +2,15 @@ import { useState } from 'react';
 
 import { partOf, type Progress } from '@/domain/progress';
 import { type Backup, readBackupFile } from '@/formats/backup/read';
+import type { IncomingFile } from '@/formats/incoming-file';
 import { files } from '@/platform/files';
 import { buzzSaved } from '@/platform/haptics';
 import type { RestoreMode, RestorePreview, Snapshot } from '@/store/types';
 import { showToast } from '@/ui/toast';
 import { useLongAction } from '@/ui/use-long-action';
+import { useOwnBack } from '@/ui/use-own-back';
 
+import { useOpenedFile } from '../incoming/opened-file';
 import { useLog } from '../log/LogProvider';
 
 export interface Chosen {
@@ -45,21 +48,27 @@ export function useRestore(): Restore {
     },
   );
 
+  const work = isBusy && label ? { label, fraction } : null;
+  // The result, its Undo and any error show here, so the brewer waits for them.
+  useOwnBack(work !== null, () => {});
+
+  const check = (obtain: () => Promise<IncomingFile | null>): void =>
+    run(null, async (progress) => {
+      const file = await obtain();
+      if (!file) return;
+      setPlace({});
+      setLabel('Checking the backup');
+      const backup = await readBackupFile(file, partOf(progress, 0, 0.7));
+      const preview = await log.previewRestore(backup, partOf(progress, 0.7, 1));
+      setPlace({ chosen: { fileName: file.name, backup, preview } });
+    });
+  useOpenedFile((file) => check(async () => file), isBusy);
+
   return {
     ...place,
-    work: isBusy && label ? { label, fraction } : null,
+    work,
     failure,
-
-    choose: () =>
-      run(null, async (progress) => {
-        const file = await files.pick();
-        if (!file) return;
-        setPlace({});
-        setLabel('Checking the backup');
-        const backup = await readBackupFile(file, partOf(progress, 0, 0.7));
-        const preview = await log.previewRestore(backup, partOf(progress, 0.7, 1));
-        setPlace({ chosen: { fileName: file.name, backup, preview } });
-      }),
+    choose: () => check(() => files.pick()),
 
     restore: ({ backup, preview }, mode) =>
       run('Restoring', async (progress) => {

@@ -17,6 +17,7 @@ import { showError } from '@/ui/toast';
 import { BackupSettings } from '../backups/BackupSettings';
 import { useChangeSettings, useDisplay } from '../display/DisplayProvider';
 import { ProSettings } from '../pro/ProSettings';
+import { ReminderSettings } from '../reminders/ReminderSettings';
 
 import { WortFactorSheet } from './WortFactorSheet';
 
@@ -74,6 +75,7 @@ export function SettingsScreen(): ReactElement {
             Saved readings keep the calibration and factor that they were taken with.
           </Text>
         </Section>
+        <ReminderSettings />
         <ProSettings />
         <BackupSettings />
         <Section title="About">

@@ -6,7 +6,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { SheetHost } from '@/ui/sheet/SheetHost';
 import { ColorsContext, colorsFor } from '@/ui/theme';
-import { Toasts } from '@/ui/toast';
 import { useAppFonts } from '@/ui/use-app-fonts';
 
 import { DisplayProvider } from '../display/DisplayProvider';
@@ -33,10 +32,7 @@ export function AppShell(): ReactElement {
             <LogProvider fallback={RecoveryScreen}>
               <Housekeeping>
                 <DisplayProvider>
-                  <SheetHost>
-                    {hasFonts && <AppStack />}
-                    <Toasts />
-                  </SheetHost>
+                  <SheetHost>{hasFonts && <AppStack />}</SheetHost>
                 </DisplayProvider>
               </Housekeeping>
             </LogProvider>

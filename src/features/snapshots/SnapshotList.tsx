@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 
 import type { Display } from '@/domain/display';
 import { counted } from '@/domain/words';
-import type { Snapshot, SnapshotReason } from '@/store/types';
+import type { Snapshot, SnapshotReason, Snapshots } from '@/store/types';
 import { Icon } from '@/ui/Icon';
 import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
 import { Column } from '@/ui/layout';
-import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
-import { useSheets } from '@/ui/sheet/SheetHost';
 
 const REASONS: Record<SnapshotReason, string> = {
   daily: 'Daily',
@@ -16,42 +15,40 @@ const REASONS: Record<SnapshotReason, string> = {
   restore: 'Before a restore',
   import: 'Before an import',
   goBack: 'Before going back',
+  salvaged: 'Saved from damaged snapshots',
 };
 
+export const lostText = (lostCount: number): string =>
+  `This snapshot is damaged: ${counted(lostCount, 'batch')} in it cannot be read.`;
+
 interface Props {
-  snapshots: Snapshot[];
+  snapshots: Snapshots;
   display: Display;
-  /** What becomes of the log as it is now. */
-  assurance: string;
-  onGoBack(snapshot: Snapshot): Promise<unknown> | void;
+  onChoose(snapshot: Snapshot): void;
 }
 
-export function SnapshotList({ snapshots, display, assurance, onGoBack }: Props): ReactElement {
-  const { open } = useSheets();
+export function SnapshotList({
+  snapshots: { list, repairedAt },
+  display,
+  onChoose,
+}: Props): ReactElement {
   return (
     <Column>
-      {snapshots.map((snapshot) => {
-        const when = display.when(snapshot.takenAt);
-        const batches = counted(snapshot.batchCount, 'batch');
-        return (
-          <ListRow
-            key={snapshot.id}
-            label={when}
-            detail={`${batches} · ${REASONS[snapshot.reason]}`}
-            trailing={<Icon glyph={ChevronRight} color="muted" />}
-            onPress={() =>
-              open(
-                <ConfirmSheet
-                  title="Go back to this snapshot?"
-                  text={`Your log becomes what it was on ${when}, with ${batches}. ${assurance}`}
-                  confirmLabel="Go back"
-                  onConfirm={async () => void (await onGoBack(snapshot))}
-                />,
-              )
-            }
-          />
-        );
-      })}
+      {repairedAt && (
+        <Notice
+          tone="warning"
+          text={`The snapshots’ file was found damaged on ${display.day(repairedAt)}. All that could be read of it is kept here.`}
+        />
+      )}
+      {list.map((snapshot) => (
+        <ListRow
+          key={snapshot.id}
+          label={display.when(snapshot.takenAt)}
+          detail={`${counted(snapshot.batchCount, 'batch')} · ${REASONS[snapshot.reason]}`}
+          trailing={<Icon glyph={ChevronRight} color="muted" />}
+          onPress={() => onChoose(snapshot)}
+        />
+      ))}
     </Column>
   );
 }

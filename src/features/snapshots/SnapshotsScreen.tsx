@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 
+import type { Progress } from '@/domain/progress';
 import { counted } from '@/domain/words';
 import type { Snapshot } from '@/store/types';
 import { Button } from '@/ui/Button';
@@ -10,14 +11,17 @@ import { Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { ConfirmSheet } from '@/ui/sheet/ConfirmSheet';
 import { useSheets } from '@/ui/sheet/SheetHost';
-import { EmptyState, ErrorState, Loading, Progress } from '@/ui/states';
+import { EmptyState, ErrorState, Loading, Progress as ProgressBar } from '@/ui/states';
 import { useLongAction } from '@/ui/use-long-action';
+import { useOwnBack } from '@/ui/use-own-back';
 
 import { useDisplay } from '../display/DisplayProvider';
 import { useLog } from '../log/LogProvider';
+import { BACKUPS } from '../log/refresh';
 import { showWholeLogUndo } from '../undo/whole-log-undo';
 
 import { SnapshotList } from './SnapshotList';
+import { SnapshotSheet } from './SnapshotSheet';
 
 export function SnapshotsScreen(): ReactElement {
   return (
@@ -33,18 +37,34 @@ function Snapshots(): ReactElement {
   const log = useLog();
   const display = useDisplay();
   const { open } = useSheets();
-  // The daily snapshot comes unannounced, so the list is read anew at each visit.
   const { data, error, refetch } = useQuery({
-    queryKey: ['snapshots'],
+    queryKey: [BACKUPS, 'snapshots'],
     queryFn: log.snapshots,
     gcTime: 0,
   });
-  const goBack = useLongAction(async (progress, { id, batchCount }: Snapshot) => {
-    const before = await log.goBack(id, progress);
-    showWholeLogUndo(log, `Went back to ${counted(batchCount, 'batch')}`, () =>
-      log.goBack(before.id),
+  const goBack = useLongAction(
+    async (progress, done: string, work: (progress: Progress) => Promise<Snapshot>) => {
+      const before = await work(progress);
+      showWholeLogUndo(log, done, () => log.goBack(before.id));
+    },
+  );
+  // A failure shows here, so the brewer waits for the result.
+  useOwnBack(goBack.isBusy, () => {});
+  const show = (snapshot: Snapshot): void =>
+    open(
+      <SnapshotSheet
+        snapshot={snapshot}
+        onGoBack={({ batches, lostCount }) =>
+          goBack.run(
+            `Went back to ${counted(batches.length, 'batch')}${lostCount > 0 ? `, without ${lostCount} damaged` : ''}`,
+            (progress) => log.goBack(snapshot.id, progress),
+          )
+        }
+        onBringBack={({ id, name }) =>
+          goBack.run(`Brought back ${name}`, () => log.bringBack(snapshot.id, id))
+        }
+      />,
     );
-  });
   const askToClear = (): void =>
     open(
       <ConfirmSheet
@@ -52,15 +72,15 @@ function Snapshots(): ReactElement {
         text="Your log stays as it is. Deleted batches are then gone for good, and there is nothing to go back to until the next snapshot."
         confirmLabel="Clear"
         danger
-        onConfirm={() => log.clearSnapshots().then(() => refetch())}
+        onConfirm={log.clearSnapshots}
       />,
     );
 
-  if (goBack.isBusy) return <Progress label="Going back" fraction={goBack.fraction} />;
+  if (goBack.isBusy) return <ProgressBar label="Going back" fraction={goBack.fraction} />;
   if (error)
     return <ErrorState title="The snapshots cannot be read" error={error} onRetry={refetch} />;
   if (!data) return <Loading />;
-  if (data.length === 0) {
+  if (data.list.length === 0 && !data.repairedAt) {
     return (
       <EmptyState
         icon={History}
@@ -73,14 +93,9 @@ function Snapshots(): ReactElement {
     <>
       {goBack.failure && <Notice tone="error" text={goBack.failure} />}
       <Text color="muted">
-        Copies of your log that the app keeps by itself. Tap one to go back to it.
+        Copies of your log that the app keeps by itself. Tap one to see what it holds.
       </Text>
-      <SnapshotList
-        snapshots={data}
-        display={display}
-        assurance="A snapshot is taken first, so you can undo this."
-        onGoBack={goBack.run}
-      />
+      <SnapshotList snapshots={data} display={display} onChoose={show} />
       <Notice text="Snapshots are on this phone only, and are lost with it. A deleted batch lives on in them until they age out or you clear them." />
       <Button label="Clear snapshots" kind="danger" onPress={askToClear} />
     </>

@@ -1,13 +1,17 @@
 import type { Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 
-import { DEPTH_LIMIT, tooDeep } from '../limits';
+import { BATCH_LIMIT_BYTES, DEPTH_LIMIT, inMegabytes, tooDeep } from '../limits';
+
+import { Shelf } from './shelf';
 
 const STRIDE = 256 * 1024;
 // A backup spends more characters than this on each value. Denser text, such as `[{},{},…]`,
 // takes twenty times its size in memory once parsed.
 const LEAST_CHARACTERS_PER_VALUE = 8;
 const VALUES_ALWAYS_ALLOWED = 500_000;
+const BATCHES_KEY = /[{,]\s*"batches"\s*:\s*$/;
+const KEY_REACH = 64;
 
 const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT] = [
   ...'"\\,[]{}',
@@ -17,81 +21,118 @@ const [QUOTE, BACKSLASH, COMMA, OPEN_LIST, CLOSE_LIST, OPEN_OBJECT, CLOSE_OBJECT
 export interface Outline {
   /** The whole file with an empty list of batches. */
   envelope: string;
-  batchCount: number;
-  batchText(index: number): string;
+  batches: Shelf;
 }
 
-/** The index of the quote that closes a string, or the text's length if none does. */
-function endOfString(text: string, opening: number): number {
-  const next = text.indexOf('"', opening + 1);
+/** The index of the quote that closes a string. Where the text ends first, its length or one more. */
+function endOfString(text: string, start: number): number {
+  const next = text.indexOf('"', start);
   if (next >= 0 && text.charCodeAt(next - 1) !== BACKSLASH) return next;
-  for (let at = opening + 1; at < text.length; at++) {
+  let at = start;
+  for (; at < text.length; at++) {
     const code = text.charCodeAt(at);
-    if (code === QUOTE) return at;
+    if (code === QUOTE) break;
     if (code === BACKSLASH) at++;
   }
-  return text.length;
+  return at;
 }
 
-class Scan {
-  at = 0;
-  depth = 0;
-  values = 0;
-  /** The brackets around the batches, and the commas between them. */
-  readonly cuts: number[] = [];
-  private isInBatches = false;
-  private lastString = 0;
+const isDense = (values: number, characters: number): boolean =>
+  values > VALUES_ALWAYS_ALLOWED + characters / LEAST_CHARACTERS_PER_VALUE;
 
-  constructor(private readonly text: string) {}
+export const incomplete = (): Refusal =>
+  new Refusal('This file is incomplete: it stops before its end. Copy or export it again.');
 
-  advance(): void {
-    const { text, cuts } = this;
-    const end = Math.min(text.length, this.at + STRIDE);
-    let { at, depth, values } = this;
-    for (; at < end; at++) {
+/** One pass over JSON in pieces, which refuses what is cut off or past a limit before any is parsed. */
+export class Scan {
+  private readonly batches = new Shelf();
+  private place: 'before' | 'inBatches' | 'after' = 'before';
+  private envelope = '';
+  private batch = '';
+  private tail = '';
+  private depth = 0;
+  private characters = 0;
+  private values = 0;
+  private valuesBeforeBatch = 0;
+  /** Where a string that the last piece left open goes on: 0, or 1 after a backslash. */
+  private stringResumesAt: number | null = null;
+
+  constructor(private readonly batchLimit = BATCH_LIMIT_BYTES) {}
+
+  add(text: string): void {
+    let { depth, values } = this;
+    let from = 0;
+    let at = this.stringResumesAt === null ? 0 : endOfString(text, this.stringResumesAt) + 1;
+    for (; at < text.length; at++) {
       const code = text.charCodeAt(at);
       if (code === QUOTE) {
-        if (depth === 1) this.lastString = at;
-        at = endOfString(text, at);
+        at = endOfString(text, at + 1);
       } else if (code === COMMA) {
         values++;
-        if (depth === 2 && this.isInBatches) cuts.push(at);
+        if (depth !== 2 || this.place !== 'inBatches') continue;
+        this.endBatch(text.slice(from, at), values);
+        from = at + 1;
       } else if (code === OPEN_LIST || code === OPEN_OBJECT) {
         values++;
         if (++depth > DEPTH_LIMIT) throw tooDeep();
-        if (depth === 2 && code === OPEN_LIST && text.startsWith('"batches"', this.lastString)) {
-          if (cuts.length > 0) throw new Refusal('batches: must be given once, is given twice');
-          this.isInBatches = true;
-          cuts.push(at);
-        }
-      } else if ((code === CLOSE_LIST || code === CLOSE_OBJECT) && --depth === 1) {
-        if (this.isInBatches) cuts.push(at);
-        this.isInBatches = false;
+        if (depth !== 2 || code !== OPEN_LIST || !this.isAfterBatchesKey(text, at)) continue;
+        if (this.place !== 'before')
+          throw new Refusal('batches: must be given once, is given twice');
+        this.envelope += text.slice(from, at + 1);
+        this.place = 'inBatches';
+        from = at + 1;
+      } else if (code === CLOSE_LIST || code === CLOSE_OBJECT) {
+        if (--depth !== 1 || this.place !== 'inBatches') continue;
+        const rest = text.slice(from, at);
+        if (this.batches.length > 0 || (this.batch + rest).trim()) this.endBatch(rest, values);
+        this.place = 'after';
+        from = at;
       }
     }
-    Object.assign(this, { at, depth, values });
+    this.stringResumesAt = at > text.length ? at - text.length - 1 : null;
+    this[this.place === 'inBatches' ? 'batch' : 'envelope'] += text.slice(from);
+    this.tail = (this.tail + text.slice(-KEY_REACH)).slice(-KEY_REACH);
+    this.characters += text.length;
+    Object.assign(this, { depth, values });
+    this.checkLimits();
+  }
+
+  finish(): Outline {
+    if (this.depth > 0) throw incomplete();
+    return { envelope: this.envelope.trim(), batches: this.batches };
+  }
+
+  private isAfterBatchesKey(text: string, at: number): boolean {
+    const before = at < KEY_REACH ? this.tail + text.slice(0, at) : text.slice(at - KEY_REACH, at);
+    return BATCHES_KEY.test(before);
+  }
+
+  private endBatch(rest: string, values: number): void {
+    this.batches.add((this.batch + rest).trim());
+    this.batch = '';
+    this.valuesBeforeBatch = values;
+  }
+
+  private checkLimits(): void {
+    const { values, batchLimit } = this;
+    const limit = (): string => `over ${inMegabytes(batchLimit)}, which is the limit`;
+    if (isDense(values, this.characters) || isDense(values - this.valuesBeforeBatch, batchLimit)) {
+      throw new Refusal('This file holds far more values than a brew log of its size can.');
+    }
+    if (this.batch.length > batchLimit) {
+      throw new Refusal(`batches[${this.batches.length}]: is ${limit()} for one batch.`);
+    }
+    if (this.envelope.length > batchLimit) {
+      throw new Refusal(`This file’s JSON is ${limit()} for all but a backup’s batches.`);
+    }
   }
 }
 
-/** One pass over the text, which refuses what is cut off or past a limit before any is parsed. */
 export async function outlineOf(text: string, progress: Progress): Promise<Outline> {
-  const scan = new Scan(text);
-  while (scan.at < text.length) {
-    scan.advance();
-    if (scan.values > VALUES_ALWAYS_ALLOWED + scan.at / LEAST_CHARACTERS_PER_VALUE) {
-      throw new Refusal('This file holds far more values than a brew log of its size can.');
-    }
-    await progress(Math.min(1, scan.at / text.length));
+  const scan = new Scan();
+  for (let start = 0; start < text.length; start += STRIDE) {
+    scan.add(text.slice(start, start + STRIDE));
+    await progress(Math.min(1, (start + STRIDE) / text.length));
   }
-  if (scan.depth > 0) {
-    throw new Refusal('This file is incomplete: it stops before its end. Copy or export it again.');
-  }
-  const { cuts } = scan;
-  const batchText = (index: number): string => text.slice(cuts[index]! + 1, cuts[index + 1]).trim();
-  if (cuts[0] === undefined) return { envelope: text, batchCount: 0, batchText };
-  return {
-    envelope: text.slice(0, cuts[0] + 1) + text.slice(cuts.at(-1)),
-    batchCount: cuts.length === 2 && batchText(0) === '' ? 0 : cuts.length - 1,
-    batchText,
-  };
+  return scan.finish();
 }

@@ -7,19 +7,24 @@ import { Refusal } from '@/domain/refusal';
 import { type Settings, sortSettings } from '@/domain/settings';
 import { isMoment, type Moment } from '@/domain/time';
 
+import { type IncomingFile, readText } from '../incoming-file';
 import { checkFileSize } from '../limits';
 
 import { noteSource } from './json';
-import { outlineOf } from './outline';
+import { incomplete, type Outline, Scan } from './outline';
 import { stepsFrom, type Upgrade, UPGRADES, upgradeSettings, versionAfter } from './versions';
 import { upgraded } from './versions/upgrade';
+
+/** Those of a very large log are parsed as they are walked, so walk them without keeping them. */
+export type Batches = Iterable<Batch> & { length: number };
 
 /** A backup that has passed every check, in the current schema. */
 export interface Backup {
   exportedAt: Moment | null;
   /** Only those that the file gives. */
   settings: Partial<Settings>;
-  batches: Batch[];
+  batches: Batches;
+  readingCount: number;
   /** How many batches were left out because the file marks them as deleted. */
   deletedCount: number;
 }
@@ -68,15 +73,12 @@ function settingsOf(envelope: Fields, steps: Upgrade[]): Partial<Settings> {
 }
 
 /** Checks the version, then every field, and throws a `Refusal` that names the first bad one. */
-export async function readBackup(
-  text: string,
-  progress: Progress = NO_PROGRESS,
+export async function backupIn(
+  outline: Outline,
+  progress: Progress,
   upgrades: readonly Upgrade[] = UPGRADES,
 ): Promise<Backup> {
-  const json = text.trim();
-  if (json === '') throw new Refusal('This file is empty.');
-  if (!json.startsWith('{')) throw new Refusal(NOT_A_BACKUP);
-  const outline = await outlineOf(json, partOf(progress, 0, 0.2));
+  if (outline.envelope === '') throw new Refusal('This file is empty.');
   const envelope = parsed(outline.envelope, 'outside the batches') as Fields;
   const steps = stepsFrom(versionOf(envelope, versionAfter(upgrades)), upgrades);
   const exportedAt = exportedAtOf(envelope);
@@ -85,39 +87,58 @@ export async function readBackup(
     throw new Refusal(`batches: must be a list, is ${shown(envelope.batches)}`);
   }
 
-  const all: Batch[] = [];
-  const ids = new IdRegister();
-  const take = (given: unknown, source?: string): void => {
+  const shelf = outline.batches;
+  // The scan does not see batches whose key is spelt with escapes.
+  for (const given of envelope.batches) shelf.add(JSON.stringify(given));
+
+  const batchAt = (index: number, ids?: IdRegister): Batch => {
+    const source = shelf.at(index);
+    const given = parsed(source, `at batches[${index}]`);
     const { batch, fault } = upgraded(given, steps, ids);
-    if (fault) throw new Refusal(describeFault(fault, `batches[${all.length}]`, given));
-    all.push(batch);
-    if (source && batch === given) noteSource(batch, source);
+    if (fault) throw new Refusal(describeFault(fault, `batches[${index}]`, given));
+    if (batch === given) noteSource(batch, source);
+    return batch;
   };
-  for (const given of envelope.batches) take(given);
-  for (let index = 0; index < outline.batchCount; index++) {
-    const source = outline.batchText(index);
-    take(parsed(source, `at batches[${index}]`), source);
-    await progress(0.2 + (0.8 * (index + 1)) / outline.batchCount);
-  }
 
-  const batches = all.filter(({ deletedAt }) => !deletedAt);
-  return { exportedAt, settings, batches, deletedCount: all.length - batches.length };
-}
-
-function decoded(bytes: Uint8Array): string {
-  try {
-    // Streaming holds back a character that is cut in two, so that the file is called incomplete.
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
-  } catch {
-    throw new Refusal(`${NOT_A_BACKUP} If you edited it, save it as UTF-8.`);
+  const ids = new IdRegister();
+  const live: number[] = [];
+  const held: Batch[] = [];
+  let readingCount = 0;
+  for (let index = 0; index < shelf.length; index++) {
+    const batch = batchAt(index, ids);
+    if (batch.deletedAt) continue;
+    live.push(index);
+    readingCount += batch.readings.length;
+    if (!shelf.isLarge) held.push(batch);
+    await progress((index + 1) / shelf.length);
   }
+  function* walk(): Iterator<Batch> {
+    for (const index of live) yield batchAt(index);
+  }
+  const batches = shelf.isLarge ? { length: live.length, [Symbol.iterator]: walk } : held;
+  return { exportedAt, settings, batches, readingCount, deletedCount: shelf.length - live.length };
 }
 
 /** Reads a chosen file. One that is too large is refused before its bytes are read. */
 export async function readBackupFile(
-  file: { size: number; bytes(): Promise<Uint8Array> },
+  file: IncomingFile,
   progress: Progress = NO_PROGRESS,
+  upgrades: readonly Upgrade[] = UPGRADES,
 ): Promise<Backup> {
   checkFileSize(file.size);
-  return readBackup(decoded(await file.bytes()), progress);
+  const scan = new Scan();
+  let hasBegun = false;
+  await readText(
+    file,
+    (text, fraction) => {
+      const first = hasBegun ? undefined : text.trimStart()[0];
+      if (first && first !== '{') throw new Refusal(NOT_A_BACKUP);
+      hasBegun ||= !!first;
+      scan.add(text);
+      return progress(0.3 * fraction);
+    },
+    (isCutOff) =>
+      isCutOff ? incomplete() : new Refusal(`${NOT_A_BACKUP} If you edited it, save it as UTF-8.`),
+  );
+  return backupIn(scan.finish(), partOf(progress, 0.3, 1), upgrades);
 }

@@ -1,7 +1,7 @@
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
 
-import type { Disk } from '@/store/sql';
+import { type Disk, isSetAside } from '@/store/sql';
 
 import { openDatabase } from './database';
 
@@ -13,6 +13,12 @@ export const disk: Disk = {
     for (const suffix of ['', '-journal']) {
       const file = new File(`file://${defaultDatabaseDirectory}`, name + suffix);
       if (file.exists) file.rename(newName + suffix);
+    }
+  },
+
+  async eraseSetAside(name) {
+    for (const file of new Directory(`file://${defaultDatabaseDirectory}`).list()) {
+      if (isSetAside(file.name, name)) file.delete();
     }
   },
 };

@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
-import type { Disk } from '@/store/sql';
+import { type Disk, isSetAside } from '@/store/sql';
 import { Trouble } from '@/store/trouble';
 
 import { openDatabase } from './database';
@@ -8,6 +8,7 @@ import { openDatabase } from './database';
 // expo-sqlite keeps a pool of six files with random names. Each starts with a header of this size,
 // which opens with the name that SQLite knows it by.
 const POOL = 'expo-sqlite';
+const POOL_SIZE = 6;
 const POOL_HEADER_BYTES = 4096;
 
 // After a reload, the page before this one takes a moment to let go, and a busy worker longer.
@@ -17,10 +18,13 @@ const POLL_MS = 50;
 
 const elsewhere = (): Trouble => new Trouble('elsewhere', 'Another tab holds the log.');
 
+async function poolFolder(): Promise<FileSystemDirectoryHandle> {
+  return (await navigator.storage.getDirectory()).getDirectoryHandle(POOL, { create: true });
+}
+
 async function pooledFiles(): Promise<FileSystemFileHandle[]> {
-  const root = await navigator.storage.getDirectory();
   const handles: FileSystemFileHandle[] = [];
-  for await (const handle of (await root.getDirectoryHandle(POOL, { create: true })).values()) {
+  for await (const handle of (await poolFolder()).values()) {
     handles.push(handle as FileSystemFileHandle);
   }
   return handles;
@@ -45,6 +49,14 @@ async function awaitFreePool(): Promise<void> {
   }
 }
 
+// expo-sqlite fills only an empty pool, so a reload while it did so would leave one too small for good.
+async function completePool(): Promise<void> {
+  const { length } = await pooledFiles();
+  for (let place = length; length > 0 && place < POOL_SIZE; place++) {
+    await (await poolFolder()).getFileHandle(`spare-${place}`, { create: true });
+  }
+}
+
 let claimed: Promise<void> | null = null;
 
 /** Only one tab can hold the files. This one keeps its claim until it closes. */
@@ -52,6 +64,7 @@ function claim(): Promise<void> {
   return new Promise((resolve, reject) => {
     const hold = async (): Promise<never> => {
       await awaitFreePool();
+      await completePool();
       // Without this the browser may evict the log when space runs low.
       void navigator.storage.persist();
       return new Promise(() => resolve());
@@ -89,5 +102,12 @@ export const disk: Disk = {
       await bytes.stream().pipeTo(await copy.createWritable());
       await deleteDatabaseAsync(name + suffix);
     }
+  },
+
+  async eraseSetAside(name) {
+    const root = await navigator.storage.getDirectory();
+    const files: string[] = [];
+    for await (const file of root.keys()) files.push(file);
+    for (const file of files) if (isSetAside(file, name)) await root.removeEntry(file);
   },
 };

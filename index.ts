@@ -1,0 +1,3 @@
+// Android runs a notification's handler with no screen mounted, so it is registered first.
+import './src/platform/notifications';
+import 'expo-router/entry';
