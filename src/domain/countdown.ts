@@ -162,7 +162,9 @@ export function countdownAt(brewDay: BrewDay, now: number): Countdown {
     return { ...plain, step: `Since ${plain.step}`, clock: stopwatch };
   }
 
-  const due = additions.findLast(({ at }) => at <= now);
+  // Grain that was not ticked off is surely in, and the end of the mash is what comes next.
+  const isMashedIn = kind === 'mash' && now - startedAt >= DUE_FOR_MS;
+  const due = isMashedIn ? undefined : additions.findLast(({ at }) => at <= now);
   const coming = additions.find(({ at }) => at > now);
   const dueLeads = due && (!coming || now - due.at < Math.min(DUE_FOR_MS, coming.at - now));
   const isOver = now >= endsAt;

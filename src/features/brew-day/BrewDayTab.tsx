@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Batch, StepKind } from '@/domain/batch';
 import { stepUnderWay } from '@/domain/countdown';
@@ -8,9 +9,11 @@ import { Page } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Column, Section } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
+import { useIsCramped } from '@/ui/theme';
 import { showError } from '@/ui/toast';
 import { useAnnouncement } from '@/ui/use-announcement';
 
+import { AlarmNotice } from '../alarms/AlarmNotice';
 import { LastTime } from '../lineage/LastTime';
 import { useFetchBatch } from '../log/queries';
 import { IngredientsSheet } from '../plan/IngredientsSheet';
@@ -21,6 +24,8 @@ import { StepSheet } from './StepSheet';
 import { Timeline } from './Timeline';
 import { stampTap } from './taps';
 import { useTaps } from './use-taps';
+
+const SHORT_SCREEN = 700;
 
 /** What the rows can do. It goes by the batch's id, so that they need not redraw when it changes. */
 function useSheetsOf(id: string): { editStep(kind: StepKind): void; editIngredients(): void } {
@@ -41,6 +46,10 @@ export function BrewDayTab({ batch, header }: { batch: Batch; header: ReactNode 
   useAnnouncement(undoable?.news);
   const underWay = stepUnderWay(batch);
   const stamp = (kind: StepKind): void => void run(stampTap(kind, env));
+  // On a small screen the bar has no room for the notice, which then stands under its step.
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const isSmall = useIsCramped() || isShort;
+  const notice = underWay?.endsAt != null && <AlarmNotice />;
   const lastTime = !!batch.rebrewOf && <LastTime batch={batch} />;
 
   return (
@@ -48,7 +57,13 @@ export function BrewDayTab({ batch, header }: { batch: Batch; header: ReactNode 
       <Page>
         {header}
         {stage === 'planned' && lastTime}
-        <Timeline batch={batch} underWay={underWay?.kind} onStamp={stamp} onEdit={editStep} />
+        <Timeline
+          batch={batch}
+          underWay={underWay?.kind}
+          notice={isSmall && notice}
+          onStamp={stamp}
+          onEdit={editStep}
+        />
         <IngredientList
           batchId={id}
           ingredients={ingredients}
@@ -71,6 +86,7 @@ export function BrewDayTab({ batch, header }: { batch: Batch; header: ReactNode 
       <ClockBar
         key={underWay?.startedAt}
         underWay={underWay}
+        notice={!isSmall && notice}
         run={run}
         undoable={undoable}
         onFillInPitch={stage === 'brewing' ? () => editStep('pitch') : undefined}

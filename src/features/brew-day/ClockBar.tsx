@@ -1,22 +1,23 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import Undo2 from 'lucide-react-native/icons/undo-2';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type BrewDay, countdownAt, type Cue, isRunning } from '@/domain/countdown';
 import { EXTRA_MINUTES } from '@/domain/edits';
 import { env } from '@/platform/env';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { Footer } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Column, Row } from '@/ui/layout';
-import { useIsCramped } from '@/ui/theme';
-
-import { AlarmNotice } from '../alarms/AlarmNotice';
+import { space, TARGET, useIsCramped } from '@/ui/theme';
 
 import { additionTap, extendTap, SETTLE_MS } from './taps';
 import { useNow } from './use-now';
 import type { Taps } from './use-taps';
+
+// As many letters as fit beside the button, in type that can be read from the kettle.
+const SHORT_LINE = 16;
 
 function StayAwake(): null {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -25,15 +26,19 @@ function StayAwake(): null {
 
 // Undo is here and not in a toast, whose strip would move the page under the finger.
 function UndoButton({ undoable }: Pick<Taps, 'undoable'>): ReactElement | null {
-  return undoable && <Button label="Undo" kind="quiet" icon={Undo2} onPress={undoable.undo} />;
+  const isCramped = useIsCramped();
+  if (!undoable) return null;
+  const undo = { label: 'Undo', icon: Undo2, onPress: undoable.undo };
+  return isCramped ? <IconButton color="accentInk" {...undo} /> : <Button kind="quiet" {...undo} />;
 }
 
 function CueLine({ cue, run }: { cue: Cue; run: Taps['run'] }): ReactElement {
   const isCramped = useIsCramped();
+  const size = cue.text.length > SHORT_LINE ? 'name' : 'title';
   return (
     <Row>
       <Row grow wrap accessible style={styles.cue}>
-        <Text variant={isCramped ? 'smallStrong' : 'title'} numberOfLines={isCramped ? 1 : 2}>
+        <Text variant={isCramped ? 'smallStrong' : size} numberOfLines={2}>
           {`${cue.text} `}
         </Text>
         <Text variant={isCramped ? 'strong' : 'title'} color="accentInk">
@@ -54,12 +59,19 @@ function CueLine({ cue, run }: { cue: Cue; run: Taps['run'] }): ReactElement {
 
 interface Props extends Taps {
   underWay: BrewDay | null;
+  notice: ReactNode;
   /** Given while the batch is still Brewing, for when its clock has stopped. */
   onFillInPitch?(): void;
 }
 
 /** The step's clock and what goes in next. While it runs and is in front, the screen stays awake. */
-export function ClockBar({ underWay, run, undoable, onFillInPitch }: Props): ReactElement | null {
+export function ClockBar({
+  underWay,
+  notice,
+  run,
+  undoable,
+  onFillInPitch,
+}: Props): ReactElement | null {
   const { now, isTicking } = useNow(underWay);
   const isCramped = useIsCramped();
 
@@ -82,13 +94,13 @@ export function ClockBar({ underWay, run, undoable, onFillInPitch }: Props): Rea
   return (
     <Footer>
       {isTicking && <StayAwake />}
-      {underWay.endsAt !== null && !isOver && <AlarmNotice />}
+      {notice}
       {cue && (
         <Column>
           <CueLine cue={cue} run={run} />
           {other && !isCramped && (
-            <Text variant="small" color="muted" numberOfLines={1} ellipsizeMode="middle">
-              {other.isDue ? `Not logged: ${other.text}` : `Then ${other.text} ${other.when}`}
+            <Text variant="small" color="muted" numberOfLines={1}>
+              {other.isDue ? `Not logged: ${other.text}` : `Then ${other.when}: ${other.text}`}
             </Text>
           )}
         </Column>
@@ -108,10 +120,11 @@ export function ClockBar({ underWay, run, undoable, onFillInPitch }: Props): Rea
         <UndoButton undoable={undoable} />
         {underWay.endsAt !== null && (
           <Button
-            label={`+${EXTRA_MINUTES} min`}
+            label={isCramped ? `+${EXTRA_MINUTES}` : `+${EXTRA_MINUTES} min`}
+            name={`+${EXTRA_MINUTES} min`}
             kind="secondary"
             onPress={() => run(extendTap(underWay.kind, env))}
-            style={styles.action}
+            style={[styles.action, isCramped && styles.narrow]}
           />
         )}
       </Row>
@@ -123,5 +136,6 @@ const styles = StyleSheet.create({
   spread: { justifyContent: 'space-between', rowGap: 0 },
   cue: { gap: 0 },
   clock: { flexGrow: 1 },
-  action: { minWidth: 80, minHeight: 48, paddingHorizontal: 8 },
+  action: { minWidth: 80, minHeight: TARGET, paddingHorizontal: space.sm },
+  narrow: { minWidth: TARGET },
 });

@@ -1,12 +1,10 @@
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import type { Batch, StepKind } from '@/domain/batch';
 import { isTimed, plannedMinutes } from '@/domain/countdown';
-import { duration } from '@/domain/display';
 import { FIGURE_MEANINGS } from '@/domain/figure-words';
 import { ogReadingOf } from '@/domain/ledger';
-import { MINUTE_MS } from '@/domain/time';
 import {
   HOT_STEPS,
   isBeer,
@@ -61,11 +59,13 @@ const hasEntries = ({ step, stampedAt, note }: TimelineRow): boolean =>
 interface Props {
   batch: Batch;
   underWay: StepKind | undefined;
+  /** Stands under the step that is under way. */
+  notice: ReactNode;
   onStamp(kind: StepKind): void;
   onEdit(kind: StepKind): void;
 }
 
-export function Timeline({ batch, underWay, onStamp, onEdit }: Props): ReactElement {
+export function Timeline({ batch, underWay, notice, onStamp, onEdit }: Props): ReactElement {
   const rows = timelineOf(batch);
   const next = nextStepOf(batch);
   const inSight = useSettled(next);
@@ -74,7 +74,7 @@ export function Timeline({ batch, underWay, onStamp, onEdit }: Props): ReactElem
 
   const plannedLength = ({ kind, isOptional }: TimelineRow): string | null => {
     if (isOptional) return 'Optional';
-    return isAhead && isTimed(kind) ? duration(plannedMinutes(batch, kind) * MINUTE_MS) : null;
+    return isAhead && isTimed(kind) ? `${plannedMinutes(batch, kind)} min` : null;
   };
 
   const rowOf = (row: TimelineRow, index: number): ReactElement => {
@@ -97,7 +97,7 @@ export function Timeline({ batch, underWay, onStamp, onEdit }: Props): ReactElem
         onStamp={onStamp}
         onEdit={onEdit}
       >
-        {!!needsOg && <OgOffer batchId={batch.id} />}
+        {needsOg ? <OgOffer batchId={batch.id} /> : kind === underWay && notice}
       </StepRow>
     );
   };

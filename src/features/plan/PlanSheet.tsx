@@ -61,7 +61,7 @@ function PlanSheet({ title, plan, onSave }: Props): ReactElement {
         <NumberField
           label="Target OG"
           unit={symbolOf(gravityUnit)}
-          {...field('targetOg', readAs(display.targetOg(changes)) ?? 'Gravity before the yeast')}
+          {...field('targetOg', readAs(display.targetOg(changes)) ?? 'Starting gravity')}
         />
       </Pair>
       <Column>

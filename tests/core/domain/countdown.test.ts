@@ -79,6 +79,12 @@ test.each([
   ['11:03:05', ['Boil 3:05 over', '10 g Simcoe, 50 g Mosaic due 3 min ago']],
 ])('at %s the bar says %j', (time, words) => expect(said(boiling(), time)).toEqual(words));
 
+test('grain that was not ticked off soon gives way to the end of the mash', () => {
+  const mashing = brewing({ mash: at('08:00:00') });
+  expect(said(mashing, '08:00:30')).toEqual(['Mash 59:30 left', '5 kg Pale malt now']);
+  expect(said(mashing, '08:05:00')).toEqual(['Mash 55:00 left']);
+});
+
 test('a step with no length counts up, and every clock stops after twelve hours', () => {
   const chilling = aBatch({ stamps: { chill: at('10:00:00') } });
   expect(said(chilling, '21:59:59')).toEqual(['Since Chill 11:59:59']);
