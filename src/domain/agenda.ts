@@ -88,7 +88,7 @@ export function agendaOf(batch: Batch, figures: Figures = figuresOf(batch)): Age
   const { readyOn, packagedAt } = batch.packaging ?? {};
   if (readyOn && readyOn !== packagedAt && !cellarOf(batch)?.isFinished) {
     const answers = answersTo('ready');
-    if (!answers.some(({ doneAt }) => doneAt && daysBetween(doneAt, readyOn) <= 0)) {
+    if (!answers.some(({ doneAt, dueOn }) => doneAt && dueOn === readyOn)) {
       add('ready', 'ready', 'Ready to drink', readyOn, answers);
     }
   }

@@ -95,18 +95,3 @@ export async function readAgenda(db: Database, query: AgendaQuery): Promise<Agen
     items: rows.filter(({ lane }) => lane !== ALARMS).map(({ json }) => JSON.parse(json)),
   };
 }
-const MOST = 200;
-
-/** The batches with something due from yesterday on, and those most lately overdue. */
-export async function agendaOn(db: Database, today: Day): Promise<Summary[]> {
-  const side = (clause: string): string =>
-    `SELECT * FROM (SELECT id, json FROM summaries WHERE due_until ${clause} LIMIT ${MOST})`;
-  const yesterday = dayNumber(today) - 1;
-  return parsed(
-    await db.query(
-      `${side('>= ? ORDER BY due_until')} UNION ALL ${side('< ? ORDER BY due_until DESC')}`,
-      [yesterday, yesterday],
-    ),
-  );
-}
-const parsed = (rows: { json: string }[]): Summary[] => rows.map(({ json }) => JSON.parse(json));

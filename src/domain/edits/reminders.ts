@@ -23,7 +23,9 @@ const amend =
     const stored = batch.reminders?.find(({ id, about }) => (isOwn ? id : about) === item.id);
     if (isOwn) return stored ? saveRecord('reminders', { ...stored, ...change })(batch) : batch;
     const blank = { id: env.newId(), batchId: batch.id, text: item.text, about: item.id };
-    const answers = { ...(stored ?? blank), ...change };
+    // Done answers one ready date, so a new one reminds again.
+    const dueOn = item.kind === 'ready' ? batch.packaging?.readyOn : undefined;
+    const answers = { ...(stored ?? blank), dueOn, ...change };
     const isEmpty = !answers.laterOn && !answers.doneAt;
     return (isEmpty ? deleteRecord('reminders', answers.id) : saveRecord('reminders', answers))(
       batch,
@@ -63,7 +65,7 @@ export function done(item: Subject, env: Env): Answer {
 /** Puts the item off until tomorrow. The day in the plan stays, for Brew again. */
 export function later(item: AgendaItem, env: Env): Answer {
   return {
-    edit: amend(item, { laterOn: addDays(dayOf(env.now()), 1) }, env),
+    edit: amend(item, { laterOn: addDays(dayOf(env.now()), 1), doneAt: undefined }, env),
     undo: amend(item, { laterOn: item.isPutOff && item.on }, env),
   };
 }
