@@ -1,0 +1,32 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { dueWords } from '@/domain/agenda';
+
+import { useToday } from '../display/DisplayProvider';
+import { useLog } from '../log/LogProvider';
+import { LISTS } from '../log/refresh';
+
+import { AgendaList } from './AgendaList';
+
+/** What is due in all batches, today's first. */
+export function DueList(): ReactElement | null {
+  const log = useLog();
+  const today = useToday();
+  const { data: items } = useQuery({
+    queryKey: [LISTS, 'due', today],
+    queryFn: async () => (await log.agenda({ dueBy: today })).items.reverse(),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  if (!items?.length) return null;
+
+  const rows = items.map((item) => ({
+    batchId: item.batchId,
+    item,
+    detail: item.on === today ? item.name : `${item.name} · ${dueWords(item.on, today)}`,
+    action: { verb: 'Open', run: () => router.push(`/batch/${item.batchId}`) },
+  }));
+  return <AgendaList label="Due" rows={rows} inSight={2} isDue />;
+}
