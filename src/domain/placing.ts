@@ -73,6 +73,7 @@ export function lastInItsMinute(
     if (place === own.place) winsTies = false;
   }
   const second = Math.ceil(late / SECOND_MS);
-  const seconds = second < 60 ? String(second).padStart(2, '0') : '59.999';
+  const withFraction = (Math.min(late, MINUTE_MS - 1) / SECOND_MS).toFixed(3);
+  const seconds = second < 60 ? String(second).padStart(2, '0') : withFraction;
   return `${typed.slice(0, 17)}${seconds}${offsetOf(typed)}`;
 }

@@ -43,6 +43,14 @@ test('an SG typed into a Plato field is refused, in the brewer’s own terms', (
   });
 });
 
+test('Plato takes exactly the range that its message gives', () => {
+  const plato = aDisplay({ gravityUnit: 'P' });
+  expect(['-2.6', '43.9'].map((text) => parseGravity(text, plato).stored)).toEqual([0.99, 1.2]);
+  for (const text of ['-2.7', '44']) {
+    expect(() => parseGravity(text, plato)).toThrow('between −2.6 and 43.9 °P');
+  }
+});
+
 test('a temperature runs from −5 to 105 °C, in either unit', () => {
   expect(parseTemperature('−5', display).stored).toBe(-5);
   expect(parseTemperature('-0', display)).toEqual({ stored: 0 });
