@@ -14,7 +14,7 @@ export const TARGETS = { Low: 1.9, Normal: 2.4, High: 2.8 };
 
 /** More than any style asks for, with the sugar and the warmth that take the most. */
 const UTMOST = { targetVolumes: 4, warmestC: 25, sugar: 'corn' } as const;
-// Upper bounds, for a docket that does not say how much was packaged.
+// Upper bounds, for a docket that gives no size or no volume.
 const LARGEST_BOTTLE_L = 1;
 const LARGEST_BATCH_L = 60;
 
@@ -50,7 +50,7 @@ export function doseText(pack: Package, display: Display): string | null {
   // Naming the size shows up a count that covers only part of what was primed.
   const sizeL = pack.sizeL || (litres && count ? litres / count : null);
   const share = sizeL && litres ? sizeL / litres : count ? 1 / count : null;
-  if (!share) return null;
+  if (!share || (!pack.sizeL && sizeL && sizeL > LARGEST_BOTTLE_L)) return null;
   const dose = grams * share;
   const ounces = display.settings.weightUnit === 'oz' ? ` (${display.amount(dose, 'oz')})` : '';
   const each = [sizeText({ ...pack, sizeL }, display), container === 'cans' ? 'can' : 'bottle'];

@@ -10,7 +10,7 @@ import { type Block, fitted, line, stack } from './lettering';
 export const BOTTLE = { width: 900, height: 620 };
 
 const nameIn = ({ name }: Label, width: number, height: number, most: number): Block =>
-  fitted(name, { face: 'slab', width, height, sizes: [most, 40] });
+  fitted(name, { face: 'slab', width, height, sizes: [most, 30] });
 
 const smallPrint = (text: string | null, width: number, most: number): Block =>
   fitted(text, { face: 'bold', width, height: 56, sizes: [most, 24] });

@@ -56,28 +56,25 @@ function withEllipsis(line: string, face: Face, ems: number): string {
 /** Sets text as large as its room allows. A word is broken only where it would otherwise be tiny. */
 export function fitted(text: string | null, { face, width, height, sizes }: Room): Block {
   const [most, least] = sizes;
-  const plain = [...(text ?? '').trim().replace(/\s+/g, ' ')].slice(0, MOST_CHARACTERS).join('');
+  const spaced = (text ?? '').normalize().trim().replace(/\s+/g, ' ');
+  const plain = [...spaced].slice(0, MOST_CHARACTERS).join('');
   const words = plain.match(/[^ -]*-+ ?|[^ -]+ ?/g) ?? [];
-  const longest = Math.max(0, ...words.map((word) => widthOf(word.trimEnd(), face)));
-  const largest = longest * least <= width ? Math.min(most, width / longest) : most;
+  const sizeToFill = (piece: string): number => width / widthOf(piece.trimEnd(), face);
+  const [oneLine, wholeWords] = [sizeToFill(plain), Math.min(...words.map(sizeToFill))];
+  // One line looks better than two in slightly larger type.
+  const largest = oneLine >= most * 0.75 ? oneLine : wholeWords >= least ? wholeWords : most;
 
-  for (let size = Math.floor(largest); ; size = Math.max(least, Math.floor(size * 0.96))) {
+  for (let size = Math.floor(Math.min(most, largest)); ; size--) {
     const ems = width / size;
-    const pieces = words.flatMap((word) =>
-      widthOf(word.trimEnd(), face) > ems ? [...word] : word,
-    );
+    const pieces = words.flatMap((word) => (sizeToFill(word) < size ? [...word] : word));
     const room = Math.max(1, Math.floor(height / (size * LEADING)));
-    const block = (lines: string[]): Block => ({
-      face,
-      size,
-      lines,
-      height: lines.length * size * LEADING,
-    });
-    const lines = wrapped(pieces, face, ems);
-    if (lines.length <= room) return block(balanced(pieces, face, ems));
-    if (size <= least) {
-      return block([...lines.slice(0, room - 1), withEllipsis(lines[room - 1]!, face, ems)]);
-    }
+    const all = wrapped(pieces, face, ems);
+    if (all.length > room && size > least) continue;
+    const lines =
+      all.length > room
+        ? [...all.slice(0, room - 1), withEllipsis(all[room - 1]!, face, ems)]
+        : balanced(pieces, face, ems);
+    return { face, size, lines, height: lines.length * size * LEADING };
   }
 }
 
