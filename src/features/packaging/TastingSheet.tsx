@@ -9,7 +9,7 @@ import { RatingField } from '@/ui/fields/rating';
 import { FormSheet, useForm } from '@/ui/form';
 import { useSheets } from '@/ui/sheet/SheetHost';
 
-import { useToday } from '../display/DisplayProvider';
+import { useDisplay, useToday } from '../display/DisplayProvider';
 import { DayField } from '../display/date-fields';
 import { useWrites } from '../log/queries';
 import { DeleteRecordButton } from '../undo/DeleteRecordButton';
@@ -21,6 +21,7 @@ export function TastingSheet({
   batchId: string;
   tasting?: Tasting;
 }): ReactElement {
+  const display = useDisplay();
   const today = useToday();
   const { close } = useSheets();
   const { edit } = useWrites();
@@ -68,6 +69,7 @@ export function TastingSheet({
       {tasting && (
         <DeleteRecordButton
           noun="tasting note"
+          which={display.day(tasting.tastedOn)}
           record={tasting}
           remove={deleteRecord('tastings', tasting.id)}
           putBack={saveRecord('tastings', tasting)}
