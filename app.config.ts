@@ -15,6 +15,26 @@ const REQUIRED_REASONS = {
   SystemBootTime: '35F9.1',
 };
 
+// What "Open with" offers the app for. Mail and messengers on Android often give only a vague type.
+const OPENS_ON_IOS = [
+  'public.json',
+  'public.xml',
+  'public.comma-separated-values-text',
+  'public.tab-separated-values-text',
+  'org.openxmlformats.spreadsheetml.sheet',
+];
+const OPENS_ON_ANDROID = [
+  'application/json',
+  'application/xml',
+  'text/xml',
+  'text/csv',
+  'text/comma-separated-values',
+  'text/tab-separated-values',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+  'application/octet-stream',
+];
+
 const config: ExpoConfig = {
   name: 'Batch Log',
   slug: 'batch-log',
@@ -27,6 +47,18 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: appId,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      CFBundleDocumentTypes: [
+        {
+          CFBundleTypeName: 'Brewing log',
+          CFBundleTypeRole: 'Viewer',
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: OPENS_ON_IOS,
+        },
+      ],
+      // The app is handed a copy. In place, with file sharing, Files would show the database.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -46,6 +78,13 @@ const config: ExpoConfig = {
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: ['DEFAULT'],
+        data: OPENS_ON_ANDROID.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
@@ -56,6 +95,9 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // Without the scene life cycle, iOS 27 stops the app at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    './plugins/alarms.js',
     'expo-iap',
     'expo-localization',
     '@react-native-community/datetimepicker',

@@ -1,5 +1,7 @@
 import { NO_PROGRESS, type Progress } from '@/domain/progress';
 
+import { joined } from './pieces';
+
 /** A file that the brewer picked or opened. Its size is known before anything is copied or read. */
 export interface IncomingFile {
   name: string;
@@ -35,13 +37,7 @@ export async function bytesOf(
     pieces.push(piece);
     return progress(fraction);
   });
-  const bytes = new Uint8Array(pieces.reduce((sum, { length }) => sum + length, 0));
-  let filled = 0;
-  for (const piece of pieces) {
-    bytes.set(piece, filled);
-    filled += piece.length;
-  }
-  return bytes;
+  return joined(pieces);
 }
 
 /** The error for bytes that are not UTF-8. `isCutOff` if the only fault is a last letter cut in two. */

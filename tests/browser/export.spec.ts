@@ -58,4 +58,7 @@ test('a spreadsheet covers the batch on screen or chosen ones, and a backup cove
     .slice(1);
   expect(rows.map((row) => row.split(',')[1]).sort()).toEqual(['Mild', 'Porter 3']);
   expect(JSON.parse(String((await exported(page, 'JSON')).bytes)).batches).toHaveLength(3);
+  await expectAccessible(page);
+  await button(page, 'It is saved').click();
+  await expect(button(page, 'It is saved')).toBeHidden();
 });

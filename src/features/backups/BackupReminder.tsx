@@ -10,11 +10,24 @@ import { space } from '@/ui/theme';
 import { showError } from '@/ui/toast';
 
 import { useLog } from '../log/LogProvider';
+import { useStageCounts } from '../log/queries';
 
+import { FolderFailure, FolderOffer } from './FolderNotices';
 import { useExportStatus } from './use-export-status';
+import { useFolderBackup } from './use-folder-backup';
+
+/** What the board says about backups: the most pressing thing, if there is any. */
+export function BackupReminder(): ReactElement {
+  const { backup, isUndecided } = useFolderBackup();
+  const counts = useStageCounts();
+  let notice: ReactElement | undefined;
+  if (backup?.failure) notice = <FolderFailure failure={backup.failure} />;
+  else if (isUndecided && counts?.packaged) notice = <FolderOffer />;
+  return notice ? <Column style={styles.notice}>{notice}</Column> : <Overdue />;
+}
 
 /** One quiet line, after 30 days with changes that no backup holds. */
-export function BackupReminder(): ReactElement | null {
+function Overdue(): ReactElement | null {
   const log = useLog();
   const { data, refetch } = useExportStatus();
   if (!data?.needsReminder) return null;
@@ -41,4 +54,7 @@ export function BackupReminder(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ line: { marginLeft: space.lg, marginRight: space.xs } });
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: space.lg, marginVertical: space.sm },
+  line: { marginLeft: space.lg, marginRight: space.xs },
+});

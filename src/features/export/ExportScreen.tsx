@@ -6,7 +6,6 @@ import { type ReactElement, useState } from 'react';
 import type { Batch } from '@/domain/batch';
 import { counted } from '@/domain/words';
 import { Button } from '@/ui/Button';
-import type { Glyph } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { Footer, Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -17,7 +16,7 @@ import { useOwnBack } from '@/ui/use-own-back';
 import { BatchPicker } from '../board/BatchPicker';
 import { useStageCounts } from '../log/queries';
 
-import type { Format } from './export-file';
+import { FormatChoice } from './FormatChoice';
 import { useExport } from './use-export';
 
 const NAMES_SHOWN = 5;
@@ -32,12 +31,14 @@ function damageText(names: string[]): string {
   return `Left out because of damage: ${counted(names.length, 'batch')} (${list}). The file holds the rest. A snapshot in Settings may have a sound copy.`;
 }
 
-/** With `batch`, the spreadsheets start out covering only that one. */
+/** With `batch`, the spreadsheets come first, and start out covering only that one. */
 export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
   const total = useStageCounts()?.all;
   const [chosen, setChosen] = useState(batch ? [batch.id] : []);
   const [isChoosing, setIsChoosing] = useState(false);
-  const { run, isBusy, fraction, failure, damaged } = useExport();
+  const { run, isBusy, fraction, failure, damaged, confirmSaved } = useExport(
+    chosen.length > 0 ? chosen : undefined,
+  );
   useOwnBack(isChoosing, () => setIsChoosing(false));
 
   if (isChoosing) {
@@ -56,19 +57,61 @@ export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
   if (chosen.length > 0) scope = `${counted(chosen.length, 'batch')} of ${total}`;
   if (batch && chosen.join() === batch.id) scope = batch.name;
 
-  const formatButton = (format: Format, icon: Glyph, detail: string): ReactElement => (
-    <Column gap="xs">
-      <Button
-        label={format}
-        icon={icon}
-        kind={format === 'JSON' ? 'primary' : 'secondary'}
-        disabled={isBusy}
-        onPress={() => run(format, chosen.length > 0 ? chosen : undefined)}
+  const choice = { disabled: isBusy, onPress: run };
+
+  const spreadsheets = (
+    <Section title="Spreadsheet">
+      <Card gap="xs" style={!!total && TIGHT}>
+        <Text variant="caps" color="muted">
+          Covers
+        </Text>
+        <Text variant="heading">{scope}</Text>
+        {!!total && (
+          <Row wrap gap="lg">
+            <Button label="Choose batches" kind="link" onPress={() => setIsChoosing(true)} />
+            {chosen.length > 0 && (
+              <Button label="All batches" kind="link" onPress={() => setChosen([])} />
+            )}
+          </Row>
+        )}
+      </Card>
+      <Column gap="lg">
+        <FormatChoice
+          format="Workbook"
+          icon={FileSpreadsheet}
+          detail="Batches, readings and all their records, for Excel, Numbers or LibreOffice."
+          isMain={!!batch}
+          {...choice}
+        />
+        <FormatChoice
+          format="CSV"
+          icon={FileText}
+          detail="One row for each reading, for the club or any program."
+          {...choice}
+        />
+      </Column>
+    </Section>
+  );
+
+  const backup = (
+    <Section title="Backup">
+      <FormatChoice
+        format="JSON"
+        icon={Archive}
+        detail="The whole log and your settings, checked first. Keep it somewhere other than this phone."
+        isMain={!batch}
+        {...choice}
       />
-      <Text variant="small" color="muted">
-        {detail}
-      </Text>
-    </Column>
+      {confirmSaved && (
+        <Notice
+          tone="warning"
+          text="Did you keep the file? Batch Log cannot see where it went, and counts it as a backup only if you say so."
+        >
+          <Button label="It is saved" kind="secondary" onPress={confirmSaved} />
+        </Notice>
+      )}
+      <Notice text="Exporting is always free; restoring a backup needs Pro." />
+    </Section>
   );
 
   let status: ReactElement | undefined;
@@ -82,42 +125,8 @@ export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
         {total === 0 && (
           <Notice text="The log has no batches yet, so a file will hold only its headings." />
         )}
-        <Section title="Spreadsheet">
-          <Card gap="xs" style={!!total && TIGHT}>
-            <Text variant="caps" color="muted">
-              Covers
-            </Text>
-            <Text variant="heading">{scope}</Text>
-            {!!total && (
-              <Row wrap gap="lg">
-                <Button label="Choose batches" kind="link" onPress={() => setIsChoosing(true)} />
-                {chosen.length > 0 && (
-                  <Button label="All batches" kind="link" onPress={() => setChosen([])} />
-                )}
-              </Row>
-            )}
-          </Card>
-          <Column gap="lg">
-            {formatButton(
-              'Workbook',
-              FileSpreadsheet,
-              'Batches and readings for Excel, Numbers or LibreOffice.',
-            )}
-            {formatButton(
-              'CSV',
-              FileText,
-              'One row for each reading, for the club or any program.',
-            )}
-          </Column>
-        </Section>
-        <Section title="Backup">
-          {formatButton(
-            'JSON',
-            Archive,
-            'The whole log and your settings, checked before it is shared. Keep it somewhere other than this phone.',
-          )}
-          <Notice text="Exporting is always free; restoring a backup needs Pro." />
-        </Section>
+        {batch ? spreadsheets : backup}
+        {batch ? backup : spreadsheets}
       </Page>
     </Screen>
   );

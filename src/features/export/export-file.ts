@@ -1,34 +1,25 @@
-import { readingCountOf } from '@/domain/batch';
-import { partOf, type Progress } from '@/domain/progress';
+import type { Progress } from '@/domain/progress';
 import type { Day } from '@/domain/time';
-import { writeCsv } from '@/formats/csv';
+import { csvWriter } from '@/formats/csv';
 import { fileName } from '@/formats/file-name';
-import { writeWorkbook } from '@/formats/workbook/log-sheets';
+import { workbookWriter } from '@/formats/workbook/log-writer';
 import { WORKBOOK_MIME_TYPE } from '@/formats/workbook/parts';
 import type { OutgoingFile } from '@/platform/files/types';
-import type { Log } from '@/store/types';
+import type { Covered, Log } from '@/store/types';
 
 export type Format = 'CSV' | 'Workbook' | 'JSON';
 
-interface Export {
+interface Export extends Covered {
   file: OutgoingFile;
-  batchCount: number;
-  readingCount: number;
-  /** The names of the batches that could not be read, and so are not in the file. */
-  damaged: string[];
+  /** Of the log that a backup holds. A spreadsheet has none. */
+  revision?: number;
 }
 
-const PIECE_LENGTH = 250_000;
-
-/** Encoding a large log in one go would freeze the screen. A cut at a line break splits no letter. */
-async function inPieces(text: string, progress: Progress): Promise<Uint8Array[]> {
-  const pieces: Uint8Array[] = [];
-  for (let start = 0, end = 0; start < text.length; start = end) {
-    end = text.indexOf('\n', start + PIECE_LENGTH) + 1 || text.length;
-    pieces.push(new TextEncoder().encode(text.slice(start, end)));
-    await progress(end / text.length);
-  }
-  return pieces;
+/** `stamp` ends the file's name: the day, and perhaps the time. */
+export async function backupFile(log: Log, stamp: string, progress: Progress): Promise<Export> {
+  const { pieces, ...covered } = await log.exportBackup(progress);
+  const name = fileName('Batch Log backup', stamp, 'json');
+  return { file: { name, mimeType: 'application/json', pieces }, ...covered };
 }
 
 /** `ids` chooses batches for a spreadsheet. A backup always holds the whole log. */
@@ -37,27 +28,21 @@ export async function exportFile(
   { format, ids, today }: { format: Format; ids?: string[]; today: Day },
   progress: Progress,
 ): Promise<Export> {
-  const encoding = partOf(progress, 0.9, 1);
-  if (format === 'JSON') {
-    const { text, ...counts } = await log.exportBackup(partOf(progress, 0, 0.9));
-    const name = fileName('Batch Log backup', today, 'json');
-    const pieces = await inPieces(text, encoding);
-    return { file: { name, mimeType: 'application/json', pieces }, ...counts };
-  }
+  if (format === 'JSON') return backupFile(log, today, progress);
 
-  const { batches, damaged } = await log.readAll(ids, partOf(progress, 0, 0.4));
-  const subject = ids?.length === 1 ? batches[0]?.name : undefined;
-  const file: OutgoingFile =
+  const [writer, extension, mimeType] =
     format === 'CSV'
-      ? {
-          name: fileName(subject, today, 'csv'),
-          mimeType: 'text/csv',
-          pieces: await inPieces(await writeCsv(batches, partOf(progress, 0.4, 0.9)), encoding),
-        }
-      : {
-          name: fileName(subject, today, 'xlsx'),
-          mimeType: WORKBOOK_MIME_TYPE,
-          pieces: [await writeWorkbook(batches, today, partOf(progress, 0.4, 1))],
-        };
-  return { file, batchCount: batches.length, readingCount: readingCountOf(batches), damaged };
+      ? [csvWriter(), 'csv', 'text/csv']
+      : [workbookWriter(today, await log.settings()), 'xlsx', WORKBOOK_MIME_TYPE];
+  let subject: string | undefined;
+  const covered = await log.eachBatch(
+    ids,
+    (batch) => {
+      if (ids?.length === 1) subject = batch.name;
+      writer.add(batch);
+    },
+    progress,
+  );
+  const name = fileName(subject, today, extension);
+  return { file: { name, mimeType, pieces: writer.finish() }, ...covered };
 }

@@ -4,14 +4,14 @@ import { shareAsync } from 'expo-sharing';
 
 import { bytesOf } from '@/formats/incoming-file';
 
-import { emptied, writeInto } from './cache';
+import { writeInto } from './cache';
 import { incoming, takeIn } from './inbox';
 import type { Files } from './types';
 
 export const files: Files = {
   async share(file) {
     // The receiving app may still be reading when the sheet closes, so a file stays until the next.
-    const { uri } = await writeInto(emptied('outbox'), file);
+    const { uri } = await writeInto('outbox', file);
     await shareAsync(uri, { mimeType: file.mimeType, dialogTitle: file.name });
   },
 

@@ -14,3 +14,25 @@ export interface Files {
   /** Null when the brewer closes the picker. */
   pick(): Promise<(IncomingFile & { bytes(): Promise<Uint8Array> }) | null>;
 }
+
+export interface Folder {
+  uri: string;
+  name: string;
+}
+
+export interface SavedFile {
+  uri: string;
+  md5: string;
+}
+
+/** Folders outside the app. Android's leave to use one lasts; that of iOS ends with the app. */
+export interface Folders {
+  /** Null when the brewer closes the picker. */
+  pick(): Promise<Folder | null>;
+  /** Throws a `Refusal` if the folder is gone or the leave was taken back. */
+  checkReach(folder: Folder): void;
+  /** Writes a new file, and reads it back. It replaces none, and leaves none if it fails. */
+  save(folder: Folder, file: OutgoingFile): Promise<SavedFile>;
+  /** Deletes it only if it still holds what was saved. */
+  remove(file: SavedFile): void;
+}

@@ -1,9 +1,10 @@
 import { NO_PROGRESS } from '@/domain/progress';
 import { exportFile } from '@/features/export/export-file';
-import { writeCsv } from '@/formats/csv';
 import { fileName } from '@/formats/file-name';
 
+import { exportedText } from '../../support/backups';
 import { numberedBatches } from '../../support/safety/operations';
+import { csvOf } from '../../support/spreadsheets';
 import { testLog } from '../../support/sqlite';
 
 const today = '2026-03-20';
@@ -15,8 +16,8 @@ test('a large export goes out in pieces that make the whole file', async () => {
   }));
   const log = await testLog(batches);
   const wholes = {
-    CSV: await writeCsv(batches, NO_PROGRESS),
-    JSON: (await log.exportBackup()).text,
+    CSV: csvOf(batches),
+    JSON: await exportedText(log),
   };
   for (const [format, whole] of Object.entries(wholes)) {
     const { pieces } = (await exportFile(log, { format, today }, NO_PROGRESS)).file;

@@ -1,0 +1,4 @@
+import type { Folders } from './types';
+
+// A browser downloads instead.
+export const folders: Folders | null = null;
