@@ -11,9 +11,9 @@ export const FIGURE_MEANINGS = {
 };
 
 const ADDITION_NOTES: Record<Additions, string> = {
-  allVolumes: 'ABV includes additions, and allows for their dilution.',
-  someVolumes: 'ABV includes additions, and allows for dilution only where volumes were given.',
-  noVolumes: 'ABV includes additions, but does not allow for dilution.',
+  allVolumes: 'ABV includes additions and their dilution.',
+  someVolumes: 'ABV includes additions, and dilution where volumes were given.',
+  noVolumes: 'ABV includes additions, but not dilution.',
 };
 
 /** Goes with an ABV, final or so far, wherever there is room for a line. */

@@ -45,7 +45,7 @@ export function GravityTab({ batch, header }: { batch: Batch; header: ReactNode 
           <EmptyState
             icon={FlaskConical}
             title="No readings yet"
-            text={`Take the first one just before you pitch the yeast. ${FIGURE_MEANINGS.og} ${FIGURE_MEANINGS.fg}`}
+            text={`Take the first one just before you pitch the yeast.\n\n${FIGURE_MEANINGS.og} ${FIGURE_MEANINGS.fg}`}
           />
         </Page>
       ) : (

@@ -10,9 +10,6 @@ import { space, themed, useIsCramped } from '@/ui/theme';
 
 import { useDisplay } from '../display/DisplayProvider';
 
-export const CHEVRON = 16;
-export const CHANGE_WIDTH = 58;
-
 export function LedgerHead({
   isNewestFirst,
   onFlip,
@@ -33,14 +30,9 @@ export function LedgerHead({
         <Icon glyph={ArrowDownUp} size={13} color="accentInk" />
       </Row>
       {!isCramped && (
-        <>
-          <Text variant="caps" color="muted">
-            {symbolOf(gravityUnit)}
-          </Text>
-          <Text variant="caps" color="muted" style={styles.change}>
-            Change
-          </Text>
-        </>
+        <Text variant="caps" color="muted">
+          {symbolOf(gravityUnit)} · Change
+        </Text>
       )}
     </Tappable>
   );
@@ -51,10 +43,8 @@ const useStyles = themed((colors) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: space.sm,
-    paddingRight: CHEVRON,
     paddingBottom: space.xs,
     borderBottomWidth: 1,
     borderColor: colors.outline,
   },
-  change: { minWidth: CHANGE_WIDTH, textAlign: 'right' },
 }));

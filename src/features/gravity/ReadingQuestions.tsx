@@ -12,7 +12,7 @@ import { Column, Pair } from '@/ui/layout';
 import { useDisplay, useToday } from '../display/DisplayProvider';
 
 import { GravityField, VolumeFields } from './SharedFields';
-import type { ReadingDraft, ReadingValues } from './reading-form';
+import { ogInstrumentOf, type ReadingDraft, type ReadingValues } from './reading-form';
 
 interface Props {
   form: Form<ReadingValues, ReadingDraft>;
@@ -86,16 +86,22 @@ export function AdditionQuestion({ form }: Props): ReactElement {
 export function OgQuestion({ form: { values, draft, field } }: Props): ReactElement {
   const display = useDisplay();
   const today = useToday();
+  const instrument = ogInstrumentOf(values, display);
   const dated = draft.ogTakenAt ? `, at ${display.when(draft.ogTakenAt, today)}` : '';
   return (
     <>
       <Notice text="Alcohol bends the light, so this Brix reading needs the batch’s OG." />
       <GravityField
         label="OG"
-        instrument={values.ogInstrument}
+        instrument={instrument}
         {...field('og', `Saved as a reading of its own${dated}.`)}
       />
-      <ChoiceField label="OG measured with" options={INSTRUMENT_NAMES} {...field('ogInstrument')} />
+      <ChoiceField
+        label="OG measured with"
+        options={INSTRUMENT_NAMES}
+        {...field('ogInstrument')}
+        value={instrument}
+      />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { Instrument, Reading, Role } from '@/domain/batch';
 import { correctedForTemperature, SAMPLE_RANGE_C } from '@/domain/brewing-maths';
+import type { Display } from '@/domain/display';
 import { type Edit, fileAsPreBoil, saveReading } from '@/domain/edits';
 import { unroundedSg } from '@/domain/gravity';
 import { ledgerOf, ogReadingOf } from '@/domain/ledger';
@@ -30,7 +31,7 @@ export interface ReadingValues extends JottedValues, VolumeValues {
   wasAdded: 'yes' | 'no' | null;
   /** Asked for only when a Brix reading has no OG to be corrected by. */
   og: string;
-  ogInstrument: Instrument;
+  ogInstrument: Instrument | null;
 }
 
 export interface ReadingForm extends SheetContext {
@@ -70,7 +71,7 @@ export function readingValuesOf({ original, display }: ReadingForm): ReadingValu
     role: original.role,
     wasAdded: addition ? 'yes' : nothingAdded ? 'no' : null,
     og: '',
-    ogInstrument: 'refractometer',
+    ogInstrument: null,
   };
 }
 
@@ -104,6 +105,15 @@ function correctionOf(raw: Reading, { original, display }: ReadingForm): Reading
   return sg === raw.sg ? undefined : { ...raw, sg, hydrometer: { rawSg: raw.sg, calibration } };
 }
 
+/** Until the brewer says, 12.0 can only be Brix to one who reads SG. In Plato it could be either. */
+export function ogInstrumentOf(
+  { og, ogInstrument }: ReadingValues,
+  { settings }: Display,
+): Instrument {
+  const isBrix = settings.gravityUnit === 'SG' && /^\s*(\d\d|[2-9])([.,]\d*)?\s*$/.test(og);
+  return ogInstrument ?? (isBrix ? 'refractometer' : 'hydrometer');
+}
+
 function readLedger(values: ReadingValues, reading: Reading, form: ReadingForm): Findings {
   const { batch, spareId, display } = form;
   let edit = saveReading(reading);
@@ -114,7 +124,7 @@ function readLedger(values: ReadingValues, reading: Reading, form: ReadingForm):
     const { changes, errors } = readChanges<ReadingValues, Reading>(
       values,
       {},
-      { og: (text) => readGravity(text, values.ogInstrument, display) },
+      { og: (text) => readGravity(text, ogInstrumentOf(values, display), display) },
     );
     if (changes.sg === undefined) return { errors, ...asked };
     const og = { ...changes, sg: changes.sg, id: spareId, batchId: batch.id };

@@ -106,7 +106,7 @@ describe('a Brix reading', () => {
       ['og'],
       undefined,
     ]);
-    const { saved } = fillReading(pitched, { ...typed, og: '1046', ogInstrument: 'hydrometer' });
+    const { saved } = fillReading(pitched, { ...typed, og: '1046' });
     expect(figuresOf(saved)).toMatchObject({ og: { sg: 1.046 }, latest: { sg: 1.012 } });
   });
 
