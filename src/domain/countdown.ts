@@ -15,7 +15,7 @@ const DUE_FOR_MS = 5 * MINUTE_MS;
 export type TimedKind = 'mash' | 'boil';
 
 /** The ingredients that go in at one minute. */
-export interface Addition {
+interface Addition {
   at: number;
   ids: string[];
   text: string;

@@ -13,12 +13,12 @@ import { useIsCramped } from '@/ui/theme';
 import { showError } from '@/ui/toast';
 import { useAnnouncement } from '@/ui/use-announcement';
 
-import { AlarmNotice } from '../alarms/AlarmNotice';
 import { LastTime } from '../lineage/LastTime';
 import { useFetchBatch } from '../log/queries';
 import { IngredientsSheet } from '../plan/IngredientsSheet';
 
 import { ClockBar } from './ClockBar';
+import { CountdownNotice } from './CountdownNotice';
 import { IngredientList } from './IngredientList';
 import { StepSheet } from './StepSheet';
 import { Timeline } from './Timeline';
@@ -49,7 +49,7 @@ export function BrewDayTab({ batch, header }: { batch: Batch; header: ReactNode 
   // On a small screen the bar has no room for the notice, which then stands under its step.
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const isSmall = useIsCramped() || isShort;
-  const notice = underWay?.endsAt != null && <AlarmNotice />;
+  const notice = underWay?.endsAt != null && <CountdownNotice underWay={underWay} />;
   const lastTime = !!batch.rebrewOf && <LastTime batch={batch} />;
 
   return (

@@ -64,7 +64,7 @@ export const StepRow = memo(function StepRow(props: Props): ReactElement {
             style={!isCramped && [styles.sideBySide, styles.wide]}
           >
             <Column grow={!isCramped} style={styles.step}>
-              <Row wrap style={styles.title}>
+              <Row wrap gap="xs">
                 <Row style={styles.name}>
                   <Text variant="heading">{name}</Text>
                   <Icon glyph={ChevronRight} size={16} color="muted" />
@@ -120,7 +120,6 @@ const useStyles = themed(() => ({
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
   wide: { flex: 1 },
   step: { paddingTop: 2 },
-  title: { rowGap: 0, columnGap: space.xs },
   name: { gap: 0 },
   warning: { paddingVertical: 2 },
   time: { alignItems: 'flex-end' },

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type Use, USE_NAMES, USES } from '@/domain/ingredients';
 import { Pill } from '@/ui/Pill';
 import { NumberField } from '@/ui/fields/TextField';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
+import { space } from '@/ui/theme';
 
 import { useDisplay } from '../display/DisplayProvider';
 
@@ -33,7 +34,7 @@ export function LineFields({ line, isHot, onChange, onSubmit, children }: Props)
   return (
     <Column gap="xs">
       {children}
-      <Row wrap role="radiogroup" aria-label="When" style={styles.uses}>
+      <View role="radiogroup" aria-label="When" style={styles.uses}>
         {[null, ...uses].map((use) => (
           <Pill
             key={use}
@@ -42,7 +43,7 @@ export function LineFields({ line, isHot, onChange, onSubmit, children }: Props)
             onPress={() => use !== line.use && onChange({ ...line, use, count: '' })}
           />
         ))}
-      </Row>
+      </View>
       {count && (
         <NumberField
           {...count}
@@ -57,4 +58,6 @@ export function LineFields({ line, isHot, onChange, onSubmit, children }: Props)
   );
 }
 
-const styles = StyleSheet.create({ uses: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  uses: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});
