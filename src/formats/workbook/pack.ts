@@ -1,50 +1,48 @@
-import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 
 import { textStream } from '../pieces';
 
+import { newChecksum } from './checksum';
+import { deflated } from './deflate';
+
 // The earliest day that a zip can say, so that the same log always gives the same bytes.
 const PACKED_ON = '1980-01-01T12:00:00';
-
-type Packed = Uint8Array<ArrayBuffer>;
+const DEFLATE = 8;
 
 /** One file of a zip, packed as its text comes. Any number can be written side by side. */
 export interface Part {
   write(text: string): void;
-  end(): { packer: ZipDeflate; pieces: Packed[] };
+  endIn(zip: Zip, path: string): void;
 }
 
 export function newPart(start: string): Part {
-  const pieces: Packed[] = [];
-  const packer = new ZipDeflate('', { level: 1, mem: 3 });
-  packer.ondata = (error, piece) => {
-    if (error) throw error;
-    pieces.push(piece);
-  };
-  const text = textStream((piece, isLast) => packer.push(piece, isLast));
+  const pieces: Uint8Array<ArrayBuffer>[] = [];
+  const checksum = newChecksum();
+  const text = textStream((piece, isLast) => {
+    checksum.push(piece, isLast);
+    pieces.push(deflated(piece, isLast));
+  });
   text.write(start);
   return {
     write: text.write,
-    end() {
+    endIn(zip, filename) {
       text.end();
-      return { packer, pieces };
+      const { size, crc } = checksum;
+      const file: ZipInputFile = { filename, size, crc, compression: DEFLATE, mtime: PACKED_ON };
+      zip.add(file);
+      pieces.forEach((piece, at) => file.ondata!(null, piece, at === pieces.length - 1));
     },
   };
 }
 
 /** Ends the parts, and gives the bytes of the zip that holds them. */
 export function zipOf(parts: [path: string, part: Part][]): Uint8Array[] {
-  const bytes: Uint8Array[] = [];
+  const pieces: Uint8Array[] = [];
   const zip = new Zip((error, piece) => {
     if (error) throw error;
-    bytes.push(piece);
+    pieces.push(piece);
   });
-  for (const [filename, part] of parts) {
-    const { packer, pieces } = part.end();
-    const { size, crc, compression, flag } = packer;
-    const file: ZipInputFile = { filename, size, crc, compression, flag, mtime: PACKED_ON };
-    zip.add(file);
-    pieces.forEach((piece, at) => file.ondata!(null, piece, at === pieces.length - 1));
-  }
+  for (const [path, part] of parts) part.endIn(zip, path);
   zip.end();
-  return bytes;
+  return pieces;
 }
