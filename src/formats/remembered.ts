@@ -1,7 +1,7 @@
 const MOST_REMEMBERED = 8192;
 
 /** The same function, which works out each answer once. It starts afresh before it grows large. */
-export function remembered<Key, Value extends string | number | null>(
+export function remembered<Key, Value extends NonNullable<unknown> | null>(
   workOut: (key: Key) => Value,
 ): (key: Key) => Value {
   const known = new Map<Key, Value>();

@@ -24,3 +24,9 @@ export function serialAt(when: When, offset?: string): number | null {
     offset && hasTime(when) ? secondsAheadAt(offset) - secondsAheadAt(offsetOf(when)) : 0;
   return serialOf(wallSecondsOf(when) + shift);
 }
+
+/** The other way from `zoneName`. */
+export function offsetNamed(zone: string): string | undefined {
+  const [name, offset = 'Z'] = /^UTC([+-]\d\d:\d\d)?$/.exec(zone.trim()) ?? [];
+  return name && offset;
+}
