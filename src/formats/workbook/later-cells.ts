@@ -16,6 +16,7 @@ import type { SheetColumn } from './write';
 
 const YES = 'Yes';
 const NUMBER = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/;
+const SHORT_NUMBER = /^-?\d{1,9}(\.\d{1,2})?$/;
 const STYLES: Partial<Record<Unit, CellStyle>> = {
   SG: 'gravity',
   P: 'tenths',
@@ -30,7 +31,15 @@ const STYLES: Partial<Record<Unit, CellStyle>> = {
 /** As the app shows it, unless it would then read back as another amount. */
 function amountIn(stored: number, unit: Unit, typed?: Typed): number {
   const shown = inUnit(stored, unit, typed);
-  return toStored(shown, unit) === stored ? Number(shown) : fromStored(stored, unit);
+  const isExact = SHORT_NUMBER.test(shown) && toStored(shown, unit) === stored;
+  return isExact ? Number(shown) : fromStored(stored, unit);
+}
+
+/** A short number is rounded as if it were typed. A long one goes back to where it came from. */
+function storedOf(text: string, unit: Unit): number {
+  if (SHORT_NUMBER.test(text) || unit === 'SG' || unit === 'P') return toStored(text, unit);
+  const zero = fromStored(0, unit);
+  return Number(((Number(text) - zero) / (fromStored(1, unit) - zero)).toFixed(6));
 }
 
 /** The columns of some fields of the record that `recordOf` finds in a row. */
@@ -96,7 +105,7 @@ function valueIn(text: string, { form, names }: CellField, zone: string, unit?: 
   switch (form) {
     case 'number':
       if (!NUMBER.test(text)) return undefined;
-      return unit ? toStored(text, unit) : Number(text);
+      return unit ? storedOf(text, unit) : Number(text);
     case 'moment':
       return momentIn(text, zone);
     case 'list':
@@ -122,7 +131,7 @@ export function readCell(
   const holder = within ? ((record[within] ??= {}) as Fields) : record;
   holder[key] ??= value;
   // 12.0 °P is stored as 1.048, which on its own would show as 11.9.
-  const wasTyped = unit && typedKey && /^-?\d{1,9}(\.\d{1,2})?$/.test(text);
+  const wasTyped = unit && typedKey && SHORT_NUMBER.test(text);
   if (wasTyped && Number(inUnit(value as number, unit)) !== Number(text)) {
     holder[typedKey] = { text, unit };
   }
