@@ -38,6 +38,8 @@ interface Level {
   first: number;
   last: number;
   points: number;
+  /** NaN for a reading with no time. */
+  instant: number;
 }
 
 const isLogged = ({ first, last }: Level): boolean => last > first;
@@ -55,15 +57,20 @@ function levelsOf(readings: Reading[], points: number[]): Level[] {
     if (isShort && endsALog && instants[first]! - instants[first - 1]! < SPELL_MS) break;
     if (isShort) last = first;
     const sorted = points.slice(first, last + 1).sort((a, b) => a - b);
-    levels.push({ first, last, points: sorted[(sorted.length - 1) >> 1]! });
+    const middle = sorted[(sorted.length - 1) >> 1]!;
+    levels.push({ first, last, points: middle, instant: instants[first]! });
   }
   return levels;
 }
 
+/** A rise that is gone within hours was a misreading or foam. One gone in days may have fermented. */
 function isLasting(low: Level, high: Level, next: Level | undefined): boolean {
-  if (!isLogged(low) && !isLogged(high)) return high.points - low.points > READING_ERROR;
-  const staysUp = !isLogged(high) || !next || next.points - low.points > READING_ERROR;
-  return high.points - low.points > FLOATING_ERROR && staysUp;
+  const error = isLogged(low) || isLogged(high) ? FLOATING_ERROR : READING_ERROR;
+  const isSoonGone =
+    !!next &&
+    next.instant - high.instant < 2 * SPELL_MS &&
+    next.points - low.points <= READING_ERROR;
+  return high.points - low.points > error && !isSoonGone;
 }
 
 /** The calm readings either side of the step, since stirring throws a floating hydrometer about. */
@@ -93,10 +100,8 @@ export interface Rise {
   readings: Reading[];
 }
 
-/** The lasting rises, from the OG to `end`, that the brewer has not yet explained. */
-export function openRisesOf(batch: Batch, end = fgReadingOf(batch)): Rise[] {
-  const ledger = ledgerOf(batch);
-  const readings = ledger.slice(fermentingFrom(batch), end && ledger.lastIndexOf(end) + 1);
+function findRises(batch: Batch): Rise[] {
+  const readings = ledgerOf(batch).slice(fermentingFrom(batch));
   const points = readings.map(pointsOf);
   if (!everRises(points)) return [];
 
@@ -113,4 +118,16 @@ export function openRisesOf(batch: Batch, end = fgReadingOf(batch)): Rise[] {
       readings: readings.slice(before + 1, after + 1),
     };
   });
+}
+
+// The header and the Gravity tab both ask, of a ledger that can be very long.
+const found = new WeakMap<Batch, Rise[]>();
+
+/** The lasting rises, from the OG to `end`, that the brewer has not yet explained. */
+export function openRisesOf(batch: Batch, end = fgReadingOf(batch)): Rise[] {
+  const rises = found.get(batch) ?? findRises(batch);
+  found.set(batch, rises);
+  const ledger = ledgerOf(batch);
+  const last = end ? ledger.lastIndexOf(end) : Infinity;
+  return rises.filter(({ after }) => ledger.indexOf(after) <= last);
 }

@@ -4,7 +4,7 @@ import { lateOgTimeOf } from '../placing';
 
 import type { Edit } from './edit';
 import { upsert } from './records';
-import { advanced } from './stage';
+import { advanced, restaged } from './stage';
 import { changeStep } from './steps';
 
 /** Adds the reading, or replaces the one with its id. Its marker leaves any other reading. */
@@ -51,7 +51,10 @@ export const fileAsPreBoil =
     const notes = new Set([stepOf(batch, 'boil')?.note, reading.note].filter(Boolean));
     const note = [...notes].join('\n') || undefined;
     const sample = { sg, sgTyped, tempC, tempTyped, hydrometer, refractometer, note };
-    return changeStep('boil', sample, env)(deleteReading(reading.id)(batch));
+    const filed = changeStep('boil', sample, env)(deleteReading(reading.id)(batch));
+    // As a reading it may have been all that made the batch Fermenting.
+    const wasReading = filed.readings.length < batch.readings.length;
+    return wasReading && filed.stage === 'fermenting' ? restaged(filed) : filed;
   };
 
 /** Records for each of these readings, by id, whether something was added just before it. */

@@ -187,6 +187,12 @@ describe('a stored rise', () => {
     expect(spans(aBatch({ readings: marked }))).toEqual([]);
   });
 
+  test('is not a misreading that was put right within hours', () => {
+    const { readings } = ledger('1.050 1.020 1.028');
+    const again = { sg: 1.019, takenAt: '2026-03-05T15:00:00+01:00' };
+    expect(spans(aBatch({ readings: [...readings, again] }))).toEqual([]);
+  });
+
   /** Every quarter of an hour, wandering by two points, and thrown about now and then. */
   function logged(extra) {
     const readings = fermentation(1345).map((reading, index) => {

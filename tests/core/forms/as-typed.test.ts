@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { changePlan, newBatch, savePackaging } from '@/domain/edits';
 import { packagingValuesOf, readPackaging } from '@/features/packaging/packaging-form';
 import { planValuesOf, readPlan } from '@/features/plan/plan-form';
-import { readBackup } from '@/formats/backup/read';
 
+import { exportedText, readBackup } from '../../support/backups';
 import { testEnv } from '../../support/batches';
 import { aDisplay, BRITISH, GERMAN } from '../../support/display';
 import { fillReading } from '../../support/forms';
@@ -87,7 +87,7 @@ test('any value typed in any unit reads back as typed, after edits in other unit
         packaging: { count: '40' },
       }),
     );
-    await second.restore(await readBackup((await first.exportBackup()).text), 'merge');
+    await second.restore(await readBackup(await exportedText(first)), 'takeBackups');
     await first.delete(batch.id);
 
     const restored = await second.get(batch.id);

@@ -243,6 +243,12 @@ describe('a pre-boil sample', () => {
     expect([stepOf(saved, 'boil').sg, figuresOf(saved).og.sg]).toEqual([1.03, 1.05]);
   });
 
+  test('takes back the stage that it gave the batch as a reading', () => {
+    const { saved } = fillReading(brewing, { gravity: '1.030' });
+    const filed = fillReading(saved, { role: 'preBoil' }, { reading: saved.readings[0] }).saved;
+    expect([saved.stage, filed.stage]).toEqual(['fermenting', 'brewing']);
+  });
+
   test('is not offered for a fermenting beer, or a drink with no boil', () => {
     const batches = [cider, aBatch({ readings: [{ sg: 1.05 }] }), aBatch({ drink: 'mead' })];
     expect(batches.filter((batch) => fillReading(batch, {}).canBePreBoil)).toEqual([]);
