@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type Colors, useColors } from './theme';
 
@@ -24,12 +24,22 @@ export function Icon({
   label,
 }: Props): ReactElement {
   const ink = useColors()[color];
-  const meaning = label
-    ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
-    : { 'aria-hidden': true };
+  const shape = (
+    <Shape
+      aria-hidden
+      size={size}
+      color={ink}
+      fill={filled ? ink : 'none'}
+      strokeWidth={1.9}
+      style={styles.icon}
+    />
+  );
+  if (!label) return shape;
   return (
-    <View {...meaning}>
-      <Shape size={size} color={ink} fill={filled ? ink : 'none'} strokeWidth={1.9} />
+    <View accessible role="img" aria-label={label}>
+      {shape}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -3,6 +3,7 @@ import {
   Pressable,
   type PressableProps,
   type StyleProp,
+  StyleSheet,
   type View,
   type ViewStyle,
 } from 'react-native';
@@ -20,13 +21,15 @@ interface Props extends Omit<PressableProps, 'style'> {
   shieldMs?: number;
 }
 
-const BIG_ENOUGH = { minHeight: TARGET, minWidth: TARGET };
-const PRESSED = { opacity: 0.6 };
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  pressed: { opacity: 0.6 },
+});
 
 /** The base of every control: large enough for a wet thumb, and it shows the press. */
 export function Tappable({
   style,
-  pressedStyle = PRESSED,
+  pressedStyle = styles.pressed,
   role = 'button',
   shieldMs,
   onPress,
@@ -40,7 +43,7 @@ export function Tappable({
         if (role === 'button' || role === 'link') shieldSpotOf(press, shieldMs);
         onPress?.(press);
       }}
-      style={({ pressed }) => [BIG_ENOUGH, style, pressed && pressedStyle]}
+      style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
       {...pressOnSpace({ role })}
       {...props}
     />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 
-import { type Colors, typeScale, useColors } from './theme';
+import { type Colors, stylesFrom, themed, typeScale } from './theme';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -16,15 +16,11 @@ export function Text({
   style,
   ...props
 }: Props): ReactElement {
-  const colors = useColors();
+  const inks = useInks();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[
-        typeScale[variant],
-        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 },
-        style,
-      ]}
+      style={[styles.text, styles[variant], inks[color], align && styles[align], style]}
       {...props}
     />
   );
@@ -34,3 +30,13 @@ export function Text({
 export function Heading({ variant = 'heading', ...props }: Props): ReactElement {
   return <Text role="heading" aria-level={2} variant={variant} {...props} />;
 }
+
+// Declared ahead, since a style that is made while drawing costs several times as much.
+const styles = StyleSheet.create({
+  ...typeScale,
+  text: { flexShrink: 1, minWidth: 0 },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useInks = themed((colors) => stylesFrom(colors, (color) => ({ color })));

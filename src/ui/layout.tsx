@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Heading } from './Text';
-import { RADIUS, space, themed, useIsCramped } from './theme';
+import { RADIUS, space, stylesFrom, themed, useIsCramped } from './theme';
 
 interface Props extends ViewProps {
   gap?: keyof typeof space;
@@ -10,20 +10,27 @@ interface Props extends ViewProps {
   grow?: boolean;
 }
 
-const GROW = { flex: 1, minWidth: 0 };
+const flow = StyleSheet.create({
+  ...stylesFrom(space, (gap) => ({ gap })),
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});
 
 export function Column({ gap, grow, style, ...props }: Props): ReactElement {
-  return <View style={[gap && { gap: space[gap] }, grow && GROW, style]} {...props} />;
+  return <View style={[gap && flow[gap], grow && flow.grow, style]} {...props} />;
 }
 
 export function Row({
   gap = 'sm',
+  grow,
   wrap,
   style,
   ...props
 }: Props & { wrap?: boolean }): ReactElement {
-  const styles = useStyles();
-  return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
+  return (
+    <View style={[flow.row, flow[gap], grow && flow.grow, wrap && flow.wrap, style]} {...props} />
+  );
 }
 
 /** Two things side by side in equal halves, or one above the other in large text. */
@@ -63,8 +70,6 @@ export function DoubleRule(): ReactElement {
 }
 
 const useStyles = themed((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap' },
   pair: { flexDirection: 'row' },
   card: {
     padding: space.lg,

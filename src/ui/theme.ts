@@ -94,6 +94,15 @@ export function themed<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colo
   };
 }
 
+/** One style for each value of a scale. */
+export function stylesFrom<Key extends string, Value, Style>(
+  scale: Record<Key, Value>,
+  styleOf: (value: Value) => Style,
+): Record<Key, Style> {
+  const entries = Object.entries<Value>(scale).map(([key, value]) => [key, styleOf(value)]);
+  return Object.fromEntries(entries) as Record<Key, Style>;
+}
+
 /** True where large text leaves too little width for things to stand side by side. */
 export function useIsCramped(): boolean {
   return useWindowDimensions().width / useTextScale() < 290;

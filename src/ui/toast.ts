@@ -66,5 +66,3 @@ export function showUndo(
   dismissToast('news');
   show({ topic, message, onUndo }, UNDO_MS);
 }
-
-export const Toasts = (): null => null;

@@ -19,7 +19,7 @@ import { CellarActions } from '../cellar/CellarActions';
 import { useDisplay, useToday } from '../display/DisplayProvider';
 import { useReadingSheet } from '../gravity/use-reading-sheet';
 
-import { GlassTop, LabelTop } from './CardTop';
+import { CardTop } from './CardTop';
 import { SmallCurve } from './SmallCurve';
 import { cardWordsOf } from './card-words';
 import { useOpenBatch } from './use-open-batch';
@@ -44,13 +44,12 @@ export function BatchCard({ summary }: { summary: Summary }): ReactElement {
   const { id, name, stage, figures, cellar, rating, sketch, brewDay } = summary;
   const { glance, next, foot } = words;
   const opening = useOpenBatch(id);
-  const Top = cellar || stage === 'packaged' ? LabelTop : GlassTop;
   const isInCellar = stage === 'packaged' && cellar?.isFinished === false;
 
   return (
     <View style={styles.card}>
       <Tappable role="link" aria-label={words.spoken} {...opening}>
-        <Top summary={summary} words={words} />
+        <CardTop summary={summary} words={words} />
         <View style={styles.standing}>
           <View style={[styles.facts, !isCramped && styles.grown]}>
             <StageBadge stage={stage} />

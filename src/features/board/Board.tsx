@@ -11,7 +11,7 @@ import { SearchField } from '@/ui/fields/TextField';
 import { Column, Row } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { EmptyState, ErrorState, Loading } from '@/ui/states';
-import { themed } from '@/ui/theme';
+import { space, themed } from '@/ui/theme';
 
 import { BackupReminder } from '../backups/BackupReminder';
 import { useToday } from '../display/DisplayProvider';
@@ -20,6 +20,7 @@ import { useStageCounts, useSummaries } from '../log/queries';
 import { useChanges } from '../log/use-changes';
 import { NewBatchSheet } from '../plan/PlanSheet';
 import { useStoreCatchUp } from '../pro/use-store-catch-up';
+import { DueList } from '../reminders/DueList';
 
 import { ArchivedMatches } from './ArchivedMatches';
 import { BatchCard } from './BatchCard';
@@ -29,8 +30,7 @@ import { type Shelf, StageChips } from './StageChips';
 
 const PLUS_SIZE = 52;
 
-const keyOf = ({ id }: Summary): string => id;
-const stageOf = ({ stage }: Summary): string => stage;
+// The cards have no keys and one type, so a sort or a filter rewrites them where they stand.
 const cardOf = ({ item }: { item: Summary }): ReactElement => <BatchCard summary={item} />;
 
 export function Board({ sort }: { sort: BoardSort }): ReactElement {
@@ -57,7 +57,7 @@ export function Board({ sort }: { sort: BoardSort }): ReactElement {
 
   // A leftover filter would hide what has just arrived.
   useChanges((change) => {
-    if (change.of !== 'log' && !(change.of === 'batch' && 'isNew' in change)) return;
+    if (change.of !== 'log' && !(change.of === 'batch' && change.isNew)) return;
     showAll();
     toTop();
   });
@@ -97,12 +97,13 @@ export function Board({ sort }: { sort: BoardSort }): ReactElement {
       <List
         ref={list}
         data={summaries}
-        keyExtractor={keyOf}
-        getItemType={stageOf}
         renderItem={cardOf}
         onEndReached={loadMore}
         ListHeaderComponent={
           <>
+            <Column style={styles.due}>
+              <DueList />
+            </Column>
             <BackupReminder />
             <ArrivalsNotice onShow={showArchived} />
           </>
@@ -133,6 +134,7 @@ export function Board({ sort }: { sort: BoardSort }): ReactElement {
 }
 
 const useStyles = themed((colors) => ({
+  due: { marginHorizontal: space.md },
   plus: {
     width: PLUS_SIZE,
     height: PLUS_SIZE,

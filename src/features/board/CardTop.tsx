@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, View, type ViewStyle } from 'react-native';
 
 import { colourOf, inkOn } from '@/domain/colours';
 import type { Summary } from '@/domain/summary';
@@ -14,85 +14,49 @@ interface Props {
   words: CardWords;
 }
 
-/** A batch that is still being made: its glass, and its gravity large. */
-export function GlassTop({ summary, words }: Props): ReactElement {
-  const isCramped = useIsCramped();
-  const { about, gravity, abv, soFar, additions } = words;
-  return (
-    <View style={[styles.top, isCramped && styles.wrapped]}>
-      <Glass of={summary} />
-      <View style={styles.names}>
-        <Text variant="heading" numberOfLines={2}>
-          {summary.name}
-        </Text>
-        {about !== '' && (
-          <Text variant="small" color="muted" numberOfLines={2}>
-            {about}
-          </Text>
-        )}
-      </View>
-      {gravity && (
-        <View style={isCramped ? styles.below : styles.figures}>
-          <Text variant="figure">{gravity}</Text>
-          {(abv ?? soFar) && (
-            <Text variant={abv ? 'smallStrong' : 'small'} color="accentInk">
-              {abv ? `${abv} ABV` : soFar}
-            </Text>
-          )}
-          {additions && (
-            <Text variant="caption" color="muted">
-              {additions}
-            </Text>
-          )}
-        </View>
-      )}
-    </View>
-  );
+function labelIn(colour: string): { paper: ViewStyle; ink: TextStyle } {
+  const ink = inkOn(colour);
+  const keyline = `inset 0 0 0 4px ${colour}, inset 0 0 0 5px ${ink}59`;
+  return { paper: { backgroundColor: colour, boxShadow: keyline }, ink: { color: ink } };
 }
 
-/** A packaged batch wears its label: the beer's colour, and its ABV large. */
-export function LabelTop({ summary, words }: Props): ReactElement {
+/** A batch in the making shows its glass and gravity. A packaged one wears its label, with its ABV. */
+export function CardTop({ summary, words }: Props): ReactElement {
   const isCramped = useIsCramped();
-  const { about, gravity, abv, additions } = words;
-  const colour = colourOf(summary);
-  const ink = { color: inkOn(colour) };
+  const { about, gravity, abv, soFar, additions } = words;
+  const isLabel = summary.cellar !== null || summary.stage === 'packaged';
+  const label = isLabel ? labelIn(colourOf(summary)) : undefined;
+  const leadsWithAbv = isLabel && abv !== null;
   return (
-    <View
-      style={[
-        styles.top,
-        styles.label,
-        isCramped && styles.wrapped,
-        {
-          backgroundColor: colour,
-          boxShadow: `inset 0 0 0 4px ${colour}, inset 0 0 0 5px ${ink.color}59`,
-        },
-      ]}
-    >
+    <View style={[styles.top, isCramped && styles.wrapped, isLabel && styles.label, label?.paper]}>
+      {!isLabel && !isCramped && <Glass of={summary} />}
       <View style={styles.names}>
-        <Text variant="heading" numberOfLines={2} style={ink}>
+        <Text variant="heading" numberOfLines={2} style={label?.ink}>
           {summary.name}
         </Text>
         {about !== '' && (
-          <Text variant="small" numberOfLines={2} style={ink}>
+          <Text variant="small" color="muted" numberOfLines={2} style={label?.ink}>
             {about}
           </Text>
         )}
       </View>
       {gravity && (
         <View style={isCramped ? styles.below : styles.figures}>
-          <Text variant={abv ? 'small' : 'figure'} style={ink}>
+          <Text variant={leadsWithAbv ? 'small' : 'figure'} style={label?.ink}>
             {gravity}
           </Text>
-          {abv && (
-            <Text variant="title" style={ink}>
-              {abv}
-              <Text variant="caps" style={ink}>
-                {' ABV'}
-              </Text>
+          {(abv ?? soFar) && (
+            <Text variant={leadsWithAbv ? 'title' : 'small'} color="accentInk" style={label?.ink}>
+              {abv ?? soFar}
+              {abv && (
+                <Text variant="caps" color="accentInk" style={label?.ink}>
+                  {' ABV'}
+                </Text>
+              )}
             </Text>
           )}
           {additions && (
-            <Text variant="caption" style={ink}>
+            <Text variant="caption" color="muted" style={label?.ink}>
               {additions}
             </Text>
           )}

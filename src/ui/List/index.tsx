@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useState } from 'react';
 
 import { Cell } from './Cell';
 
@@ -11,13 +11,20 @@ const FREE_TO_JUMP = { disabled: true };
 const FIRST_ROWS = { initialDrawBatchSize: 6 };
 
 /** A list of any length, which mounts only the rows on and near the screen. */
-export function List<Item>(
-  props: FlashListProps<Item> & { ref?: Ref<ListRef<Item>> },
-): ReactElement {
+export function List<Item>({
+  onScroll,
+  ...props
+}: FlashListProps<Item> & { ref?: Ref<ListRef<Item>> }): ReactElement {
+  // At rest at its top, where it opens and where a sort leaves it, it draws no rows in reserve.
+  const [isAtTop, setIsAtTop] = useState(true);
   return (
     <FlashList
       CellRendererComponent={Cell}
-      drawDistance={250}
+      drawDistance={isAtTop ? 20 : 250}
+      onScroll={(event) => {
+        setIsAtTop(event.nativeEvent.contentOffset.y <= 0);
+        onScroll?.(event);
+      }}
       overrideProps={FIRST_ROWS}
       maintainVisibleContentPosition={FREE_TO_JUMP}
       onEndReachedThreshold={2}

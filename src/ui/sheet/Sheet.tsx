@@ -5,7 +5,12 @@ import BottomSheet, {
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { interceptBack } from '@/platform/back';
@@ -24,7 +29,8 @@ import { SLIDE_MS, useIsSheetClosing, useSheets } from './SheetHost';
 
 export const DISCARD_QUESTION = 'Discard what you entered?';
 const HANDLE_HEIGHT = 16;
-const SLIDE = { duration: SLIDE_MS };
+// Quick at first, so that the sheet can be used well before it settles.
+const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.poly(4)) };
 
 interface Props {
   title: string;
