@@ -37,7 +37,7 @@ test('a batch goes from the kettle to the bottle, and is there after a restart',
   expect(await find('Save')).toBeDisabled();
   await tap('Ready in 2 weeks');
   await tap('Save');
-  await findText('30 Mar 2026');
+  await screen.findAllByText('30 Mar 2026');
 
   await launch();
   await tap(/^Kitchen Pale,.* Packaged/);
