@@ -42,11 +42,14 @@ test('3: marking the FG gives ABV and attenuation, which a restart keeps', async
   await expect(figure(page, 'ABV unknown')).toBeVisible();
   await expect(figure(page, 'FG unknown')).toBeVisible();
   await expect(figure(page, 'Current 1.010')).toBeVisible();
+  await expect(figure(page, 'ABV so far 5.3%')).toBeVisible();
+  await expect(figure(page, 'Attenuation so far 80%')).toBeVisible();
 
-  await ledgerRows(page).last().click();
+  await ledgerRows(page).first().click();
   await checkbox(page, 'Is FG').click();
   await saveSheet(page);
   await expect(figure(page, 'ABV 5.3%')).toBeVisible();
+  await expect(figure(page, 'ABV so far 5.3%')).toBeHidden();
   await page.reload();
   await expect(figure(page, 'ABV 5.3%')).toBeVisible();
   await expect(figure(page, 'Attenuation 80%')).toBeVisible();
@@ -55,7 +58,7 @@ test('3: marking the FG gives ABV and attenuation, which a restart keeps', async
 test('4: a new row shows its change', async ({ page }) => {
   await createBatch(page, 'Kitchen Pale');
   for (const sg of ['1.050', '1.030', '1.018']) await addReading(page, sg);
-  await expect(ledgerRows(page)).toHaveText([/1\.050—/, /1\.030−0\.020/, /1\.018−0\.012/]);
+  await expect(ledgerRows(page)).toHaveText([/1\.018−0\.012/, /1\.030−0\.020/, /1\.050—/]);
 });
 
 test('5: a gravity out of range disables Save and gives the range', async ({ page }) => {
@@ -81,7 +84,7 @@ test('11: Undo brings a deleted batch back with its readings', async ({ page }) 
 
   await button(page, 'Undo').click();
   await card(page, 'Porter 3').click();
-  await expect(ledgerRows(page)).toHaveText([/1\.060/, /1\.020/]);
+  await expect(ledgerRows(page)).toHaveText([/1\.020/, /1\.060/]);
 });
 
 test('12: a ready date before the packaged date is refused', async ({ page }) => {

@@ -5,6 +5,7 @@ import {
   chooseFromMenu,
   expect,
   heading,
+  openFold,
   radio,
   sheet,
   tab,
@@ -73,6 +74,7 @@ for (const size of ['100%', '200%']) {
       await page.goto(`/batch/${bock.id}`);
       await button(page, 'Add reading').click();
       await textbox(page, 'SG').fill('1.099');
+      await openFold(page);
       await textbox(page, 'Temperature').fill('30');
       await page.getByLabel('Time', { exact: true }).fill('');
       await checkSheet(page);

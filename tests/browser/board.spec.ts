@@ -1,13 +1,22 @@
+import { DEMO_NOW, demoLog } from '../pictures/demo-log';
+import { expectAccessible } from '../support/accessibility';
 import { aBatch } from '../support/batches';
 import {
   addReading,
   button,
   card,
+  chooseFromMenu,
+  createBatch,
   expect,
+  figure,
+  heading,
   ledgerRows,
   radio,
+  saveSheet,
   sheet,
+  tab,
   test,
+  textbox,
 } from '../support/browser';
 import { openWithPro } from '../support/pro';
 
@@ -54,6 +63,85 @@ test('the board sorts, filters by stage and searches', async ({ page }) => {
   await page.getByLabel('Search', { exact: true }).fill('old');
   await button(page, 'Look in Archived').click();
   await expectNames(page, ['Old Kölsch']);
+  await expect(radio(page, 'Archived')).toBeInViewport({ ratio: 1 });
+
+  await radio(page, 'All').click();
+  await page.getByLabel('Search', { exact: true }).fill('stout');
+  await expect(heading(page, 'No batches here')).toBeVisible();
+  await expect(button(page, 'Look in Archived')).toBeHidden();
+
+  await radio(page, 'Packaged').click();
+  await createBatch(page, 'Bitter');
+  await button(page, 'Back').click();
+  const byStage = ['Bitter', 'Porter 2', 'Ale', 'Ärger', 'Porter 10'];
+  await expectNames(page, byStage);
+  await expect(radio(page, 'All')).toBeInViewport({ ratio: 1 });
+  await page.reload();
+  await expectNames(page, byStage);
+});
+
+/** The names of the controls that a toast lies over. */
+const coveredControls = (page) =>
+  page.locator('button, input, [role=link]').evaluateAll((controls) => {
+    const toasts = [...document.querySelectorAll('[role=status]')];
+    return controls
+      .filter((control) => !control.closest('[role=status]'))
+      .filter((control) => {
+        const { left, right, top, bottom } = control.getBoundingClientRect();
+        const stack = document.elementsFromPoint((left + right) / 2, (top + bottom) / 2);
+        return stack.includes(control) && toasts.some((toast) => stack.includes(toast));
+      })
+      .map((control) => control.ariaLabel);
+  });
+
+test('cards say where each batch stands, and a toast covers none of them', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.clock.setFixedTime(DEMO_NOW);
+  const { pale, porter, kolsch, mead } = demoLog();
+  await openWithPro(page, [pale, porter, kolsch, mead]);
+  await expect(card(page, 'Kitchen Pale')).toHaveAccessibleName(
+    'Kitchen Pale, 7 May, American pale ale, 1.011, 5.4% so far, Fermenting, Day 9, Cold crash · in 2 days',
+  );
+  await radio(page, 'Ready').click();
+  await expectNames(page, ['Smoked Porter']);
+  await expect(card(page, 'Smoked Porter')).toHaveAccessibleName(
+    /6\.3% ABV, Packaged, Ready, 4 stars, 18 of 40 left$/,
+  );
+
+  await card(page, 'Smoked Porter').click();
+  await chooseFromMenu(page, 'Delete');
+  await expect(sheet(page)).toContainText(/5 readings.* 1 docket.* 1 tasting/);
+  await textbox(page, 'Batch name').fill('smoked porter');
+  await button(page, 'Delete').click();
+  await radio(page, 'All').click();
+  await expect(button(page, 'Undo')).toBeInViewport({ ratio: 1 });
+  await expect(button(page, 'New batch')).toBeInViewport({ ratio: 1 });
+  expect(await coveredControls(page)).toEqual([]);
+
+  await radio(page, 'Fermenting').click();
+  await card(page, 'Bramble Mead').click();
+  await expect(figure(page, 'Current 1.012, 7 days ago')).toBeVisible();
+  await expect(page.getByText('ABV includes additions')).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('deleting a copy leads back to the docket that was being typed', async ({ page }) => {
+  await page.goto('/');
+  await createBatch(page, 'Pale');
+  await tab(page, 'Packaging').click();
+  await textbox(page, 'Count').fill('40');
+  await chooseFromMenu(page, 'Brew again');
+  await textbox(page, 'Name').fill('Copy');
+  await saveSheet(page);
+  await chooseFromMenu(page, 'Delete');
+  await textbox(page, 'Batch name').fill('Copy');
+  await button(page, 'Delete').click();
+  await button(page, 'Keep editing').click();
+  await expect(textbox(page, 'Count')).toHaveValue('40');
+
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await expectNames(page, ['Pale']);
 });
 
 test('a long board and a long ledger scroll to their ends with few rows mounted', async ({

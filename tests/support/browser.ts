@@ -67,8 +67,7 @@ export async function chooseFromMenu(page, item) {
 /** Opens a sheet's fold, unless it is open already. */
 export async function openFold(page, label = 'More') {
   const fold = button(sheet(page), label);
-  if ((await fold.count()) && (await fold.getAttribute('aria-expanded')) === 'false')
-    await fold.click();
+  if ((await fold.getAttribute('aria-expanded')) === 'false') await fold.click();
 }
 
 /** From the board; ends on the new batch. */

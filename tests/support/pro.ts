@@ -19,7 +19,7 @@ export function setStore(page, options) {
 export async function openWithPro(page, batches) {
   await givePro(page);
   await page.goto('/restore');
-  const backup = { schemaVersion: 1, exportedAt: '2026-04-01T12:00:00Z', batches };
+  const backup = { schemaVersion: 2, exportedAt: '2026-04-01T12:00:00Z', batches };
   await chooseBackup(page, JSON.stringify(backup));
   await button(page, 'Merge').click();
   await button(page, 'Confirm').click();

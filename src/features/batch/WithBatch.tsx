@@ -8,6 +8,22 @@ import { ErrorState, Loading } from '@/ui/states';
 
 import { useBatch } from '../log/queries';
 
+const PATIENCE_MS = 300;
+
+// A batch is nearly always there within a frame, and a screen drawn for that long would delay it.
+function Waiting(): ReactElement | null {
+  const [isLate, setIsLate] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsLate(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isLate ? (
+    <Screen title="Batch">
+      <Loading />
+    </Screen>
+  ) : null;
+}
+
 // Only the screen in front leaves, or it would take those above it along.
 function Leave(): null {
   const isFocused = useIsFocused();
@@ -39,14 +55,11 @@ export function WithBatch({
       </>
     );
   }
+  if (!error) return <Waiting />;
   return (
     <Screen title="Batch">
       <Page>
-        {error ? (
-          <ErrorState title="This batch cannot be read" error={error} onRetry={refetch} />
-        ) : (
-          <Loading />
-        )}
+        <ErrorState title="This batch cannot be read" error={error} onRetry={refetch} />
       </Page>
     </Screen>
   );

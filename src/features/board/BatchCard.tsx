@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { colourOf } from '@/domain/colours';
 import type { Summary } from '@/domain/summary';
@@ -55,11 +55,6 @@ export function BatchCard({ summary }: { summary: Summary }): ReactElement {
             <StageBadge stage={stage} />
             {figures.warning && <Icon glyph={TriangleAlert} size={18} color="danger" />}
             {glance !== '' && <Text variant="small">{glance}</Text>}
-            {brewDay && (
-              <View style={styles.next}>
-                <CardCountdown brewDay={brewDay} />
-              </View>
-            )}
             {next && (
               <View style={styles.next}>
                 <Icon glyph={Bell} size={15} color={next.isDue ? 'accentInk' : 'muted'} />
@@ -77,6 +72,12 @@ export function BatchCard({ summary }: { summary: Summary }): ReactElement {
           {rating !== null && <Stars rating={rating} size={16} />}
         </View>
       </Tappable>
+      {brewDay && (
+        // Outside the link, whose name must not change every second.
+        <Pressable accessible={false} tabIndex={-1} style={styles.countdown} {...opening}>
+          <CardCountdown brewDay={brewDay} />
+        </Pressable>
+      )}
       {(stage === 'fermenting' || isInCellar) && (
         <View style={styles.foot}>
           <Text
@@ -120,6 +121,12 @@ const useStyles = themed((colors) => ({
   },
   grown: { flex: 1 },
   next: { flexDirection: 'row', alignItems: 'center', width: '100%', gap: space.sm - 2 },
+  countdown: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
   foot: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -41,6 +41,7 @@ export function cardWordsOf(summary: Summary, today: Day, display: Display): Car
   const glance = glanceOf(summary, today, display);
   const next = nextThingOf(summary, today);
   const left = stage === 'packaged' && cellar ? cellarText(cellar) : null;
+  // In the order in which the card shows them, so that voice control can name it by what it sees.
   const spoken = [
     name,
     ...about,
@@ -50,9 +51,9 @@ export function cardWordsOf(summary: Summary, today: Day, display: Display): Car
     additions,
     STAGE_NAMES[stage],
     glance,
+    next?.text,
     rating && counted(rating, 'star'),
     left,
-    next?.text,
     figures.warning && WARNINGS[figures.warning],
   ];
   return {
