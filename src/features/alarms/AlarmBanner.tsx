@@ -44,7 +44,7 @@ export function AlarmBanner({ alarm, onStop, onOpen }: Props): ReactElement {
   return (
     <View role="alert" aria-label="Alarm" style={[styles.banner, { paddingTop: top + space.md }]}>
       <Column gap="md" style={styles.page}>
-        <Tappable role="link" aria-label={`${text}, ${name}`} onPress={() => onOpen(batchId)}>
+        <Tappable role="link" onPress={() => onOpen(batchId)}>
           <Row gap="md">
             {!isCramped && <Icon glyph={BellRing} size={34} color="onAccent" />}
             <Column grow>

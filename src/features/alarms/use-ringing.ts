@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useReducer, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { type Alarm, alarmIdOf, ringingOf, RINGS_FOR_MS } from '@/domain/notifications';
@@ -21,24 +21,24 @@ const readStopped = async (): Promise<string[]> =>
 /** The time, read again whenever one of the alarms starts or stops ringing. */
 function useTimeFor(alarms: Alarm[] | undefined): number {
   const [now, setNow] = useState(0);
+  // Each timer is set after a render: a hidden tab runs one set by another only once a minute.
+  const [turn, nextTurn] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     if (!alarms?.length) return;
-    let timer: ReturnType<typeof setTimeout>;
-    function look(): void {
-      const time = Date.now();
-      const waits = alarms!.flatMap(({ at }) => [at - time, at + RINGS_FOR_MS - time]);
-      const coming = waits.filter((wait) => wait > 0);
-      setNow(time);
-      clearTimeout(timer);
-      if (coming.length > 0) timer = setTimeout(look, Math.min(LOOK_AGAIN_MS, ...coming));
-    }
-    look();
-    const returning = AppState.addEventListener('change', look);
+    const time = Date.now();
+    const waits = alarms
+      .flatMap(({ at }) => [at - time, at + RINGS_FOR_MS - time])
+      .filter((wait) => wait > 0);
+    const timer =
+      waits.length > 0 ? setTimeout(nextTurn, Math.min(LOOK_AGAIN_MS, ...waits)) : undefined;
+    const returning = AppState.addEventListener('change', nextTurn);
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- The clock is outside React.
+    setNow(time);
     return () => {
       clearTimeout(timer);
       returning.remove();
     };
-  }, [alarms]);
+  }, [alarms, turn]);
   return now;
 }
 

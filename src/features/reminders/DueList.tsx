@@ -25,7 +25,7 @@ export function DueList(): ReactElement | null {
   const rows = items.map((item) => ({
     batchId: item.batchId,
     item,
-    detail: item.on === today ? item.name : `${item.name} · ${dueWords(item.on, today)}`,
+    detail: item.on === today ? item.name : `Due ${dueWords(item.on, today)} · ${item.name}`,
     action: { verb: 'Open', run: () => router.push(`/batch/${item.batchId}`) },
   }));
   return <AgendaList label="Due" rows={rows} inSight={2} isDue />;

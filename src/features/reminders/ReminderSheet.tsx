@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { dueWords } from '@/domain/agenda';
 import type { Batch, Reminder } from '@/domain/batch';
+import { brief } from '@/domain/brief';
 import { deleteRecord, saveRecord } from '@/domain/edits';
 import { figuresOf } from '@/domain/figures';
 import { daysBetween } from '@/domain/time';
@@ -12,6 +13,7 @@ import { ChoiceField } from '@/ui/fields/choices';
 import { FormSheet, useForm } from '@/ui/form';
 import { Column, Row } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
+import { showToast } from '@/ui/toast';
 
 import { AlarmNotice } from '../alarms/AlarmNotice';
 import { useDisplay, useToday } from '../display/DisplayProvider';
@@ -22,7 +24,7 @@ import { DeleteRecordButton } from '../undo/DeleteRecordButton';
 import { HourField } from './HourField';
 import { readReminder, valuesOf } from './reminder-form';
 
-const USUAL = ['Check gravity', 'Dry hop', 'Cold crash'];
+const USUAL = ['Dry hop', 'Cold crash', 'Package'];
 const WAYS = { day: 'After pitching', date: 'On a date' };
 
 interface Props {
@@ -40,7 +42,12 @@ export function ReminderSheet({ batch, reminder }: Props): ReactElement {
   const form = useForm(
     valuesOf(original, figures, today),
     (values) => readReminder(values, original, figures, display),
-    (draft) => edit(batch.id, saveRecord('reminders', draft.reminder)).then(close),
+    async (draft) => {
+      await edit(batch.id, saveRecord('reminders', draft.reminder));
+      close();
+      const when = draft.date ? display.day(draft.date, today) : `day ${draft.reminder.day}`;
+      showToast(`Reminder set for ${when}`);
+    },
   );
 
   const { date } = form.draft;
@@ -52,7 +59,12 @@ export function ReminderSheet({ batch, reminder }: Props): ReactElement {
   return (
     <FormSheet title={reminder ? 'Reminder' : 'Remind me'} form={form}>
       <Column>
-        <TextField label="What" autoFocus={!reminder} {...form.field('what')} />
+        <TextField
+          label="What"
+          placeholder="Check the gravity"
+          autoFocus={!reminder}
+          {...form.field('what', '')}
+        />
         {!reminder && !batch.packaging && (
           <Row wrap style={{ rowGap: 0 }}>
             {USUAL.map((what) => (
@@ -75,6 +87,7 @@ export function ReminderSheet({ batch, reminder }: Props): ReactElement {
       {reminder && (
         <DeleteRecordButton
           noun="reminder"
+          which={brief(reminder.text)}
           record={reminder}
           remove={deleteRecord('reminders', reminder.id)}
           putBack={saveRecord('reminders', reminder)}
