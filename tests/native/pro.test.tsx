@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { printAsync, printToFileAsync } from 'expo-print';
 import { router } from 'expo-router';
 
 import { aBatch } from '../support/batches';
@@ -7,17 +6,6 @@ import { fake } from '../support/fake-billing';
 import { fermentation } from '../support/fermentations';
 import { find, findText, launch, tap, wait } from '../support/native/app';
 import { phone } from '../support/native/phone';
-
-jest.mock('expo-print', () => ({
-  printAsync: jest.fn(async () => {}),
-  printToFileAsync: jest.fn(async ({ html }) => {
-    const { File, Paths } = jest.requireActual('expo-file-system');
-    const file = new File(Paths.cache, `${Math.random()}.pdf`);
-    file.create({ intermediates: true });
-    file.write(`%PDF ${html}`);
-    return { uri: file.uri };
-  }),
-}));
 
 const pale = aBatch({
   name: 'Kölsch / 2',
@@ -93,22 +81,19 @@ test('the brew sheet is printed and shared as an A4 PDF', async () => {
   });
 
   await tap('Print');
-  const [{ html, width, height, textZoom }] = printToFileAsync.mock.lastCall;
-  expect([width, height, textZoom]).toEqual([595, 842, 100]);
-  expect(html).toMatch(/Kölsch \/ 2.*5\.3%/s);
-  expect(printAsync).toHaveBeenLastCalledWith({ uri: expect.stringMatching(/\.pdf$/) });
+  const [{ name, ...page }] = phone.printed;
+  expect(name).toMatch(/^brew-sheet-kolsch-2-\d{4}-\d\d-\d\d\.pdf$/);
+  expect(page).toMatchObject({ width: 595, height: 842, textZoom: 100 });
+  expect(page.html).toMatch(/Kölsch \/ 2.*5\.3%/s);
 
   await tap('Share PDF');
-  const [{ name, mimeType, bytes }] = phone.shared;
-  expect(name).toMatch(/^brew-sheet-kolsch-2-\d{4}-\d\d-\d\d\.pdf$/);
-  expect([mimeType, new TextDecoder().decode(bytes)]).toEqual(['application/pdf', `%PDF ${html}`]);
+  expect(phone.shared).toMatchObject([{ name, mimeType: 'application/pdf' }]);
+  expect(new TextDecoder().decode(phone.shared[0].bytes)).toBe(`%PDF ${JSON.stringify(page)}`);
 
-  printAsync.mockRejectedValueOnce(
-    Object.assign(new Error('Cancelled'), { code: 'ERR_PRINT_INCOMPLETE' }),
-  );
+  phone.printing = 'cancelled';
   await tap('Print');
   expect(screen.queryByText(/could not be made/)).toBeNull();
-  printAsync.mockRejectedValueOnce(new Error('No print service'));
+  phone.printing = 'broken';
   await tap('Print');
-  await findText('The brew sheet could not be made. No print service');
+  await findText(/could not be made. No print service/);
 });

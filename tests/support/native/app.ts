@@ -1,16 +1,39 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 
+import { handOver } from './dialogs';
 import { phone } from './phone';
+
+// Expo Router's test renderer cuts the app off from the addresses that the system hands it.
+Object.assign(jest.requireMock('expo-linking'), {
+  getLinkingURL: () => phone.launchAddress,
+  addEventListener(_event, listener) {
+    phone.onAddress = listener;
+    return { remove() {} };
+  },
+});
+Linking.getInitialURL.mockImplementation(async () => phone.launchAddress);
 
 const PATIENCE = { timeout: 10_000 };
 
 /** Starts the whole app, or restarts it, on this test's database. Timers are fake from here on. */
 export async function launch(initialUrl = '/') {
   if (screen.isDetached !== true) screen.unmount();
+  AppState.currentState = 'active';
   renderRouter('./src/app', { initialUrl });
   await screen.findAllByRole('heading', {}, PATIENCE);
+}
+
+/** Another app opens a file in this one, which is running or is started for it. */
+export async function openWith(file, { isRunning }) {
+  const url = handOver(file);
+  if (isRunning) await act(async () => phone.onAddress({ url }));
+  else {
+    phone.launchAddress = url;
+    await launch(null);
+  }
+  await wait(300);
 }
 
 export const wait = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
@@ -33,20 +56,36 @@ export async function type(name, text) {
   await act(async () => fireEvent.changeText(input, text));
 }
 
+export const wheels = () => screen.UNSAFE_getByType('RNDateTimePicker');
+
 /** Chooses a local date and time with the platform's own picker. */
 export async function pick(name, clock) {
   await tap(name);
   const date = new Date(clock);
   if (Platform.OS === 'ios') {
-    await act(async () => screen.getByTestId('date-wheels').props.onValueChange({}, date));
+    await act(async () => wheels().props.onChange({ nativeEvent: { timestamp: +date } }));
     return tap(name);
   }
   // Each of Android's dialogs changes only its own half of the value.
   while (phone.dialogs.length > 0) {
-    const { mode, value, onValueChange } = phone.dialogs.shift();
-    const [day, time] = mode === 'date' ? [date, value] : [value, date];
-    const chosen = new Date(day);
-    chosen.setHours(time.getHours(), time.getMinutes());
-    await act(async () => onValueChange({}, chosen));
+    const { mode, value, answer } = phone.dialogs.shift();
+    const [day, time] = mode === 'date' ? [date, new Date(value)] : [new Date(value), date];
+    await act(async () => answer(new Date(day).setHours(time.getHours(), time.getMinutes(), 0, 0)));
   }
+}
+
+/** Sends the app to the 'background', or makes it 'active' again. */
+export async function setAppState(state) {
+  AppState.currentState = state;
+  const { calls, results } = AppState.addEventListener.mock;
+  const listening = calls.filter(
+    ([event], at) => event === 'change' && results[at].value.remove.mock.calls.length === 0,
+  );
+  await act(async () => listening.forEach(([, listener]) => listener(state)));
+  await wait(300);
+}
+
+export async function pressAndroidBack() {
+  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  await wait(300);
 }

@@ -4,10 +4,12 @@ import 'react-native-gesture-handler/jestSetup';
 import { resetPurchases } from '../fake-billing';
 
 import './notifications';
+import { resetFiles } from './file-system';
 import { resetPhone } from './phone';
 
 beforeEach(() => {
   resetPhone();
+  resetFiles();
   resetPurchases();
 });
 
@@ -43,12 +45,14 @@ jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
 
-jest.mock('expo-localization', () => {
+const mockModule = (nativeModule) => ({ __esModule: true, default: nativeModule });
+
+jest.mock('expo-localization/build/ExpoLocalization', () => {
   const { phone } = require('./phone');
-  return {
+  return mockModule({
     getLocales: () => [phone.locale],
-    getCalendars: () => [{ uses24hourClock: phone.uses24hourClock }],
-  };
+    getCalendars: () => [{ uses24hourClock: phone.uses24hourClock, timeZone: phone.timeZone }],
+  });
 });
 
 jest.mock('expo-haptics', () => ({
@@ -69,33 +73,32 @@ jest.mock('expo-keep-awake', () => {
   };
 });
 
-jest.mock('expo-sharing', () => ({
-  async shareAsync(uri, { mimeType }) {
-    const file = new (require('expo-file-system').File)(uri);
-    require('./phone').phone.shared.push({ name: file.name, mimeType, bytes: await file.bytes() });
-  },
-}));
+jest.mock('../../../node_modules/expo-file-system/src/ExpoFileSystem', () =>
+  mockModule(require('./file-system').fileSystemModule),
+);
+jest.mock('expo-sharing/build/SharingNativeModule', () => mockModule(require('./dialogs').sharing));
+jest.mock('expo-print/build/ExponentPrint', () => mockModule(require('./dialogs').print));
+jest.mock('expo-document-picker/build/ExpoDocumentPicker', () =>
+  mockModule(require('./dialogs').documentPicker),
+);
 
-jest.mock('expo-document-picker', () => ({
-  async getDocumentAsync() {
-    const { File, Paths } = require('expo-file-system');
-    const { fileToPick } = require('./phone').phone;
-    if (!fileToPick) return { canceled: true, assets: null };
-    const copy = new File(Paths.cache, fileToPick.name);
-    copy.create({ overwrite: true, intermediates: true });
-    copy.write(fileToPick.content);
-    return { canceled: false, assets: [{ name: fileToPick.name, uri: copy.uri }] };
-  },
-}));
-
-jest.mock('@react-native-community/datetimepicker', () => {
-  const { View } = require('react-native');
-  return {
-    __esModule: true,
-    default: (props) => <View testID="date-wheels" {...props} />,
-    DateTimePickerAndroid: { open: (options) => require('./phone').phone.dialogs.push(options) },
-  };
-});
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () =>
+  mockModule(require('./dialogs').androidPicker('date')),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () =>
+  mockModule(require('./dialogs').androidPicker('time')),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker',
+  () => ({}),
+);
+jest.mock(
+  '@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker',
+  () => ({}),
+);
+jest.mock('@react-native-community/datetimepicker/src/specs/DateTimePickerNativeComponent', () =>
+  mockModule('RNDateTimePicker'),
+);
 
 jest.mock('react-native-webview', () => {
   const { View } = require('react-native');
