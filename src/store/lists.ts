@@ -78,24 +78,22 @@ export async function totalsOf(db: Database, narrowing: Narrowing): Promise<Tota
   const [conditions, values] = conditionsOf(narrowing);
   const [totals] = await db.query<Totals>(
     `SELECT count(*) AS batches, sum(litres) AS volumeL, avg(abv) AS abv,
-     avg(attenuation) AS attenuation FROM summaries WHERE year NOT NULL ${conditions}`,
+     avg(attenuation) AS attenuation FROM summaries WHERE coalesce(year, og) NOT NULL ${conditions}`,
     values,
   );
   return totals!;
 }
 
-export async function facetsOf(db: Database): Promise<Facets> {
-  const valuesOf = async <Value>(value: string, key: string, order: string): Promise<Value[]> => {
-    const rows = await db.query<{ value: Value }>(
-      `SELECT ${value} AS value FROM summaries WHERE ${key} NOT NULL GROUP BY ${key} ORDER BY ${order}`,
-    );
-    return rows.map((row) => row.value);
-  };
-  return {
-    year: await valuesOf('year', 'year', 'year DESC'),
-    style: await valuesOf('trim(min(style))', 'style_key', 'style_key'),
-    yeast: await valuesOf('trim(min(yeast))', 'yeast_key', 'yeast_key'),
-  };
+export async function facetOf<Facet extends keyof Facets>(
+  db: Database,
+  facet: Facet,
+): Promise<Facets[Facet]> {
+  const rows = await db.query<{ value: never }>(
+    facet === 'year'
+      ? 'SELECT DISTINCT year AS value FROM summaries WHERE year NOT NULL ORDER BY year DESC'
+      : `SELECT min(trim(${facet})) AS value FROM summaries WHERE ${facet}_key NOT NULL GROUP BY ${facet}_key`,
+  );
+  return rows.map(({ value }) => value);
 }
 
 export async function indexOf(db: Database): Promise<IndexLine[]> {

@@ -8,7 +8,7 @@ import { importBatches } from './import';
 import {
   countByStage,
   countReady,
-  facetsOf,
+  facetOf,
   indexOf,
   isEmpty,
   listSummaries,
@@ -17,6 +17,7 @@ import {
 import { Queue } from './queue';
 import { putBatch, restoreBackup } from './restore';
 import { previewRestore } from './restore/preview';
+import { listRows } from './rows';
 import type { Setup } from './setup';
 import { clearSnapshots, listSnapshots, removeSnapshot } from './snapshots/list';
 import { readSnapshot } from './snapshots/read';
@@ -71,7 +72,7 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
     countByStage: () => queue.read(() => countByStage(db)),
     countReady: (today) => queue.read(() => countReady(db, today)),
     totals: (narrowing) => queue.read(() => totalsOf(db, narrowing)),
-    facets: () => queue.read(() => facetsOf(db)),
+    facet: (facet) => queue.read(() => facetOf(db, facet)),
     index: () => queue.read(() => indexOf(db)),
     agenda: (query) => queue.read(() => readAgenda(db, query)),
 
@@ -130,7 +131,7 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
     bringBack: (spare, id) =>
       changeLog(async () => {
         const batch = batchOf(await readSnapshot(setup, spare), id);
-        const isHeld = await batches.get(id).then(Boolean, () => true);
+        const isHeld = (await listRows(db, [id])).length > 0;
         return afterSnapshot({ reason: 'goBack', isHeld, spare }, () => putBatch(db, batch));
       }),
 

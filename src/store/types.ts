@@ -27,7 +27,7 @@ export interface Narrowing {
 /** What a list can be narrowed by. */
 export type Facets = { [Key in 'year' | 'style' | 'yeast']: NonNullable<Narrowing[Key]>[] };
 
-/** Of the batches that have a brew date. A mean leaves out those without the figure. */
+/** Of the batches that have a brew date or an OG. A mean leaves out those without the figure. */
 export interface Totals {
   batches: number;
   volumeL: number | null;
@@ -122,7 +122,7 @@ export interface Log {
   countByStage(): Promise<Record<Stage, number>>;
   countReady(today: Day): Promise<number>;
   totals(narrowing: Narrowing): Promise<Totals>;
-  facets(): Promise<Facets>;
+  facet<Facet extends keyof Facets>(facet: Facet): Promise<Facets[Facet]>;
   index(): Promise<IndexLine[]>;
   agenda(query: AgendaQuery): Promise<Agenda>;
   /** Null for a batch that is deleted or never was. Rejects for a damaged one. */

@@ -149,7 +149,7 @@ test('packaging can be edited and removed, and archiving keeps the FG', async ({
   await radio(page, 'Keg').click();
   await button(page, 'Save').click();
   await expect(button(page, 'Edit packaging')).toBeVisible();
-  await expect(shown(page, 'Keg')).toBeVisible();
+  await expect(shown(page, 'Keg').first()).toBeVisible();
 
   await chooseFromMenu(page, 'Archive');
   await expect(shown(page, 'Archived')).toBeVisible();
@@ -227,7 +227,7 @@ test('a time in the hour that comes twice stays in its own hour when it is edite
   await addReading(page, '1.013');
   await page.clock.setFixedTime('2026-10-25T01:30:00Z');
   await addReading(page, '1.012');
-  await ledgerRows(page).last().click();
+  await ledgerRows(page).first().click();
   await textbox(page, 'Time').fill('2026-10-25T01:31');
   await saveSheet(page);
   await expect(figure(page, 'Current 1.012')).toBeVisible();

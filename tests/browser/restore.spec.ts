@@ -14,6 +14,7 @@ import {
   tab,
   test,
 } from '../support/browser';
+import { givePro, openWithPro } from '../support/pro';
 import { FROZEN_BACKUP, snapshotRows, startWithLog } from '../support/safety/browser-files';
 
 // Days in the tank count up to each phone's own today.
@@ -126,9 +127,14 @@ test('Replace all says what it removes, and can be undone at once or later from 
 
   await chooseFromMenu(page, 'Settings');
   await button(page, 'Snapshots').click();
-  await expect(shown(page, '1 batch · Before a restore')).toHaveCount(2);
+  await expect(shown(page, '1 batch · Before a restore')).toHaveCount(1);
   await expectAccessible(page);
   await snapshotRows(page).first().click();
+  await expect(sheet(page)).toContainText('Porter 3Removed, with 3 readings');
+  await expectAccessible(page);
+  await button(page, 'Bring back Only here').click();
+  await expect(shown(page, 'Brought back Only here')).toBeVisible();
+  await snapshotRows(page).filter({ hasText: '1 batch' }).click();
   await button(sheet(page), 'Go back').click();
   await expect(shown(page, 'Went back to 1 batch')).toBeVisible();
   await button(page, 'Undo').click();
@@ -139,4 +145,45 @@ test('Replace all says what it removes, and can be undone at once or later from 
   await expect(heading(page, 'No snapshots yet')).toBeVisible();
   await page.goto('/');
   await expect(cards(page)).toHaveCount(3);
+});
+
+test('Merge shows both values of what differs, and waits for a choice', async ({ page }) => {
+  const { batches } = JSON.parse(FROZEN_BACKUP);
+  await openWithPro(
+    page,
+    batches.map((batch) => ({ ...batch, style: 'Mine' })),
+  );
+  await chooseFromMenu(page, 'Restore');
+  await chooseBackup(page, FROZEN_BACKUP);
+  await button(page, 'Merge').click();
+  await expect(heading(page, '1 difference')).toBeVisible();
+  await expect(page.getByText('Kölsch 🍺StyleOn the phoneMineIn the backupKölsch')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Take the backup’s').click();
+  await expect(sheet(page)).toContainText('Kölsch 🍺Style replaced');
+  await button(sheet(page), 'Confirm').click();
+  await expect(heading(page, 'Backup restored')).toBeVisible();
+  const styles = JSON.parse(await exportJson(page)).batches.map(({ style }) => style);
+  expect(styles).toEqual(['Kölsch', 'Mine', 'Mine']);
+});
+
+test('Back during a restore waits for its result and its Undo', async ({ page }) => {
+  await givePro(page);
+  await page.goto('/');
+  await chooseFromMenu(page, 'Restore');
+  await chooseBackup(page, FROZEN_BACKUP);
+  await button(page, 'Merge').click();
+  // The database's worker gets no more work until the test lets it.
+  await page.evaluate(() => {
+    const post = Worker.prototype.postMessage;
+    const isLet = new Promise((resolve) => (window.letThrough = resolve));
+    Worker.prototype.postMessage = function (...args) {
+      isLet.then(() => post.apply(this, args));
+    };
+  });
+  await button(sheet(page), 'Confirm').click();
+  await button(page, 'Back').click();
+  await page.evaluate(() => window.letThrough());
+  await expect(heading(page, 'Backup restored')).toBeVisible();
+  await expect(button(page, 'Undo')).toBeVisible();
 });

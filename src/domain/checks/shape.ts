@@ -23,7 +23,7 @@ function schemaFault(schema: Type, value: unknown): Fault | null {
   );
   const expected = first.expected
     .replace(/\s*◦\s*/g, ' ')
-    .replace(', undefined', '')
+    .replace(/, undefined|undefined, /, '')
     .trim();
   return {
     path: [...first.path].map((key) => `.${String(key)}`).join(''),

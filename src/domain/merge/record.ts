@@ -84,7 +84,12 @@ export function mergeRecord(kind: Kind, sides: Both<Fields>, merging: Merging): 
     if (isOrphan && isUnset(sides[winner][key]) && !isUnset(merged[key])) drop(key);
   }
   const fault = kind.faultIn?.(merged);
-  if (fault) drop(fault.field);
+  if (fault) {
+    // Each side keeps the rule by itself, so it is a value of the loser's that breaks it.
+    const mends = (key: string): boolean =>
+      !kind.faultIn?.({ ...merged, [key]: sides[winner][key] });
+    drop([fault.field, ...Object.keys(merged)].find(mends) ?? fault.field);
+  }
 
   for (const [key, field] of fields) {
     if (!isDetail(field)) continue;

@@ -1,80 +1,84 @@
 import { type ReactElement, useMemo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Batch } from '@/domain/batch';
-import type { Display } from '@/domain/display';
-import { figuresOf } from '@/domain/figures';
 import { Button } from '@/ui/Button';
 import { Footer, Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { ErrorState, Loading } from '@/ui/states';
+import { space, useIsCramped } from '@/ui/theme';
 import { useOwnBack } from '@/ui/use-own-back';
 
 import { BatchPicker } from '../board/BatchPicker';
 import { useDisplay } from '../display/DisplayProvider';
 import { useBatches } from '../log/queries';
 
+import { Heads } from './Heads';
 import { Overlay } from './Overlay';
 import { SideBySide } from './SideBySide';
+import { namedApart } from './names';
 
 const FEWEST = 2;
 const MOST = 4;
 
-/** Brew again keeps a batch's name, so namesakes are told apart by their brew dates. */
-function namedApart(batches: Batch[], display: Display): Batch[] {
-  return batches.map((batch) => {
-    const hasNamesake = batches.some(({ id, name }) => name === batch.name && id !== batch.id);
-    const brewDate = hasNamesake && figuresOf(batch).brewDate;
-    return brewDate ? { ...batch, name: `${batch.name} (${display.day(brewDate)})` } : batch;
-  });
-}
-
-function Comparison({ ids, onChange }: { ids: string[]; onChange(): void }): ReactElement {
+function Comparison({ ids }: { ids: string[] }): ReactElement {
   const display = useDisplay();
+  const isCramped = useIsCramped();
   const { data, error, refetch } = useBatches(ids);
   const batches = useMemo(() => data && namedApart(data, display), [data, display]);
-  return (
-    <Page footer={<Button label="Change batches" kind="secondary" onPress={onChange} />}>
-      {error ? (
+  if (error) {
+    return (
+      <Page>
         <ErrorState title="A batch cannot be read" error={error} onRetry={refetch} />
-      ) : batches ? (
-        <>
-          <Overlay batches={batches} />
-          <SideBySide batches={batches} />
-        </>
-      ) : (
-        <Loading />
-      )}
-    </Page>
+      </Page>
+    );
+  }
+  if (!batches) return <Loading />;
+  return (
+    <ScrollView stickyHeaderIndices={[1]} tabIndex={0} contentContainerStyle={styles.page}>
+      <View style={styles.chart}>
+        <Overlay batches={batches} />
+      </View>
+      <View>{!isCramped && <Heads batches={batches} />}</View>
+      <SideBySide batches={batches} />
+    </ScrollView>
   );
 }
 
-export function CompareScreen(): ReactElement {
-  const [ids, setIds] = useState<string[]>([]);
-  const [isPicking, setIsPicking] = useState(true);
+/** With two or more `given` batches it opens on their comparison, and Back leaves from there. */
+export function CompareScreen({ given }: { given: string[] }): ReactElement {
+  const [ids, setIds] = useState(() => [...new Set(given)].slice(0, MOST));
   const isEnough = ids.length >= FEWEST;
-  useOwnBack(!isPicking, () => setIsPicking(true));
+  const [step, setStep] = useState<'given' | 'picking' | 'picked'>(isEnough ? 'given' : 'picking');
+  useOwnBack(step === 'picked', () => setStep('picking'));
 
   return (
     <Screen title="Compare">
-      {isPicking ? (
-        <>
-          <BatchPicker
-            selected={ids}
-            onChange={setIds}
-            limit={MOST}
-            header={<Text color="muted">{`Pick ${FEWEST} to ${MOST} batches.`}</Text>}
-          />
-          <Footer>
-            <Button
-              label={isEnough ? `Compare ${ids.length} batches` : 'Compare'}
-              disabled={!isEnough}
-              onPress={() => setIsPicking(false)}
-            />
-          </Footer>
-        </>
+      {step === 'picking' ? (
+        <BatchPicker
+          selected={ids}
+          onChange={setIds}
+          limit={MOST}
+          header={<Text color="muted">{`Pick ${FEWEST} to ${MOST} batches.`}</Text>}
+        />
       ) : (
-        <Comparison ids={ids} onChange={() => setIsPicking(true)} />
+        <Comparison ids={ids} />
       )}
+      <Footer>
+        {step === 'picking' ? (
+          <Button
+            label={isEnough ? `Compare ${ids.length} batches` : 'Compare'}
+            disabled={!isEnough}
+            onPress={() => setStep('picked')}
+          />
+        ) : (
+          <Button label="Change batches" kind="secondary" onPress={() => setStep('picking')} />
+        )}
+      </Footer>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  chart: { paddingTop: space.lg, paddingBottom: space.sm },
+});

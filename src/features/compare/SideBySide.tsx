@@ -2,106 +2,81 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
+import { additionsNote } from '@/domain/figure-words';
 import { figuresOf, warningsOf } from '@/domain/figures';
-import { METHOD_NAMES, UNKNOWN } from '@/domain/words';
+import { UNKNOWN } from '@/domain/words';
 import { Text } from '@/ui/Text';
-import { Swatch } from '@/ui/chart/Swatch';
-import { PENS } from '@/ui/chart/pens';
 import { Column, Row } from '@/ui/layout';
 import { space, themed, useIsCramped } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../display/DisplayProvider';
 import { WarningLine } from '../figures/WarningLine';
-import { FIGURE_COLUMNS, headOf } from '../figures/columns';
 
-/** A column for each batch. In large text there is no room for that, so each gets a line. */
-export function SideBySide({ batches }: { batches: Batch[] }): ReactElement {
+import { type Line, linesOf } from './lines';
+import { useFits } from './use-fits';
+
+/** A column for each batch. Where there is no room for that, each gets a line. */
+function Values({ batches, line }: { batches: Batch[]; line: Line }): ReactElement {
   const styles = useStyles();
-  const display = useDisplay();
-  const today = useToday();
-  const isCramped = useIsCramped();
-  const figures = batches.map(figuresOf);
-
-  const lines = [
-    ...FIGURE_COLUMNS.map((column) => ({
-      name: headOf(column.name, column, display),
-      isFigure: true,
-      values: figures.map((each) => column.show(each, display, today)),
-    })),
-    ...Object.entries({
-      Brewed: figures.map(({ brewDate }) => brewDate && display.day(brewDate, today)),
-      Method: batches.map(({ method }) => method && METHOD_NAMES[method]),
-      Volume: batches.map(display.volume),
-    }).map(([name, values]) => ({ name, isFigure: false, values })),
-  ];
-
+  const fits = useFits(batches.length);
+  const values = line.values.map((value) => value || UNKNOWN);
+  const areStacked = useIsCramped() || !values.every((value) => fits(value, 4));
+  const spoken = values.map((value, index) => `${batches[index]?.name} ${value}`);
   return (
-    <View>
-      {!isCramped && (
-        <Row aria-hidden style={styles.names}>
-          {batches.map(({ id, name }, index) => (
-            <Column key={id} grow gap="xs">
-              <Swatch pen={PENS[index]!} />
-              <Text variant={batches.length > 2 ? 'smallStrong' : 'name'} numberOfLines={4}>
-                {name}
+    <View
+      accessible
+      role="group"
+      aria-label={`${line.name}: ${spoken.join(', ')}`}
+      style={styles.line}
+    >
+      <Text variant="caps" color="muted">
+        {line.name}
+      </Text>
+      <Column gap="sm" style={!areStacked && styles.columns}>
+        {values.map((value, index) =>
+          areStacked ? (
+            <Row key={index} wrap style={styles.stacked}>
+              <Text variant="small" color="muted">
+                {batches[index]?.name}
               </Text>
+              <Text variant="smallStrong">{value}</Text>
+            </Row>
+          ) : (
+            <Column key={index} grow>
+              <Text variant={line.isFigure ? 'heading' : 'small'}>{value}</Text>
             </Column>
-          ))}
-        </Row>
-      )}
-      {lines.map(({ name, isFigure, values }) => {
-        const spoken = values.map((value, index) => `${batches[index]?.name} ${value ?? UNKNOWN}`);
-        return (
-          <View
-            key={name}
-            accessible
-            role="group"
-            aria-label={`${name}: ${spoken.join(', ')}`}
-            style={styles.line}
-          >
-            <Text variant="caps" color="muted">
-              {name}
-            </Text>
-            <Column gap="sm" style={!isCramped && styles.columns}>
-              {values.map((value, index) =>
-                isCramped ? (
-                  <Row key={index}>
-                    <Column grow>
-                      <Text variant="small" color="muted" numberOfLines={2}>
-                        {batches[index]?.name}
-                      </Text>
-                    </Column>
-                    <Text variant="smallStrong">{value ?? UNKNOWN}</Text>
-                  </Row>
-                ) : (
-                  <Column key={index} grow>
-                    <Text variant={isFigure ? 'heading' : 'small'}>{value ?? UNKNOWN}</Text>
-                  </Column>
-                ),
-              )}
-            </Column>
-          </View>
-        );
-      })}
-      <Column gap="sm" style={styles.warnings}>
-        {batches.flatMap(({ id, name }, index) =>
-          warningsOf(figures[index]!, today).map((warning) => (
-            <WarningLine key={id + warning} text={`${name}: ${warning}`} />
-          )),
+          ),
         )}
       </Column>
     </View>
   );
 }
 
+export function SideBySide({ batches }: { batches: Batch[] }): ReactElement {
+  const styles = useStyles();
+  const today = useToday();
+  const lines = linesOf(batches, useDisplay(), today);
+  return (
+    <View>
+      {lines.map((line) => (
+        <Values key={line.name} batches={batches} line={line} />
+      ))}
+      <Column gap="sm" style={styles.warnings}>
+        {batches.flatMap((batch) => {
+          const figures = figuresOf(batch);
+          const note = figures.abv && additionsNote(figures);
+          return [...warningsOf(figures, today), ...(note ? [note] : [])].map((remark) => (
+            <WarningLine key={batch.id + remark} text={`${batch.name}: ${remark}`} />
+          ));
+        })}
+      </Column>
+    </View>
+  );
+}
+
 const useStyles = themed((colors) => ({
-  names: {
-    alignItems: 'flex-start',
-    paddingBottom: space.sm,
-    borderBottomWidth: 1,
-    borderColor: colors.outline,
-  },
   line: { paddingVertical: space.sm - 2, borderBottomWidth: 1, borderColor: colors.rule },
   columns: { flexDirection: 'row', alignItems: 'flex-start' },
+  stacked: { justifyContent: 'space-between', rowGap: 0 },
   warnings: { marginTop: space.md },
 }));

@@ -38,7 +38,7 @@ export function FiguresRow({
     // A screen reader joins the labels of the cells, so each figure comes with its name.
     <Tappable onPress={() => router.push(`/batch/${id}`)} style={[grid.row, styles.row]}>
       <View style={[grid.name, grid.nameAndDate]}>
-        <Text aria-label={`${name},`} variant="name" numberOfLines={2}>
+        <Text aria-label={`${name},`} variant="name">
           {name}
         </Text>
         {brewed && (

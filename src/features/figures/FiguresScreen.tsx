@@ -2,6 +2,7 @@ import Table from 'lucide-react-native/icons/table';
 import { type ReactElement, useRef, useState } from 'react';
 
 import type { Summary } from '@/domain/summary';
+import type { Narrowing } from '@/store/types';
 import { List, type ListRef } from '@/ui/List';
 import { Page, Screen } from '@/ui/Screen';
 import { EmptyState, ErrorState, Loading } from '@/ui/states';
@@ -11,18 +12,27 @@ import { useSummaries } from '../log/queries';
 
 import { FiguresHead, type Order } from './FiguresHead';
 import { FiguresRow } from './FiguresRow';
+import { Narrowers } from './Narrowers';
+import { TotalsCard } from './TotalsCard';
 
 function FiguresTable(): ReactElement {
   const today = useToday();
   const list = useRef<ListRef<Summary>>(null);
   const [order, setOrder] = useState<Order>({ column: 'name', descending: false });
+  const [narrowing, setNarrowing] = useState<Narrowing>({});
   const { summaries, error, loadMore, retry } = useSummaries({
+    ...narrowing,
     stage: 'all',
     sort: { ...order, today },
   });
+  const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
   const sort = (next: Order): void => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    toTop();
     setOrder(next);
+  };
+  const narrow = (next: Narrowing): void => {
+    toTop();
+    setNarrowing(next);
   };
 
   if (error) {
@@ -33,7 +43,7 @@ function FiguresTable(): ReactElement {
     );
   }
   if (!summaries) return <Loading />;
-  if (summaries.length === 0) {
+  if (summaries.length === 0 && Object.keys(narrowing).length === 0) {
     return (
       <Page>
         <EmptyState
@@ -46,13 +56,23 @@ function FiguresTable(): ReactElement {
   }
   return (
     <>
-      <FiguresHead order={order} onChange={sort} />
+      <FiguresHead order={order} onChange={sort}>
+        <Narrowers narrowing={narrowing} onChange={narrow} />
+      </FiguresHead>
       <List
         ref={list}
         data={summaries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <FiguresRow summary={item} sortedBy={order.column} />}
         extraData={order.column}
+        ListHeaderComponent={<TotalsCard narrowing={narrowing} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon={Table}
+            title="No batches here"
+            text="None matches all that you chose."
+          />
+        }
         onEndReached={loadMore}
       />
     </>

@@ -8,6 +8,8 @@ import { SheetHost } from '@/ui/sheet/SheetHost';
 import { ColorsContext, colorsFor } from '@/ui/theme';
 import { useAppFonts } from '@/ui/use-app-fonts';
 
+import { Alarms } from '../alarms/Alarms';
+import { BackupKeeper } from '../backups/BackupKeeper';
 import { DisplayProvider } from '../display/DisplayProvider';
 import { LogProvider } from '../log/LogProvider';
 import { ProProvider } from '../pro/ProProvider';
@@ -33,6 +35,8 @@ export function AppShell(): ReactElement {
               <Housekeeping>
                 <DisplayProvider>
                   <SheetHost>{hasFonts && <AppStack />}</SheetHost>
+                  {hasFonts && <Alarms />}
+                  <BackupKeeper />
                 </DisplayProvider>
               </Housekeeping>
             </LogProvider>

@@ -8,7 +8,7 @@ import type { Snapshot, Snapshots } from '../types';
 import { withSnapshots } from './file';
 import { FILE, type Head } from './layout';
 
-/** The snapshots that hold one and the same log, newest first in both directions. */
+/** The snapshots that hold one and the same log, grouped. Groups and their members are newest first. */
 async function statesIn(setup: Setup, db: Database): Promise<Head[][]> {
   const states = new Map<string, Head[]>();
   for (const head of await db.query<Head>('SELECT * FROM snapshots ORDER BY id DESC')) {
@@ -23,7 +23,8 @@ function snapshotOf({ id, takenAt, reason, batchCount }: Head, isHeld: boolean):
   return { id, takenAt, reason, batchCount, isHeld };
 }
 
-const isAnyHeld = (heads: Head[]): boolean => heads.some(({ isHeld }) => isHeld);
+/** The oldest that is held stands for them all, so that its id lasts. */
+const holderOf = (heads: Head[]): Head | undefined => heads.findLast(({ isHeld }) => isHeld);
 
 function keepOnly(db: Database, ids: number[]): Promise<void> {
   return transaction(db, () =>
@@ -33,13 +34,13 @@ function keepOnly(db: Database, ids: number[]): Promise<void> {
   );
 }
 
-/** Removes the snapshots that have had their time, but for `spare`. One holds each held log. */
+/** Removes the snapshots that have had their time, but for `spare`. */
 export async function thin(setup: Setup, db: Database, spare?: number): Promise<void> {
   const states = await statesIn(setup, db);
   const all = states.flatMap((heads) => {
-    const holder = heads.find(({ isHeld }) => isHeld);
+    const holder = holderOf(heads);
     return heads.flatMap((head) =>
-      head.isHeld && head !== holder && head.id !== spare ? [] : snapshotOf(head, head === holder),
+      head.isHeld && head !== holder && head !== heads[0] ? [] : snapshotOf(head, head === holder),
     );
   });
   const kept = worthKeeping(all.sort((a, b) => b.id - a.id)).map(({ id }) => id);
@@ -51,7 +52,10 @@ export function listSnapshots(setup: Setup): Promise<Snapshots> {
     const [repair] = await db.query<{ repairedAt: string }>('SELECT * FROM repairs');
     const states = await statesIn(setup, db);
     return {
-      list: states.map((heads) => snapshotOf(heads[0]!, isAnyHeld(heads))),
+      list: states.map((heads) => {
+        const holder = holderOf(heads);
+        return snapshotOf({ ...heads[0]!, id: (holder ?? heads[0]!).id }, !!holder);
+      }),
       repairedAt: repair?.repairedAt ?? null,
     };
   });

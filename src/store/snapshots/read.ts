@@ -5,7 +5,7 @@ import { Shelf } from '@/formats/backup/shelf';
 import { upgraderFor } from '../migrate';
 import { type ReadyRow, recordIn, type Row } from '../rows';
 import type { Setup } from '../setup';
-import { chunksOf, type Database, marks } from '../sql';
+import { chunksOf, type Database, marks, numberFrom } from '../sql';
 
 import { withSnapshots } from './file';
 import type { Head } from './layout';
@@ -23,7 +23,11 @@ export interface Contents {
 
 async function contentsOf(setup: Setup, db: Database, id: number): Promise<Contents> {
   const [head] = await db.query<Head>('SELECT * FROM snapshots WHERE id = ?', [id]);
-  if (!head) throw new Refusal('That snapshot is no longer on this device.');
+  if (!head) {
+    const wasRepaired = await numberFrom(db, 'SELECT count(*) FROM repairs');
+    const cause = wasRepaired ? ' The snapshots’ file was damaged.' : '';
+    throw new Refusal(`That snapshot is no longer on this device.${cause}`);
+  }
   const members = await db.query<{ key: number; bytes: number }>(
     `SELECT copies.key, octet_length(copies.json) AS bytes FROM json_each(?) AS member
      CROSS JOIN copies ON copies.key = member.value ORDER BY member.key`,

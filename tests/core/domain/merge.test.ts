@@ -77,7 +77,22 @@ test("the phone's Brix readings follow the file's OG", () => {
 test('packaging never ends up ready before it was packaged, or with sugar that it does not use', () => {
   const phone = packaged({ packagedAt: '2026-03-01', readyOn: '2026-03-08', primingGrams: 100 });
   const file = packaged({ packagedAt: '2026-03-10', priming: 'co2' });
-  expect(merged(phone, file).packaging).toEqual({ ...file.packaging, readyOn: null });
+  expect(merged(phone, file).packaging).toEqual(file.packaging);
+});
+
+test('a list that the app does not know keeps the items of both sides', () => {
+  expect(
+    merged({ kegs: [{ id: 'a' }, { id: 'b' }] }, { kegs: [{ id: 'b' }, { id: 'c' }] }).kegs,
+  ).toEqual([{ id: 'a' }, { id: 'b' }, { id: 'c' }]);
+});
+
+test('one instant on two clocks is no conflict, and keeps the phone’s clock', () => {
+  const at = (takenAt) => ({ ...base, ...readings({ id: 'a', takenAt }) });
+  const phone = at('2026-03-02T00:30:00+01:00');
+  expect(mergeBatch(phone, at('2026-03-01T23:30:00Z'), 'file')).toEqual({
+    batch: phone,
+    conflicts: [],
+  });
 });
 
 test.each([

@@ -9,11 +9,11 @@ import { isValue } from '@/domain/records/kind';
 import { upgraded } from '@/formats/backup/versions/upgrade';
 
 import { exportedText, readBackup } from '../../support/backups';
-import { displayWith } from '../../support/display';
+import { aDisplay } from '../../support/display';
 import { anyBatch, everyField } from '../../support/safety/declared';
 import { testLog } from '../../support/sqlite';
 
-const display = displayWith();
+const display = aDisplay();
 const plain = (batch) => ({
   ...batch,
   // Brix would be worked out anew by every merge.
@@ -34,14 +34,19 @@ const FIELDS = [[null, BATCH_KIND], ...KINDS].flatMap(([place, kind]) =>
 const ENTERED = FIELDS.filter(({ kind, key, field }) => isValue(field) && key !== kind.key);
 const recordIn = (batch, place) => (place ? recordsAt(batch, place)[0] : batch);
 
+const isSet = ({ place, key }) => recordIn(full, place)[key] != null;
+
 function withField(batch, { place, key }, value) {
   const record = { ...recordIn(batch, place), [key]: value };
   return place ? withRecordsAt(batch, place, [record]) : record;
 }
 
 test('a batch with every declared field goes through the store, a backup and a snapshot', async () => {
-  const unset = FIELDS.filter(({ place, key }) => recordIn(full, place)[key] == null);
-  expect(unset.map(({ name }) => name)).toEqual(['batch.deletedAt']);
+  // A reminder goes by a day or by a date, never both.
+  expect(FIELDS.filter((entry) => !isSet(entry)).map(({ name }) => name)).toEqual([
+    'batch.deletedAt',
+    'reminders.dueOn',
+  ]);
 
   const fresh = await testLog();
   await fresh.restore(await readBackup(await exportedText(await testLog([full]))), 'keepPhones');
@@ -82,9 +87,7 @@ test('a merge asks about each entered field that differs, and about none that on
 
 test('the migration guard stops a step that drops any field, or any kind of record', () => {
   const losses = [
-    ...FIELDS.filter(({ key }) => key !== 'deletedAt').map(
-      (entry) => (old) => withField(old, entry, undefined),
-    ),
+    ...FIELDS.filter(isSet).map((entry) => (old) => withField(old, entry, undefined)),
     ...KINDS.map(
       ([place]) =>
         (old) =>

@@ -62,13 +62,37 @@ test('a batch without the figure sorts last in both directions', async () => {
   expect(await by(true)).toEqual(['Long', 'Short', 'Future', 'None']);
 });
 
+test('a year’s totals, and lists narrowed by year, style or yeast', async () => {
+  const beer = (name, brewedOn, [og, fg], fields) =>
+    aBatch({ name, brewedOn, readings: [{ sg: og }, { sg: fg, role: 'fg' }], ...fields });
+  const log = await testLog([
+    beer('A', '2026-01-05', [1.05, 1.01], { style: 'Kölsch', yeast: 'K-97', volumeL: 20 }),
+    beer('B', '2026-02-05', [1.06, 1.015], { style: 'kolsch ', volumeL: 11.5 }),
+    beer('C', '2025-12-31', [1.04, 1.01], { style: 'Mild', yeast: 'K-97' }),
+    aBatch({ name: 'Only planned', style: 'Kölsch', volumeL: 50 }),
+  ]);
+  expect(await log.totals({ year: 2026 })).toEqual({
+    batches: 2,
+    volumeL: 31.5,
+    abv: expect.closeTo(5.6),
+    attenuation: 77.5,
+  });
+  expect(await log.totals({})).toMatchObject({ batches: 3, volumeL: 31.5 });
+  expect([await log.facet('year'), await log.facet('style')]).toEqual([
+    [2026, 2025],
+    ['Kölsch', 'Mild'],
+  ]);
+  expect(await names(log, { style: 'Kölsch' })).toEqual(['A', 'B', 'Only planned']);
+  expect(await names(log, { yeast: 'K-97', year: 2025 })).toEqual(['C']);
+});
+
 test('every board list reads an index in order, so its cost does not grow with the log', async () => {
   const setup = testSetup();
   const plans = [];
   const open = async (name) => {
     const db = await setup.disk.open(name);
     const query = async (sql, values) => {
-      if (/FROM summaries|deleted_at <=/.test(sql))
+      if (/FROM summaries|^DELETE FROM batches/.test(sql))
         plans.push(await db.query(`EXPLAIN QUERY PLAN ${sql}`, values));
       return db.query(sql, values);
     };
@@ -136,6 +160,55 @@ test('edits made at the same time all land', async () => {
     gravities.map((sg) => log.update(batch.id, saveReading(aReading(batch, { sg })))),
   );
   expect((await log.get(batch.id)).readings.map(({ sg }) => sg)).toEqual(gravities);
+});
+
+test('after a day with the clock ten years ahead, the reminder and the purge carry on', async () => {
+  const setup = testSetup();
+  const [kept, deleted] = [aBatch(), aBatch()];
+  const log = await testLog([kept, deleted], setup);
+  await log.markExported();
+  setup.env.time = '2036-03-20T12:00:00+01:00';
+  await log.delete(deleted.id);
+
+  setup.env.time = '2026-03-21T12:00:00+01:00';
+  await log.purge();
+  await expect(log.undelete(deleted.id)).rejects.toThrow('no longer in the log');
+  expect((await log.exportStatus()).needsReminder).toBe(false);
+  setup.env.time = '2026-04-21T12:00:00+01:00';
+  expect((await log.exportStatus()).needsReminder).toBe(true);
+});
+
+test('each committed change is announced once, and a refused one not at all', async () => {
+  const batch = aBatch();
+  const log = await testLog();
+  const heard = [];
+  const stop = log.onChange((change) => heard.push(change));
+  await log.add(batch);
+  const renamed = await log.update(batch.id, changePlan({ name: 'Renamed' }));
+  await expect(log.update(batch.id, changePlan({ name: '' }))).rejects.toThrow('name');
+  await log.delete(batch.id);
+  const settings = await log.changeSettings({ clock24: false });
+  await log.goBack((await log.import([aBatch()])).id);
+  await log.markExported();
+  stop();
+  await log.add(aBatch());
+  expect(heard).toMatchObject([
+    { of: 'batch', batch, isNew: true },
+    { of: 'batch', batch: renamed, isNew: false },
+    { of: 'batch', id: batch.id, batch: null },
+    { of: 'settings', settings },
+    ...['log', 'log', 'backups'].map((of) => ({ of })),
+  ]);
+});
+
+test('a change made while a backup is being saved still counts as not backed up', async () => {
+  const setup = testSetup();
+  const log = await testLog([aBatch()], setup);
+  const { revision } = await log.exportBackup();
+  await log.add(aBatch());
+  await log.markExported(revision);
+  setup.env.time = '2026-05-01T12:00:00+01:00';
+  expect((await log.exportStatus()).needsReminder).toBe(true);
 });
 
 test('the reminder comes after 30 days of unexported changes', async () => {

@@ -4,11 +4,15 @@ import fc from 'fast-check';
 
 import { Refusal } from '@/domain/refusal';
 import { readBackupFile } from '@/formats/backup/read';
+import { fileHolding } from '@/formats/incoming-file';
 import { openLog } from '@/store/open';
 
+import { backupText, textIn } from '../../support/backups';
+import { everyField } from '../../support/safety/declared';
 import { testSetup } from '../../support/sqlite';
 
-const original = readFileSync('tests/fixtures/version-1-backup.json', 'utf8');
+const frozen = JSON.parse(readFileSync('tests/fixtures/version-1-backup.json', 'utf8'));
+const original = backupText({ ...frozen, batches: [everyField('full'), ...frozen.batches] });
 const utf8 = (text) => new TextEncoder().encode(text);
 const place = fc.noBias(fc.nat(1_000_000));
 
@@ -51,25 +55,23 @@ const byByte = fc
     return Uint8Array.from(bytes);
   });
 
-test('10,000 mutations of a backup each give a valid log or a clear refusal', async () => {
+test('10,000 mutations of a version 2 backup each give a valid log or a clear refusal', async () => {
   const setup = testSetup();
   const log = await openLog(setup);
   const outcomes = { restored: 0, refused: 0 };
 
   const property = fc.asyncProperty(fc.oneof(byToken, byByte), async (bytes) => {
-    const backup = await readBackupFile({ size: bytes.length, bytes: async () => bytes }).catch(
-      (error) => {
-        if (!(error instanceof Refusal) || /undefined|\n|\[object/.test(error.message)) throw error;
-      },
-    );
+    const backup = await readBackupFile(fileHolding(bytes)).catch((error) => {
+      if (!(error instanceof Refusal) || /undefined|\n|\[object/.test(error.message)) throw error;
+    });
     outcomes[backup ? 'restored' : 'refused']++;
     if (!backup) return;
-    await log.restore(backup, 'replace');
-    const { text, damaged } = await log.exportBackup();
+    await log.removeSnapshot((await log.restore(backup, 'replace')).id);
+    const { pieces, damaged } = await log.exportBackup();
     const given = JSON.parse(new TextDecoder().decode(bytes)).batches.filter(
       ({ deletedAt }) => !deletedAt,
     );
-    expect([JSON.stringify(JSON.parse(text).batches), damaged]).toEqual([
+    expect([JSON.stringify(JSON.parse(textIn(pieces)).batches), damaged]).toEqual([
       JSON.stringify(given),
       [],
     ]);

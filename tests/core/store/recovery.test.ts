@@ -2,11 +2,11 @@ import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { changePlan } from '@/domain/edits';
-import { readBackup } from '@/formats/backup/read';
 import { openLog } from '@/store/open';
 import { recoverFromBackup, recoverFromSnapshot, rescue } from '@/store/recovery';
-import { listSnapshots } from '@/store/snapshots';
+import { listSnapshots } from '@/store/snapshots/list';
 
+import { readBackup, textIn } from '../../support/backups';
 import { numberedBatches } from '../../support/safety/operations';
 import { connectTo, testLog, testSetup } from '../../support/sqlite';
 
@@ -20,7 +20,7 @@ async function closedLog(count = 3) {
 }
 
 function setAsideIn({ disk }) {
-  const names = readdirSync(disk.folder).filter((name) => name.startsWith('set-aside'));
+  const names = readdirSync(disk.folder).filter((name) => /^set-aside.*db$/.test(name));
   return names.map((name) => readFileSync(join(disk.folder, name), 'latin1'));
 }
 
@@ -35,7 +35,7 @@ test.each([
   await expect(openLog(setup)).rejects.toMatchObject({ kind });
   await expect(rescue(setup)).rejects.toThrow('No batch can be read');
 
-  const [snapshot] = await listSnapshots(setup);
+  const [snapshot] = (await listSnapshots(setup)).list;
   await recoverFromSnapshot(setup, snapshot.id);
   expect((await (await openLog(setup)).readAll()).batches).toEqual(batches);
   expect(setAsideIn(setup)).toEqual([spoilt.toString('latin1')]);
@@ -58,7 +58,7 @@ test('recovering from a log that can be read leaves a snapshot of it', async () 
   await recoverFromBackup(setup, { batches: [], settings: {} });
   const log = await openLog(setup);
   expect((await log.readAll()).batches).toEqual([]);
-  await log.goBack((await log.snapshots())[0].id);
+  await log.goBack((await log.snapshots()).list[0].id);
   expect((await log.readAll()).batches).toEqual(batches);
 });
 
@@ -75,8 +75,8 @@ test('a damaged page is noticed in use, and the export saves the batches around 
   await log.close();
   expect(onTrouble).toHaveBeenCalledWith(expect.objectContaining({ kind: 'damaged' }));
 
-  const { text, isWhole } = await rescue(setup);
-  const saved = (await readBackup(text)).batches;
+  const { pieces, isWhole } = await rescue(setup);
+  const saved = (await readBackup(textIn(pieces))).batches;
   expect(isWhole).toBe(false);
   expect(saved.length).toBeGreaterThanOrEqual(485);
   expect(batches).toEqual(expect.arrayContaining(saved));
@@ -94,10 +94,10 @@ test.each([
   expect(await log.list({ stage: 'all', sort: 'name' }, { offset: 0, limit: 9 })).toHaveLength(3);
   await expect(log.get('batch1')).rejects.toThrow('This batch is damaged');
   expect(await log.readAll()).toEqual({ batches: sound, damaged: ['Porter 1'] });
-  const { text, damaged } = await log.exportBackup();
-  expect([(await readBackup(text)).batches, damaged]).toEqual([sound, ['Porter 1']]);
+  const { pieces, damaged } = await log.exportBackup();
+  expect([(await readBackup(textIn(pieces))).batches, damaged]).toEqual([sound, ['Porter 1']]);
 
-  await log.restore({ batches, settings: {} }, 'merge');
+  await log.restore({ batches, settings: {} }, 'keepPhones');
   expect(await log.readAll()).toEqual({ batches, damaged: [] });
 });
 
@@ -120,12 +120,15 @@ test('damaged settings or a damaged summary keep no batch from showing', async (
   expect(listed.map(({ id }) => id)).toEqual(batches.map(({ id }) => id));
 });
 
-test('damaged snapshots are set aside, and new ones are taken', async () => {
+test('damaged snapshots are set aside, the list says so, and new ones are taken', async () => {
   const { setup } = await closedLog();
   writeFileSync(join(setup.disk.folder, 'snapshots.db'), 'x'.repeat(9000));
   const log = await openLog(setup);
   await log.update('batch0', changePlan({ name: 'Renamed' }));
   await log.takeDailySnapshot();
-  expect(await log.snapshots()).toMatchObject([{ batchCount: 3 }]);
+  expect(await log.snapshots()).toMatchObject({
+    list: [{ batchCount: 3 }],
+    repairedAt: setup.env.time,
+  });
   expect(setAsideIn(setup)).toEqual(['x'.repeat(9000)]);
 });

@@ -9,15 +9,18 @@ import { button, expect } from '../browser';
 export const FROZEN_BACKUP = readFileSync('tests/fixtures/version-1-backup.json', 'utf8');
 
 /** The bytes of the frozen three-batch log, after the SQL has been run on it. */
-export function frozenLog(sql = '') {
+export function frozenLog(sql = '', version = 1) {
   const folder = mkdtempSync(join(tmpdir(), 'batch-log-'));
   const path = join(folder, 'log.db');
-  copyFileSync('tests/fixtures/version-1.db', path);
+  copyFileSync(`tests/fixtures/version-${version}.db`, path);
   new Sqlite(path).exec(sql).close();
   const bytes = readFileSync(path);
   rmSync(folder, { recursive: true });
   return bytes;
 }
+
+/** One that needs no migration, which would rebuild its summaries. */
+export const currentLog = (sql) => frozenLog(sql, 2);
 
 /** Closes the app, which has run before, and overwrites its log's file in the browser's storage. */
 export async function overwriteLog(page, bytes) {

@@ -65,7 +65,10 @@ function batchOf(id, countOf, choose) {
   for (const [place, kind] of KINDS) {
     const records = Array.from({ length: countOf() }, (_, index) => {
       const record = recordOf(kind.schema, choose);
-      return { ...record, ...('id' in record && { id: `${id}-${place}${index}` }), batchId: id };
+      const mark = kind.key
+        ? [...record[kind.key]].reduce((sum, letter) => sum + letter.codePointAt(0), 0)
+        : index;
+      return { ...record, ...('id' in record && { id: `${id}-${place}${mark}` }), batchId: id };
     });
     batch = withRecordsAt(batch, place, lawful(kind, records));
   }

@@ -1,6 +1,6 @@
 import { aBatch } from '../batches';
 
-/** A batch that uses every field of the schema. A test fails when the schema outgrows it. */
+/** A batch that uses every field of data version 1. */
 function fullBatch() {
   const batch = aBatch({
     name: 'Kölsch 🍺',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
-import { cpSync, readdirSync, rmSync } from 'node:fs';
+import { cpSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 
 import fc from 'fast-check';
@@ -9,11 +9,12 @@ import { openLog } from '@/store/open';
 
 import { tempFolder, testDisk, testSetup } from '../sqlite';
 
-import { operationsOn, perform, RESHAPE, snapshotsIn, stateOf } from './operations';
+import { AS_RELEASE_1, operationsOn, perform, RESHAPING, snapshotsIn, stateOf } from './operations';
 
 // Enough that a restore outgrows SQLite's cache, and so writes to the file before it commits.
 const SIZE = 300;
 const OPERATIONS = operationsOn(SIZE);
+const OF_THE_APP = OPERATIONS.map(({ name }) => name).filter((name) => name !== AS_RELEASE_1);
 
 /** Gives the time that each acknowledged operation took. */
 function runVictim(folder, first, killAfterMs) {
@@ -50,7 +51,7 @@ async function history() {
 }
 
 /** Kills a process `count` times, in the named operations in turn. It throws on any loss. */
-export async function killRepeatedly({ count, seed, during = OPERATIONS.map(({ name }) => name) }) {
+export async function killRepeatedly({ count, seed, during = OF_THE_APP }) {
   const steps = await history();
   const durations = await runVictim(tempFolder(), 0);
   const moments = fc.sample(fc.noBias(fc.integer({ min: 0, max: 1100 })), { seed, numRuns: count });
@@ -62,7 +63,12 @@ export async function killRepeatedly({ count, seed, during = OPERATIONS.map(({ n
     cpSync(steps[first].folder, folder, { recursive: true });
     const acknowledged = (await runVictim(folder, first, (durations[first] * moment) / 1000))
       .length;
-    if (readdirSync(folder).some((name) => name.endsWith('-journal'))) tally.leftJournal++;
+    if (
+      readdirSync(folder).some(
+        (name) => name.endsWith('-journal') && statSync(join(folder, name)).size > 0,
+      )
+    )
+      tally.leftJournal++;
 
     const where = `kill ${turn}, from "${OPERATIONS[first].name}" after ${acknowledged} more`;
     const [before, after] = steps.slice(first + acknowledged);
@@ -74,7 +80,7 @@ export async function killRepeatedly({ count, seed, during = OPERATIONS.map(({ n
         `A snapshot is partial: ${where}`,
       );
     }
-    const log = await openLog(testSetup({ disk: testDisk(folder), upgrades: [RESHAPE] }));
+    const log = await openLog(testSetup({ disk: testDisk(folder), upgrades: RESHAPING }));
     assert.equal((await log.exportBackup()).damaged.length, 0, `A batch is damaged: ${where}`);
     await log.close();
     rmSync(folder, { recursive: true });

@@ -1,15 +1,16 @@
 import { createHash } from 'node:crypto';
 import { join } from 'node:path';
 
+import { faultIn } from '@/domain/checks';
 import { archive, changeStep, saveReading } from '@/domain/edits';
-import { batchSchema } from '@/domain/records';
+import { UPGRADES } from '@/formats/backup/versions';
 import { openLog } from '@/store/open';
 
 import { connectTo, testDisk, testSetup } from '../sqlite';
 
 /** A step that changes the shape of every batch, reading and setting, and makes the log grow. */
 export const RESHAPE = {
-  accepts: (batch) => batchSchema.allows(batch),
+  accepts: (batch) => !faultIn(batch),
   batch: (old) => ({
     ...old,
     vessel: 'bucket',
@@ -17,6 +18,8 @@ export const RESHAPE = {
   }),
   settings: (old) => ({ ...old, theme: 'system' }),
 };
+
+export const RESHAPING = [...UPGRADES, RESHAPE];
 
 /** The same batch in every process, with `readings` readings. */
 export function numberedBatch(number, readings = 20) {
@@ -61,6 +64,28 @@ const reading = {
   note: longNote,
 };
 
+/** Not one of the app's operations: it only sets the scene for the real migration. */
+export const AS_RELEASE_1 = 'as release 1';
+
+async function layOutAsRelease1(disk) {
+  const frozen = connectTo('tests/fixtures/version-1.db');
+  const summaries = frozen
+    .prepare(
+      "SELECT sql FROM sqlite_schema WHERE tbl_name IN ('summaries', 'stage_counts') AND sql NOT NULL",
+    )
+    .pluck()
+    .all();
+  frozen.close();
+  const dropped = ['summaries', 'stage_counts', 'summary_version', 'agenda'].map(
+    (table) => `DROP TABLE ${table}`,
+  );
+  const db = await disk.open('log.db');
+  await db.exec(
+    ['BEGIN', ...dropped, ...summaries, 'PRAGMA user_version = 1', 'COMMIT', 'VACUUM'].join(';'),
+  );
+  await db.close();
+}
+
 /** Everything that writes, in an order in which each can follow the one before. */
 export function operationsOn(size) {
   return Object.entries({
@@ -77,19 +102,24 @@ export function operationsOn(size) {
     archive: (log) => log.update('batch1', archive),
     'delete for good': (log) => log.delete('batch2'),
     purge: (log) => log.purge(),
-    merge: (log) => log.restore(backupOf(numberedBatches(size / 2, size, 30)), 'merge'),
+    merge: (log) => log.restore(backupOf(numberedBatches(size / 2, size, 30)), 'takeBackups'),
     replace: (log) => log.restore(backupOf(numberedBatches(size, size * 3, 30)), 'replace'),
     'go back': (log) => log.goBack(3),
+    'bring back': (log) => log.bringBack(4, `batch${size}`),
     'mark exported': (log) => log.markExported(),
     'clear snapshots': (log) => log.clearSnapshots(),
-    migrate: async (_log, setup) => (await openLog({ ...setup, upgrades: [RESHAPE] })).close(),
+    [AS_RELEASE_1]: (_log, { disk }) => layOutAsRelease1(disk),
+    migrate: async (_log, setup) => (await openLog(setup)).close(),
+    reshape: async (_log, setup) => (await openLog({ ...setup, upgrades: RESHAPING })).close(),
   }).map(([name, run], index) => ({
     name,
     /** Opens the log if the operation needs it open, and gives the operation to run. */
     async ready(disk) {
       const setup = testSetup({ disk });
       setup.env.time = `2026-03-${String(index + 1).padStart(2, '0')}T12:00:00+01:00`;
-      const log = ['create', 'migrate'].includes(name) ? null : await openLog(setup);
+      const log = ['create', AS_RELEASE_1, 'migrate', 'reshape'].includes(name)
+        ? null
+        : await openLog(setup);
       return { run: () => run(log, setup), close: async () => log?.close() };
     },
   }));
@@ -136,10 +166,10 @@ export function stateOf(folder) {
 export function snapshotsIn(folder) {
   const digests = inspect(folder, 'snapshots.db', (db) => {
     const rows = db.prepare(
-      'SELECT json FROM members JOIN copies ON key = copy WHERE snapshot = ? ORDER BY place',
+      'SELECT copies.json FROM json_each(?) AS member JOIN copies ON copies.key = value ORDER BY member.key',
     );
-    const ids = db.prepare('SELECT id FROM snapshots').pluck().all();
-    return ids.map((id) => digestOf(rows.all(id)));
+    const lists = db.prepare('SELECT members FROM snapshots').pluck().all();
+    return lists.map((members) => digestOf(rows.all(members)));
   });
   return digests ?? [];
 }
