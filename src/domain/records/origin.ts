@@ -8,9 +8,9 @@ export const ORIGIN = kindOf(
   type({
     id,
     batchId,
-    // Stands for the batch as the file gave it.
+    // The prints by which the file's batch is known again, with spaces between.
     source: note,
-    // Stand for the records that came in, so that one that was deleted stays deleted.
+    // For each import, the prints of all that it brought, so that what was deleted stays deleted.
     seen: type.string.array(),
   }),
   { noun: null, key: 'source', fields: { source: 'own', seen: 'set' } },

@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react';
 
 import { openFile } from '@/formats/importers/open';
 import { IsBackup } from '@/formats/importers/refusals';
+import type { IncomingFile } from '@/formats/incoming-file';
 import { files } from '@/platform/files';
 import { Button } from '@/ui/Button';
 import { type Feature, FeatureLine } from '@/ui/FeatureLine';
@@ -16,6 +17,8 @@ import { Heading, Text } from '@/ui/Text';
 import { Column } from '@/ui/layout';
 import { Progress } from '@/ui/states';
 import { useLongAction } from '@/ui/use-long-action';
+
+import { routeWithFile, useOpenedFile } from '../incoming/opened-file';
 
 import { PreviewScreen } from './PreviewScreen';
 import type { OpenedFile } from './use-preview';
@@ -40,28 +43,36 @@ const KINDS: Feature[] = [
 
 export function ImportScreen(): ReactElement {
   const [opened, setOpened] = useState<OpenedFile>();
-  const [isBackup, setIsBackup] = useState(false);
+  const [backup, setBackup] = useState<IncomingFile>();
+  const [isWriting, setIsWriting] = useState(false);
   const [reading, setReading] = useState<string>();
 
-  const choose = useLongAction(async (progress) => {
+  const choose = useLongAction(async (progress, given?: IncomingFile) => {
+    setOpened(undefined);
     setReading(undefined);
-    const file = await files.pick();
+    setBackup(undefined);
+    const file = given ?? (await files.pick());
     if (!file) return;
     setReading(file.name);
     const source = await openFile(file, progress).catch((error: unknown) => {
-      setIsBackup(error instanceof IsBackup);
+      if (error instanceof IsBackup) setBackup(error.file);
       throw error;
     });
     setOpened({ name: file.name, source });
   });
 
-  if (opened) return <PreviewScreen file={opened} onCancel={() => setOpened(undefined)} />;
+  useOpenedFile(choose.run, choose.isBusy || isWriting);
+
+  if (opened)
+    return (
+      <PreviewScreen file={opened} onWriting={setIsWriting} onCancel={() => setOpened(undefined)} />
+    );
 
   const footer =
     choose.isBusy && reading ? (
       <Progress label={`Reading ${reading}`} fraction={choose.fraction} />
     ) : (
-      <Button label="Choose file" icon={FileInput} onPress={choose.run} />
+      <Button label="Choose file" icon={FileInput} onPress={() => choose.run()} />
     );
   return (
     <Screen title="Import">
@@ -70,12 +81,12 @@ export function ImportScreen(): ReactElement {
         {choose.failure ? (
           <Column gap="sm">
             <Heading>{reading ? `${reading} was not imported` : 'No file was opened'}</Heading>
-            <Notice tone={isBackup ? 'warning' : 'error'} text={choose.failure}>
-              {isBackup && (
+            <Notice tone={backup ? 'warning' : 'error'} text={choose.failure}>
+              {backup && (
                 <Button
                   label="Go to Restore"
                   kind="secondary"
-                  onPress={() => router.replace('/restore')}
+                  onPress={() => router.replace(routeWithFile('/restore', backup))}
                 />
               )}
             </Notice>

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
@@ -19,8 +20,6 @@ interface Props {
   findings: Findings;
   plan: Planned[];
   onCancel(): void;
-  /** Goes at the foot of the card. */
-  children?: ReactElement | false;
 }
 
 const TIGHT = { paddingTop: space.sm, paddingRight: space.xs };
@@ -31,15 +30,17 @@ function countOf(count: number, noun: string) {
 }
 
 /** The file, and what importing it would add. */
-export function Overview({ file, findings, plan, onCancel, children }: Props): ReactElement {
+export function Overview({ file, findings, plan, onCancel }: Props): ReactElement {
   const { added, updated, unchanged, readings } = tallyOf(plan);
   const isSettled = findings.questions.every(({ answer }) => answer);
-  const doubts = findings.drafts.reduce((sum, draft) => sum + draft.doubts.length, 0);
+  const doubts = sum(findings.drafts, (draft) => sum(draft.doubts, (one) => one.readings.length));
+  const unread = sum(findings.problems, ({ more = 0 }) => 1 + more);
   const remarks = [
     updated > 0 && `adds to ${counted(updated, 'batch')} of yours`,
     unchanged > 0 && `${counted(unchanged, 'batch')} already here`,
     doubts > 0 && counted(doubts, 'doubtful value'),
-    findings.problems.length > 0 && `${findings.problems.length} not read`,
+    findings.remarks.length > 0 && `${findings.remarks.length} worth a look`,
+    unread > 0 && `${unread} not read`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -67,7 +68,6 @@ export function Overview({ file, findings, plan, onCancel, children }: Props): R
                 {remarks.charAt(0).toUpperCase() + remarks.slice(1)}
               </Text>
             )}
-            {children}
           </>
         )}
       </Card>

@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
+import type { Planned } from '@/formats/importers/plan';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Footer, Page, Screen } from '@/ui/Screen';
@@ -20,30 +21,35 @@ import { type OpenedFile, usePreview } from './use-preview';
 /** Shows what a file holds and lets the brewer correct it. Nothing is written before Import. */
 export function PreviewScreen({
   file,
+  onWriting,
   onCancel,
 }: {
   file: OpenedFile;
+  onWriting(isWriting: boolean): void;
   onCancel(): void;
 }): ReactElement {
   const display = useDisplay();
   const hasBatches = !!useStageCounts()?.all;
   const preview = usePreview(file);
   const writing = useImport(preview);
-  const [isChoosingBatch, setIsChoosingBatch] = useState(false);
-  const { findings, plan, error, into } = preview;
-  useOwnBack(isChoosingBatch, () => setIsChoosingBatch(false));
+  useEffect(() => onWriting(writing.isBusy), [onWriting, writing.isBusy]);
+  const [placing, setPlacing] = useState<Planned>();
+  const { findings, plan, error } = preview;
+  useOwnBack(!!placing, () => setPlacing(undefined));
 
-  if (isChoosingBatch) {
+  if (placing) {
     const choose = (id?: string): void => {
-      preview.setInto(id);
-      setIsChoosingBatch(false);
+      preview.setDestination(placing.key, id ?? null);
+      setPlacing(undefined);
     };
     return (
       <Screen title="Add readings to">
         <BatchPicker
-          selected={into ? [into] : []}
+          selected={placing.before ? [placing.before.id] : []}
           onChange={(ids) => choose(ids.at(-1))}
-          header={<Text color="muted">Tick the batch that these readings belong to.</Text>}
+          header={
+            <Text color="muted">Tick the batch that “{placing.name}” in the file belongs to.</Text>
+          }
         />
         <Footer>
           <Button label="Keep as its own batch" kind="secondary" onPress={() => choose()} />
@@ -76,24 +82,12 @@ export function PreviewScreen({
   if (findings.questions.some(({ answer }) => !answer)) obstacle = 'Answer to go on';
   else if (plan.length === 0) obstacle = 'No batches found';
   else if (plan.every(({ outcome }) => outcome === 'unchanged')) obstacle = 'Nothing new to import';
-  const canJoin =
-    hasBatches && findings.drafts.length === 1 && plan[0]?.batch.readings.length !== 0;
 
   return (
     <Screen title="Import">
       <SectionedList
-        sections={sectionsOf(preview, findings, plan, display)}
-        header={
-          <Overview file={file} findings={findings} plan={plan} onCancel={onCancel}>
-            {canJoin && (
-              <Button
-                label={into ? 'Choose another batch' : 'Add to an existing batch'}
-                kind="link"
-                onPress={() => setIsChoosingBatch(true)}
-              />
-            )}
-          </Overview>
-        }
+        sections={sectionsOf(preview, findings, plan, display, hasBatches ? setPlacing : undefined)}
+        header={<Overview file={file} findings={findings} plan={plan} onCancel={onCancel} />}
       />
       <Footer>
         {writing.failure && <Notice tone="error" text={writing.failure} />}

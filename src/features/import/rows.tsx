@@ -1,64 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 
-import { figuresOf } from '@/domain/figures';
-import { counted } from '@/domain/words';
-import type { Planned } from '@/formats/importers/plan';
+import { placesOf } from '@/formats/importers/inquiry';
 import { type Field, labelOf } from '@/formats/importers/table/fields';
 import type { MappedColumn, Problem } from '@/formats/importers/types';
-import { Badge } from '@/ui/Badge';
 import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
-import { Column, Row } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { MenuSheet } from '@/ui/sheet/MenuSheet';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
-
-import { StageBadge } from '../batch/StageBadge';
-import { useDisplay } from '../display/DisplayProvider';
-
-export function BatchRow({
-  planned: { batch, outcome, newReadings },
-}: {
-  planned: Planned;
-}): ReactElement {
-  const styles = useStyles();
-  const display = useDisplay();
-  const { og, fg, abv, brewDate } = figuresOf(batch);
-  const readings =
-    outcome === 'added' ? counted(newReadings, 'reading') : counted(newReadings, 'new reading');
-  const figures = [
-    ['OG', display.gravity(og)],
-    ['FG', display.gravity(fg)],
-    ['ABV', display.percent(abv)],
-  ];
-  return (
-    <Column accessible gap="xs" style={styles.ruled}>
-      <Row wrap style={styles.apart}>
-        <Text variant="strong">{batch.name}</Text>
-        {outcome === 'added' && <StageBadge stage={batch.stage} />}
-        {outcome === 'updated' && <Badge label="Adds to yours" tone="wash" />}
-        {outcome === 'unchanged' && <Badge label="Already here" tone="dashed" />}
-      </Row>
-      <Text variant="small" color="muted">
-        {brewDate ? display.day(brewDate) : 'No brew date'} · {readings}
-      </Text>
-      {og || fg ? (
-        <Row wrap gap="lg" style={styles.figures}>
-          {figures.map(([label, value]) => (
-            <Text key={label} variant="heading">
-              <Text variant="caps" color="muted">
-                {label}{' '}
-              </Text>
-              {value}
-            </Text>
-          ))}
-        </Row>
-      ) : null}
-    </Column>
-  );
-}
 
 export function ColumnRow({
   column,
@@ -101,12 +53,12 @@ export function ColumnRow({
   );
 }
 
-export function ProblemRow({ problem: { place, reason } }: { problem: Problem }): ReactElement {
+export function ProblemRow({ problem }: { problem: Problem }): ReactElement {
   return (
     <Column accessible style={useStyles().ruled}>
-      <Text variant="smallStrong">{place}</Text>
+      <Text variant="smallStrong">{placesOf(problem)}</Text>
       <Text variant="small" color="muted">
-        {reason}
+        {problem.reason}
       </Text>
     </Column>
   );
@@ -114,8 +66,6 @@ export function ProblemRow({ problem: { place, reason } }: { problem: Problem })
 
 const useStyles = themed((colors) => ({
   ruled: { paddingVertical: space.md, borderBottomWidth: 1, borderColor: colors.rule },
-  apart: { justifyContent: 'space-between', rowGap: space.xs },
-  figures: { rowGap: 0 },
   column: {
     gap: space.sm,
     paddingVertical: space.sm,

@@ -2,16 +2,21 @@ import type { ReactElement } from 'react';
 
 import type { Display } from '@/domain/display';
 import { ARCHIVE_AFTER_DAYS, type Planned, tallyOf } from '@/formats/importers/plan';
-import type { Findings, Question } from '@/formats/importers/types';
+import type { Findings, Problem, Question } from '@/formats/importers/types';
+import { doubtText } from '@/formats/importers/wording';
+import { Text } from '@/ui/Text';
 import { Checkbox, ChoiceField } from '@/ui/fields/choices';
 import { Column } from '@/ui/layout';
 import { space } from '@/ui/theme';
 
+import { BatchRow } from './BatchRow';
 import type { ListSection } from './SectionedList';
-import { BatchRow, ColumnRow, ProblemRow } from './rows';
+import { ColumnRow, ProblemRow } from './rows';
 import type { Preview } from './use-preview';
 
 const SPACED = { paddingTop: space.md };
+
+const listed = (things: string[]): string => things.join(', ').replace(/, ([^,]*)$/, ' or $1');
 
 function section<Item>(
   head: Omit<ListSection, 'count' | 'row'>,
@@ -27,8 +32,9 @@ export function sectionsOf(
   findings: Findings,
   plan: Planned[],
   display: Display,
+  chooseBatchFor?: (planned: Planned) => void,
 ): ListSection[] {
-  const { drafts, columns, questions, problems } = findings;
+  const { drafts, columns, questions, problems, remarks, leftOut } = findings;
   const doubts = drafts.flatMap(({ name, doubts: own }) =>
     own.map((doubt) => ({ name, ...doubt })),
   );
@@ -74,13 +80,19 @@ export function sectionsOf(
   const batches = section(
     { title: 'Batches', intro: tallyOf(plan).archived > 0 ? archiving : undefined, shown: 4 },
     plan,
-    (planned) => <BatchRow planned={planned} />,
+    (planned) => (
+      <BatchRow
+        planned={planned}
+        isAlone={plan.length === 1}
+        onChooseBatch={chooseBatchFor && (() => chooseBatchFor(planned))}
+      />
+    ),
   );
   const doubtful = section(
     {
       title: 'Doubtful gravities',
       intro:
-        'These may be estimates. Tick the ones that you measured; the rest go into the batch’s notes.',
+        'These may be estimates or false readings. Tick the ones that are true; the rest go into the batch’s notes.',
       control: (
         <Checkbox
           label="Tick all"
@@ -93,15 +105,24 @@ export function sectionsOf(
     doubts,
     (doubt) => (
       <Checkbox
-        label={`${doubt.name}: ${doubt.reading.role.toUpperCase()} ${display.gravity(doubt.reading)}`}
+        label={`${doubt.name}: ${doubtText(doubt, display)}`}
         detail={doubt.reason}
         checked={preview.ticked.has(doubt.key)}
         onChange={(isTicked) => preview.tick([doubt], isTicked)}
       />
     ),
   );
-  const unread = section({ title: 'Could not be read', shown: 4 }, problems, (problem) => (
-    <ProblemRow problem={problem} />
-  ));
-  return [asked, batches, assumed, doubtful, unread, mapping];
+  const problemRow = (problem: Problem): ReactElement => <ProblemRow problem={problem} />;
+  const unread = section({ title: 'Could not be read', shown: 4 }, problems, problemRow);
+  const odd = section({ title: 'Worth a look', shown: 4 }, remarks, problemRow);
+  const omitted = section(
+    { title: 'Left out', shown: 1 },
+    leftOut.length > 0 ? [`A brew log has no place for the file’s ${listed(leftOut)}.`] : [],
+    (text) => (
+      <Text variant="small" color="muted">
+        {text}
+      </Text>
+    ),
+  );
+  return [asked, batches, assumed, doubtful, odd, unread, omitted, mapping];
 }

@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 
-import { partOf } from '@/domain/progress';
 import { counted } from '@/domain/words';
-import { tallyOf } from '@/formats/importers/plan';
+import { changedBy, tallyOf } from '@/formats/importers/plan';
 import { buzzSaved } from '@/platform/haptics';
 import { showToast } from '@/ui/toast';
 import { useLongAction } from '@/ui/use-long-action';
@@ -17,15 +16,15 @@ import { setArchivedArrivals } from './arrivals';
 import type { Preview } from './use-preview';
 
 /** Writes the previewed import in one transaction, then goes to the board with Undo on offer. */
-export function useImport({ finalPlan }: Preview): ReturnType<typeof useLongAction<[]>> {
+export function useImport({ findings, plan = [] }: Preview): ReturnType<typeof useLongAction<[]>> {
   const log = useLog();
   const client = useQueryClient();
   const [isDone, setIsDone] = useState(false);
 
   const action = useLongAction(async (progress) => {
-    const plan = await finalPlan(partOf(progress, 0, 0.3));
-    const changed = plan.filter(({ outcome }) => outcome !== 'unchanged').map(({ batch }) => batch);
-    const before = await log.import(changed, partOf(progress, 0.3, 1));
+    const changed = changedBy(plan);
+    const isOurs = findings?.drafts.every(({ provenance }) => provenance.isOurs);
+    const before = await log.import(changed, progress, { isOurs });
     // The board must not show the log as it was, even for a moment.
     await client.refetchQueries({ type: 'active' }, { cancelRefetch: false });
     const { readings, archived } = tallyOf(plan);

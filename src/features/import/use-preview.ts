@@ -1,18 +1,19 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { Env } from '@/domain/batch';
 import { partOf, type Progress } from '@/domain/progress';
+import type { Source } from '@/formats/importers/inquiry';
 import { NO_CHOICES, readSource } from '@/formats/importers/open';
 import { type Planned, planImport } from '@/formats/importers/plan';
 import { withField } from '@/formats/importers/table/columns';
 import type { Field } from '@/formats/importers/table/fields';
-import type { Doubt, Findings, Source } from '@/formats/importers/types';
+import type { Doubt, Findings } from '@/formats/importers/types';
 import { env } from '@/platform/env';
 import { drawingProgress } from '@/ui/use-long-action';
 
 import { useToday } from '../display/DisplayProvider';
 import { useLog } from '../log/LogProvider';
+import { useChanges } from '../log/use-changes';
 
 import { knownBatches } from './known-batches';
 
@@ -29,19 +30,11 @@ export interface Preview {
   fraction: number;
   error: Error | null;
   ticked: ReadonlySet<string>;
-  into: string | undefined;
   setField(columnKey: string, field: Field): void;
   answer(questionKey: string, value: string): void;
   tick(doubts: Doubt[], isTicked: boolean): void;
-  setInto(batchId: string | undefined): void;
-  /** Plans again, against the log as it now stands and with real ids. */
-  finalPlan(progress: Progress): Promise<Planned[]>;
-}
-
-/** The preview's ids are never stored, and counting is far quicker than drawing random bytes. */
-function scratchEnv(): Env {
-  let count = 0;
-  return { now: env.now, newId: () => `new${++count}` };
+  /** Sends a batch of the file to one of the log's, or with null to a batch of its own. */
+  setDestination(key: string, batchId: string | null): void;
 }
 
 // Results are large, and of no use once the choices have changed.
@@ -58,7 +51,8 @@ export function usePreview({ source }: OpenedFile): Preview {
   const today = useToday();
   const [choices, setChoices] = useState(NO_CHOICES);
   const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
-  const [into, setInto] = useState<string>();
+  const [destinations, setDestinations] = useState<Record<string, string | null>>({});
+  const [revision, setRevision] = useState(0);
   const [fraction, setFraction] = useState(0);
 
   const untilSuperseded = (signal: AbortSignal): Progress => {
@@ -76,16 +70,21 @@ export function usePreview({ source }: OpenedFile): Preview {
       readSource(source, choices, today, partOf(untilSuperseded(signal), 0, 0.7)),
   });
 
-  const planWith = async (ids: Env, progress: Progress): Promise<Planned[]> => {
-    const options = { isTicked: ({ key }: Doubt) => ticked.has(key), into };
+  // The plan is written as it stands, so it must follow any batch that changes meanwhile.
+  useChanges(({ of }) => void (of === 'batch' && setRevision((old) => old + 1)));
+  const plan = async (progress: Progress): Promise<Planned[]> => {
+    const options = {
+      isTicked: ({ key }: Doubt) => ticked.has(key),
+      destinationOf: (key: string) => destinations[key],
+    };
     const known = await knownBatches(log, progress);
-    return planImport(reading.data?.drafts ?? [], known, options, ids, progress);
+    return planImport(reading.data?.drafts ?? [], known, options, env, progress);
   };
   const planning = useQuery({
     ...TRANSIENT,
     enabled: reading.isSuccess && !reading.isFetching,
-    queryKey: ['import', 'plan', choices, [...ticked], into],
-    queryFn: ({ signal }) => planWith(scratchEnv(), partOf(untilSuperseded(signal), 0.7, 1)),
+    queryKey: ['import', 'plan', choices, [...ticked], destinations, revision],
+    queryFn: ({ signal }) => plan(partOf(untilSuperseded(signal), 0.7, 1)),
   });
 
   return {
@@ -95,8 +94,7 @@ export function usePreview({ source }: OpenedFile): Preview {
     fraction,
     error: reading.error ?? planning.error,
     ticked,
-    into,
-    setInto,
+    setDestination: (key, id) => setDestinations((old) => ({ ...old, [key]: id })),
     setField: (key, field) =>
       setChoices((old) => ({ ...old, fields: withField(old.fields, key, field) })),
     answer: (key, value) =>
@@ -107,6 +105,5 @@ export function usePreview({ source }: OpenedFile): Preview {
         for (const { key } of doubts) next[isTicked ? 'add' : 'delete'](key);
         return next;
       }),
-    finalPlan: (progress) => planWith(env, progress),
   };
 }

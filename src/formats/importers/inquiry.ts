@@ -1,23 +1,37 @@
+import type { Progress } from '@/domain/progress';
 import type { Day } from '@/domain/time';
 
-import type { Choices, MappedColumn, Problem, Question } from './types';
+import type { Choices, Draft, MappedColumn, Problem, Question } from './types';
+import { type Parser, quoted, Unreadable } from './values/parser';
 
-/** Why a value could not be read, worded to follow the value: "is not a date". */
-export class Unreadable {
-  constructor(readonly reason: string) {}
-}
-export type Parser<Value> = (text: string) => Value | Unreadable;
+const LISTED_OF_A_KIND = 10;
 
-export function quoted(text: string): string {
-  const line = text.slice(0, 80).replace(/\s+/g, ' ');
-  return `“${line.length > 40 ? `${line.slice(0, 39)}…` : line}”`;
+/** Lists the first few problems of each kind, and counts the rest on the last of them. */
+class ProblemList {
+  readonly listed: Problem[] = [];
+  private readonly kinds = new Map<string, Problem[]>();
+
+  add(place: string, reason: string, kind: string): void {
+    const alike = this.kinds.get(kind) ?? [];
+    const last = alike[LISTED_OF_A_KIND - 1];
+    if (last) return void (last.more = (last.more ?? 0) + 1);
+    const problem = { place, reason };
+    this.kinds.set(kind, [...alike, problem]);
+    this.listed.push(problem);
+  }
 }
+
+/** "Row 7, SG, and 12 more like it". */
+export const placesOf = ({ place, more }: Problem): string =>
+  more ? `${place}, and ${more} more like it` : place;
 
 /** One reading of a file: the brewer's choices go in, and what the preview must show comes out. */
 export class Inquiry {
   readonly columns: MappedColumn[] = [];
-  readonly questions: Question[] = [];
-  readonly problems: Problem[] = [];
+  readonly questions = new Map<string, Question>();
+  readonly problems = new ProblemList();
+  readonly remarks = new ProblemList();
+  readonly leftOut = new Set<string>();
 
   constructor(
     readonly choices: Choices,
@@ -29,27 +43,43 @@ export class Inquiry {
     const values = question.options.map(({ value }) => value);
     const given = this.choices.answers[question.key] ?? this.choices.answers[question.topic];
     const answer = values.find((value) => value === given) ?? question.likely;
-    if (!this.questions.some(({ key }) => key === question.key)) {
-      this.questions.push({ ...question, answer });
-    }
+    if (!this.questions.has(question.key))
+      this.questions.set(question.key, { ...question, answer });
     return answer ?? (values[0] as Value);
   }
 
-  report(place: string, reason: string): void {
-    this.problems.push({ place, reason });
+  /** Says that something was not read. Those of one `kind` are counted. */
+  report(place: string, reason: string, kind = reason): void {
+    this.problems.add(place, reason, kind);
   }
 
-  /** A value that cannot be read is reported, and added to `notes` so that it is not lost. */
-  read<Value>(
-    { place, label, text }: { place: string; label: string; text: string },
-    parse: Parser<Value>,
-    notes?: string[],
-  ): Value | undefined {
-    if (text === '') return undefined;
-    const value = parse(text);
-    if (!(value instanceof Unreadable)) return value;
-    this.report(`${place}, ${label}`, `${quoted(text)} ${value.reason}.`);
-    notes?.push(`${label}: ${text}`);
-    return undefined;
+  /** Points out something that was read. */
+  remark(place: string, reason: string, kind = reason): void {
+    this.remarks.add(place, reason, kind);
   }
+
+  /** Reports a value that could not be read, and adds it to `notes` so that it is not lost. */
+  unread({ place, label, text }: Cell, { reason }: Unreadable, notes?: string[]): undefined {
+    this.report(`${place}, ${label}`, `${quoted(text)} ${reason}.`, `${label} ${reason}`);
+    notes?.push(`${label}: ${text}`);
+  }
+
+  read<Value>(cell: Cell, parse: Parser<Value>, notes?: string[]): Value | undefined {
+    if (cell.text === '') return undefined;
+    const value = parse(cell.text);
+    return value instanceof Unreadable ? this.unread(cell, value, notes) : value;
+  }
+}
+
+interface Cell {
+  place: string;
+  label: string;
+  text: string;
+}
+
+/** What every importer makes of its file: it is parsed once, and read again as choices change. */
+export interface Source {
+  /** "BeerXML", "Spreadsheet". */
+  kind: string;
+  read(inquiry: Inquiry, progress: Progress): Promise<Draft[]>;
 }

@@ -5,18 +5,25 @@ import { Refusal } from '@/domain/refusal';
 import type { Day } from '@/domain/time';
 
 import { outlineOf } from '../backup/outline';
-import { checkFileSize } from '../limits';
+import { bytesOf, fileHolding, type IncomingFile, textOf } from '../incoming-file';
+import { checkFileSize, inMegabytes } from '../limits';
+import { eachPaced } from '../pace';
 import { openArchive } from '../workbook/archive';
 import { readWorkbook } from '../workbook/read';
 
-import { openBeerXml } from './beerxml';
-import { openBrewfather } from './brewfather';
-import { tidied, withinLimits } from './draft';
-import { Inquiry } from './inquiry';
+import { openBeerXml } from './apps/beerxml';
+import { openBrewfather } from './apps/brewfather';
+import { readingsAsRows } from './apps/json';
+import { tidied } from './draft';
+import { Inquiry, type Source } from './inquiry';
+import { takeLaterParts } from './own-sheets';
 import { IsBackup, notUtf8, seemsToBe, WHAT_WE_READ } from './refusals';
+import { review } from './review';
 import { openTables } from './table';
 import { readDelimited } from './table/delimited';
-import type { Choices, Findings, Source } from './types';
+import type { Choices, Findings } from './types';
+
+type LaterParts = ReturnType<typeof takeLaterParts>;
 
 export const NO_CHOICES: Choices = { fields: {}, answers: {} };
 
@@ -37,13 +44,15 @@ const SIGNATURES: [pattern: RegExp, what: string, advice?: string][] = [
   [/schemas-microsoft-com:office:spreadsheet|<office:document/, 'an XML spreadsheet', SAVE_AS_XLSX],
 ];
 const SNIFF_BYTES = 4096;
+/** These take several times their size in memory. */
+const APP_FILE_LIMITS = { BeerXML: 100 * 1024 * 1024, JSON: 50 * 1024 * 1024 };
+const MARKDOWN_TABLE = /^[ |]*:?---+:? *\|/m;
 
-function decoded(bytes: Uint8Array, kind: 'table' | 'json'): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw notUtf8(kind);
-  }
+function checkSizeAs(kind: keyof typeof APP_FILE_LIMITS, { size }: IncomingFile): void {
+  if (size <= APP_FILE_LIMITS[kind]) return;
+  throw new Refusal(
+    `This file is ${inMegabytes(size)}, and the limit for ${kind} is ${inMegabytes(APP_FILE_LIMITS[kind])}. Export fewer batches at a time.`,
+  );
 }
 
 async function openZip(bytes: Uint8Array, name: string, progress: Progress): Promise<Source> {
@@ -57,24 +66,36 @@ async function openZip(bytes: Uint8Array, name: string, progress: Progress): Pro
       ? seemsToBe('an OpenDocument, Numbers or .xlsb file', SAVE_AS_XLSX)
       : seemsToBe('a zip archive', 'Unpack it first.');
   }
-  const sheets = (await readWorkbook(archive, partOf(progress, 0, 0.9))).filter(
-    ({ rows }) => rows.length > 0,
-  );
+  const all = await readWorkbook(archive, partOf(progress, 0, 0.9));
+  const { sheets, addTo } = takeLaterParts(all.filter(({ rows }) => rows.length > 0));
   if (sheets.length === 0) throw new Refusal('This workbook is empty.');
   // "Sheet1" is no name for a batch.
   const isUntitled = /^(sheet|tabelle|blad|data|readings|log) ?\d*$/i;
   const [only] = sheets;
   if (only && sheets.length === 1 && isUntitled.test(only.name)) only.name = name;
-  return openTables(sheets, partOf(progress, 0.9, 1));
+  return withLaterParts(await openTables(sheets, name, partOf(progress, 0.9, 1)), addTo);
 }
 
-async function openJson(bytes: Uint8Array, progress: Progress): Promise<Source> {
-  const text = decoded(bytes, 'json');
-  if (/^\s*\{/.test(text) && /"schemaVersion"\s*:/.test(text) && /"batches"\s*:/.test(text)) {
-    throw new IsBackup();
-  }
+function withLaterParts({ kind, read }: Source, addTo: LaterParts['addTo']): Source {
+  return {
+    kind,
+    async read(inquiry, progress) {
+      const drafts = await read(inquiry, progress);
+      addTo(drafts, (place, reason) => inquiry.report(place, reason));
+      return drafts;
+    },
+  };
+}
+
+const isBackup = (text: string): boolean =>
+  /^\s*\{/.test(text) && /"schemaVersion"\s*:/.test(text) && /"batches"\s*:/.test(text);
+
+async function openJson(file: IncomingFile, name: string, progress: Progress): Promise<Source> {
+  checkSizeAs('JSON', file);
+  const text = await textOf(file, partOf(progress, 0, 0.5), () => notUtf8('json'));
+  if (isBackup(text)) throw new IsBackup(file);
   // Refuses what is cut off or nested too deep, before it is parsed.
-  await outlineOf(text, progress);
+  await outlineOf(text, partOf(progress, 0.5, 0.9));
   let json: unknown;
   try {
     json = JSON.parse(text);
@@ -85,41 +106,47 @@ async function openJson(bytes: Uint8Array, progress: Progress): Promise<Source> 
   }
   const source = openBrewfather(json);
   if (source) return source;
+  const rows = readingsAsRows(json);
+  if (rows)
+    return {
+      ...(await openTables([{ name, rows }], name, partOf(progress, 0.9, 1))),
+      kind: 'Readings',
+    };
   throw text.includes('"beerjson"')
     ? seemsToBe('BeerJSON', EXPORT_BEERXML)
-    : seemsToBe('JSON, but not a batch from Brewfather');
+    : seemsToBe('JSON, but neither a batch from Brewfather nor a list of readings');
 }
 
 /** Tells what a file is by its content, and parses it. Throws a `Refusal` for anything else. */
-export async function openFile(
-  file: { name: string; size: number; bytes(): Promise<Uint8Array> },
-  progress: Progress,
-): Promise<Source> {
-  checkFileSize(file.size);
-  const bytes = await file.bytes();
+export async function openFile(given: IncomingFile, progress: Progress): Promise<Source> {
+  checkFileSize(given.size);
+  const bytes = await bytesOf(given, () => progress(0));
+  const file = fileHolding(bytes, given.name);
   const name = tidied(file.name.replace(/\.\w{1,5}$/, ''));
   const head = strFromU8(bytes.subarray(0, SNIFF_BYTES), true);
   if (head.startsWith('PK\x03\x04')) return openZip(bytes, name, progress);
 
   const start = head.replace(/^\xEF\xBB\xBF/, '').trimStart();
-  const isXml = /^<[?!a-z]/i.test(start);
+  const isXml =
+    /^<(\?xml|recipe)/i.test(start) || (/^<[?!a-z]/i.test(start) && !MARKDOWN_TABLE.test(start));
   const other = SIGNATURES.find(
     ([pattern]) => (isXml || pattern.source[0] === '^') && pattern.test(start),
   );
   if (other) throw seemsToBe(other[1], other[2]);
   if (/^(\xFF\xFE|\xFE\xFF|(.\0){4}|(\0.){4})/s.test(head))
     throw notUtf8(/^.{0,3}</s.test(head) ? 'xml' : 'table');
-  if (isXml) return openBeerXml(bytes, progress);
-  if (/^(\{\s*["}]|\[\s*[[{"\]\d]|\/\/.*\s*\{)/.test(start)) return openJson(bytes, progress);
+  if (isXml) {
+    checkSizeAs('BeerXML', file);
+    return openBeerXml(file, progress);
+  }
+  if (isBackup(start)) throw new IsBackup(file);
+  if (/^(\{\s*["}]|\[\s*[[{"\]\d]|\/\/.*\s*\{)/.test(start)) return openJson(file, name, progress);
   if (/[\0-\x08]{2}/.test(head)) throw seemsToBe('a file of data that is not text');
 
-  const { rows, separator } = await readDelimited(
-    decoded(bytes, 'table'),
-    partOf(progress, 0, 0.5),
-  );
+  const { rows, separator } = await readDelimited(file, partOf(progress, 0, 0.5));
   if (rows.length === 0) throw new Refusal(`This file is empty. ${WHAT_WE_READ}`);
   if (!rows.some(({ cells }) => cells.length > 1)) throw seemsToBe('plain text, with no columns');
-  return openTables([{ name, rows, separator }], partOf(progress, 0.5, 1));
+  return openTables([{ name, rows, separator }], name, partOf(progress, 0.5, 1));
 }
 
 /** Reads an opened file with the brewer's choices. It writes nothing. */
@@ -130,10 +157,17 @@ export async function readSource(
   progress: Progress,
 ): Promise<Findings> {
   const inquiry = new Inquiry(choices, today);
-  const drafts = (await source.read(inquiry, progress)).map((draft) =>
-    withinLimits(draft, inquiry),
-  );
-  drafts.forEach(({ doubts }, at) => doubts.forEach((doubt) => (doubt.key += ` ${at}`)));
-  const { columns, questions, problems } = inquiry;
-  return { drafts, columns, questions, problems };
+  const drafts = await source.read(inquiry, partOf(progress, 0, 0.9));
+  await eachPaced(drafts, partOf(progress, 0.9, 1), (draft, at) => {
+    review(draft, inquiry);
+    for (const doubt of draft.doubts) doubt.key += ` ${at}`;
+  });
+  return {
+    drafts,
+    columns: inquiry.columns,
+    questions: [...inquiry.questions.values()],
+    problems: inquiry.problems.listed,
+    remarks: inquiry.remarks.listed,
+    leftOut: [...inquiry.leftOut],
+  };
 }

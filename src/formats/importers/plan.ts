@@ -1,125 +1,147 @@
-import { max } from 'd3-array';
-
-import { type Batch, type Env, NOTE_LIMIT, STEP_KINDS } from '@/domain/batch';
+import type { Batch, Env, Stage } from '@/domain/batch';
+import { type BatchChange, changeOf } from '@/domain/changes';
 import { stageFromRecords } from '@/domain/edits';
+import type { Conflict } from '@/domain/merge/types';
 import { partOf, type Progress } from '@/domain/progress';
-import { headingOf, KINDS, recordsAt } from '@/domain/records';
 import { type Day, dayOf, daysBetween } from '@/domain/time';
 
-import { eachPaced } from '../pace';
-
-import { shortened } from './draft';
-import { type KnownBatches, matchesOf, withMissing } from './match';
+import { printsOf } from './again/facts';
+import { joined } from './again/join';
+import { type KnownBatches, matchesOf, sourceOf } from './again/match';
+import { batchFrom, countingIds, withTicks } from './build';
+import { latestDateOf } from './draft';
 import type { Doubt, Draft } from './types';
 
 export const ARCHIVE_AFTER_DAYS = 90;
 
-/** What an import does to one batch. */
+/** What an import does with one batch of the file. */
 export interface Planned {
+  /** The same for the same batch of the file, whatever else the brewer chooses. */
+  key: string;
+  /** What the file calls it. */
+  name: string;
   /** The batch as it will stand. */
   batch: Batch;
   outcome: 'added' | 'updated' | 'unchanged';
   newReadings: number;
+  /** The rest is only for a batch that is in the log. */
+  before?: Batch;
+  change?: BatchChange | null;
+  /** The labels of the batch's own fields that the file fills in or adds to. */
+  gained?: string[];
+  /** Where the file differs from the log, whose values stand. */
+  conflicts?: Conflict[];
+  /** How many records changed in the file after the brewer had changed or deleted them. */
+  overruled?: number;
 }
 
 interface PlanOptions {
   isTicked(doubt: Doubt): boolean;
-  /** The id of a batch that takes the file's readings, in place of a new one. */
-  into?: string;
+  /** The batch that the brewer chose for one of the file's, or null for a batch of its own. */
+  destinationOf?(key: string): string | null | undefined;
 }
-
-function doubtNote({ reading: { role, sg } }: Doubt): string {
-  return `${role.toUpperCase()} in the imported file, not known to be measured: ${sg.toFixed(3)}`;
-}
-
-const withNotes = (notes: string[]): string | undefined =>
-  shortened(notes.join('\n'), NOTE_LIMIT) || undefined;
 
 /** Without a date, only an FG says that the batch is over. */
-function isLongFinished(batch: Batch, today: Day): boolean {
-  const latest = max(
-    [batch.brewedOn, ...batch.readings.map(({ takenAt }) => takenAt)],
-    (date) => date,
+function stageOf(draft: Draft, batch: Batch, today: Day): Stage {
+  if (draft.stage || draft.packaging) return draft.stage ?? 'packaged';
+  const latest = latestDateOf(draft);
+  const isOver = latest
+    ? daysBetween(latest, today) > ARCHIVE_AFTER_DAYS && !draft.provenance.isPlanned
+    : draft.readings.some(({ role }) => role === 'fg');
+  return isOver ? 'archived' : stageFromRecords(batch);
+}
+
+function withOrigin(batch: Batch, source: string, prints: string, id: string): Batch {
+  const origins = batch.origins ?? [];
+  const same = origins.find((origin) => origin.source === source);
+  const origin = same
+    ? { ...same, seen: [...same.seen, prints] }
+    : { id, batchId: batch.id, source, seen: [prints] };
+  return { ...batch, origins: [...origins.filter((other) => other !== same), origin] };
+}
+
+/** A row that was copied in a spreadsheet has its original's id, but is a batch of its own. */
+function withDistinctIds(drafts: Draft[]): Draft[] {
+  const ids = new Set<string>();
+  return drafts.map((draft) =>
+    draft.id && ids.size === ids.add(draft.id).size ? { ...draft, id: undefined } : draft,
   );
-  if (!latest) return batch.readings.some(({ role }) => role === 'fg');
-  return daysBetween(latest, today) > ARCHIVE_AFTER_DAYS;
 }
 
-function batchOf(draft: Draft, { isTicked }: PlanOptions, env: Env): Batch {
-  const { id = env.newId(), stage, notes, doubts, packaging, ...rest } = draft;
-  const given = {
-    ...draft,
-    steps: STEP_KINDS.map((kind) => draft.steps.find((step) => step.kind === kind) ?? { kind }),
-    readings: [...draft.readings, ...doubts.filter(isTicked).map(({ reading }) => reading)],
-  } as unknown as Batch;
-  const batch = {
-    id,
-    ...headingOf(rest as unknown as Batch),
-    notes: withNotes([...notes, ...doubts.filter((doubt) => !isTicked(doubt)).map(doubtNote)]),
-    createdAt: env.now(),
-    updatedAt: env.now(),
-    steps: [],
-    readings: [],
-    packaging: packaging ? { batchId: id, ...packaging } : null,
-  } as unknown as Batch;
-  const ids = new Map<unknown, string>();
-  for (const [place] of KINDS) {
-    const records = place === 'packaging' ? [] : recordsAt(given, place);
-    if (records.length === 0) continue;
-    const withIds = records.map(({ id: called, ...record }) => {
-      const own = env.newId();
-      if (called) ids.set(called, own);
-      if (record.packageId) record.packageId = ids.get(record.packageId);
-      return { id: own, batchId: id, ...record };
-    });
-    Object.assign(batch, { [place]: withIds });
-  }
-  const isOld = !packaging && isLongFinished(batch, dayOf(env.now()));
-  return { ...batch, stage: stage ?? (isOld ? 'archived' : stageFromRecords(batch)) };
-}
-
-function merged(known: Batch, incoming: Batch, env: Env): Planned {
-  const batch = withMissing(known, incoming);
-  if (batch === known) return { batch, outcome: 'unchanged', newReadings: 0 };
-  const newReadings = batch.readings.length - known.readings.length;
-  return { batch: { ...batch, updatedAt: env.now() }, outcome: 'updated', newReadings };
+function keysOf(drafts: Draft[]): string[] {
+  const namesakes = new Map<string, number>();
+  return drafts.map(({ name }) => {
+    namesakes.set(name, (namesakes.get(name) ?? 0) + 1);
+    return `${namesakes.get(name)} ${name}`;
+  });
 }
 
 /** Works out what importing the drafts would do to the log, batch by batch. It writes nothing. */
 export async function planImport(
-  drafts: Draft[],
+  given: Draft[],
   log: KnownBatches,
-  options: PlanOptions,
+  { isTicked, destinationOf }: PlanOptions,
   env: Env,
   progress: Progress,
 ): Promise<Planned[]> {
-  // A row that was copied in a spreadsheet has its original's id, but is a batch of its own.
-  const ids = new Set<string>();
-  const distinct = drafts.map((draft) =>
-    draft.id && ids.size === ids.add(draft.id).size ? { ...draft, id: undefined } : draft,
+  const drafts = withDistinctIds(given);
+  const keys = keysOf(drafts);
+  const matches = await matchesOf(drafts, log, partOf(progress, 0, 0.1));
+  const chosen = keys.map((key) => destinationOf?.(key));
+  const targets = drafts.map((draft, at) =>
+    chosen[at] === undefined ? matches.get(draft) : chosen[at],
   );
-  const incoming: Batch[] = [];
-  await eachPaced(
-    distinct,
-    partOf(progress, 0, 0.6),
-    (draft) => void incoming.push(batchOf(draft, options, env)),
+  const wanted = [...new Set(targets.flatMap((id) => id ?? []))];
+  const known = new Map(
+    (wanted.length > 0 ? await log.read(wanted) : []).map((batch) => [batch.id, batch]),
   );
+  const [now, newId] = [env.now(), countingIds(env)];
 
-  const [only] = incoming;
-  const [chosen] = options.into && incoming.length === 1 ? await log.read([options.into]) : [];
-  if (only && chosen) return [merged(chosen, { ...only, packaging: null }, env)];
+  const asNew = (whole: Draft): Omit<Planned, 'key' | 'name'> => {
+    const draft = withTicks(whole, isTicked);
+    // Its own id would overwrite the batch that it is to be kept apart from.
+    const batch = batchFrom(matches.has(whole) ? { ...draft, id: undefined } : draft, newId, now);
+    batch.stage = stageOf(draft, batch, dayOf(now));
+    return {
+      batch: withOrigin(batch, sourceOf(whole), printsOf(draft), newId()),
+      outcome: 'added',
+      newReadings: batch.readings.length,
+    };
+  };
+  const addedTo = (
+    before: Batch,
+    draft: Draft,
+    isChosen: boolean,
+  ): Omit<Planned, 'key' | 'name'> => {
+    const {
+      batch: merged,
+      prints,
+      ...ignored
+    } = joined(before, draft, { isTicked, isChosen, newId });
+    const change = merged === before ? null : changeOf(before, merged);
+    if (!change) return { ...ignored, before, batch: before, outcome: 'unchanged', newReadings: 0 };
+    const batch = withOrigin({ ...merged, updatedAt: now }, sourceOf(draft), prints, newId());
+    // Another batch of the file may go to the same one.
+    known.set(batch.id, batch);
+    const newReadings = batch.readings.length - before.readings.length;
+    const gained = changeOf(batch, before)?.overwritten;
+    return { ...ignored, before, batch, change, gained, outcome: 'updated', newReadings };
+  };
 
-  const matches = await matchesOf(distinct, incoming, log);
   const plan: Planned[] = [];
-  await eachPaced(incoming, partOf(progress, 0.6, 1), (batch) => {
-    const known = matches.get(batch);
-    plan.push(
-      known
-        ? merged(known, batch, env)
-        : { batch, outcome: 'added', newReadings: batch.readings.length },
-    );
-  });
+  for (const [at, draft] of drafts.entries()) {
+    const before = known.get(targets[at] ?? '');
+    const planned = before ? addedTo(before, draft, !!chosen[at]) : asNew(draft);
+    plan.push({ key: keys[at]!, name: draft.name, ...planned });
+    await progress(0.1 + (0.9 * at) / drafts.length);
+  }
   return plan;
+}
+
+/** The batches to write. One that takes several of the file's is written as the last leaves it. */
+export function changedBy(plan: Planned[]): Batch[] {
+  const changed = plan.filter(({ outcome }) => outcome !== 'unchanged');
+  return [...new Map(changed.map(({ batch }) => [batch.id, batch])).values()];
 }
 
 /** Counts batches by outcome. `archived` is those that arrive archived, out of the board's sight. */
@@ -132,5 +154,6 @@ export function tallyOf(
     tally.readings += newReadings;
     if (outcome === 'added' && batch.stage === 'archived') tally.archived++;
   }
+  tally.updated = changedBy(plan).length - tally.added;
   return tally;
 }

@@ -1,14 +1,19 @@
 import { Refusal } from '@/domain/refusal';
 
-import { quoted } from './inquiry';
+import type { IncomingFile } from '../incoming-file';
+
 import type { MappedColumn } from './types';
+import { quoted } from './values/parser';
 
 export const WHAT_WE_READ =
   'Import reads spreadsheets (CSV, TSV or .xlsx), BeerXML and Brewfather’s batch JSON.';
 
+export const SIDEWAYS =
+  'This sheet has its labels down the side, with the values beside them. Import needs the labels in one row at the top, and a row for each batch or reading below. In a spreadsheet, Paste Special with Transpose turns it that way.';
+
 /** Our own backup, which Restore reads. */
 export class IsBackup extends Refusal {
-  constructor() {
+  constructor(readonly file: IncomingFile) {
     super('This is a Batch Log backup. Open it with Restore instead.');
   }
 }

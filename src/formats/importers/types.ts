@@ -1,23 +1,40 @@
 import type { Batch, Stage } from '@/domain/batch';
-import type { Progress } from '@/domain/progress';
 import type { Place, RecordAt } from '@/domain/records';
 
-import type { Inquiry } from './inquiry';
 import type { Field } from './table/fields';
 
 /** An `id` here is only what other records of the draft call it by, as a taking does its package. */
 export type DraftRecord<At extends Place> = Omit<RecordAt<At>, 'id' | 'batchId'> & { id?: string };
-export type DraftReading = DraftRecord<'readings'>;
+/** `row` is where a table has it, for messages. */
+export type DraftReading = DraftRecord<'readings'> & { row?: number };
 
-type DraftLists = { [At in Exclude<Place, 'packaging'>]: DraftRecord<At>[] };
+type DraftLists = {
+  [At in Exclude<Place, 'packaging' | 'readings'>]: DraftRecord<At>[];
+};
 type KeptByTheApp = 'id' | 'stage' | 'createdAt' | 'updatedAt' | 'deletedAt';
 
-/** An OG or FG that may never have been measured. It is a reading only once the brewer ticks it. */
+/** Gravities that may never have been measured in the beer. They count once the brewer ticks them. */
 export interface Doubt {
-  /** The same for the same value of the same batch, so that a tick outlasts other choices. */
+  /** The same for the same doubt about the same batch, so that a tick outlasts other choices. */
   key: string;
-  reading: DraftReading;
+  readings: DraftReading[];
   reason: string;
+}
+
+/** How the file knows a batch, which is no part of the batch. */
+export interface Provenance {
+  /** Written by Export, so that it is taken as it stands. */
+  isOurs?: boolean;
+  /** Another app's id for it, which no other batch anywhere has. */
+  key?: string;
+  /** Its batch number, which another file may use again. */
+  number?: string;
+  /** Its name is only the file's, which changes from one download to the next. */
+  isNameless?: boolean;
+  /** Its times are instants, so their clock is this phone's and changes when the phone travels. */
+  hasInstants?: boolean;
+  /** The file says that it is still to be brewed. */
+  isPlanned?: boolean;
 }
 
 /** A batch as a file gives it, before it has ids or has met the log. */
@@ -27,15 +44,19 @@ export interface Draft extends Omit<Batch, Place | KeptByTheApp | 'notes'>, Draf
   /** Only where the file settles it. Otherwise it follows from the records and their age. */
   stage?: Stage;
   notes: string[];
-  doubts: Doubt[];
+  readings: DraftReading[];
   packaging?: DraftRecord<'packaging'>;
+  doubts: Doubt[];
+  provenance: Provenance;
 }
 
-/** Something in the file that was not read, or not as it stands. */
+/** Something in the file that the brewer should know of. */
 export interface Problem {
   /** "Row 7, Gravity". */
   place: string;
   reason: string;
+  /** How many further ones like it are not listed. */
+  more?: number;
 }
 
 export const TOPICS = {
@@ -43,8 +64,11 @@ export const TOPICS = {
   gravity: ['SG', 'P', 'points'],
   temperature: ['C', 'F'],
   volume: ['L', 'usGal', 'impGal'],
+  rise: ['batch', 'addition', 'neither'],
+  clock: ['here', 'elsewhere'],
 } as const;
 export type Topic = keyof typeof TOPICS;
+export type Answer<On extends Topic> = (typeof TOPICS)[On][number];
 
 /** Something that the file does not settle beyond doubt. */
 export interface Question<Value extends string = string> {
@@ -80,12 +104,10 @@ export interface Findings {
   drafts: Draft[];
   columns: MappedColumn[];
   questions: Question[];
+  /** What was not read. */
   problems: Problem[];
-}
-
-/** What every importer makes of its file: it is parsed once, and read again as choices change. */
-export interface Source {
-  /** "BeerXML", "Spreadsheet". */
-  kind: string;
-  read(inquiry: Inquiry, progress: Progress): Promise<Draft[]>;
+  /** What was read, but deserves a look. */
+  remarks: Problem[];
+  /** Parts of the file that a brew log has no place for: "water profile". */
+  leftOut: string[];
 }

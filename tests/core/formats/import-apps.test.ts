@@ -65,10 +65,9 @@ describe('BeerXML', () => {
       readings: [],
       notes: expect.stringContaining('1.053'),
     });
-    expect((await imported(xml, { tick: true })).batches[0]).toMatchObject({
-      notes: undefined,
-      readings: [{ role: 'og', sg: 1.053, takenAt: null }],
-    });
+    const [ticked] = (await imported(xml, { tick: true })).batches;
+    expect(ticked.readings).toMatchObject([{ role: 'og', sg: 1.053, takenAt: null }]);
+    expect(ticked.notes).toBeUndefined();
   });
 
   test('one date settles the order for the file', async () => {
@@ -215,9 +214,9 @@ describe('a file that is not read', () => {
   });
 
   test('an oversized file is refused unread', async () => {
-    const file = { name: 'big.csv', size: 101 * 2 ** 20, bytes: jest.fn() };
-    await expect(openFile(file, () => {})).rejects.toThrow('the limit is 100 MB');
-    expect(file.bytes).not.toHaveBeenCalled();
+    const file = { name: 'big.csv', size: 161 * 2 ** 20, read: jest.fn() };
+    await expect(openFile(file, () => {})).rejects.toThrow('the limit is 160 MB');
+    expect(file.read).not.toHaveBeenCalled();
   });
 
   test('a workbook that unpacks past the limit is refused by the sizes that it declares', async () => {
@@ -225,8 +224,8 @@ describe('a file that is not read', () => {
     const zip = zipSync({ 'xl/workbook.xml': noise }, { level: 0 });
     // The unpacked size, in the one entry of the archive's directory.
     const directory = new DataView(zip.buffer).getUint32(zip.length - 6, true);
-    new DataView(zip.buffer).setUint32(directory + 24, 101 * 2 ** 20, true);
-    await expect(imported(zip)).rejects.toThrow('Unpacked, this workbook is 101 MB');
+    new DataView(zip.buffer).setUint32(directory + 24, 161 * 2 ** 20, true);
+    await expect(imported(zip)).rejects.toThrow('Unpacked, this workbook is 161 MB');
   });
 
   test('a part that unpacks to more than it declares is refused', async () => {

@@ -3,13 +3,11 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
 import { faultIn } from '@/domain/checks';
 import { IdRegister } from '@/domain/checks/id-register';
-import { NO_PROGRESS } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
-import { writeCsv } from '@/formats/csv';
-import { writeWorkbook } from '@/formats/workbook/log-sheets';
 
-import { beerXml, imported, TODAY } from '../../support/import/files';
+import { beerXml, imported } from '../../support/import/files';
 import { threeBatches } from '../../support/safety/full-batch';
+import { csvOf, workbookOf } from '../../support/spreadsheets';
 
 const RUNS = Number(process.env.MUTATIONS ?? 300);
 
@@ -51,7 +49,7 @@ function mutated(text, changes) {
 }
 
 const ofText = (text) => async () => (changes) => mutated(text, changes);
-const ourWorkbook = () => writeWorkbook(threeBatches(), TODAY, NO_PROGRESS);
+const ourWorkbook = () => workbookOf(threeBatches());
 
 const MUTATORS = {
   'a table of batches': ofText(
@@ -63,7 +61,7 @@ const MUTATORS = {
   'a table of readings': ofText(
     'Batch,When,Time,Gravity,Temp,Role\nIPA,3/14/2025,6:30 PM,1061,68,og\nIPA,45734.5,,1.024,66,\n,1742000000,,1.012,67,fg',
   ),
-  'our CSV': async () => ofText(await writeCsv(threeBatches(), NO_PROGRESS))(),
+  'our CSV': async () => ofText(csvOf(threeBatches()))(),
   BeerXML: ofText(
     beerXml(
       { NAME: 'Alt', DATE: '4/16/2003', OG: 11.6, FG: 3.3, EST_OG: '11.9 Plato', BATCH_SIZE: 19.5 },

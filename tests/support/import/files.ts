@@ -3,8 +3,10 @@ import { strToU8, zipSync } from 'fflate';
 import { figuresOf } from '@/domain/figures';
 import { ledgerOf } from '@/domain/ledger';
 import { NO_PROGRESS } from '@/domain/progress';
+import { placesOf } from '@/formats/importers/inquiry';
 import { openFile, readSource } from '@/formats/importers/open';
-import { planImport } from '@/formats/importers/plan';
+import { changedBy, planImport } from '@/formats/importers/plan';
+import { fileHolding } from '@/formats/incoming-file';
 
 import { testEnv } from '../batches';
 
@@ -12,28 +14,36 @@ export const TODAY = '2026-03-20';
 
 function fileOf(content, name = 'cellar.dat') {
   const bytes = typeof content === 'string' ? strToU8(content) : content;
-  return { name, size: bytes.length, bytes: async () => bytes };
+  return fileHolding(bytes, name);
 }
+
+const inWords = (problem) => `${placesOf(problem)}: ${problem.reason}`;
 
 /** Runs a file through the whole importer, against a log that holds `log`. */
 export async function imported(
   content,
-  { fields = {}, answers = {}, tick = false, into, log = [] } = {},
+  { fields = {}, answers = {}, tick = false, into, log = [], name } = {},
 ) {
-  const source = await openFile(fileOf(content), NO_PROGRESS);
+  const source = await openFile(fileOf(content, name), NO_PROGRESS);
   const findings = await readSource(source, { fields, answers }, TODAY, NO_PROGRESS);
   const known = {
-    index: log.map((batch) => ({ ...batch, brewDate: figuresOf(batch).brewDate })),
+    index: log.map((batch) => ({
+      ...batch,
+      brewDate: figuresOf(batch).brewDate,
+      sources: (batch.origins ?? []).map(({ source }) => source),
+    })),
     read: async (ids) => log.filter(({ id }) => ids.includes(id)),
   };
-  const options = { isTicked: () => tick, into };
+  const options = { isTicked: () => tick, destinationOf: () => into };
   const plan = await planImport(findings.drafts, known, options, testEnv(), NO_PROGRESS);
   return {
     ...findings,
     plan,
     batches: plan.map(({ batch }) => batch),
     open: findings.questions.filter(({ answer }) => !answer).map(({ topic }) => topic),
-    said: findings.problems.map(({ place, reason }) => `${place}: ${reason}`),
+    log: [...new Map([...log, ...changedBy(plan)].map((batch) => [batch.id, batch])).values()],
+    said: findings.problems.map(inWords),
+    remarked: findings.remarks.map(inWords),
   };
 }
 

@@ -6,9 +6,11 @@ import { newDraft, setTarget } from '../draft';
 import type { Inquiry } from '../inquiry';
 import type { Draft } from '../types';
 
-import type { Cells } from './cells';
-import type { Field } from './fields';
-import type { Row } from './rows';
+import { type Field, READING_FIELDS } from './fields';
+import type { Group } from './groups';
+import { noteIn } from './notes';
+import { addLedgerRows } from './readings';
+import { placeOf } from './rows';
 
 const DOCKET_FIELDS: Field[] = [
   'container',
@@ -24,26 +26,10 @@ const PACKAGING_DATES = [
   ['keggedOn', 'keg'],
 ] as const;
 
-/** What a table says of one batch. */
-export interface BatchCells {
-  cells: Cells;
-  rows: Row[];
-  isOurs: boolean;
-  inquiry: Inquiry;
-}
-
-/** The text of every column that is read as notes. One with another title keeps its title. */
-export function notesIn(cells: Cells, field: 'note' | 'notes', rows: Row[]): string[] {
-  return cells.columns.flatMap((column) => {
-    if (column.field !== field) return [];
-    const texts = [...new Set(rows.flatMap((row) => row.cells[column.index] || []))];
-    return column.fields.has('notes') ? texts : texts.map((text) => `${column.title}: ${text}`);
-  });
-}
-
 function packagingOf(
-  { cells, rows, isOurs, inquiry }: BatchCells,
+  { cells, rows, isOurs }: Group,
   draft: Draft,
+  inquiry: Inquiry,
 ): Draft['packaging'] {
   const { notes } = draft;
   let packaging: Draft['packaging'];
@@ -68,7 +54,7 @@ function packagingOf(
   const readyOn = cells.readyOn(rows, notes);
   const isTooEarly = readyOn && packaging.packagedAt && readyOn < packaging.packagedAt;
   if (isTooEarly) {
-    inquiry.report(rows[0]?.place ?? '', 'The ready date is before the packaging date.');
+    inquiry.report(placeOf(rows[0]!), 'The ready date is before the packaging date.');
     notes.push(...cells.labelled('readyOn', rows));
   }
   return {
@@ -83,8 +69,8 @@ function packagingOf(
   };
 }
 
-function stepsOf({ cells, rows }: BatchCells, notes: string[]): Draft['steps'] {
-  return STEP_KINDS.map((kind) => {
+function stepsOf({ cells, rows }: Group, notes: string[]): Draft['steps'] {
+  return STEP_KINDS.filter((kind) => cells.has(kind)).map((kind) => {
     const when = rows[0] && cells.when(kind, rows[0], notes);
     const stampedAt = when && hasTime(when) ? when : undefined;
     if (when && !stampedAt) notes.push(...cells.labelled(kind, rows));
@@ -92,16 +78,30 @@ function stepsOf({ cells, rows }: BatchCells, notes: string[]): Draft['steps'] {
   });
 }
 
-/** A batch from its own columns, without its gravities. */
-export function draftOf(name: string, batch: BatchCells): Draft {
-  const { cells, rows, isOurs } = batch;
-  const draft = newDraft(name);
-  const notes = (draft.notes = notesIn(cells, 'notes', rows));
+/** In a table of batches, what would describe a reading has no other place than the notes. */
+function notesOf({ cells, rows }: Group): string[] {
+  const dated = cells.columnOf('brewedOn')?.field;
+  const isNote = (field: Field): boolean =>
+    field === 'notes' ||
+    (!cells.has('sg') && field !== dated && (field === 'note' || READING_FIELDS.includes(field)));
+  return cells.columns
+    .filter(({ field }) => isNote(field))
+    .flatMap((column) => [...new Set(rows.flatMap((row) => noteIn(row, column) ?? []))]);
+}
 
-  const number = cells.text('number', rows);
-  if (isOurs && isId(number)) draft.id = number;
+/** A batch from its rows, without what its OG and FG columns say. */
+export function draftFromGroup(group: Group, inquiry: Inquiry): Draft {
+  const { name, isNameless, cells, rows, isOurs } = group;
+  const draft = newDraft(name);
+  const notes = (draft.notes = notesOf(group));
+
+  const number = cells.text('number', rows) || undefined;
+  draft.provenance = { isOurs, isNameless, number, hasInstants: cells.hasInstants() };
+  if (isOurs && number && isId(number)) draft.id = number;
   else notes.push(...cells.labelled('number', rows));
   draft.style = cells.text('style', rows) || undefined;
+  draft.yeast = cells.text('yeast', rows) || undefined;
+  draft.fermenter = cells.text('fermenter', rows) || undefined;
   draft.method = cells.method(rows, notes) ?? null;
   draft.brewedOn = cells.brewedOn(rows, notes);
   const volume = cells.volume(rows, notes);
@@ -109,11 +109,17 @@ export function draftOf(name: string, batch: BatchCells): Draft {
   draft.volumeTyped = volume?.typed;
   setTarget(draft, cells.targetOg(rows, notes));
 
+  // A status moves on down a ledger, so its last row has the one that stands.
+  const status = (cells.has('stage') && rows.findLast((row) => cells.text('stage', row))) || [];
+  const stage = cells.stage(status, notes);
   // Someone else's "fermenting" may only mean that the sheet was never brought up to date.
-  const stage = cells.stage(rows, notes);
   if (isOurs || stage === 'packaged' || stage === 'archived') draft.stage = stage;
-  else if (stage) notes.push(...cells.labelled('stage', rows));
-  draft.packaging = packagingOf(batch, draft);
-  if (isOurs) draft.steps = stepsOf(batch, notes);
+  else if (stage) notes.push(...cells.labelled('stage', status));
+  if (stage === 'planned') draft.provenance.isPlanned = true;
+  draft.packaging = packagingOf(group, draft, inquiry);
+  if (isOurs) draft.steps = stepsOf(group, notes);
+  addLedgerRows(draft, group.lines);
+  if (cells.has('laterSg'))
+    draft.readings.push(...cells.laterGravities(rows, draft.brewedOn, notes));
   return draft;
 }

@@ -62,7 +62,8 @@ export async function blocksOf({ rows }: Sheet, progress: Progress): Promise<Blo
   let unitsAt = -1;
   await eachPaced(rows, progress, (row, at) => {
     if (at < index || at === unitsAt) return;
-    const [block, { cells }] = [blocks.at(-1), row];
+    const block = blocks[blocks.length - 1];
+    const { cells } = row;
     const isRepeat = block !== undefined && isSameRow(block.titleCells, cells);
     if (block && !isRepeat && !isOtherTitles(cells)) return void block.rows.push(row);
 

@@ -1,91 +1,128 @@
-import { type Day, dayOf, type Moment } from '@/domain/time';
+import { max } from 'd3-array';
 
-import { type Inquiry, type Parser, Unreadable } from '../inquiry';
-import { type DateOrder, offsetIn, timeOfDayIn, whenParser } from '../values/dates';
+import type { Gravity } from '@/domain/gravity';
+import { addDays, type Day, dayOf, type Moment } from '@/domain/time';
+
+import { remembered } from '../../remembered';
+import type { Inquiry } from '../inquiry';
+import type { DraftReading } from '../types';
+import { type DateOrder, isEpochTime, offsetIn, timeOfDayIn, whenParser } from '../values/dates';
 import {
   gravityParser,
   parseCount,
+  parsePh,
+  scoreParser,
   temperatureParser,
   volumeParser,
   weightParser,
+  withoutNoise,
   wortParser,
 } from '../values/numbers';
+import { type Parser, Unreadable } from '../values/parser';
 import { parseContainer, parseMethod, parsePriming, parseStage, yesOrNo } from '../values/words';
 
-import type { Column } from './columns';
+import { cellIn, type Column, mostly, quantitiesOf } from './column';
 import { type Field, GRAVITY_FIELDS } from './fields';
-import type { Row } from './rows';
-import { gravityUnitOf, temperatureUnitOf, volumeUnitOf } from './units';
+import { daysIn } from './judge';
+import { placeOf, type Row } from './rows';
+import { gravityUnitOf, sgDecimalsIn, temperatureUnitOf, volumeUnitOf } from './units';
 
-/** Reads a field from the first of the rows that fills it in. What it cannot read goes to `notes`. */
-type Reader<Value> = (rows: Row[], notes?: string[]) => Value | undefined;
+/** One row, or a batch's rows, of which the first that fills a field in gives it. */
+type Rows = Row | Row[];
+/** What it cannot read goes to `notes`. */
+type Reader<Value> = (rows: Rows, notes?: string[]) => Value | undefined;
 
-/** A long log repeats a few hundred gravities and temperatures. */
-function remembering<Value>(parse: Parser<Value>): Parser<Value> {
-  const known = new Map<string, Value | Unreadable>();
-  return (text) => {
-    const value = known.get(text) ?? parse(text);
-    known.set(text, value);
-    return value;
-  };
+const RATING_TOPS = [5, 10, 50, 100];
+
+function rowFilling({ index }: Column, rows: Rows): Row | undefined {
+  if (Array.isArray(rows)) return rows.find(({ cells }) => cells[index]);
+  return rows.cells[index] ? rows : undefined;
 }
 
 /** A table's cells by field, each read in the unit or date order that its column was settled in. */
 export class Cells {
-  private readonly byField: Map<Field, Column>;
-  private readonly whenParsers = new Map<string, Parser<Moment | Day>>();
+  private readonly byField: Partial<Record<Field, Column>> = {};
 
   constructor(
     readonly columns: Column[],
     private readonly inquiry: Inquiry,
     private readonly orderOf: (column: Column) => DateOrder,
   ) {
-    this.byField = new Map(columns.map((column) => [column.field, column]));
+    for (const column of columns) this.byField[column.field] = column;
+    // Where the rows are batches, their date is the day of brewing.
+    if (!this.has('sg')) this.byField.brewedOn ??= this.byField.takenAt;
   }
 
   has(field: Field): boolean {
-    return this.byField.has(field);
+    return this.byField[field] !== undefined;
   }
 
-  text(field: Field, rows: Row[]): string {
-    const column = this.byField.get(field);
-    return column ? textOf(column, rows) : '';
+  columnOf(field: Field): Column | undefined {
+    return this.byField[field];
+  }
+
+  /** Whether its dates count from 1970, and so are on no clock. */
+  hasInstants(): boolean {
+    const column = this.byField.takenAt;
+    return !!column && mostly(column, isEpochTime);
+  }
+
+  text(field: Field, rows: Rows): string {
+    const column = this.byField[field];
+    const row = column && rowFilling(column, rows);
+    return row ? row.cells[column.index]! : '';
   }
 
   /** The row, with a field as another row has it. */
   borrowed(field: Field, row: Row, from: Row): Row {
     const cells = [...row.cells];
-    const column = this.byField.get(field);
-    if (column) cells[column.index] = textOf(column, [from]);
+    const column = this.byField[field];
+    if (column) cells[column.index] = cellIn(from, column);
     return { ...row, cells };
   }
 
   /** "Title: text", as a cell that has no field goes into the notes. */
-  labelled(field: Field, rows: Row[]): string[] {
+  labelled(field: Field, rows: Rows): string[] {
     const text = this.text(field, rows);
-    return text ? [`${this.byField.get(field)?.title}: ${text}`] : [];
+    return text ? [`${this.byField[field]?.title}: ${withoutNoise(text)}`] : [];
+  }
+
+  private read<Value>(
+    column: Column,
+    row: Row,
+    text: string,
+    parse: Parser<Value>,
+    notes?: string[],
+  ) {
+    const value = parse(text);
+    if (!(value instanceof Unreadable)) return value;
+    return this.inquiry.unread({ place: placeOf(row), label: column.title, text }, value, notes);
   }
 
   /** The parser is made when it is first needed, so an empty column raises no question. */
-  private reader<Value>(field: Field, parserFor: (column: Column) => Parser<Value>): Reader<Value> {
+  private reader<Value extends NonNullable<unknown>>(
+    field: Field,
+    parserFor: (column: Column) => Parser<Value>,
+  ): Reader<Value> {
     let parse: Parser<Value> | undefined;
     return (rows, notes) => {
-      const column = this.byField.get(field);
-      const row = column && rows.find(({ cells }) => cells[column.index]);
-      if (!column || !row) return undefined;
-      parse ??= remembering(parserFor(column));
-      const cell = { place: row.place, label: column.title, text: textOf(column, [row]) };
-      return this.inquiry.read(cell, parse, notes);
+      const column = this.byField[field];
+      const row = column && rowFilling(column, rows);
+      if (!row) return undefined;
+      parse ??= remembered(parserFor(column));
+      return this.read(column, row, row.cells[column.index]!, parse, notes);
     };
   }
 
-  private gravity(field: Field, parserIn: typeof gravityParser) {
-    return this.reader(field, (column) => {
-      const others = this.columns.filter(
-        (other) => other !== column && GRAVITY_FIELDS.includes(other.field),
-      );
-      return parserIn(gravityUnitOf(column, others, this.inquiry));
-    });
+  private gravityIn(column: Column, parserIn: typeof gravityParser): Parser<Gravity> {
+    const others = this.columns.filter(
+      (other) => other !== column && GRAVITY_FIELDS.includes(other.field),
+    );
+    return parserIn(gravityUnitOf(column, others, this.inquiry), sgDecimalsIn(column));
+  }
+
+  private gravity(field: Field, parserIn: typeof gravityParser): Reader<Gravity> {
+    return this.reader(field, (column) => this.gravityIn(column, parserIn));
   }
 
   private dayParser(column: Column): Parser<Day> {
@@ -104,21 +141,52 @@ export class Cells {
     });
   }
 
+  private readonly whenParsers = remembered((column: Column) =>
+    remembered((zone: string) => {
+      const offset = offsetIn(zone) ?? (column.isUtc ? 'Z' : '');
+      return whenParser(this.orderOf(column), this.inquiry.today, offset);
+    }),
+  );
+
   /** A date, joined with the row's time of day and time zone where they have columns of their own. */
   when(field: Field, row: Row, notes?: string[]): Moment | Day | undefined {
-    const column = this.byField.get(field);
-    let text = this.text(field, [row]);
+    const column = this.byField[field];
+    let text = cellIn(row, column);
     if (!column || !text) return undefined;
-    const time = field === 'takenAt' ? this.timeOfDay([row], notes) : undefined;
+    const time = field === 'takenAt' ? this.timeOfDay(row, notes) : undefined;
     // A spreadsheet gives a plain date a time of midnight. Any other time in the date's cell stands.
-    const date = text.replace(/[T ]00:00(:00)?$/, '');
+    const date = time ? text.replace(/[T ]00:00(:00)?$/, '') : text;
     if (time && !date.includes(':')) text = `${date} ${time}`;
-    const zone = offsetIn(this.text('zone', [row])) ?? (column.isUtc ? 'Z' : '');
-    const key = `${field} ${zone}`;
-    const parse =
-      this.whenParsers.get(key) ?? whenParser(this.orderOf(column), this.inquiry.today, zone);
-    this.whenParsers.set(key, parse);
-    return this.inquiry.read({ place: row.place, label: column.title, text }, parse, notes);
+    const parse = this.whenParsers(column)(cellIn(row, this.byField.zone));
+    return this.read(column, row, text, parse, notes);
+  }
+
+  /** A cell's date, without a word about one that cannot be read. */
+  dayIfAny(field: Field, row: Row): Day | undefined {
+    const column = this.byField[field];
+    const when = column && this.whenParsers(column)('')(cellIn(row, column));
+    return typeof when === 'string' ? dayOf(when) : undefined;
+  }
+
+  private readonly laterParsers = remembered((column: Column) =>
+    remembered(this.gravityIn(column, gravityParser)),
+  );
+
+  /** The gravities in columns such as "Day 7", each with its date where that follows. */
+  laterGravities(rows: Row[], brewedOn: Day | null | undefined, notes: string[]): DraftReading[] {
+    return this.columns.flatMap((column) => {
+      const row = column.field === 'laterSg' && rowFilling(column, rows);
+      if (!row) return [];
+      const gravity = this.read(column, row, cellIn(row, column), this.laterParsers(column), notes);
+      const days = daysIn(column);
+      const day =
+        days === undefined
+          ? this.whenParsers(column)('')(column.title)
+          : brewedOn && addDays(brewedOn, days);
+      const when =
+        typeof day === 'string' ? { takenAt: day } : { takenAt: null, note: column.title };
+      return gravity ? { ...gravity, ...when, role: 'none' as const } : [];
+    });
   }
 
   readonly og = this.gravity('og', wortParser);
@@ -136,14 +204,19 @@ export class Cells {
   readonly primingSugar = this.reader('primingSugar', ({ unit }) =>
     weightParser(unit === 'oz' ? 'oz' : 'g'),
   );
+  readonly rating = this.reader('rating', (column) => {
+    const best = max(quantitiesOf(column), ({ value }) => value) ?? 0;
+    const titled = /(\d+)\D*$/.exec(column.title)?.[1];
+    return scoreParser(Number(titled ?? RATING_TOPS.find((top) => top >= best)));
+  });
   private readonly timeOfDay = this.reader(
     'timeOfDay',
     () => (text) => timeOfDayIn(text) ?? new Unreadable('is not a time of day'),
   );
+  readonly ph = this.reader('ph', () => parsePh);
   readonly count = this.reader('count', () => parseCount);
   readonly method = this.reader('method', () => parseMethod);
   readonly stage = this.reader('stage', () => parseStage);
-
   readonly container = this.reader('container', () => parseContainer);
   readonly priming = this.reader('priming', () => parsePriming);
   readonly brewedOn = this.reader('brewedOn', (column) => this.dayParser(column));
@@ -152,8 +225,4 @@ export class Cells {
   readonly packagedAt = this.packaged('packagedAt');
   readonly bottledOn = this.packaged('bottledOn');
   readonly keggedOn = this.packaged('keggedOn');
-}
-
-function textOf({ index }: Column, rows: Row[]): string {
-  return rows.find(({ cells }) => cells[index])?.cells[index] ?? '';
 }

@@ -1,61 +1,68 @@
 import type { Progress } from '@/domain/progress';
 
-import type { Inquiry } from '../inquiry';
+import type { Choices } from '../types';
 import { type FileUnit, unitNamed } from '../values/numbers';
 
+import type { Column, Unmapped } from './column';
 import { type Field, GRAVITY_FIELDS, OFFERED_FIELDS, SHARED_FIELDS, STEP_FIELDS } from './fields';
-import { guessFields, type Unmapped } from './guess';
-import type { Heading } from './heading';
+import { guessFields, restField } from './guess';
+import type { Row } from './rows';
 import type { Table } from './tables';
 
-export interface Column extends Unmapped {
-  key: string;
-  field: Field;
-}
-
-/** Each column's distinct values. A column at a time, so that the screen can draw in between. */
-export async function valuesOf({ headings, rows }: Table, progress: Progress): Promise<string[][]> {
-  const values: string[][] = [];
-  for (const at of headings.keys()) {
-    values.push([...new Set(rows.map(({ cells }) => cells[at] ?? ''))].filter(Boolean));
-    await progress(values.length / headings.length);
+function valuesAt(rows: Row[], index: number): string[] {
+  const values = new Set<string>();
+  let above: string | undefined;
+  for (let at = 0; at < rows.length; at++) {
+    const cell = rows[at]!.cells[index];
+    if (cell && cell !== above) values.add((above = cell));
   }
-  return values;
+  return [...values];
 }
 
 /** The unit that a "Unit" column gives, on every row, to the column before it. */
-function unitGivenBy(heading?: Heading, values: string[] = []): FileUnit | undefined {
-  const isUnits = /(units?|einheit|eenheid)$/.test(heading?.subject ?? '') && values.length === 1;
-  const unit = isUnits ? unitNamed(values[0] ?? '') : undefined;
+function unitGivenBy(column?: Unmapped): FileUnit | undefined {
+  const isUnits = /(units?|einheit|eenheid)$/.test(column?.subject ?? '');
+  const unit = isUnits && column?.values.length === 1 ? unitNamed(column.values[0]!) : undefined;
   // Loggers write G for specific gravity.
   return unit === 'g' ? undefined : unit;
 }
 
+/** The table's columns, each with the field that we guess for it. */
+export async function columnsOf(table: Table, nth: number, progress: Progress): Promise<Column[]> {
+  const columns: (Unmapped & { key: string })[] = [];
+  for (const [index, heading] of table.headings.entries()) {
+    columns.push({
+      ...heading,
+      key: `${nth}:${index}`,
+      index,
+      values: valuesAt(table.rows, index),
+    });
+    await progress(columns.length / table.headings.length);
+  }
+  for (const column of columns) column.unit ??= unitGivenBy(columns[column.index + 1]);
+  guessFields(columns, table);
+  return columns as Column[];
+}
+
 /** An estimate is never offered as a reading. */
-export function optionsFor({ qualifier, field }: Pick<Unmapped, 'qualifier' | 'field'>): Field[] {
+export function optionsFor({ qualifier, field }: Column): Field[] {
   const offered = OFFERED_FIELDS.filter(
     (option) => qualifier !== 'estimate' || !GRAVITY_FIELDS.includes(option),
   );
-  return field && STEP_FIELDS.has(field) ? [field, ...offered] : offered;
+  return STEP_FIELDS.has(field) ? [field, ...offered] : offered;
 }
 
-/** The table's columns, each with the field that the brewer chose or that we guess. */
-export function columnsOf(
-  table: Table,
-  values: string[][],
-  tableIndex: number,
-  { choices }: Inquiry,
-): Column[] {
-  const columns = table.headings.map((heading, index) => {
-    const key = `${tableIndex}:${index}`;
-    const chosen = choices.fields[key];
-    const field =
-      chosen && optionsFor({ ...heading, field: chosen }).includes(chosen) ? chosen : undefined;
-    const unit = heading.unit ?? unitGivenBy(table.headings[index + 1], values[index + 1]);
-    return { ...heading, unit, key, index, field, values: values[index] ?? [] };
+/** The columns as the brewer has mapped them. Any other changes only if its field was taken. */
+export function asChosen(guessed: Column[], { fields }: Choices): Column[] {
+  const chosen = guessed.map((column) =>
+    optionsFor(column).find((one) => one === fields[column.key]),
+  );
+  const ofReadings = guessed.some(({ field }) => field === 'sg');
+  return guessed.map((column, at) => {
+    const isTaken = !SHARED_FIELDS.includes(column.field) && chosen.includes(column.field);
+    const field = chosen[at] ?? (isTaken ? restField(column, ofReadings) : undefined);
+    return field ? { ...column, field, isJudged: false } : column;
   });
-  guessFields(columns, table);
-  return columns as Column[];
 }
 
 /** Choosing a field that only one column can hold takes it from any other of that table. */

@@ -3,14 +3,21 @@ import Papa from 'papaparse';
 import type { Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 
+import { type IncomingFile, readText } from '../../incoming-file';
 import { checkRoomFor } from '../../limits';
-import { COLUMN_LIMIT, type Sheet, tooWide } from '../../workbook/read';
+import { remembered } from '../../remembered';
+import type { Sheet } from '../../workbook/read';
+import { COLUMN_LIMIT, tooWide } from '../../workbook/rows';
+import { notUtf8 } from '../refusals';
 
 import { titleRowOf } from './titles';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
-const SLICE = 100_000;
+/** A shorter text is a copy of its own already. */
+const SHORTEST_SLICE = 13;
+
+const CELLS_A_READING = 14;
 
 type Newline = '\n' | '\r';
 
@@ -26,41 +33,69 @@ function separatorOf(text: string, newline: Newline): string {
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-/** Reads CSV or TSV. Rows are numbered as a spreadsheet would show them. */
-export async function readDelimited(
-  text: string,
-  progress: Progress,
-): Promise<Omit<Sheet, 'name'>> {
-  const newline = /\r\n|\n|\r/.exec(text)?.[0] === '\r' ? '\r' : '\n';
-  const delimiter = separatorOf(text, newline);
-  // Papa takes a quote for text when a space comes between it and the separator.
-  const quotedCell = new RegExp(`(^|[${delimiter}${newline}]) *("[^"]*(?:""[^"]*)*")`, 'g');
-  const snug = text.includes(`${delimiter} "`) ? text.replace(quotedCell, '$1$2') : text;
-
+/** Parses a text piece by piece. Each call gives back the unfinished row that the piece ends in. */
+function rowParser(start: string, rows: Sheet['rows']) {
+  const newline = /\r\n|\n|\r/.exec(start)?.[0] === '\r' ? '\r' : '\n';
+  const delimiter = separatorOf(start, newline);
   const parser = new Papa.Parser({ delimiter, newline });
-  const rows: Sheet['rows'] = [];
+  const quotedCell = new RegExp(`(^|[${delimiter}${newline}]) *("[^"]*(?:""[^"]*)*")`, 'g');
+  // Equal cells share one text, and none stays a slice that would keep the whole piece in memory.
+  const shared = remembered((cell: string) => cell);
+  const kept = (cell: string): string =>
+    cell.length < SHORTEST_SLICE ? shared(cell) : ` ${cell}`.slice(1);
   let number = 0;
-  for (let at = 0, length = SLICE; at < snug.length;) {
-    const isLast = at + length >= snug.length;
-    const slice = snug.slice(at, at + length);
-    const { data, errors, meta }: Papa.ParseResult<string[]> = parser.parse(slice, 0, !isLast);
+  let above: string[] = [];
+  let cellCount = 0;
+
+  const parse = (piece: string, isLast: boolean): string => {
+    // Papa takes a quote for text when a space comes between it and the separator.
+    const text = piece.includes(`${delimiter} "`) ? piece.replace(quotedCell, '$1$2') : piece;
+    const { data, errors, meta }: Papa.ParseResult<string[]> = parser.parse(text, 0, !isLast);
     const broken = errors.find(({ row = 0 }) => isLast || row < data.length);
     if (broken) {
       throw new Refusal(
         `Row ${number + (broken.row ?? 0) + 1} opens a quotation mark that does not close at the end of its cell, so the rows after it cannot be told apart. Correct it and save the file again.`,
       );
     }
-    for (const cells of data) {
+    for (const given of data) {
       number++;
-      if (cells.length > COLUMN_LIMIT) throw tooWide();
-      if (cells.at(-1)?.endsWith('\r') && newline === '\n') cells.push(cells.pop()!.slice(0, -1));
-      if (cells.some((cell) => cell.trim() !== '')) rows.push({ number, cells });
+      if (given.length > COLUMN_LIMIT) throw tooWide();
+      const last = given.length - 1;
+      if (newline === '\n' && given[last]!.endsWith('\r')) given[last] = given[last]!.slice(0, -1);
+      if (!given.some((cell) => cell.trim() !== '')) continue;
+      for (let at = 0; at <= last; at++) {
+        const cell = given[at]!;
+        given[at] = cell === above[at] ? above[at]! : cell && kept(cell);
+      }
+      cellCount += given.length;
+      // A list that grew by pushing has room to spare, and a copy has none.
+      rows.push({ number, cells: (above = given.slice()) });
     }
-    checkRoomFor({ readings: rows.length });
-    // A row longer than the slice needs a longer one.
-    length = data.length > 0 ? SLICE : length * 2;
-    at = isLast ? snug.length : at + meta.cursor;
-    await progress(at / snug.length);
-  }
-  return { rows, separator: delimiter };
+    checkRoomFor({ readings: Math.max(rows.length, cellCount / CELLS_A_READING) });
+    return text.slice(meta.cursor);
+  };
+  return { delimiter, parse };
+}
+
+/** Reads CSV or TSV. Rows are numbered as a spreadsheet would show them. */
+export async function readDelimited(
+  file: IncomingFile,
+  progress: Progress,
+): Promise<Omit<Sheet, 'name'>> {
+  const rows: Sheet['rows'] = [];
+  let parser: ReturnType<typeof rowParser> | undefined;
+  let [pending, enough] = ['', SAMPLE_LENGTH];
+  const take = (text: string, fraction: number): ReturnType<Progress> => {
+    pending += text;
+    if (pending.length < enough) return;
+    parser ??= rowParser(pending, rows);
+    pending = parser.parse(pending, false);
+    // A row that is longer than a piece is not parsed again for each further one.
+    enough = pending.length * 2;
+    return progress(fraction);
+  };
+  await readText(file, take, () => notUtf8('table'));
+  parser ??= rowParser(pending, rows);
+  parser.parse(pending, true);
+  return { rows, separator: parser.delimiter };
 }

@@ -16,6 +16,7 @@ const DETAIL_FIELDS: Field[] = [
   'number',
   'style',
   'method',
+  'yeast',
   'brewedOn',
   'volume',
   'og',

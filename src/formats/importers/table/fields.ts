@@ -7,7 +7,7 @@ import { wordKey } from '../values/words';
 const FIELDS = {
   name: [
     'Batch name',
-    'batch name, beer name, brew name, name, beer, recipe name, beer recipe, recipe, brew, title, sudname, biername, bier, rezept, bezeichnung, biernaam, naam, recept, batch, sud, brouwsel, charge',
+    'batch name, beer name, brew name, name, beer, recipe name, beer recipe, recipe, product, brew, title, sudname, biername, bier, rezept, bezeichnung, biernaam, naam, recept, batch, sud, brouwsel, charge',
   ],
   number: [
     'Batch number',
@@ -18,6 +18,8 @@ const FIELDS = {
     'style, beer style, style name, bjcp style, beer type, stil, bierstil, sorte, biersorte, biertyp, stijl, bierstijl, soort, biersoort, biertype, type, typ',
   ],
   method: ['Method', 'method, brew method, brewing method, methode, brouwmethode, type, typ'],
+  yeast: ['Yeast', 'yeast, yeast strain, hefe, gist'],
+  fermenter: ['Fermenter', 'fermenter, fermentor, vessel, tank'],
   stage: ['Stage', 'stage, status, phase, fase'],
   brewedOn: [
     'Brew date',
@@ -37,6 +39,7 @@ const FIELDS = {
     'fg, final gravity, finishing gravity, terminal gravity, end gravity, ending gravity, final sg, end sg, fg reading, final extract, restextrakt, scheinbarer restextrakt, endextrakt, re, eind sg, sg eind, einddichtheid, eind densiteit, restextract',
   ],
   fgTakenOn: ['FG date', 'fg date, date fg, final gravity date, datum fg, datum eind'],
+  laterSg: ['Gravity on a later day', ''],
   takenAt: [
     'Reading date',
     'reading time, timepoint, reading date, date time, date and time, timestamp, date, when, taken at, taken, created on, created at, logged at, datum, datum uhrzeit, datum zeit, datum tijd, zeitpunkt, zeitstempel, messdatum, meetdatum, time, zeit, tijdstip, tijd, day, tag, dag',
@@ -51,6 +54,7 @@ const FIELDS = {
     'Reading temperature',
     'temp, temperature, beer temp, beer temperature, sample temp, wort temp, temperatur, temperatuur',
   ],
+  ph: ['Reading pH', 'ph'],
   role: ['OG or FG marker', 'role, marker, reading type, type, typ, stage, phase, event'],
   note: ['Reading note', ''],
   packagedAt: [
@@ -68,6 +72,8 @@ const FIELDS = {
   primingSugar: ['Priming sugar', 'priming sugar, bottelsuiker'],
   readyOn: ['Ready date', 'ready, ready on, ready date, ready to drink, trinkreif, drinkbaar'],
   packagingNotes: ['Packaging notes', 'packaging notes'],
+  rating: ['Rating', 'rating, stars, score, bewertung, cijfer'],
+  tastingNotes: ['Tasting notes', 'tasting notes, taste notes, tasting, taste'],
   notes: [
     'Batch notes',
     'notes, note, comments, comment, remarks, remark, observations, notiz, notizen, bemerkung, bemerkungen, kommentar, anmerkung, anmerkungen, notitie, notities, opmerking, opmerkingen, commentaar',
@@ -78,9 +84,11 @@ const FIELDS = {
 /** Only our own workbook has the step fields: elsewhere "Mash" is a temperature, not a time. */
 export type Field = keyof typeof FIELDS | StepKind | `${StepKind}Note`;
 
-export const GRAVITY_FIELDS: Field[] = ['og', 'fg', 'sg'];
+export const GRAVITY_FIELDS: Field[] = ['og', 'fg', 'sg', 'laterSg'];
+/** What a table of readings says of each row. */
+export const READING_FIELDS: Field[] = ['takenAt', 'timeOfDay', 'temperature', 'ph', 'role'];
 /** Any number of columns can hold these. */
-export const SHARED_FIELDS: Field[] = ['notes', 'note', 'skip'];
+export const SHARED_FIELDS: Field[] = ['notes', 'note', 'laterSg', 'skip'];
 export const OFFERED_FIELDS = Object.keys(FIELDS) as Field[];
 
 export const STEP_FIELDS = new Map<Field, string>(

@@ -1,100 +1,88 @@
-import { least, median, min, sum } from 'd3-array';
+import { least, min, sum } from 'd3-array';
 
-import { Unreadable } from '../inquiry';
+import { RELEASED_TITLES } from '../../released-titles';
 import { offsetIn, timeOfDayIn } from '../values/dates';
 import { quantityIn } from '../values/numbers';
-import { parseMethod, wordKey } from '../values/words';
+import { Unreadable } from '../values/parser';
+import { parseMethod, parseStage, wordKey } from '../values/words';
 
-import { type Field, OFFERED_FIELDS, SHARED_FIELDS, STEP_FIELDS } from './fields';
+import { cellIn, middleOf, mostly, quantitiesOf, type Unmapped } from './column';
+import { type Field, OFFERED_FIELDS, READING_FIELDS, SHARED_FIELDS, STEP_FIELDS } from './fields';
 import type { Heading } from './heading';
+import { holdsDates, judgeColumns, namer, untangler } from './judge';
 import type { Row } from './rows';
 import type { Table } from './tables';
 
-/** A column whose field may still be open. */
-export interface Unmapped extends Heading {
-  index: number;
-  field?: Field;
-  /** Its distinct values, from the whole table. */
-  values: string[];
-}
-
-const READING_FIELDS: Field[] = ['takenAt', 'timeOfDay', 'temperature', 'role'];
-
-/** In a table of readings these count its rows, not its batches. */
-const BARE_NUMBERS = ['number', 'no', 'nr', 'nummer'];
+/** In a table of readings these number and sort its rows, not its batches. */
+const ROW_LABELS = ['number', 'no', 'nr', 'nummer', 'type', 'typ'];
+const BATCH_ONLY: Field[] = ['og', 'fg', 'laterSg', 'brewedOn', 'style', 'volume', 'bottledOn'];
 const DAY_TITLES = ['day', 'tag', 'dag'];
 const TILT_COLOUR = /^(RED|GREEN|BLACK|PURPLE|ORANGE|BLUE|YELLOW|PINK)\b/;
 
 export const isWorkedOut = ({ title }: Heading): boolean =>
   ['abv', 'attenuation', 'daysintank'].includes(wordKey(title));
 
-const mostly = (values: string[], test: (value: string) => unknown): boolean => {
-  const sample = values.slice(0, 20);
-  return sample.filter(test).length * 2 > sample.length;
-};
-
 /** Tells apart the fields that share a title, such as "Type" or "Time", by what the column holds. */
-function suits({ subject, values, unit, qualifier, fields }: Unmapped, field: Field): boolean {
+function suits(column: Unmapped, field: Field): boolean {
+  const { subject, values, unit, qualifier, fields } = column;
   if (unit === 'Bx' || (qualifier === 'estimate') !== (field === 'targetOg')) return false;
-  const areDates = (): boolean =>
-    mostly(values, (value) => /^\d+[./-]\d+[./-]\d+|^\d{5}/.test(value));
   const areMethods = (): boolean =>
-    mostly(values, (text) => !(parseMethod(text) instanceof Unreadable));
+    mostly(column, (text) => !(parseMethod(text) instanceof Unreadable));
   if (field === 'role') {
     return (
       subject === 'role' ||
       subject === 'marker' ||
+      column.isJudged ||
       values.some((text) => /^([of]g$|target|estimate)/i.test(text))
     );
   }
   if (subject === 'type' || subject === 'typ') return (field === 'method') === areMethods();
-  if (subject === 'brew' && (field === 'brewedOn') !== areDates()) return false;
-  if (DAY_TITLES.includes(subject)) return areDates();
+  if (subject === 'brew' && (field === 'brewedOn') !== holdsDates(column)) return false;
+  if (DAY_TITLES.includes(subject)) return holdsDates(column);
   // Two Tilts that log to one file are in two fermenters.
   if (subject === 'color') return values.length > 1 && values.every((v) => TILT_COLOUR.test(v));
-  if (field === 'name' && fields.has('number')) return !mostly(values, (v) => /^#?\d+$/.test(v));
-  if (field === 'sg' && qualifier && !subject) return mostly(values, quantityIn);
+  if (field === 'name' && fields.has('number')) return !mostly(column, (v) => /^#?\d+$/.test(v));
+  if (field === 'sg' && qualifier && !subject) return mostly(column, quantityIn);
   if (subject === 'reading' || subject === 'meting')
-    return mostly(values, (text) => text.length > 2);
+    return mostly(column, (text) => text.length > 2);
   if (field === 'timeOfDay' || field === 'takenAt') {
-    return (field === 'timeOfDay') === mostly(values, timeOfDayIn);
+    return (field === 'timeOfDay') === mostly(column, timeOfDayIn);
   }
+  if (field === 'rating') return mostly(column, (text) => /^[\d★*⭐]/.test(text));
+  if (field === 'tastingNotes') return !holdsDates(column);
+  if (field === 'fermenter') return !unit;
   if (field === 'zone') return values.every(offsetIn);
   if (field === 'primingSugar') return Boolean(unit ?? quantityIn(values[0] ?? '')?.unit);
   return true;
 }
 
-const numbersIn = ({ values }: Unmapped): number[] =>
-  values.flatMap((text) => quantityIn(text)?.value ?? []);
-
-const textIn = ({ cells }: Row, column?: Unmapped): string => (column && cells[column.index]) ?? '';
-
 const gapsIn = (rows: Row[], column: Unmapped): number =>
-  sum(rows, (row) => (textIn(row, column) ? 0 : 1));
+  sum(rows, (row) => (cellIn(row, column) ? 0 : 1));
 
 /** An "SG" that never falls to the FG beside it is the starting gravity, not a run of readings. */
 function isStartingGravity(rows: Row[], sg?: Unmapped, fg?: Unmapped): boolean {
-  if (!sg || !fg || !rows.some((row) => textIn(row, sg) && textIn(row, fg))) return false;
-  return (min(numbersIn(sg)) ?? 0) > (median(numbersIn(fg)) ?? Infinity);
+  if (!sg || !fg || !rows.some((row) => cellIn(row, sg) && cellIn(row, fg))) return false;
+  const lowest = min(quantitiesOf(sg), ({ value }) => value) ?? 0;
+  return lowest > (middleOf(quantitiesOf(fg)) || Infinity);
 }
 
 /** Where each row has an OG of its own, a "Current SG" does not make the rows readings. */
 function areBatches(rows: Row[], og: Unmapped, name?: Unmapped, sg?: Unmapped): boolean {
   if (name?.values.length === rows.length) return true;
-  const withOg = rows.filter((row) => textIn(row, og));
+  const withOg = rows.filter((row) => cellIn(row, og));
   if (withOg.length * 2 <= rows.length) return false;
-  const distinct = new Set(withOg.map((row) => `${textIn(row, name)} ${textIn(row, og)}`));
-  const withSg = withOg.filter((row) => textIn(row, sg));
+  const distinct = new Set(withOg.map((row) => `${cellIn(row, name)} ${cellIn(row, og)}`));
+  const withSg = withOg.filter((row) => cellIn(row, sg));
   return distinct.size === rows.length || withSg.length * 2 < withOg.length;
 }
 
 /** The lower the likelier. A filled column beats an empty one, and a measured one a plain one. */
-function rankOf({ title, fields, qualifier, unit, values }: Unmapped, field: Field): number {
+function rankOf(column: Unmapped, field: Field): number {
+  const { title, fields, qualifier, unit, values } = column;
   const refinement = /corrected/i.test(title) ? 200 : qualifier ? 100 : 0;
+  const isOfNoUse = values.length === 0 || (field === 'takenAt' && !holdsDates(column));
   // SG is stored as it stands, where Plato is rounded twice.
-  return (
-    (fields.get(field) ?? 0) - refinement + (unit === 'P' ? 0.5 : 0) + (values.length ? 0 : 400)
-  );
+  return (fields.get(field) ?? 0) - refinement + (unit === 'P' ? 0.5 : 0) + (isOfNoUse ? 2000 : 0);
 }
 
 /** In a floating hydrometer's log, "Name" is the device's, and the beer's is beside it. */
@@ -106,59 +94,94 @@ function deviceNameIn(columns: Unmapped[]): Unmapped | undefined {
     : undefined;
 }
 
-/** Gives each field to the likeliest of the columns that the brewer has not mapped. */
-export function guessFields(columns: Unmapped[], { isOurs, rows }: Table): void {
-  const holderOf = (field: Field): Unmapped | undefined =>
-    columns.find((column) => column.field === field);
-  const likeliest = (field: Field, titledAs: Field = field): Unmapped | undefined =>
-    least(
-      columns.filter((one) => !one.field && one.fields.has(titledAs) && suits(one, field)),
-      // Of two columns of readings, the one with fewer gaps loses fewer.
-      (column) => rankOf(column, titledAs) + (field === 'sg' ? gapsIn(rows, column) * 1000 : 0),
-    );
-  const assign = (field: Field, titledAs?: Field): void => {
-    const column = holderOf(field) ?? likeliest(field, titledAs);
-    if (column) column.field = field;
-  };
+/** What becomes of a column that holds no field of ours. */
+export const restField = ({ fields }: Unmapped, ofReadings: boolean): Field =>
+  !ofReadings ? 'notes' : fields.has('notes') ? 'note' : 'skip';
 
-  const device = deviceNameIn(columns);
-  if (device) device.field ??= 'skip';
+const OUR_TITLES = new Set(Object.values(RELEASED_TITLES).flat().map(wordKey));
+
+/** In our own files, a column that a later version or a brewer added takes no field from ours. */
+function settleOwnColumn(column: Unmapped): void {
+  const key = wordKey(column.title);
+  column.field = [...STEP_FIELDS].find(([, title]) => wordKey(title) === key)?.[0];
+  if (isWorkedOut(column)) column.field = 'skip';
+  if (!OUR_TITLES.has(key) && !column.fields.has('notes')) column.fields = new Map();
+}
+
+/** Gives each field to the likeliest column. */
+export function guessFields(columns: Unmapped[], { isOurs, rows }: Table): void {
+  const holders: Partial<Record<Field, Unmapped>> = {};
+  const give = (field: Field, column?: Unmapped): void => {
+    if (column) [column.field, holders[field]] = [field, column];
+  };
+  const likeliest = (field: Field, titledAs: Field = field): Unmapped | undefined => {
+    const fitting = columns.filter(
+      (one) => !one.field && one.fields.has(titledAs) && suits(one, field),
+    );
+    // Of two columns of readings, the one with fewer gaps loses fewer.
+    const gaps = (column: Unmapped): number =>
+      field === 'sg' && fitting.length > 1 ? gapsIn(rows, column) * 500 : 0;
+    // A date that never changes down a ledger is not when each reading was taken.
+    const sameness = ({ values }: Unmapped): number =>
+      field === 'takenAt' && values.length === 1 ? 1500 : 0;
+    return least(fitting, (column) => rankOf(column, titledAs) + gaps(column) + sameness(column));
+  };
+  const assign = (field: Field, titledAs?: Field): void =>
+    give(field, holders[field] ?? likeliest(field, titledAs));
+
+  if (isOurs) columns.forEach(settleOwnColumn);
+  else judgeColumns(columns);
+  give('skip', deviceNameIn(columns));
   assign('targetOg', 'og');
   assign('og');
   assign('fg');
   assign('brewedOn');
-  const datesReadings = holderOf('brewedOn') && likeliest('takenAt');
-  if (!datesReadings && isStartingGravity(rows, likeliest('sg'), holderOf('fg')))
-    assign('og', 'sg');
+  const date = holders.brewedOn && likeliest('takenAt');
+  const datesReadings = date && !date.isJudged;
+  if (!datesReadings && isStartingGravity(rows, likeliest('sg'), holders.fg)) assign('og', 'sg');
 
-  const [og, label] = [holderOf('og'), likeliest('name') ?? likeliest('number')];
+  const [{ og }, label] = [holders, likeliest('name') ?? likeliest('number')];
   if (isOurs || datesReadings || !og || !areBatches(rows, og, label, likeliest('sg'))) assign('sg');
+  const describesBatches = columns.some(({ fields }) => BATCH_ONLY.some((one) => fields.has(one)));
+  const ofReadings = holders.sg !== undefined;
+  // With no gravity yet, the brewer will most likely map a column of readings.
+  if (ofReadings || !describesBatches) READING_FIELDS.forEach((field) => assign(field));
+  else assign('brewedOn', 'takenAt');
 
-  const ofReadings = holderOf('sg') !== undefined;
-  if (ofReadings) {
-    READING_FIELDS.forEach((field) => assign(field));
-    for (const column of columns) {
-      if (BARE_NUMBERS.includes(column.subject)) column.field ??= 'skip';
-      // A count of days is all that says when an undated reading was taken.
-      if (DAY_TITLES.includes(column.subject) && !holderOf('takenAt')) column.field ??= 'note';
-    }
-  } else assign('brewedOn', 'takenAt');
+  for (const column of columns.filter(({ field }) => !field)) {
+    const { subject, fields, qualifier, unit } = column;
+    const isLater = fields.has('laterSg') && qualifier !== 'estimate' && unit !== 'Bx';
+    if (!ofReadings && isLater) column.field = 'laterSg';
+    if (!ofReadings) continue;
+    if (ROW_LABELS.includes(subject)) column.field = 'skip';
+    // A count of days is all that says when an undated reading was taken.
+    if (DAY_TITLES.includes(subject) && !holders.takenAt) column.field = 'note';
+    const isStage = (text: string): boolean => !(parseStage(text) instanceof Unreadable);
+    if (fields.has('tastingNotes') || (fields.has('stage') && !mostly(column, isStage)))
+      column.field = 'note';
+  }
+
+  assign('name');
+  assign('number');
+  // A "Batch" of numbers is the name after all, where another column numbers the batches.
+  if (!holders.name)
+    give(
+      'name',
+      columns.find(({ field, subject }) => !field && subject === 'batch'),
+    );
+  const judge = (field: Field, column?: Unmapped): void => {
+    if (column) column.isJudged = true;
+    give(field, column);
+  };
+  if (!isOurs && !holders.name) judge('name', namer(columns, rows, holders));
+  if (!isOurs && !holders.number)
+    judge(holders.name ? 'number' : 'name', untangler(columns, rows, holders));
+
   for (const field of OFFERED_FIELDS) {
     if (![...SHARED_FIELDS, ...READING_FIELDS, 'sg'].includes(field)) assign(field);
   }
-
-  // A "Batch" of numbers is the name after all, where another column numbers the batches.
-  if (!holderOf('name')) {
-    const numeric = columns.find(({ field, subject }) => !field && subject === 'batch');
-    if (numeric) numeric.field = 'name';
-  }
-
   for (const column of columns) {
-    if (isOurs) {
-      const key = wordKey(column.title);
-      column.field ??= [...STEP_FIELDS].find(([, title]) => wordKey(title) === key)?.[0];
-      if (isWorkedOut(column)) column.field ??= 'skip';
-    }
-    column.field ??= !ofReadings ? 'notes' : column.fields.has('notes') ? 'note' : 'skip';
+    const isNote = !describesBatches && column.fields.has('notes');
+    column.field ??= isNote ? 'note' : restField(column, ofReadings);
   }
 }

@@ -11,6 +11,8 @@ export interface Heading {
   title: string;
   /** The rest of the title: "og". */
   subject: string;
+  /** The same, word by word. */
+  words: string[];
   fields: Map<Field, number>;
   unit?: FileUnit;
   qualifier?: 'estimate' | 'measured';
@@ -50,6 +52,9 @@ export function headingOf(title: string): Heading {
   );
   const words = text
     .replace(DATE_PATTERN, ' ')
+    .replace(/(\/|out of|\b[01] ?[-–]) ?(5|10|50|100)\W*$/, (scale) =>
+      /^\d/.test(text) ? scale : '',
+    )
     .replace(/(@|\bat\b|\bbei\b)? ?\d+ ?°? ?[cf]\b/g, ' ')
     .replace(/\b([ofs])\. ?g\b/g, '$1g')
     .replace(/\b(us|uk|imp|imperial)\.? (gal)/g, '$1$2')
@@ -57,15 +62,17 @@ export function headingOf(title: string): Heading {
     .split(/[^\p{L}\d]+/u)
     .filter(Boolean);
 
-  const heading: Heading = { title, subject: '', fields: new Map(), isUtc: words.includes('utc') };
+  const isUtc = words.includes('utc');
+  const heading: Heading = { title, subject: '', words: [], fields: new Map(), isUtc };
   heading.dateOrder = ORDER_BY_INITIAL[text.match(DATE_PATTERN)?.[0]?.charAt(0) ?? ''];
   for (const word of words) {
     const [unit, qualifier] = [unitNamed(word), qualifierNamed(word)];
     if (unit) heading.unit = heading.unit && unit === 'SG' ? heading.unit : unit;
     else if (qualifier)
       heading.qualifier = heading.qualifier === 'estimate' ? 'estimate' : qualifier;
-    else if (!/^(in|deg|degrees|utc|local)$/.test(word)) heading.subject += word;
+    else if (!/^(in|deg|degrees|utc|local)$/.test(word)) heading.words.push(word);
   }
+  heading.subject = heading.words.join('');
   // "SG" is a unit in "OG (SG)", and part of the name in "Start SG" and "SG eind".
   const { subject, unit } = heading;
   const withSg = words.includes('sg') ? [`${subject}sg`, `sg${subject}`] : [];

@@ -3,17 +3,21 @@ import { Refusal } from '@/domain/refusal';
 
 import { nthPartOf } from '../../pace';
 import type { Sheet } from '../../workbook/read';
-import { type Inquiry, quoted } from '../inquiry';
-import type { Source } from '../types';
+import type { Inquiry, Source } from '../inquiry';
 import { evidenceOf, settleDateOrder } from '../values/date-order';
 import type { DateOrder } from '../values/dates';
+import { quoted } from '../values/parser';
 
+import { batchRows } from './batch-rows';
 import { Cells } from './cells';
-import { type Column, columnsOf, optionsFor, valuesOf } from './columns';
+import type { Column } from './column';
+import { asChosen, columnsOf, optionsFor } from './columns';
 import { draftsOf } from './drafts';
-import { type Field, GRAVITY_FIELDS, STEP_FIELDS } from './fields';
-import { groupsOf, type Group } from './groups';
+import { type Field, GRAVITY_FIELDS, labelOf, SHARED_FIELDS, STEP_FIELDS } from './fields';
+import type { Group } from './groups';
 import { isWorkedOut } from './guess';
+import { holdsDates, holdsSg } from './judge';
+import { readingRows } from './reading-rows';
 import { type Table, tablesIn } from './tables';
 
 const DATE_FIELDS: Field[] = [
@@ -52,9 +56,11 @@ function isBrewLog(columns: Column[], { choices }: Inquiry): boolean {
 /** Gives each column's order of day and month, settled from every date in the file. */
 function dateOrders(columns: Column[], inquiry: Inquiry): (column: Column) => DateOrder {
   const dated = columns.filter(
-    ({ field }) => DATE_FIELDS.includes(field) || STEP_FIELDS.has(field),
+    ({ field }) => DATE_FIELDS.includes(field) || STEP_FIELDS.has(field) || field === 'laterSg',
   );
-  const evidence = dated.map(({ values }) => evidenceOf(values, inquiry.today));
+  const evidence = dated.map(({ field, title, values }) =>
+    evidenceOf(field === 'laterSg' ? [title] : values, inquiry.today),
+  );
   const orders = new Map(
     evidence.map((own, at) => {
       const column = dated[at] as Column;
@@ -82,33 +88,45 @@ function describe(table: Table, columns: Column[], inquiry: Inquiry, isOneOfMany
       options,
       sheet: isOneOfMany ? sheet : undefined,
     });
+    const place = `Column ${quoted(title)}`;
+    const isPlain = field === 'takenAt' || field === 'temperature' || SHARED_FIELDS.includes(field);
+    if (column.isJudged && !isPlain)
+      inquiry.remark(place, `It is read as “${labelOf(field)}”, going by its values.`);
+    const isUndated = !columns.some((other) => other.field === 'takenAt');
+    const isMissed = (isUndated && holdsDates(column)) || (holdsSg(column) && !column.qualifier);
+    if (field === 'skip' && isMissed && !(key in inquiry.choices.fields))
+      inquiry.remark(place, `It is left out, but holds values such as ${quoted(example)}.`);
     if (unit === 'Bx' && !GRAVITY_FIELDS.includes(field)) {
       const reason =
         'Not read as gravity, because alcohol distorts a refractometer’s Brix. If these come from a hydrometer, map the column and choose Plato.';
-      inquiry.report(`Column ${quoted(title)}`, reason);
+      inquiry.report(place, reason);
     }
   }
 }
 
 /** Reads the sheets of a workbook, or the one that a CSV is. A sheet's name can name its batch. */
-export async function openTables(sheets: Sheet[], opening: Progress): Promise<Source> {
+export async function openTables(
+  sheets: Sheet[],
+  fileName: string,
+  opening: Progress,
+): Promise<Source> {
   // A byte-order mark, shown as letters by a program that took UTF-8 for something else.
   if (sheets[0]?.rows[0]?.cells[0]?.startsWith('ï»¿')) {
     throw new Refusal(
       'This file’s text was garbled when a spreadsheet opened it. Import the original CSV, or open that as UTF-8 and save it again.',
     );
   }
-  const { tables, problems } = await tablesIn(sheets, partOf(opening, 0, 0.6));
-  const values: string[][][] = [];
+  const { tables, problems } = await tablesIn(sheets, fileName, partOf(opening, 0, 0.6));
+  const guessed: Column[][] = [];
   for (const [at, table] of tables.entries()) {
-    values.push(await valuesOf(table, nthPartOf(partOf(opening, 0.6, 1), at, tables.length)));
+    guessed.push(await columnsOf(table, at, nthPartOf(partOf(opening, 0.6, 1), at, tables.length)));
   }
   return {
     kind: 'Spreadsheet',
     async read(inquiry, progress) {
       for (const { place, reason } of problems) inquiry.report(place, reason);
       const logs = tables.flatMap((table, at) => {
-        const columns = columnsOf(table, values[at]!, at, inquiry);
+        const columns = asChosen(guessed[at]!, inquiry.choices);
         describe(table, columns, inquiry, tables.length > 1);
         if (isBrewLog(columns, inquiry)) return { table, columns };
         const reason = 'Left out: no column is known to hold a gravity or a batch.';
@@ -122,9 +140,9 @@ export async function openTables(sheets: Sheet[], opening: Progress): Promise<So
       let groups: Group[] = [];
       for (const [at, { table, columns }] of logs.entries()) {
         const part = nthPartOf(partOf(progress, 0, 0.8), at, logs.length);
-        groups = groups.concat(
-          await groupsOf(table, new Cells(columns, inquiry, orderOf), inquiry, part),
-        );
+        const cells = new Cells(columns, inquiry, orderOf);
+        const gather = cells.has('sg') ? readingRows : batchRows;
+        groups = groups.concat(await gather(table, cells, inquiry, part));
       }
       return draftsOf(groups, inquiry, partOf(progress, 0.8, 1));
     },

@@ -2,8 +2,9 @@ import type { Gravity } from '@/domain/gravity';
 import type { Day, Moment } from '@/domain/time';
 
 import { addGravity, doubtOfBeerSmith, setTarget } from '../draft';
-import { type Inquiry, quoted } from '../inquiry';
+import type { Inquiry } from '../inquiry';
 import type { Draft } from '../types';
+import { quoted, Unreadable } from '../values/parser';
 import { parseStage } from '../values/words';
 
 import type { Cells } from './cells';
@@ -16,12 +17,24 @@ function isBeerSmiths({ columns }: Cells): boolean {
   return titled(/^measured[ _]?[of]g\b/i) && titled(/^meas(?!ured)/i);
 }
 
+/** With no date to show that it was brewed, a status that we do not know may say that it was not. */
+function doubtOfStatus({ brewedOn, packaging }: Draft, { cells, rows }: Group): string | undefined {
+  const status = cells.text('stage', rows);
+  const isOpen = status && !brewedOn && !packaging && !cells.has('sg');
+  return isOpen && parseStage(status) instanceof Unreadable
+    ? `Its status, ${quoted(status)}, does not say that it was brewed`
+    : undefined;
+}
+
 /** The FG's own column of dates, or the date of a row of readings that holds only this gravity. */
 function dateOf(role: Marker, { cells, rows }: Group, notes: string[]): Moment | Day | undefined {
   const given = role === 'fg' ? cells.fgTakenOn(rows, notes) : undefined;
-  const [row, another] = rows.filter((one) => cells.text(role, [one]));
-  if (given || !row || another || cells.text('sg', [row])) return given;
-  return role === 'fg' && cells.text('og', [row]) ? undefined : cells.when('takenAt', row);
+  const [row, another] = rows.filter((one) => cells.text(role, one));
+  if (given || !row || another || cells.text('sg', row)) return given;
+  if (role === 'fg' && cells.text('og', row)) return undefined;
+  if (cells.has('sg')) return cells.when('takenAt', row);
+  const isOwnRow = row !== rows[0] && !cells.columnOf('brewedOn')?.fields.has('brewedOn');
+  return isOwnRow ? cells.dayIfAny('brewedOn', row) : undefined;
 }
 
 /** Marks the reading that has this gravity. False if there is none, and it must be added. */
@@ -38,7 +51,7 @@ function markReading({ readings, notes }: Draft, role: Marker, { sg }: Gravity):
 function addPlans(draft: Draft, { cells, rows }: Group, inquiry: Inquiry): void {
   const [og, fg] = [cells.labelled('og', rows), cells.labelled('fg', rows)];
   if (og.length + fg.length === 0) return;
-  inquiry.report(quoted(draft.name), 'It is not brewed yet, so its OG and FG are no readings.');
+  inquiry.remark(quoted(draft.name), 'It is not brewed yet, so its OG and FG are no readings.');
   if (draft.targetOg) draft.notes.push(...og);
   else setTarget(draft, cells.og(rows, draft.notes));
   draft.notes.push(...fg);
@@ -47,8 +60,7 @@ function addPlans(draft: Draft, { cells, rows }: Group, inquiry: Inquiry): void 
 /** Reads a table's OG and FG columns into a batch that already has its other readings. */
 export function addMarkers(draft: Draft, group: Group, inquiry: Inquiry): void {
   const { cells, rows, isOurs } = group;
-  const isPlanned = parseStage(cells.text('stage', rows)) === 'planned';
-  const isToCome = isPlanned || (draft.brewedOn ?? '') > inquiry.today;
+  const isToCome = draft.provenance.isPlanned || (draft.brewedOn ?? '') > inquiry.today;
   if (isToCome && !isOurs && !draft.packaging && draft.readings.length === 0)
     return addPlans(draft, group, inquiry);
 
@@ -62,7 +74,9 @@ export function addMarkers(draft: Draft, group: Group, inquiry: Inquiry): void {
     const gravity = cells[role === 'og' && isOurs ? 'anyOg' : role](rows, draft.notes);
     if (!gravity && role === 'fg') draft.notes.push(...cells.labelled('fgTakenOn', rows));
     if (!gravity || markReading(draft, role, gravity)) continue;
-    const doubt = isBeerSmiths(cells) ? doubtOfBeerSmith(role, gravity) : undefined;
+    const doubt = isBeerSmiths(cells)
+      ? doubtOfBeerSmith(role, gravity)
+      : doubtOfStatus(draft, group);
     addGravity(draft, role, { ...gravity, takenAt: dateOf(role, group, draft.notes) }, doubt);
   }
 }

@@ -10,10 +10,11 @@ import type { Heading } from './heading';
 export function unmerger(headings: Heading[]): (row: Sheet['rows'][number]) => string[] {
   const holds = (at: number, field: Field): boolean => headings[at]?.fields.has(field) ?? false;
   const spans = new Map<number, { text: string; lastRow: number }>();
-  return ({ number, cells, mergedDown = [] }) => {
+  return ({ number, cells, mergedDown }) => {
+    if (!mergedDown && spans.size === 0) return cells;
     for (const [at, { lastRow }] of spans) if (lastRow < number) spans.delete(at);
     const covered = [...spans];
-    for (const { column, lastRow } of mergedDown) {
+    for (const { column, lastRow } of mergedDown ?? []) {
       if (!holds(column, 'notes')) spans.set(column, { text: cells[column] ?? '', lastRow });
     }
     if (covered.length === 0) return cells;

@@ -1,95 +1,113 @@
-import { DAY_MS, instantOf } from '@/domain/time';
+import { instantOf } from '@/domain/time';
 
-import type { Inquiry } from '../inquiry';
-import type { DraftReading } from '../types';
-import { roleNamed } from '../values/words';
+import { remembered } from '../../remembered';
+import { stepIn } from '../draft';
+import type { Draft, DraftReading, DraftRecord } from '../types';
+import { afterClocksWentBack } from '../values/dates';
+import { type Marker, markerIn, markerNamed } from '../values/words';
 
-import { notesIn } from './batch-cells';
 import type { Cells } from './cells';
 import { headingOf } from './heading';
+import { noteIn } from './notes';
 import type { Row } from './rows';
 
-/** A row of a table of readings. One that gives no reading may still have a note to keep. */
+/** What one row of a table of readings gives. */
 export interface LedgerRow {
   row: Row;
   reading?: DraftReading;
-  note?: string;
+  /** All of a row that has no reading, and else its pH. */
+  entry?: DraftRecord<'journal'>;
+  preBoil?: DraftReading;
 }
 
-const REBREW_GAP_MS = 30 * DAY_MS;
-const REBREW_RISE = 0.015;
-const START_TOLERANCE = 0.01;
+/** Reads the rows of one table of readings. */
+export function ledgerRowReader(cells: Cells, isOurs: boolean): (row: Row) => LedgerRow {
+  const noteColumns = cells.columns.filter(({ field }) => field === 'note');
+  const markerOf = remembered((text: string): Marker | 'estimate' | null => {
+    const isEstimate = text !== '' && headingOf(text).qualifier === 'estimate';
+    return markerNamed(text) ?? (isEstimate ? 'estimate' : null);
+  });
+  const markerInNote = remembered((note: string) => markerIn(note) ?? null);
 
-export function ledgerRowOf(row: Row, cells: Cells, inquiry: Inquiry): LedgerRow {
-  const rows = [row];
-  const notes = notesIn(cells, 'note', rows);
-  const marker = cells.text('role', rows);
-  const role = roleNamed(marker);
-  if (marker && !role) notes.push(marker);
-  const isEstimate = marker !== '' && !role && headingOf(marker).qualifier === 'estimate';
-  if (isEstimate) notes.push(...cells.labelled('sg', rows));
-  const gravity = isEstimate ? undefined : cells.sg(rows);
-  if (!gravity) {
-    const temperature = cells.labelled('temperature', rows);
-    if (!cells.text('sg', rows) && temperature.length > 0) {
-      inquiry.report(row.place, 'It has a temperature but no gravity, so it is not a reading.');
+  return (row) => {
+    const notes: string[] = [];
+    for (let at = 0; at < noteColumns.length; at++) {
+      const text = noteIn(row, noteColumns[at]!);
+      if (text) notes.push(text);
     }
-    if (notes.length === 0) return { row };
-    const when = cells.when('takenAt', row, notes)?.slice(0, 16).replace('T', ' ');
-    return { row, note: `${when ? `${when}: ` : ''}${notes.join('\n')}` };
-  }
-  const takenAt = cells.when('takenAt', row, notes) ?? null;
-  const temperature = cells.temperature(rows, notes);
+    const kind = cells.text('role', row);
+    const marker = markerOf(kind) ?? (isOurs || !notes[0] ? null : markerInNote(notes.join('\n')));
+    const isRole = marker === null || marker === 'none' || marker === 'og' || marker === 'fg';
+    if (kind && !(isRole && markerOf(kind))) notes.push(kind);
+    const isReading = isRole || marker === 'preBoil';
+    if (!isReading) notes.push(...cells.labelled('sg', row));
+    const gravity = isReading ? cells.sg(row) : undefined;
+    // Beside a gravity that is out of range, a logger's temperature is not the beer's either.
+    if (!gravity && notes.length === 0 && cells.text('sg', row)) return { row };
 
-  const [tempC, tempTyped] = [temperature?.stored, temperature?.typed];
-  const note = notes.join('\n') || undefined;
-  return { row, reading: { takenAt, ...gravity, tempC, tempTyped, note, role: role ?? 'none' } };
+    const takenAt = cells.when('takenAt', row, notes) ?? null;
+    const temperature = cells.temperature(row, notes);
+    const ph = cells.ph(row, notes);
+    const tempC = temperature?.stored;
+    const tempTyped = temperature?.typed;
+    const note = notes.length > 0 ? notes.join('\n') : undefined;
+    if (!gravity) {
+      const isBlank = (note ?? tempC ?? ph) === undefined;
+      return { row, entry: isBlank ? undefined : { takenAt, note, tempC, tempTyped, ph } };
+    }
+    const { sg, sgTyped } = gravity;
+    const role = marker === 'og' || marker === 'fg' ? marker : 'none';
+    const reading = {
+      takenAt,
+      sg,
+      sgTyped,
+      tempC,
+      tempTyped,
+      note,
+      role,
+      row: row.number,
+    } as const;
+    const entry = ph === undefined ? undefined : { takenAt, ph };
+    return marker === 'preBoil' ? { row, entry, preBoil: reading } : { row, reading, entry };
+  };
 }
 
-const timeOf = (entry?: LedgerRow): number =>
-  entry?.reading?.takenAt ? instantOf(entry.reading.takenAt) : NaN;
-
-const sgOf = ({ reading }: LedgerRow): number => reading?.sg ?? NaN;
+const whenOf = ({ reading, entry }: LedgerRow): string | null | undefined =>
+  (reading ?? entry)?.takenAt;
 
 /** Readings on one date keep their entry order, so a file that runs backwards is turned round. */
 export function isNewestFirst(groups: LedgerRow[][]): boolean {
   let direction = 0;
-  for (const entries of groups) {
-    const times = entries.map(timeOf).filter((time) => !Number.isNaN(time));
-    direction += Math.sign((times.at(-1) ?? 0) - (times[0] ?? 0));
+  for (const lines of groups) {
+    const [first, last] = [lines.find(whenOf), lines.findLast(whenOf)];
+    if (first && last) direction += Math.sign(instantOf(whenOf(last)!) - instantOf(whenOf(first)!));
   }
   return direction < 0;
 }
 
-/**
- * A far higher gravity is the same recipe brewed again, after a month of silence or when it is back
- * at the start. Feeding a mead does not take it that far, and a logger's glitch comes within a day.
- */
-function isRebrew(entry: LedgerRow, before: LedgerRow, first: LedgerRow): boolean {
-  const [sg, last, start] = [sgOf(entry), sgOf(before), sgOf(first)];
-  const gap = timeOf(entry) - timeOf(before);
-  const isBackAtStart = start - last > REBREW_RISE && sg > start - START_TOLERANCE;
-  return sg - last > REBREW_RISE && (gap > REBREW_GAP_MS || (gap >= DAY_MS && isBackAtStart));
+/** Puts the rows of an hour that came twice on the right side of the change of clocks. */
+export function settleRepeatedHour(lines: LedgerRow[]): void {
+  let previous = '';
+  for (const line of lines) {
+    const when = whenOf(line);
+    if (!when) continue;
+    previous = afterClocksWentBack(when, previous);
+    if (previous === when) continue;
+    for (const record of [line.reading, line.entry]) if (record) record.takenAt = previous;
+  }
 }
 
-/** Parts the entries under one name into a list for each time that it was brewed. */
-export function brewsAmong(entries: LedgerRow[], inquiry: Inquiry): LedgerRow[][] {
-  const dated = entries.filter((entry) => !Number.isNaN(timeOf(entry)));
-  dated.sort((a, b) => timeOf(a) - timeOf(b));
-  const brewOf = new Map<LedgerRow, number>();
-  let count = 0;
-  let [first] = dated;
-  dated.forEach((entry, at) => {
-    const before = dated[at - 1];
-    if (before && first && isRebrew(entry, before, first)) {
-      inquiry.report(entry.row.place, 'The gravity rises so far that it is read as a new batch.');
-      first = entry;
-      count++;
-    }
-    brewOf.set(entry, count);
-  });
-  const brews = Array.from({ length: count + 1 }, (): LedgerRow[] => []);
-  let brew = 0;
-  for (const entry of entries) brews[(brew = brewOf.get(entry) ?? brew)]?.push(entry);
-  return brews;
+export function addLedgerRows(draft: Draft, lines: LedgerRow[]): void {
+  for (const { reading, entry, preBoil } of lines) {
+    if (reading) draft.readings.push(reading);
+    const isPlainNote = entry && !entry.takenAt && (entry.tempC ?? entry.ph) === undefined;
+    if (isPlainNote) draft.notes.push(entry.note ?? '');
+    else if (entry) draft.journal.push(entry);
+    if (!preBoil) continue;
+    const { sg, sgTyped, tempC, tempTyped, note } = preBoil;
+    const boil = stepIn(draft, 'boil');
+    if (boil.sg) draft.notes.push(`Pre-boil gravity: ${sg.toFixed(3)}`);
+    else Object.assign(boil, { sg, sgTyped, tempC, tempTyped });
+    if (note && !markerNamed(note)) draft.notes.push(note);
+  }
 }

@@ -1,16 +1,21 @@
 import type { Sheet } from '../../workbook/read';
 import { tidied } from '../draft';
-import { quantityIn } from '../values/numbers';
+import { quantityIn, scaleOf } from '../values/numbers';
 
 import { GRAVITY_FIELDS } from './fields';
 import { headingOf, isRemark } from './heading';
 
 const TITLE_SEARCH_ROWS = 50;
 
+const startsWithDigit = (cell: string): boolean => cell[0]! >= '0' && cell[0]! <= '9';
+
+const isGravityTitle = (cell: string): boolean =>
+  GRAVITY_FIELDS.some((field) => headingOf(cell).fields.has(field));
+
 function scoreOf(cells: string[]): number {
   const known = cells.map(headingOf).filter(({ fields }) => fields.size > 0);
   // "OG:, 1.050, FG:, 1.010" is a line of details above the table, not its titles.
-  const values = cells.filter((cell) => /^\d/.test(cell)).length;
+  const values = cells.filter(startsWithDigit).length;
   if (known.length === 0) return 0;
   return Math.max(0.5, new Set(known.flatMap(({ fields }) => [...fields.keys()][0])).size - values);
 }
@@ -20,6 +25,22 @@ export function titleRowOf(rows: Sheet['rows']): { index: number; score: number 
   const scores = rows.slice(0, TITLE_SEARCH_ROWS).map(({ cells }) => scoreOf(cells));
   const score = Math.max(0, ...scores);
   return { index: scores.indexOf(score), score };
+}
+
+/** Whether gravities stand beside their labels, as on a form, and not below a row of titles. */
+export function isSideways(rows: Sheet['rows']): boolean {
+  const { index, score } = titleRowOf(rows);
+  if (score >= 1 && rows[index]?.cells.some(isGravityTitle)) {
+    const titles = filledIn(rows[index].cells);
+    if (!titles.some((cell) => quantityIn(cell.trim()))) return false;
+  }
+  return rows.slice(0, TITLE_SEARCH_ROWS).some(({ cells }) =>
+    filledIn(cells).some((label, at, texts) => {
+      const value = quantityIn(texts[at + 1]?.trim() ?? '');
+      const isLabel = at === 0 || label.trim().endsWith(':');
+      return isLabel && value && scaleOf(value) && isGravityTitle(label);
+    }),
+  );
 }
 
 export const filledIn = (cells: string[]): string[] => cells.filter((cell) => cell.trim() !== '');
@@ -56,11 +77,9 @@ export function looksLikeTitles(first: string[]): (cells: string[]) => boolean {
   const keyOf = (cell: string): string => cell.trim().toLowerCase();
   const keys = new Set(filledIn(first).map(keyOf));
   return (cells) => {
-    if (cells.some((cell) => /^\d/.test(cell)) || !cells.some((cell) => keys.has(keyOf(cell))))
-      return false;
-    const headings = filledIn(cells).map(headingOf);
-    const known = headings.filter(({ fields }) => fields.size > 0);
-    const hasGravity = known.some(({ fields }) => GRAVITY_FIELDS.some((one) => fields.has(one)));
-    return hasGravity && known.length > Math.max(1, headings.length / 2);
+    if (cells.some(startsWithDigit) || !cells.some((cell) => keys.has(keyOf(cell)))) return false;
+    const filled = filledIn(cells);
+    const known = filled.filter((cell) => headingOf(cell).fields.size > 0);
+    return known.some(isGravityTitle) && known.length > Math.max(1, filled.length / 2);
   };
 }

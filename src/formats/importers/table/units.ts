@@ -1,14 +1,13 @@
-import { median } from 'd3-array';
+import { max } from 'd3-array';
 
-import { isWithin } from '@/domain/units';
+import { isWithin, SG_RANGE } from '@/domain/units';
 
-import { type Inquiry, quoted } from '../inquiry';
-import { type Topic, TOPICS } from '../types';
-import { type GravityUnit, type Quantity, quantityIn, scaleOf } from '../values/numbers';
+import type { Inquiry } from '../inquiry';
+import { type Answer, type Topic, TOPICS } from '../types';
+import { type GravityUnit, type Quantity, scaleOf } from '../values/numbers';
+import { quoted } from '../values/parser';
 
-import type { Column } from './columns';
-
-type Answer<On extends Topic> = (typeof TOPICS)[On][number];
+import { type Column, middleOf, quantitiesOf } from './column';
 
 const UNIT_NAMES: Record<string, string> = {
   SG: 'SG',
@@ -43,17 +42,24 @@ function ask<On extends Topic>(
   });
 }
 
-const quantitiesOf = ({ values }: Column): Quantity[] => values.flatMap((v) => quantityIn(v) ?? []);
-
 /** The numbers that do not carry their own unit. */
 const bareOf = (column: Column): Quantity[] =>
   quantitiesOf(column).filter(({ unit, value }) => !unit && value !== 0);
 
-const middleOf = (quantities: Quantity[]): number => median(quantities, ({ value }) => value) ?? 0;
+const isNearOne = ({ value }: Quantity): boolean => isWithin(value, SG_RANGE);
+
+/** The fewest decimals that set an SG apart from a column's Plato: "1.10" is no SG beside "11.20". */
+export function sgDecimalsIn(column: Column): number {
+  const plato = bareOf(column).filter((quantity) => scaleOf(quantity) === 'other');
+  return Math.max(column.unit === 'P' ? 2 : 1, max(plato, ({ decimals }) => decimals) ?? 0) + 1;
+}
 
 /** What most of a column's values look like. One "12" among SGs is a slip, not a unit. */
 function scaleOfColumn(column: Column): 'SG' | 'other' | undefined {
-  const scales = bareOf(column).flatMap((quantity) => scaleOf(quantity) ?? []);
+  const sgDecimals = Math.min(3, sgDecimalsIn(column));
+  const scales = bareOf(column).flatMap((quantity) =>
+    isNearOne(quantity) && quantity.decimals < sgDecimals ? [] : (scaleOf(quantity) ?? []),
+  );
   if (scales.length === 0) return undefined;
   return scales.filter((scale) => scale === 'SG').length * 2 >= scales.length ? 'SG' : 'other';
 }
@@ -69,7 +75,14 @@ export function gravityUnitOf(column: Column, others: Column[], inquiry: Inquiry
   const named = namedGravityUnit(column);
   const bare = bareOf(column);
   if (bare.length === 0 && column.unit !== 'Bx') return named ?? 'SG';
-  if (named && column.unit && (!scale || (scale === 'SG') === (named === 'SG'))) return named;
+  const family = [column, ...others];
+  // A title settles the unit, unless nothing in the table bears it out.
+  const isBorneOut =
+    named === 'SG'
+      ? scale !== 'other'
+      : bare.some((quantity) => scaleOf(quantity) === 'other') ||
+        (!scale && family.some((one) => !bareOf(one).every(isNearOne)));
+  if (named && column.unit && isBorneOut) return named;
   if (column.unit) return ask(inquiry, 'gravity', column);
   if (scale === 'SG') return 'SG';
 
@@ -77,7 +90,6 @@ export function gravityUnitOf(column: Column, others: Column[], inquiry: Inquiry
   const besideOther = others.some((other) => scaleOfColumn(other) === 'other');
   if (!scale && !besideOther) return 'SG';
   if (EXTRACT.test(column.subject)) return 'P';
-  const family = [column, ...others];
   const couldBePlato = family.every(
     (one) => middleOf(bareOf(one)) <= PLATO_AT_MOST && one.unit !== 'Bx',
   );

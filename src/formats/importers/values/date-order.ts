@@ -1,8 +1,9 @@
 import type { Day } from '@/domain/time';
 
-import { type Inquiry, quoted } from '../inquiry';
+import type { Inquiry } from '../inquiry';
 
 import { type DateOrder, dayIn, spellingOf } from './dates';
+import { quoted } from './parser';
 
 interface Evidence {
   /** The orders that no date rules out. Empty when dates contradict each other. */
@@ -12,14 +13,15 @@ interface Evidence {
   dotted: boolean;
 }
 
+const TIME_OF_DAY = /[t ,]+\d\d?:.*/i;
+
 export function evidenceOf(cells: string[], today: Day): Evidence {
   let orders: DateOrder[] = ['dmy', 'mdy', 'ymd'];
   let example: string | undefined;
   let dotted = true;
   // The time of day says nothing of the order, and without it a long log has few distinct dates.
-  for (const cell of new Set(
-    cells.map((text) => text.slice(0, 60).replace(/[t ,]+\d\d?:.*/i, '')),
-  )) {
+  const open = cells.filter((text) => !/^\d{4}/.test(text));
+  for (const cell of new Set(open.map((text) => text.slice(0, 60).replace(TIME_OF_DAY, '')))) {
     const spelling = spellingOf(cell);
     if (!spelling || spelling.order) continue;
     const candidates: DateOrder[] = /\d\d-\d\d-\d\d$/.test(cell)

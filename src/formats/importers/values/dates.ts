@@ -1,6 +1,10 @@
 import { folded } from '@/domain/text';
 import {
+  addDays,
   type Day,
+  hasTime,
+  instantOf,
+  MINUTE_MS,
   isDay,
   isMoment,
   type Moment,
@@ -9,9 +13,10 @@ import {
   withWallClock,
 } from '@/domain/time';
 
+import { remembered } from '../../remembered';
 import { clockOfSerial } from '../../workbook/cells';
-import { type Parser, Unreadable } from '../inquiry';
 
+import { type Parser, Unreadable } from './parser';
 import { lookup } from './words';
 
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
@@ -52,7 +57,7 @@ const twoDigits = (number: number | string): string => String(number).padStart(2
 /** "+01:00" for "UTC+01:00" or "+0100", and "Z" for "UTC". */
 export function offsetIn(text: string): string | undefined {
   if (/^(z|utc|gmt)$/i.test(text)) return 'Z';
-  const [, hours, minutes = '00'] = /^(?:utc|gmt)?([+-]\d\d):?(\d\d)?$/i.exec(text) ?? [];
+  const [, hours, minutes = '00'] = /^(?:utc|gmt)?([+-][01]\d):?([0-5]\d)?$/i.exec(text) ?? [];
   return hours && `${hours}:${minutes}`;
 }
 
@@ -60,7 +65,7 @@ function timeOf(match: RegExpExecArray): string {
   const [, hours, minutes = '00', seconds = '00', fraction = '', half, zone = ''] = match;
   const isOnTheDial = half && Number(hours) <= 12;
   const hour = isOnTheDial ? (Number(hours) % 12) + (half === 'p' ? 12 : 0) : Number(hours);
-  return `T${twoDigits(hour)}:${minutes}:${seconds}${fraction}${offsetIn(zone) ?? ''}`;
+  return `T${twoDigits(hour)}:${minutes}:${seconds}${fraction}${offsetIn(zone) ?? zone}`;
 }
 
 /** A time on its own, where "8.15", "20u30" and "19 Uhr" cannot be taken for part of a date. */
@@ -71,6 +76,9 @@ export function timeOfDayIn(cell: string): string | undefined {
     .replace(/^(\d\d?) ?(uhr|uur)$/, '$1:00');
   return /^([01]?\d|2[0-3])\D/.test(text) && TIME.exec(text)?.index === 0 ? text : undefined;
 }
+
+/** Seconds or milliseconds since 1970. */
+export const isEpochTime = (cell: string): boolean => /^\d{9,13}([.,]\d+)?$/.test(cell);
 
 /** A spreadsheet's serial date, seconds or milliseconds since 1970, or 20240209, as ISO text. */
 function isoOfNumber(text: string): string | undefined {
@@ -84,8 +92,11 @@ function isoOfNumber(text: string): string | undefined {
 }
 
 export function spellingOf(cell: string): Spelling | undefined {
-  if (cell.length > 60) return undefined;
-  const text = folded(isoOfNumber(cell) ?? cell).replace(WEEKDAY, '');
+  if (cell.length > 100) return undefined;
+  // A browser ends a time with its zone's name.
+  const text = folded(isoOfNumber(cell) ?? cell)
+    .replace(WEEKDAY, '')
+    .replace(/(\d{4}) \([a-z ]+\)$/, '$1');
   const clock = TIME.exec(text);
   const date = clock ? text.slice(0, clock.index) : text;
   const time = clock ? timeOf(clock) : undefined;
@@ -115,31 +126,67 @@ export function dayIn(
   return year >= 1950 && year < 2200 && isDay(day) ? day : undefined;
 }
 
+const offsetAt = (clock: string): string => offsetOf(withWallClock(null, clock));
+
 /** This phone's offset all through a day, or nothing on a day when its clocks change. */
 function steadyOffsetOn(day: Day): string {
-  const [first, last] = ['00:00', '23:59'].map((time) =>
-    offsetOf(withWallClock(null, `${day}T${time}`)),
-  );
-  return first === last ? (first ?? '') : '';
+  const first = offsetAt(`${addDays(day, -1)}T23:59`);
+  return first === offsetAt(`${day}T23:59`) ? first : '';
+}
+
+/** A time that the clocks skipped keeps its digits, so that it reads the same in every zone. */
+function offsetOnChangeDay(day: Day, time: string): string {
+  const clock = day + time.slice(0, 6);
+  const local = withWallClock(null, clock);
+  return local.startsWith(clock) ? offsetOf(local) : offsetAt(`${addDays(day, -1)}T12:00`);
+}
+
+const NO_DATE = new Unreadable('is not a date with a day, month and year');
+const PLAIN_TIME = /^([01]\d|2[0-3]):[0-5]\d:[0-5]\d$/;
+
+function timeIn(spelling?: Spelling): string | Unreadable {
+  if (!spelling) return NO_DATE;
+  const { time = '' } = spelling;
+  const isOnTheClock = !time || isMoment(`2000-01-01${time}`) || isMoment(`2000-01-01${time}Z`);
+  return isOnTheClock ? time : new Unreadable('has no such time of day');
 }
 
 /** A time with no offset takes the one given, or else this phone's on that date. */
 export function whenParser(order: DateOrder, today: Day, offset = ''): Parser<Moment | Day> {
-  const offsets = new Map<Day, string>();
-  return (cell) => {
-    const spelling = spellingOf(cell);
-    if (!spelling) return new Unreadable('is not a date with a day, month and year');
-    const day = dayIn(spelling, order, today);
-    if (!day) return new Unreadable('is not a date on the calendar');
-    const { time } = spelling;
-    if (!time) return day;
-    if (isMoment(day + time)) return day + time;
-    if (offset && isMoment(day + time + offset)) return day + time + offset;
-    if (!isMoment(`${day}${time}Z`)) return new Unreadable('has no such time of day');
-    const steady = offsets.get(day) ?? steadyOffsetOn(day);
-    offsets.set(day, steady);
-    if (steady) return day + time + steady;
-    const local = withWallClock(null, day + time.slice(0, 6));
-    return local.slice(0, 17) + time.slice(7, 9) + local.slice(19);
+  const dayOfSpelling = (spelling?: Spelling): Day | Unreadable =>
+    !spelling
+      ? NO_DATE
+      : (dayIn(spelling, order, today) ?? new Unreadable('is not a date on the calendar'));
+  const steadyOffset = remembered(steadyOffsetOn);
+  const joined = (day: Day | Unreadable, time: string | Unreadable): Moment | Day | Unreadable => {
+    if (day instanceof Unreadable || time === '') return day;
+    if (time instanceof Unreadable) return time;
+    if (time.length > 9 && /[Z+-]/.test(time)) return day + time;
+    return day + time + (offset || steadyOffset(day) || offsetOnChangeDay(day, time));
   };
+
+  // A long log has few days and few times of day, so each half is read once.
+  const dayBefore = remembered((head: string) => dayOfSpelling(spellingOf(`${head}0:00`)));
+  const timeAfter = remembered((tail: string) => timeIn(spellingOf(`2000-01-01 ${tail}`)));
+  return (cell) => {
+    const hourAt = cell.search(/\d\d?:/);
+    if (hourAt < 6) {
+      const spelling = spellingOf(cell);
+      return joined(dayOfSpelling(spelling), timeIn(spelling));
+    }
+    const day = dayBefore(cell.slice(0, hourAt));
+    if (typeof day === 'string' && isMoment(cell)) return cell;
+    const tail = cell.slice(hourAt);
+    return joined(day, PLAIN_TIME.test(tail) ? `T${tail}` : timeAfter(tail));
+  };
+}
+
+/** When the clocks go back an hour comes twice. A time that does not follow the last is the second. */
+export function afterClocksWentBack(when: Moment | Day, previous: Moment | Day): Moment | Day {
+  const mayRepeat =
+    hasTime(when) && hasTime(previous) && when.slice(0, 10) === previous.slice(0, 10);
+  if (!mayRepeat || (when > previous && when.endsWith(offsetOf(previous)))) return when;
+  if (instantOf(when) > instantOf(previous) || when.endsWith('Z')) return when;
+  const again = [60, 30].map((minutes) => momentAt(instantOf(when) + minutes * MINUTE_MS));
+  return again.find((moment) => moment.startsWith(when.slice(0, 19))) ?? when;
 }

@@ -14,8 +14,7 @@ import {
   WEIGHT_UNITS,
 } from '@/domain/units';
 
-import { type Parser, Unreadable } from '../inquiry';
-
+import { type Parser, Unreadable } from './parser';
 import { lookup } from './words';
 
 /** `points` counts thousandths above 1.000, as Oechsle does. */
@@ -55,7 +54,8 @@ const NUMBER =
 const PLATO_RANGE = { min: -5, max: 50 };
 
 export function quantityIn(cell: string): Quantity | undefined {
-  const spelt = cell.length > 40 ? '' : folded(cell.replace('º', '°').replace('−', '-'));
+  if (cell.length > 40 || !/\d/.test(cell)) return undefined;
+  const spelt = folded(cell.replace('º', '°').replace('−', '-'));
   const [, sign, whole = '', fraction = '', exponent = '', rest = ''] = NUMBER.exec(spelt) ?? [];
   const unit = unitNamed(rest);
   if (whole + fraction === '' || (rest !== '' && !unit)) return undefined;
@@ -73,11 +73,13 @@ export function scaleOf({ value, decimals, unit }: Quantity): 'SG' | 'other' | u
 }
 
 /** A program's long decimals are not how the brewer typed the value. */
-function typedAs({ text, decimals }: Quantity, unit: Unit): Typed | undefined {
+function typedAs({ text, value, decimals }: Quantity, unit: Unit): Typed | undefined {
+  if (value === 0) return { text: '0', unit };
   return decimals <= 2 && text.length < 10 ? { text, unit } : undefined;
 }
 
-export function gravityParser(columnUnit: GravityUnit): Parser<Gravity> {
+/** Among values in Plato, one near 1 with at least `sgDecimals` decimals is an SG that slipped in. */
+export function gravityParser(columnUnit: GravityUnit, sgDecimals = Infinity): Parser<Gravity> {
   return (cell) => {
     const quantity = quantityIn(cell);
     if (!quantity) return new Unreadable('is not a gravity');
@@ -90,7 +92,7 @@ export function gravityParser(columnUnit: GravityUnit): Parser<Gravity> {
     } else if (unit !== 'P') {
       const why = unit === 'Bx' ? 'is in Brix, which alcohol distorts' : 'is not a gravity';
       return new Unreadable(why);
-    } else if (!quantity.unit && (decimals === 2 || decimals === 3) && isWithin(value, SG_RANGE)) {
+    } else if (!quantity.unit && decimals >= sgDecimals && isWithin(value, SG_RANGE)) {
       return new Unreadable('looks like SG, but its column is in Plato');
     } else if (isWithin(value, PLATO_RANGE)) {
       gravity = { sg: toStored(text, 'P'), sgTyped: typedAs(quantity, 'P') };
@@ -102,8 +104,8 @@ export function gravityParser(columnUnit: GravityUnit): Parser<Gravity> {
 }
 
 /** For an OG or a target, where 0 or 1.000 stands for a value never entered. */
-export function wortParser(columnUnit: GravityUnit): Parser<Gravity> {
-  const parse = gravityParser(columnUnit);
+export function wortParser(columnUnit: GravityUnit, sgDecimals?: number): Parser<Gravity> {
+  const parse = gravityParser(columnUnit, sgDecimals);
   return (cell) => {
     const gravity = parse(cell);
     const isWort = gravity instanceof Unreadable || gravity.sg > 1;
@@ -142,6 +144,29 @@ export function volumeParser(unit: Unit): Parser<Amount> {
       ? new Unreadable('could have a decimal mark or a thousands mark')
       : parse(cell);
 }
+
+export const parsePh: Parser<number> = (cell) => {
+  const { value = 0, unit } = quantityIn(cell) ?? {};
+  const isPh = !unit && value > 0 && value <= 14;
+  return isPh ? Math.round(value * 100) / 100 : new Unreadable('is not a pH');
+};
+
+/** "4", "8/10" or "★★★★". A bare number is out of `usualTop`. */
+export function scoreParser(usualTop: number): Parser<{ value: number; outOf: number }> {
+  return (cell) => {
+    const [given = '', top] = cell.replace(/ *stars?$/i, '').split(/ *(?:\/|(?:out )?of) */);
+    const stars = /^[★*⭐☆\ufe0f ]+$/.test(cell) ? cell.match(/[★*⭐]/g)?.length : undefined;
+    const value = stars ?? quantityIn(given)?.value ?? 0;
+    const outOf = stars ? 5 : top ? (quantityIn(top)?.value ?? 0) : usualTop;
+    return value > 0 && value <= outOf ? { value, outOf } : new Unreadable('is not a rating');
+  };
+}
+
+/** A formula's result, as a person would write it: 5.11875 for 5.11874999999999. */
+export const withoutNoise = (cell: string): string =>
+  cell.replace(/^-?\d{1,6}([.,])\d{7,}(?=%?$)/, (digits, mark: string) =>
+    String(Number(Number(digits.replace(',', '.')).toPrecision(6))).replace('.', mark),
+  );
 
 export const parseCount: Parser<number> = (cell) => {
   const { value = -1, unit } = quantityIn(cell) ?? {};

@@ -1,7 +1,7 @@
 import type { Container, Method, Priming, Role, Stage } from '@/domain/batch';
 import { folded } from '@/domain/text';
 
-import { type Parser, Unreadable } from '../inquiry';
+import { type Parser, Unreadable } from './parser';
 
 /** A word as it is looked up: letters and digits only, without case or accents. */
 export const wordKey = (text: string): string => folded(text).replace(/[^a-z\d]/g, '');
@@ -31,14 +31,30 @@ export const parseMethod = wordParser<Method>('extract, partial or all-grain', {
   allgrain: 'all grain, ag, biab, full mash, brew in a bag, maische, vollmaische, volmout, graan',
 });
 
-export const parseStage = wordParser<Stage>('a stage', {
-  planned: 'planned, planning, geplant, gepland',
-  brewing: 'brewing',
-  fermenting: 'fermenting, primary, secondary, gärung, hauptgärung, gisting, vergisting',
-  packaged:
-    'packaged, bottled, kegged, canned, on tap, drinking, abgefüllt, gebotteld, afgevuld, op fles',
-  archived: 'archived, gone, kicked, dumped, archiviert, ausgetrunken, gearchiveerd',
-});
+/** By the stems of a status's words. The first that fits wins, so "to brew" is not brewing. */
+const STAGE_STEMS: [Stage, RegExp][] = [
+  [
+    'planned',
+    /\b(plan|geplan|ide[ae]|to ?(be )?(brew|do)|not (yet )?(brew|start)|unbrewed|wish|next|upcoming|future|draft|schedul|queue|backlog|te brouwen)/,
+  ],
+  ['archived', /\b(archiv|gearchiv|gone|kicked|dumped|empty|drunk|consumed|ausgetrunken)/],
+  [
+    'fermenting',
+    /\b(ferment|primary|secondary|active|in progress|dry hop|cold crash|lagering|(to|not) (yet |be )?(bottle|keg|package))|garung|gisting/,
+  ],
+  [
+    'packaged',
+    /\b(packaged|bottle[ds]?\b|keg(ged)?\b|canned|on tap|drinking|serving|condition|carbonat|complete|finished|done|abgefullt|fertig|gebotteld|afgevuld|op fles|klaar)/,
+  ],
+  ['brewing', /^brewing$/],
+];
+
+export const parseStage: Parser<Stage> = (text) => {
+  const words = text.length > 40 ? '' : folded(text);
+  return (
+    STAGE_STEMS.find(([, stems]) => stems.test(words))?.[0] ?? new Unreadable('is not a stage')
+  );
+};
 
 export const parseContainer = wordParser<Container | 'unknown'>('bottles, keg, cans or other', {
   bottles: 'bottles, bottle, bottled, flasche, flaschen, fles, flessen',
@@ -54,11 +70,27 @@ export const parsePriming = wordParser<Priming>('sugar, forced CO₂ or none', {
   none: 'none',
 });
 
-export const roleNamed = lookup<Role>({
-  og: 'og, original gravity',
-  fg: 'fg, final gravity',
+/** What a gravity can be called. One from before the boil belongs to brew day, not to the ledger. */
+export type Marker = Role | 'preBoil' | 'runnings';
+
+export const markerNamed = lookup<Marker>({
+  og: 'og, original gravity, starting gravity, stammwürze, begin sg',
+  fg: 'fg, final gravity, terminal gravity, eind sg',
+  preBoil: 'pre boil, before boil, before the boil, vor dem kochen, pfannevoll',
+  runnings: 'first runnings, last runnings, final runnings, mash, sparge, vorderwürze',
   none: 'none',
 });
+
+/** The marker in a note such as "FG - bottled". "Not yet FG" and "FG?" have none. */
+export function markerIn(note: string): Marker | undefined {
+  for (const clause of note.slice(0, 200).split(/[,;:!()\n/]|\. | [-–—]+ /)) {
+    const named = clause.replace(/ (reading|reached|measured|sample|gravity|sg)\.? *$/i, '');
+    const marker = /[?\d]/.test(clause) ? undefined : (markerNamed(clause) ?? markerNamed(named));
+    // "OG: 1.050" only recalls another reading.
+    if (marker && marker !== 'none' && !/[of]g\W+1[.,]?\d\d/i.test(note)) return marker;
+  }
+  return undefined;
+}
 
 export const yesOrNo = lookup({
   yes: 'yes, y, x, true, done, ja',

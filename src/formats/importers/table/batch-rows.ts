@@ -1,0 +1,76 @@
+import type { Progress } from '@/domain/progress';
+
+import { checkRoomFor } from '../../limits';
+import { eachPaced } from '../../pace';
+import type { Inquiry } from '../inquiry';
+
+import type { Cells } from './cells';
+import { type Group, isStray, labelOf, newGroup, SHIFTED, STRAY } from './groups';
+import { placeOf, type Row } from './rows';
+import type { Table } from './tables';
+
+/** Whether a row only adds words, such as a second hop, to the notes of the batch above it. */
+const isMoreNotes = (row: Row, { columns }: Cells): boolean =>
+  !row.isShifted &&
+  columns.every(({ index, field }) => {
+    const text = row.cells[index];
+    return !text || (field === 'notes' && /^[^#]*\p{L}/u.test(text));
+  });
+
+/** Joins a row that has only an FG to the batch whose row has only an OG, whichever comes first. */
+function joinsItsOtherHalf(row: Row, { rows, cells }: Group): boolean {
+  const [other] = rows;
+  if (
+    !other ||
+    other.frame !== row.frame ||
+    rows.some((one) => one !== other && cells.text('fg', one))
+  )
+    return false;
+  const [start, end] = cells.text('og', row) ? [row, other] : [other, row];
+  const isHalved =
+    cells.text('og', start) &&
+    !cells.text('fg', start) &&
+    cells.text('fg', end) &&
+    !cells.text('og', end);
+  const numbers = [start, end].map((one) => cells.text('number', one));
+  if (!isHalved || (numbers.every(Boolean) && numbers[0] !== numbers[1])) return false;
+  const [from, until] = [start, end].map((one) => cells.dayIfAny('brewedOn', one));
+  // Under "Brew date", another date is another brewing.
+  const isDatedAlike = from === until || !cells.columnOf('brewedOn')?.fields.has('brewedOn');
+  if (from && until && (until < from || !isDatedAlike)) return false;
+  if (start === row) rows.unshift(row);
+  else rows.push(row);
+  return true;
+}
+
+/** Gathers a table of batches: one for each row, with the rows that only complete it. */
+export async function batchRows(
+  { rows, isOurs }: Table,
+  cells: Cells,
+  inquiry: Inquiry,
+  progress: Progress,
+): Promise<Group[]> {
+  checkRoomFor({ batches: rows.length });
+  const groups: Group[] = [];
+  const latest = new Map<string, Group>();
+  await eachPaced(rows, progress, (row) => {
+    const label = labelOf(row, cells);
+    const above = groups.at(-1);
+    const namesake = label.name ? latest.get(label.name.toLowerCase()) : above;
+    const mayJoin = !isOurs && !row.isShifted && (label.name || (label.brewedOn && !label.og));
+    if (mayJoin && namesake && joinsItsOtherHalf(row, namesake)) return;
+    if (isStray(row, cells)) {
+      if (above?.rows[0]?.frame === row.frame && isMoreNotes(row, cells)) above.rows.push(row);
+      else inquiry.report(placeOf(row), STRAY);
+      return;
+    }
+    const group = newGroup(label, cells, isOurs);
+    groups.push(group);
+    latest.set(label.name.toLowerCase(), group);
+    if (!row.isShifted) return void group.rows.push(row);
+    // No cell can be trusted to be in its column, so the batch keeps the whole row as a note.
+    inquiry.report(placeOf(row), SHIFTED);
+    group.lines.push({ row, entry: { takenAt: null, note: row.cells.join(', ') } });
+  });
+  return groups;
+}
