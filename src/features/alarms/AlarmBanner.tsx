@@ -19,6 +19,9 @@ import { useAnnouncement } from '@/ui/use-announcement';
 import { useDisplay } from '../display/DisplayProvider';
 import { useWrites } from '../log/queries';
 
+// A Stamp can lie under either button, and must not take a wet finger's second tap.
+const SHIELD_MS = 1000;
+
 interface Props {
   alarm: Alarm;
   onStop(): void;
@@ -58,7 +61,12 @@ export function AlarmBanner({ alarm, onStop, onOpen }: Props): ReactElement {
           </Row>
         </Tappable>
         <Row gap="md">
-          <Tappable aria-label="Stop alarm" onPress={onStop} style={styles.button}>
+          <Tappable
+            aria-label="Stop alarm"
+            shieldMs={SHIELD_MS}
+            onPress={onStop}
+            style={styles.button}
+          >
             <Text variant="strong" color="onAccent">
               Stop
             </Text>
@@ -66,6 +74,7 @@ export function AlarmBanner({ alarm, onStop, onOpen }: Props): ReactElement {
           {ids.length > 0 && (
             <Tappable
               aria-label="Added, stop alarm"
+              shieldMs={SHIELD_MS}
               onPress={logAddition}
               style={[styles.button, styles.main]}
             >

@@ -1,8 +1,10 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { dueWords } from '@/domain/agenda';
+import { space } from '@/ui/theme';
 
 import { useToday } from '../display/DisplayProvider';
 import { useLog } from '../log/LogProvider';
@@ -28,5 +30,9 @@ export function DueList(): ReactElement | null {
     detail: item.on === today ? item.name : `Due ${dueWords(item.on, today)} · ${item.name}`,
     action: { verb: 'Open', run: () => router.push(`/batch/${item.batchId}`) },
   }));
-  return <AgendaList label="Due" rows={rows} inSight={2} isDue />;
+  return (
+    <View style={{ marginBottom: space.sm }}>
+      <AgendaList label="Due" rows={rows} inSight={2} isDue />
+    </View>
+  );
 }
