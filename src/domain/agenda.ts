@@ -25,7 +25,7 @@ export const LAST_DAY = 3650;
 const QUIET_DAYS = 21;
 
 /** Null before the batch has a day 0, and for a day that no calendar holds. */
-export function dateOfDay(dayZero: Day | null | undefined, day: number): Day | null {
+function dateOfDay(dayZero: Day | null | undefined, day: number): Day | null {
   const date = dayZero && day <= LAST_DAY ? addDays(dayZero, day) : null;
   return date && isDay(date) ? date : null;
 }

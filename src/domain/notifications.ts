@@ -33,7 +33,7 @@ export const alarmIdOf = ({ batchId, at }: Alarm): string => `${batchId}/${at}`;
 export const dueIdOf = ({ batchId, kind, id }: Due): string => `${batchId}/${kind}/${id}`;
 
 /** That hour of the day, on this device's clock. */
-export function momentOfHour(day: Day, hour: number): Moment {
+function momentOfHour(day: Day, hour: number): Moment {
   return withWallClock(null, `${day}T${String(hour).padStart(2, '0')}:00`);
 }
 

@@ -20,7 +20,7 @@ import { useDisplay } from '../display/DisplayProvider';
 import { useWrites } from '../log/queries';
 
 // A Stamp can lie under either button, and must not take a wet finger's second tap.
-const SHIELD_MS = 1000;
+const SHIELD_MS = 1_500;
 
 interface Props {
   alarm: Alarm;

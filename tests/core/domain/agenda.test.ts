@@ -3,6 +3,7 @@ import { faultIn } from '@/domain/checks';
 import { archive, changeStep, saveReading } from '@/domain/edits';
 import { done, later } from '@/domain/edits/reminders';
 import { figuresOf } from '@/domain/figures';
+import { mergeBatch } from '@/domain/merge';
 import { ringingOf } from '@/domain/notifications';
 import { remindersToBrewAgain } from '@/domain/reminders';
 import { readReminder, valuesOf } from '@/features/reminders/reminder-form';
@@ -106,6 +107,17 @@ test('Brew again copies the reminders that go by day, as they were planned', () 
   expect(remindersToBrewAgain(batch, 'next', env)).toEqual([
     { id: expect.any(String), batchId: 'next', text: 'Cold crash', day: 10 },
   ]);
+});
+
+test('a merge of a reminder by day with its copy by date asks, and keeps one of them', () => {
+  const phone = planned({ reminders: [{ text: 'Rack', day: 7 }] });
+  const { day: _, ...plain } = phone.reminders[0];
+  const sides = { phone, file: { ...phone, reminders: [{ ...plain, dueOn: '2026-04-01' }] } };
+  for (const winner of ['phone', 'file']) {
+    const { batch, conflicts } = mergeBatch(sides.phone, sides.file, winner);
+    expect(batch.reminders).toEqual(sides[winner].reminders);
+    expect(conflicts).toHaveLength(1);
+  }
 });
 
 test('a card names the next thing, but no silence that has not happened or has lapsed', () => {
