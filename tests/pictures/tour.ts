@@ -40,7 +40,7 @@ async function board(page, { saison, pale }, shoot) {
 
 async function batches(page, { saison, pale, porter, mead, cider }, shoot) {
   const fromMenu = (item) => () => chooseFromMenu(page, item);
-  const tap = (name) => () => button(page, name).click();
+  const tap = (name) => () => page.getByRole('button', { name }).click();
   const stops = [
     ['planned', cider],
     ['brew-day', saison],
