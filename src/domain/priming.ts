@@ -33,6 +33,14 @@ export function litresIn({ container, count, sizeL }: Package): number | null {
   return sizeL && containers ? Big(sizeL).times(containers).toNumber() : null;
 }
 
+/** What the sugar is for. An amount far from what was worked out was typed for another volume. */
+function litresPrimed(pack: Package): number | null {
+  const { primingInputs: inputs, primingGrams: grams, sugar } = pack;
+  if (!inputs) return litresIn(pack);
+  const isNear = Math.abs((grams ?? 0) / gramsFor(inputs, sugar ?? 'table') - 1) < 0.25;
+  return isNear ? inputs.volumeL : (litresIn(pack) ?? inputs.volumeL);
+}
+
 /** "For 19 L at 20 °C, 2.4 volumes takes 112 g". It stays true if the amount is changed by hand. */
 export function workingText({ primingInputs, sugar }: Package, display: Display): string | null {
   if (!primingInputs || !sugar) return null;
@@ -44,9 +52,9 @@ export function workingText({ primingInputs, sugar }: Package, display: Display)
 
 /** "2.9 g for each 500 mL bottle". In grams for everyone, since an ounce scale is too coarse. */
 export function doseText(pack: Package, display: Display): string | null {
-  const { container, count, primingGrams: grams, primingInputs } = pack;
+  const { container, count, primingGrams: grams } = pack;
   if (!grams || pack.priming !== 'sugar' || !isSmall(container)) return null;
-  const litres = primingInputs?.volumeL ?? litresIn(pack);
+  const litres = litresPrimed(pack);
   // Naming the size shows up a count that covers only part of what was primed.
   const sizeL = pack.sizeL || (litres && count ? litres / count : null);
   const share = sizeL && litres ? sizeL / litres : count ? 1 / count : null;
@@ -59,11 +67,10 @@ export function doseText(pack: Package, display: Display): string | null {
 
 /** Points out an amount that no target could need, such as ounces typed for grams. */
 export function excessText(pack: Package, batch: Batch, display: Display): string | null {
-  const { container, count, primingGrams: grams, primingInputs } = pack;
+  const { container, count, primingGrams: grams } = pack;
   if (!grams || pack.priming !== 'sugar') return null;
   const bottled = isSmall(container) && count ? count * LARGEST_BOTTLE_L : Infinity;
-  const litres =
-    primingInputs?.volumeL ?? litresIn(pack) ?? Math.min(bottled, batch.volumeL || LARGEST_BATCH_L);
+  const litres = litresPrimed(pack) ?? Math.min(bottled, batch.volumeL || LARGEST_BATCH_L);
   if (grams <= primingGrams({ litres, ...UTMOST })) return null;
   const unit = display.settings.weightUnit === 'oz' ? ' It is in ounces, not grams.' : '';
   return `${display.priming(pack)} of sugar is far beyond any target, and can burst its containers. Check the amount.${unit}`;

@@ -55,6 +55,7 @@ test('a stuck kit is primed only after a caution, and its keg and bottles are dr
   await checkbox(page, 'Prime it anyway').click();
   await expectAccessible(page);
   await button(page, 'Use 51 g').click();
+  await textbox(page, 'Ready to drink').fill(await textbox(page, 'Packaged').inputValue());
   await button(page, 'Save').click();
   await expect(shown(page, 'Corn sugar, 51 g')).toBeVisible();
   await expect(page.getByText('4.3 g for each 500 mL bottle. For 6 L at 20 °C')).toBeVisible();
@@ -68,10 +69,11 @@ test('a stuck kit is primed only after a caution, and its keg and bottles are dr
   await expectAccessible(page);
 
   await button(page, 'Back').click();
+  await radio(page, 'Ready').click();
   await button(page, 'One drunk: Kit').click();
   await expect(shown(page, 'Kit: 5 of 12 left, and 1 keg')).toBeVisible();
   await button(page, 'Finished: Kit').click();
-  await expect(button(page, 'One drunk: Kit')).toBeHidden();
+  await expect(card(page, 'Kit')).toBeHidden();
   await expect(button(page, 'Undo')).toHaveCount(1);
   await button(page, 'Undo').click();
   await expect(card(page, 'Kit')).toHaveAccessibleName(/5 of 12 left, and 1 keg/);
@@ -99,7 +101,7 @@ test('one half of a split is packaged, tasted and brewed again', async ({ page }
   await expect(heading(page, 'Saison #2')).toBeVisible();
   await expect(shown(page, 'Mash lower')).toBeVisible();
   await expect(
-    button(page, 'Open Saison, 4 of 5 stars, OG 1.050 · FG 1.010 · 5.3% ABV · 80% attenuation'),
+    button(page, 'Open Saison, OG 1.050 · FG 1.010, 5.3% ABV · 80% attenuation, 4 of 5 stars'),
   ).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Compare').click();

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
 import { isKeg, type Stock, stocksOf, stockText } from '@/domain/cellar';
-import { colourOf } from '@/domain/colours';
 import { putBack } from '@/domain/edits';
 import { sizeText } from '@/domain/packages';
 import { CONTAINER_NAMES } from '@/domain/words';
@@ -32,37 +31,47 @@ function Shelf({ batch, stock }: { batch: Batch; stock: Stock }): ReactElement {
     .filter(Boolean)
     .join(', ');
   const isThis = (other: Stock): boolean => other.pack.id === pack.id;
-  const isCounted = !!total && total > 1;
+  const finished = !isFinished && <Pill label="Finished" onPress={() => finish(isThis)} />;
+  const words = (
+    <Column grow style={styles.words}>
+      <Text variant="figure">{stockText(stock)}</Text>
+      {!!batch.packages?.length && (
+        <Text variant="small" color="muted">
+          {name}
+        </Text>
+      )}
+    </Column>
+  );
 
+  if (!total || total === 1) {
+    const reopen = (): void => void edit(batch.id, putBack(takings)).catch(showError);
+    return (
+      <Row wrap role="group" aria-label={name}>
+        {words}
+        {finished || <Pill label="Not finished" onPress={reopen} />}
+      </Row>
+    );
+  }
   return (
     <Column role="group" aria-label={name} gap="xs">
-      <Row wrap style={styles.line}>
-        <Text variant="figure">{stockText(stock)}</Text>
-        {pack.container && <Text color="muted">{name}</Text>}
+      <Row wrap>
+        {words}
+        <Pill label="Recount" onPress={() => open(<RecountSheet stock={stock} />)} />
       </Row>
-      {isCounted && (
-        <View style={styles.gauge}>
-          <View style={{ flex: (left ?? 0) / total, backgroundColor: colourOf(batch) }} />
-        </View>
-      )}
-      <Row wrap style={styles.pills}>
-        {isCounted && !isFinished && (
+      <View style={styles.gauge}>
+        <View style={[styles.level, { flex: (left ?? 0) / total }]} />
+      </View>
+      {!isFinished && (
+        <Row wrap style={styles.pills}>
+          {finished}
           <Pill
             label={isKeg(stock) ? 'One empty' : 'One drunk'}
             icon={Minus}
             tone="accent"
             onPress={() => takeOne(isThis)}
           />
-        )}
-        {!isFinished && <Pill label="Finished" onPress={() => finish(isThis)} />}
-        {isCounted && <Pill label="Recount" onPress={() => open(<RecountSheet stock={stock} />)} />}
-        {!isCounted && isFinished && (
-          <Pill
-            label="Not finished"
-            onPress={() => void edit(batch.id, putBack(takings)).catch(showError)}
-          />
-        )}
-      </Row>
+        </Row>
+      )}
     </Column>
   );
 }
@@ -79,14 +88,14 @@ export function Shelves({ batch }: { batch: Batch }): ReactElement {
 }
 
 const useStyles = themed((colors) => ({
-  line: { justifyContent: 'space-between', alignItems: 'baseline', rowGap: 0 },
+  words: { minWidth: '55%' },
   gauge: {
     flexDirection: 'row',
-    height: space.md,
+    height: space.sm,
     overflow: 'hidden',
-    borderWidth: 1,
-    borderRadius: space.md / 2,
-    borderColor: colors.outline,
+    borderRadius: space.xs,
+    backgroundColor: colors.rule,
   },
-  pills: { rowGap: 0 },
+  level: { backgroundColor: colors.copper },
+  pills: { justifyContent: 'flex-end', rowGap: 0 },
 }));

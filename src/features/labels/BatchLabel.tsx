@@ -31,7 +31,7 @@ export function BatchLabel({ batch }: { batch: Batch }): ReactElement {
   return (
     <Column gap="xs">
       <View role="group" aria-label="Label" style={[styles.label, { backgroundColor: colour }]}>
-        <Svg aria-hidden viewBox="800 150 100 320" width={40} height={128} style={styles.bubbles}>
+        <Svg aria-hidden viewBox="800 150 100 160" width={36} height={58} style={styles.bubbles}>
           {BUBBLES.map(([x, y, r]) => (
             <Circle key={y} cx={x} cy={y} r={r} fill={FOAM} opacity={0.3} />
           ))}
@@ -46,19 +46,28 @@ export function BatchLabel({ batch }: { batch: Batch }): ReactElement {
         <Svg aria-hidden viewBox="0 90 900 60" preserveAspectRatio="none" style={styles.wave}>
           <Path d={HEAD_WAVE} fill={FOAM} />
         </Svg>
-        <Column gap="md" style={styles.body}>
-          <Column style={styles.words}>
-            <Text variant={name.length > 30 || isCramped ? 'heading' : 'hero'} style={ink}>
-              {name}
+        <Column gap="sm" style={styles.body}>
+          <Text
+            variant={name.length > 30 || isCramped ? 'heading' : 'hero'}
+            style={[styles.name, ink]}
+          >
+            {name}
+          </Text>
+          <Row wrap style={styles.spread}>
+            <Text variant="strong" numberOfLines={2} style={ink}>
+              {style}
             </Text>
-            {style && (
-              <Text variant="strong" numberOfLines={2} style={ink}>
-                {style}
+            {abv && (
+              <Text variant="title" style={ink}>
+                {abv}
+                <Text variant="caps" style={ink}>
+                  {' ABV'}
+                </Text>
               </Text>
             )}
-          </Column>
-          <Row wrap gap="md" style={[styles.facts, { borderColor: ink.color }]}>
-            <Row wrap grow gap="md" style={styles.dates}>
+          </Row>
+          {dates.length > 0 && (
+            <Row wrap style={[styles.spread, styles.dates, { borderColor: ink.color }]}>
               {dates.map(({ title, day }) => (
                 <View key={title}>
                   <Text variant="caps" style={ink}>
@@ -70,15 +79,7 @@ export function BatchLabel({ batch }: { batch: Batch }): ReactElement {
                 </View>
               ))}
             </Row>
-            {abv && (
-              <Text variant="title" style={ink}>
-                {abv}
-                <Text variant="caps" style={ink}>
-                  {' ABV'}
-                </Text>
-              </Text>
-            )}
-          </Row>
+          )}
         </Column>
       </View>
       <Row wrap style={styles.foot}>
@@ -104,15 +105,15 @@ const useStyles = themed((colors) => ({
   head: {
     minHeight: space.xl,
     paddingTop: space.sm,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     backgroundColor: FOAM,
   },
   wave: { width: '100%', height: space.xl, marginTop: -1 },
-  bubbles: { position: 'absolute', top: 52, right: space.xs },
-  body: { padding: space.lg, paddingTop: space.md },
-  words: { paddingRight: space.xl },
-  facts: { alignItems: 'flex-end', paddingTop: space.sm, borderTopWidth: 1 },
-  dates: { minWidth: 150, rowGap: space.xs },
+  bubbles: { position: 'absolute', top: 46, right: space.xs },
+  body: { padding: space.md },
+  name: { paddingRight: space.xxl },
+  spread: { justifyContent: 'space-between', alignItems: 'baseline', gap: space.xs },
+  dates: { paddingTop: space.sm, borderTopWidth: 1 },
   foot: { rowGap: 0 },
   print: { marginLeft: 'auto' },
 }));

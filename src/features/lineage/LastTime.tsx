@@ -15,6 +15,7 @@ import { space, themed } from '@/ui/theme';
 
 import { useDisplay } from '../display/DisplayProvider';
 import { useBatch } from '../log/queries';
+import { ProBadge } from '../pro/ProBadge';
 
 function LastBrew({ batchId, lastId }: { batchId: string; lastId: string }): ReactElement | null {
   const styles = useStyles();
@@ -25,14 +26,13 @@ function LastBrew({ batchId, lastId }: { batchId: string; lastId: string }): Rea
   const rating = ratingOf(last);
   const lessons = lessonsOf(last);
   const figures = [
-    og && `OG ${display.gravity(og)}`,
-    fg && `FG ${display.gravity(fg)}`,
-    abv && `${display.percent(abv)} ABV`,
-    attenuation && `${display.percent(attenuation)} attenuation`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
-  const spoken = [`Open ${last.name}`, rating && `${rating} of ${TOP_RATING} stars`, figures];
+    [og && `OG ${display.gravity(og)}`, fg && `FG ${display.gravity(fg)}`],
+    [
+      abv && `${display.percent(abv)} ABV`,
+      attenuation && `${display.percent(attenuation)} attenuation`,
+    ],
+  ].flatMap((line) => line.filter(Boolean).join(' · ') || []);
+  const spoken = [`Open ${last.name}`, ...figures, rating && `${rating} of ${TOP_RATING} stars`];
 
   return (
     <Card gap="xs" style={styles.card}>
@@ -40,11 +40,14 @@ function LastBrew({ batchId, lastId }: { batchId: string; lastId: string }): Rea
         <Heading variant="caps" color="muted">
           Last time
         </Heading>
-        <Pill
-          label="Compare"
-          icon={ChartLine}
-          onPress={() => router.push(`/compare?ids=${lastId},${batchId}`)}
-        />
+        <Row>
+          <ProBadge />
+          <Pill
+            label="Compare"
+            icon={ChartLine}
+            onPress={() => router.push(`/compare?ids=${lastId},${batchId}`)}
+          />
+        </Row>
       </Row>
       <Tappable
         aria-label={spoken.filter(Boolean).join(', ')}
@@ -57,9 +60,11 @@ function LastBrew({ batchId, lastId }: { batchId: string; lastId: string }): Rea
               <Text variant="name">{last.name}</Text>
               {!!rating && <Stars rating={rating} />}
             </Row>
-            <Text variant="small" color="muted">
-              {figures || 'No readings were logged.'}
-            </Text>
+            {figures.map((line) => (
+              <Text key={line} variant="small" color="muted">
+                {line}
+              </Text>
+            ))}
           </Column>
         </Row>
       </Tappable>

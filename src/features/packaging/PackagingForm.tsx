@@ -10,7 +10,7 @@ import { env } from '@/platform/env';
 import { Button, IconButton } from '@/ui/Button';
 import { Pill } from '@/ui/Pill';
 import { Page } from '@/ui/Screen';
-import { Heading } from '@/ui/Text';
+import { Heading, Text } from '@/ui/Text';
 import { TextField } from '@/ui/fields/TextField';
 import { SaveButton, useForm } from '@/ui/form';
 import { Column, Row } from '@/ui/layout';
@@ -100,7 +100,14 @@ export function PackagingForm({ batch, header, onDone, children }: Props): React
           onChange={changeFirst}
         />
         {furtherPackages}
-        <Button label="Add another package" kind="link" icon={Plus} onPress={addPackage} />
+        <Column>
+          <Button label="Add another package" kind="link" icon={Plus} onPress={addPackage} />
+          {batch.stage === 'fermenting' && (
+            <Text variant="small" color="muted">
+              Packaging only part of it? Choose Split in the menu first.
+            </Text>
+          )}
+        </Column>
         <DayField label="Packaged" isPast {...field('packagedAt')} />
         <Column gap="xs">
           <DayField label="Ready to drink" clearable {...field('readyOn')} />

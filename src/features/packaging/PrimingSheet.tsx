@@ -45,7 +45,10 @@ export function PrimingSheet({ batch, pack, onUse }: Props): ReactElement {
   const { values, draft, field, set } = form;
   const { result } = draft;
   const grams = result ? toStored(result.amount, weightUnit) : 0;
-  const dose = doseText({ ...pack, primingGrams: grams, primingInputs: result?.inputs }, display);
+  const dose = doseText(
+    { ...pack, primingGrams: grams, sugar: values.sugar, primingInputs: result?.inputs },
+    display,
+  );
   const needsNone =
     result && grams === 0 && 'It already holds that much CO₂, so it needs no sugar.';
   const outcome = dose || needsNone || draft.errors.isAcknowledged;

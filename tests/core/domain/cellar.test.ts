@@ -101,6 +101,7 @@ test.each([
   [{ count: 38, primingInputs }, '2.9 g for each 500 mL bottle'],
   // Twelve bottles drawn from 19 L get their own share, and not a twelfth.
   [{ count: 12, sizeL: 0.33, primingInputs }, '1.9 g for each 330 mL bottle'],
+  [{ count: 12, sizeL: 0.5, primingInputs, primingGrams: 36 }, '3 g for each 500 mL bottle'],
   [{ count: 12, primingInputs }, null],
   [{ primingInputs }, null],
   [{ count: 1, container: 'keg' }, null],
