@@ -134,7 +134,7 @@ test('Replace all says what it removes, and can be undone at once or later from 
   await expectAccessible(page);
   await button(page, 'Bring back Only here').click();
   await expect(shown(page, 'Brought back Only here')).toBeVisible();
-  await snapshotRows(page).filter({ hasText: '1 batch' }).click();
+  await snapshotRows(page).last().click();
   await button(sheet(page), 'Go back').click();
   await expect(shown(page, 'Went back to 1 batch')).toBeVisible();
   await button(page, 'Undo').click();

@@ -26,7 +26,7 @@ function setAsideFiles(page) {
   return page.evaluate(async () => {
     const texts = [];
     for await (const handle of (await navigator.storage.getDirectory()).values()) {
-      if (handle.kind === 'file') texts.push(await (await handle.getFile()).text());
+      if (handle.name.endsWith('.db')) texts.push(await (await handle.getFile()).text());
     }
     return texts;
   });

@@ -13,7 +13,7 @@ import { LISTS } from '../log/refresh';
 
 const LABELS: Record<keyof Facets, string> = { year: 'Year', style: 'Style', yeast: 'Yeast' };
 const LONGEST_LABEL = 16;
-const TIGHT = { rowGap: 0 };
+const TIGHT = { rowGap: 0, maxWidth: '100%' } as const;
 
 interface Props {
   narrowing: Narrowing;
