@@ -5,7 +5,7 @@ import { type Gravity, gravityIn } from './gravity';
 import type { Settings } from './settings';
 import { type Day, dayOf, hasTime, instantOf, type Moment, wallClockOf } from './time';
 import { inUnit, symbolOf, type Typed, type Unit } from './units';
-import { CONTAINER_NAMES, PRIMING_NAMES, UNKNOWN } from './words';
+import { UNKNOWN } from './words';
 
 export interface Locale {
   /** A BCP 47 tag, which gives the order of day and month. */
@@ -30,10 +30,6 @@ export interface Display {
   volume(batch: Pick<Batch, 'volumeL' | 'volumeTyped'>): string | null;
   targetOg(batch: Pick<Batch, 'targetOg' | 'targetOgTyped'>): string | null;
   priming(packaging: Pick<Packaging, 'primingGrams' | 'primingTyped'>): string | null;
-  /** "Bottles × 40". */
-  container(packaging: Packaging): string | null;
-  /** "Sugar, 112 g". */
-  primingMethod(packaging: Packaging): string | null;
   /** What the instrument showed, for a corrected reading: "6.5 °Bx". */
   uncorrected(reading: Reading): string | null;
   /** "corrected from 6.5 °Bx". */
@@ -46,9 +42,6 @@ export interface Display {
   /** Date and time, the date alone, or "Date unknown". */
   when(when: Moment | Day | null, today?: Day): string;
 }
-
-const joined = (separator: string, ...parts: unknown[]): string | null =>
-  parts.filter((part) => part != null).join(separator) || null;
 
 export function displayFor(settings: Settings, locale: Locale): Display {
   const { gravityUnit, tempUnit, volumeUnit, weightUnit } = settings;
@@ -106,13 +99,6 @@ export function displayFor(settings: Settings, locale: Locale): Display {
     volume: ({ volumeL, volumeTyped }) => optional(volumeL, volumeUnit, volumeTyped),
     targetOg: ({ targetOg, targetOgTyped }) => optional(targetOg, gravityUnit, targetOgTyped),
     priming,
-    container: ({ container, count }) =>
-      joined(' × ', container && CONTAINER_NAMES[container], count),
-    primingMethod(packaging) {
-      const { priming: method } = packaging;
-      const sugar = method === 'sugar' || !method ? priming(packaging) : null;
-      return joined(', ', method && PRIMING_NAMES[method], sugar);
-    },
     uncorrected,
     correction(reading) {
       const raw = uncorrected(reading);

@@ -9,8 +9,6 @@ export interface TimelineRow {
   stampedAt: Moment | null;
   note: string | null;
   isOptional: boolean;
-  /** Since the stamped step above it. Null where there is none, or that one is later. */
-  elapsed: { ms: number; since: StepKind } | null;
   /** Up to the stamped step below it. Null where there is none, or that one is earlier. */
   length: { ms: number; until: StepKind } | null;
   /** It shows an earlier minute than a step above it. */
@@ -43,7 +41,6 @@ export function timelineOf(batch: Batch): TimelineRow[] {
       stampedAt: step?.stampedAt ?? null,
       note: step?.note ?? null,
       isOptional: isOptionalIn(batch, kind),
-      elapsed: null,
       length: null,
       isOutOfOrder: false,
     };
@@ -53,7 +50,6 @@ export function timelineOf(batch: Batch): TimelineRow[] {
     row.isOutOfOrder = minute < latestMinute;
     if (above && minute >= above.minute) {
       above.row.length = { ms: (minute - above.minute) * MINUTE_MS, until: kind };
-      row.elapsed = { ms: above.row.length.ms, since: above.row.kind };
     }
     above = { row, minute };
     latestMinute = Math.max(latestMinute, minute);

@@ -1,18 +1,6 @@
-import { readFileSync } from 'node:fs';
-
-// The sheet uses the device's own type. This has Helvetica's widths, whatever is installed here.
-const FONTS = Object.entries({ 400: 'Regular', 700: 'Bold' })
-  .map(([weight, cut]) => {
-    const file = require.resolve(`pdfjs-dist/standard_fonts/LiberationSans-${cut}.ttf`);
-    const source = `url(data:font/ttf;base64,${readFileSync(file, 'base64')})`;
-    return `@font-face { font-family: 'Helvetica Neue'; font-weight: ${weight}; src: ${source} }`;
-  })
-  .join('');
-
 /** Prints a document as Chromium would, and reads the text of each page back with its places. */
 export async function printAndRead(page, html, path) {
   await page.setContent(html);
-  await page.addStyleTag({ content: FONTS });
   await page.evaluate(() => document.fonts.ready);
   const bytes = await page.pdf({ preferCSSPageSize: true, path });
   const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
