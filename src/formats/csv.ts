@@ -1,16 +1,12 @@
-import type { Batch, Reading } from '@/domain/batch';
+import type { Reading } from '@/domain/batch';
 import { figuresOf } from '@/domain/figures';
 import { ledgerOf } from '@/domain/ledger';
-import type { Progress } from '@/domain/progress';
 import { hasTime, inUtc, offsetOf } from '@/domain/time';
 
 import { clockOfSeconds, secondsAheadAt, wallSecondsOf } from './clock';
-import { eachPaced } from './pace';
-import { joined, type LogWriter, textStream } from './pieces';
+import { type LogWriter, textStream } from './pieces';
 import { RELEASED_TITLES } from './released-titles';
 import { remembered } from './remembered';
-
-export const CSV_COLUMNS = RELEASED_TITLES.csv;
 
 // Without it Excel garbles "Kölsch".
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -64,10 +60,4 @@ export function csvWriter(): LogWriter {
       return pieces;
     },
   };
-}
-
-export async function writeCsv(batches: Batch[], progress: Progress): Promise<string> {
-  const writer = csvWriter();
-  await eachPaced(batches, progress, (batch) => writer.add(batch));
-  return new TextDecoder('utf-8', { ignoreBOM: true }).decode(joined(writer.finish()));
 }

@@ -8,9 +8,10 @@ export async function eachPaced<Item>(
   progress: Progress,
   visit: (item: Item, index: number) => void,
 ): Promise<void> {
-  for (const [index, item] of items.entries()) {
-    visit(item, index);
-    if (index % ITEMS_BETWEEN_REPORTS === 0) await progress(index / items.length);
+  for (let index = 0; index < items.length; index++) {
+    visit(items[index]!, index);
+    const drawing = index % ITEMS_BETWEEN_REPORTS === 0 && progress(index / items.length);
+    if (drawing) await drawing;
   }
 }
 

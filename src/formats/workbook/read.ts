@@ -11,8 +11,6 @@ import { numberText, type Shown, shownAs } from './numbers';
 import { type CellReader, isTextRun, readRows, type SheetRow } from './rows';
 import { checkUnpacked, type Walk, walkerOf } from './walk';
 
-export { COLUMN_LIMIT, tooWide } from './rows';
-
 /** A sheet's rows that hold something. Numbers have a point, and dates and times are ISO text. */
 export interface Sheet {
   name: string;
