@@ -27,7 +27,13 @@ function ToastLine({ message, isError, onUndo }: Toast): ReactElement {
   const styles = useStyles();
   return (
     <View role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
-      <Text variant="small" color="ground" style={styles.message}>
+      <Text
+        variant="small"
+        color="ground"
+        numberOfLines={onUndo && 3}
+        ellipsizeMode="middle"
+        style={styles.message}
+      >
         {message}
       </Text>
       {onUndo && (

@@ -32,7 +32,7 @@ export function EmptyState({ icon, picture, title, text, children }: EmptyProps)
           </View>
         </View>
       )}
-      <Heading variant="title" align="center">
+      <Heading variant="title" align="center" style={styles.title}>
         {title}
       </Heading>
       <Text color="muted" align="center" style={styles.text}>
@@ -110,6 +110,7 @@ const useStyles = themed((colors) => ({
     borderColor: colors.outline,
   },
   innerRing: { padding: 20, borderRadius: 40, backgroundColor: colors.accentWash },
+  title: { paddingHorizontal: space.sm },
   text: { maxWidth: 352, paddingHorizontal: space.lg },
   actions: { width: '100%', maxWidth: 288, marginTop: space.sm },
   track: { height: 8, borderRadius: 4, overflow: 'hidden', backgroundColor: colors.rule },

@@ -14,6 +14,7 @@ import {
   radio,
   saveSheet,
   sheet,
+  shown,
   tab,
   test,
   textbox,
@@ -120,7 +121,8 @@ test('cards say where each batch stands, and a toast covers none of them', async
 
   await radio(page, 'Fermenting').click();
   await card(page, 'Bramble Mead').click();
-  await expect(figure(page, 'Current 1.012, 7 days ago')).toBeVisible();
+  await expect(figure(page, 'Current 1.012')).toBeVisible();
+  await expect(shown(page, '7 days ago')).toBeVisible();
   await expect(page.getByText('ABV includes additions')).toBeVisible();
   await expectAccessible(page);
 });

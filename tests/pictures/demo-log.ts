@@ -98,7 +98,9 @@ function porter() {
   return withRecords(batch, {
     tastings: [{ tastedOn: '2026-05-10', rating: 4, ...words }],
     takings: [{ takenAt: at('05-10', '20:00'), count: 22 }],
-    reminders: [{ text: 'Ready to drink', about: 'ready', doneAt: at('05-10', '20:00') }],
+    reminders: [
+      { text: 'Ready to drink', about: 'ready', dueOn: '2026-05-09', doneAt: at('05-10', '20:00') },
+    ],
   });
 }
 

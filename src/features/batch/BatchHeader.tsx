@@ -23,17 +23,20 @@ function Current({ figures }: { figures: Figures }): ReactElement {
   const styles = useStyles();
   const display = useDisplay();
   const age = ageOfLatest(figures, useToday());
+  const side = useIsCramped() ? styles.below : styles.current;
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={`Current ${display.gravity(figures.latest)}${age ? `, ${age}` : ''}`}
-      style={useIsCramped() ? styles.below : styles.current}
-    >
-      <Text variant="caps" color="muted">
-        Current{display.settings.gravityUnit === 'P' && ' °P'}
-      </Text>
-      <Text variant="hero">{display.gravityNumber(figures.latest)}</Text>
+    <View style={side}>
+      <View
+        accessible
+        role="group"
+        aria-label={`Current ${display.gravity(figures.latest)}`}
+        style={side}
+      >
+        <Text variant="caps" color="muted">
+          Current{display.settings.gravityUnit === 'P' && ' °P'}
+        </Text>
+        <Text variant="hero">{display.gravityNumber(figures.latest)}</Text>
+      </View>
       {age && (
         <Text variant="caption" color="muted">
           {age}
@@ -47,10 +50,12 @@ interface Props {
   batch: Batch;
   /** For a tab that shows the batch's label, which has its glass and its plan already. */
   isBrief?: boolean;
+  /** Elsewhere the plan gets one line, which leaves the ledger room. */
+  hasWholePlan?: boolean;
 }
 
 /** The top of each tab: the batch's glass, where it stands, and its four figures. */
-export function BatchHeader({ batch, isBrief }: Props): ReactElement {
+export function BatchHeader({ batch, isBrief, hasWholePlan }: Props): ReactElement {
   const styles = useStyles();
   const display = useDisplay();
   const today = useToday();
@@ -79,7 +84,7 @@ export function BatchHeader({ batch, isBrief }: Props): ReactElement {
               <Text
                 variant={figures.latest ? 'small' : 'name'}
                 color={figures.latest ? 'muted' : 'ink'}
-                numberOfLines={hasCurrent ? 2 : 3}
+                numberOfLines={hasWholePlan ? 4 : 1}
                 style={styles.below}
               >
                 {plan.join(' · ')}

@@ -40,7 +40,13 @@ export function BatchScreen({ batch }: { batch: Batch }): ReactElement {
   // Once shown it stays mounted, so that a look at another tab keeps a half-filled docket.
   const [hasPackaging, setHasPackaging] = useState(false);
   if (tab === 'packaging' && !hasPackaging) setHasPackaging(true);
-  const header = <BatchHeader batch={batch} isBrief={tab === 'packaging' && !!batch.packaging} />;
+  const header = (
+    <BatchHeader
+      batch={batch}
+      hasWholePlan={tab === 'brewDay'}
+      isBrief={tab === 'packaging' && !!batch.packaging}
+    />
+  );
 
   return (
     <Screen

@@ -11,7 +11,7 @@ import { SearchField } from '@/ui/fields/TextField';
 import { Column, Row } from '@/ui/layout';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { EmptyState, ErrorState, Loading } from '@/ui/states';
-import { space, themed } from '@/ui/theme';
+import { space, themed, useIsCramped } from '@/ui/theme';
 
 import { BackupReminder } from '../backups/BackupReminder';
 import { useToday } from '../display/DisplayProvider';
@@ -30,13 +30,14 @@ import { type Shelf, StageChips } from './StageChips';
 
 const PLUS_SIZE = 52;
 
-// The cards have no keys and one type, so a sort or a filter rewrites them where they stand.
+const keyOf = ({ id }: Summary): string => id;
 const cardOf = ({ item }: { item: Summary }): ReactElement => <BatchCard summary={item} />;
 
 export function Board({ sort }: { sort: BoardSort }): ReactElement {
   const styles = useStyles();
   const { open } = useSheets();
   const today = useToday();
+  const isCramped = useIsCramped();
   const [shelf, setShelf] = useState<Shelf>('active');
   const [search, setSearch] = useState('');
   const stage = shelf === 'ready' ? { readyBy: today } : shelf;
@@ -91,34 +92,42 @@ export function Board({ sort }: { sort: BoardSort }): ReactElement {
   const isEmpty = summaries.length === 0;
   const mayBeArchived =
     counts.archived > 0 && (isSearching ? shelf !== 'archived' : isUnfiltered && isEmpty);
+  const archived = mayBeArchived ? <ArchivedMatches search={search} onShow={showArchived} /> : null;
   return (
     <>
       <StageChips shelf={shelf} counts={isSearching ? undefined : counts} onChange={setShelf} />
       <List
         ref={list}
         data={summaries}
+        keyExtractor={keyOf}
         renderItem={cardOf}
         onEndReached={loadMore}
         ListHeaderComponent={
-          <>
-            <Column style={styles.due}>
-              <DueList />
-            </Column>
-            <BackupReminder />
-            <ArrivalsNotice onShow={showArchived} />
-          </>
+          isSearching ? null : (
+            <>
+              <Column style={styles.due}>
+                <DueList />
+              </Column>
+              <BackupReminder />
+              <ArrivalsNotice onShow={showArchived} />
+            </>
+          )
         }
         ListEmptyComponent={
-          <NoMatches shelf={shelf} isSearching={isSearching} onShowAll={showAll} />
+          <NoMatches shelf={shelf} isSearching={isSearching} onShowAll={showAll}>
+            {archived}
+          </NoMatches>
         }
-        ListFooterComponent={
-          mayBeArchived ? <ArchivedMatches search={search} onShow={showArchived} /> : null
-        }
+        ListFooterComponent={isEmpty ? null : archived}
       />
       <Footer>
         <Row gap="md">
           <Column grow>
-            <SearchField placeholder="Name, style or notes" value={search} onChange={setSearch} />
+            <SearchField
+              placeholder={isCramped ? 'Search' : 'Name, style or notes'}
+              value={search}
+              onChange={setSearch}
+            />
           </Column>
           <IconButton
             label="New batch"

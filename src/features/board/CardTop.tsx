@@ -31,7 +31,7 @@ export function CardTop({ summary, words }: Props): ReactElement {
     <View style={[styles.top, isCramped && styles.wrapped, isLabel && styles.label, label?.paper]}>
       {!isLabel && !isCramped && <Glass of={summary} />}
       <View style={styles.names}>
-        <Text variant="heading" numberOfLines={2} style={label?.ink}>
+        <Text variant="heading" numberOfLines={isCramped ? 4 : 2} style={label?.ink}>
           {summary.name}
         </Text>
         {about !== '' && (

@@ -1,6 +1,5 @@
 import BottleWine from 'lucide-react-native/icons/bottle-wine';
-import SearchX from 'lucide-react-native/icons/search-x';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/states';
@@ -21,15 +20,18 @@ interface Props {
   shelf: Shelf;
   isSearching: boolean;
   onShowAll(): void;
+  children: ReactNode;
 }
 
-export function NoMatches({ shelf, isSearching, onShowAll }: Props): ReactElement {
+export function NoMatches({ shelf, isSearching, onShowAll, children }: Props): ReactElement {
   return (
     <EmptyState
-      icon={isSearching ? SearchX : BottleWine}
+      // The keyboard leaves a search no room for one.
+      icon={isSearching ? undefined : BottleWine}
       title="No batches here"
       text={isSearching ? 'Nothing here matches this search.' : WHY[shelf]}
     >
+      {children}
       {(isSearching || shelf !== 'active') && (
         <Button label="Show all" kind="secondary" onPress={onShowAll} />
       )}
