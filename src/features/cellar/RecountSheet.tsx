@@ -7,9 +7,12 @@ import { env } from '@/platform/env';
 import { NumberField } from '@/ui/fields/TextField';
 import { FormSheet, useForm } from '@/ui/form';
 import { useSheets } from '@/ui/sheet/SheetHost';
+import { dismissToast } from '@/ui/toast';
 
 import { useDisplay } from '../display/DisplayProvider';
 import { useWrites } from '../log/queries';
+
+import { CELLAR_TOAST } from './use-cellar';
 
 /** For after a party, or a slip that Undo is too late for. */
 export function RecountSheet({ stock }: { stock: Stock }): ReactElement {
@@ -25,6 +28,8 @@ export function RecountSheet({ stock }: { stock: Stock }): ReactElement {
         left: (text) => ({ left: parseNumber(text, range, 0, display) }),
       }),
     async ({ changes: { left } }) => {
+      // An Undo from before the count would put it out again.
+      dismissToast(CELLAR_TOAST);
       if (left !== undefined) await edit(stock.pack.batchId, recount(stock, left, env));
       close();
     },

@@ -14,6 +14,8 @@ import { showError, showUndo } from '@/ui/toast';
 
 import { useWrites } from '../log/queries';
 
+export const CELLAR_TOAST = 'cellar';
+
 type Choice = (stock: Stock) => boolean;
 
 interface CellarWrites {
@@ -40,7 +42,7 @@ export function useCellar(batchId: string): CellarWrites {
       news = newsOf(batch);
       return batch;
     });
-    if (takings.length > 0) showUndo(news, () => edit(batchId, putBack(takings)), 'cellar');
+    if (takings.length > 0) showUndo(news, () => edit(batchId, putBack(takings)), CELLAR_TOAST);
   };
 
   return {

@@ -67,7 +67,15 @@ export function BatchLabel({ batch }: { batch: Batch }): ReactElement {
             )}
           </Row>
           {dates.length > 0 && (
-            <Row wrap style={[styles.spread, styles.dates, { borderColor: ink.color }]}>
+            <Row
+              wrap
+              style={[
+                styles.spread,
+                styles.dates,
+                isCramped && styles.apart,
+                { borderColor: ink.color },
+              ]}
+            >
               {dates.map(({ title, day }) => (
                 <View key={title}>
                   <Text variant="caps" style={ink}>
@@ -114,6 +122,7 @@ const useStyles = themed((colors) => ({
   name: { paddingRight: space.xxl },
   spread: { justifyContent: 'space-between', alignItems: 'baseline', gap: space.xs },
   dates: { paddingTop: space.sm, borderTopWidth: 1 },
+  apart: { columnGap: space.xl },
   foot: { rowGap: 0 },
   print: { marginLeft: 'auto' },
 }));
