@@ -1,6 +1,7 @@
 import { inkOn } from '@/domain/colours';
-import { FOAM, GLASS_BOX, GLASSES } from '@/domain/glasses';
+import { FOAM, GLASS_BOX } from '@/domain/glasses';
 
+import { glassOf } from '../page/glass';
 import { type Html, html } from '../page/html';
 
 import { BUBBLES, type Design, HEAD_WAVE, INK, MUTED } from './designs';
@@ -16,19 +17,9 @@ const smallPrint = (text: string | null, width: number, most: number): Block =>
   fitted(text, { face: 'bold', width, height: 56, sizes: [most, 24] });
 
 function glass({ drink, colour }: Label, middle: number, top: number, scale: number): Html {
-  const { body, top: head, shine } = GLASSES[drink];
   const left = middle - (GLASS_BOX.width * scale) / 2;
-  return html`<g
-    transform="translate(${left} ${top}) scale(${scale})"
-    stroke="${INK}"
-    stroke-width="1.1"
-    stroke-linejoin="round"
-    stroke-linecap="round"
-  >
-    <path d="${body}" fill="${colour}" />
-    <path d="${head}" fill="${drink === 'beer' ? FOAM : 'white'}" />
-    <path d="${shine}" fill="none" stroke="${FOAM}" stroke-opacity=".55" stroke-width="1.8" />
-  </g>`;
+  const place = `translate(${left} ${top}) scale(${scale})`;
+  return html`<g transform="${place}">${glassOf(drink, colour, INK)}</g>`;
 }
 
 function dated({ title, day }: Label['dates'][number], x: number, y: number, width: number): Html {

@@ -1,5 +1,5 @@
 import { type Html, html } from '../page/html';
-import { type Face, widthOf } from '../page/measure';
+import { type Face, widthOf, withEllipsis } from '../page/measure';
 
 /** Room for some text. Like every length on a label, these are in tenths of a millimetre. */
 export interface Room {
@@ -45,12 +45,6 @@ function balanced(pieces: string[], face: Face, ems: number): string[] {
     narrowed *= 0.95;
   }
   return wrapped(pieces, face, narrowed);
-}
-
-function withEllipsis(line: string, face: Face, ems: number): string {
-  const letters = [...line];
-  while (letters.length > 0 && widthOf(`${letters.join('')}…`, face) > ems) letters.pop();
-  return `${letters.join('').trimEnd()}…`;
 }
 
 /** Sets text as large as its room allows. A word is broken only where it would otherwise be tiny. */
