@@ -9,6 +9,8 @@ export const IMPORT_LIMIT_BYTES = 100 * MEGABYTE;
 export const BATCH_LIMIT_BYTES = 40 * MEGABYTE;
 /** Imports stop here for one batch. */
 export const BATCH_IMPORT_LIMIT_BYTES = 25 * MEGABYTE;
+/** More than twice as many as imports can bring. */
+export const BATCH_COUNT_LIMIT = 400_000;
 export const DEPTH_LIMIT = 64;
 
 export const inMegabytes = (bytes: number): string => `${Math.ceil(bytes / MEGABYTE)} MB`;

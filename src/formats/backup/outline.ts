@@ -1,7 +1,7 @@
 import type { Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 
-import { BATCH_LIMIT_BYTES, DEPTH_LIMIT, inMegabytes, tooDeep } from '../limits';
+import { BATCH_COUNT_LIMIT, BATCH_LIMIT_BYTES, DEPTH_LIMIT, inMegabytes, tooDeep } from '../limits';
 
 import { Shelf } from './shelf';
 
@@ -118,6 +118,9 @@ export class Scan {
     const limit = (): string => `over ${inMegabytes(batchLimit)}, which is the limit`;
     if (isDense(values, this.characters) || isDense(values - this.valuesBeforeBatch, batchLimit)) {
       throw new Refusal('This file holds far more values than a brew log of its size can.');
+    }
+    if (this.batches.length > BATCH_COUNT_LIMIT && batchLimit < Infinity) {
+      throw new Refusal('batches: are more than 400,000, which is the limit.');
     }
     if (this.batch.length > batchLimit) {
       throw new Refusal(`batches[${this.batches.length}]: is ${limit()} for one batch.`);
