@@ -5,8 +5,8 @@ import { tmpdir } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
 import { promisify } from 'node:util';
 
-import { transformAsync, type TransformCaller } from '@babel/core';
-import { build } from 'esbuild';
+import { transformFileAsync } from '@babel/core';
+import { build, type Plugin } from 'esbuild';
 
 export type Engine = 'node' | 'hermes';
 
@@ -23,7 +23,33 @@ const HERMES = join(
 /** The VM is published for x64 only. */
 export const canRunHermes = (): boolean => spawnSync(HERMES, ['-version']).status === 0;
 
-async function bundled(entry: string, project: string): Promise<string> {
+const FOR_OLD_HERMES = {
+  configFile: false,
+  compact: true,
+  caller: { name: 'metro', platform: 'android', supportsStaticESM: true },
+  presets: [
+    [
+      require.resolve('babel-preset-expo'),
+      {
+        unstable_transformProfile: 'hermes-v0',
+        enableBabelRuntime: false,
+        reanimated: false,
+        worklets: false,
+      },
+    ],
+  ],
+};
+
+/** A module at a time, as Metro does it. Babel takes twice as long over a finished bundle. */
+const expoBabel: Plugin = {
+  name: 'expo-babel',
+  setup: ({ onLoad }) =>
+    onLoad({ filter: /\.[cm]?[jt]s$/ }, async ({ path }) => ({
+      contents: (await transformFileAsync(path, FOR_OLD_HERMES))!.code!,
+    })),
+};
+
+async function bundled(entry: string, project: string, engine: Engine): Promise<string> {
   const { outputFiles } = await build({
     entryPoints: [entry],
     bundle: true,
@@ -31,35 +57,22 @@ async function bundled(entry: string, project: string): Promise<string> {
     // What Metro picks for a phone.
     conditions: ['react-native'],
     mainFields: ['react-native', 'browser', 'main'],
-    target: 'es2022',
     tsconfigRaw: { compilerOptions: { baseUrl: resolve(project), paths: { '@/*': ['src/*'] } } },
+    // The VM takes `let` for `var`, so the bundler's own helpers must not depend on it.
+    ...(engine === 'hermes'
+      ? { target: 'es2020', supported: { 'const-and-let': false }, plugins: [expoBabel] }
+      : { target: 'es2022' }),
   });
   return outputFiles.map(({ text }) => text).join('');
 }
 
 /** The entry as one script for each engine. Its `@/` imports come from `project`'s source. */
 export async function scriptsOf(entry: string, project = '.'): Promise<Record<Engine, string>> {
-  const node = await bundled(entry, project);
-  const prelude = await bundled(join(__dirname, 'prelude.ts'), project);
-  const compiled = await transformAsync(prelude + node, {
-    filename: 'script.js',
-    configFile: false,
-    sourceType: 'script',
-    compact: true,
-    caller: { name: 'metro', platform: 'android' } as TransformCaller,
-    presets: [
-      [
-        require.resolve('babel-preset-expo'),
-        {
-          unstable_transformProfile: 'hermes-v0',
-          enableBabelRuntime: false,
-          reanimated: false,
-          worklets: false,
-        },
-      ],
-    ],
-  });
-  return { node, hermes: compiled!.code! };
+  const prelude = await bundled(join(__dirname, 'prelude.ts'), project, 'hermes');
+  return {
+    node: await bundled(entry, project, 'node'),
+    hermes: prelude + (await bundled(entry, project, 'hermes')),
+  };
 }
 
 /** Gives what the script logs. The script finds `input`, which must be JSON, in the global `INPUT`. */

@@ -56,12 +56,11 @@ test('Compare draws each batch from corner to corner of its own range', async ()
   await wait(100);
 
   // Inside an inset of 8, the axes run from day 0 to 15 and from 1.080 down to 1.000.
-  const lines = chart.findAll(
-    ({ type, props }) => type === 'skPath' && props.strokeCap === 'round',
-  );
-  const ends = lines.map(({ props: { path } }) =>
-    [path.getPoint(0), path.getLastPt()].flatMap(({ x, y }) => [x, y]),
-  );
+  const lines = chart.findAll(({ props }) => props.strokeLinecap === 'round' && props.d);
+  const ends = lines.map(({ props: { d } }) => {
+    const numbers = d.match(/[\d.]+/g).map(Number);
+    return [...numbers.slice(0, 2), ...numbers.slice(-2)];
+  });
   expect(ends).toEqual([
     [8, 20.5, 148, 95.5],
     [8, 45.5, 288, 95.5],

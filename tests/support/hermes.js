@@ -32,3 +32,10 @@ globalThis.Blob = class extends Blob {
     super(parts, options);
   }
 };
+
+// On Hermes this gives an empty array for a Set or an iterator, and says nothing.
+const TypedArray = Object.getPrototypeOf(Float64Array);
+const { from } = TypedArray;
+TypedArray.from = function (source, ...rest) {
+  return from.call(this, source.length === undefined ? [] : source, ...rest);
+};

@@ -2,8 +2,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { bytesOf } from '@/formats/incoming-file';
-
 import { writeInto } from './cache';
 import { incoming, takeIn } from './inbox';
 import type { Files } from './types';
@@ -21,7 +19,6 @@ export const files: Files = {
     const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false });
     const asset = assets?.[0];
     if (!asset) return null;
-    const file = incoming(asset.name, asset.size ?? 0, takeIn(new File(asset.uri)));
-    return { ...file, bytes: () => bytesOf(file) };
+    return incoming(asset.name, asset.size ?? 0, takeIn(new File(asset.uri)));
   },
 };

@@ -22,11 +22,9 @@ export const files: Files = {
     const file = assets?.[0]?.file;
     if (!file) return null;
     const { name, size } = file;
-    const bytes = async (): Promise<Uint8Array> => new Uint8Array(await file.arrayBuffer());
     return {
       name,
       size,
-      bytes,
       async read(take) {
         for (let start = 0; start < size; start += READ_BYTES) {
           const piece = await file.slice(start, start + READ_BYTES).arrayBuffer();

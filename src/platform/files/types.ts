@@ -12,7 +12,7 @@ export interface Files {
   /** Opens the share sheet, or downloads in a browser. Neither says whether the file was saved. */
   share(file: OutgoingFile): Promise<void>;
   /** Null when the brewer closes the picker. */
-  pick(): Promise<(IncomingFile & { bytes(): Promise<Uint8Array> }) | null>;
+  pick(): Promise<IncomingFile | null>;
 }
 
 export interface Folder {

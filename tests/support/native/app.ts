@@ -1,21 +1,24 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+// Before its test renderer, which would cut it off from the addresses that the system hands over.
+import 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState, DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 import { handOver } from './dialogs';
 import { phone } from './phone';
 
-// Expo Router's test renderer cuts the app off from the addresses that the system hands it.
-Object.assign(jest.requireMock('expo-linking'), {
-  getLinkingURL: () => phone.launchAddress,
-  addEventListener(_event, listener) {
-    phone.onAddress = listener;
-    return { remove() {} };
-  },
-});
 Linking.getInitialURL.mockImplementation(async () => phone.launchAddress);
 
 const PATIENCE = { timeout: 10_000 };
+
+/** Sends an event to whoever still listens to one of React Native's mocked modules. */
+function tell({ addEventListener }, event, payload) {
+  const { calls, results } = addEventListener.mock;
+  const listening = calls.filter(
+    ([name], at) => name === event && results[at].value.remove.mock.calls.length === 0,
+  );
+  return act(async () => listening.forEach(([, listener]) => listener(payload)));
+}
 
 /** Starts the whole app, or restarts it, on this test's database. Timers are fake from here on. */
 export async function launch(initialUrl = '/') {
@@ -28,7 +31,7 @@ export async function launch(initialUrl = '/') {
 /** Another app opens a file in this one, which is running or is started for it. */
 export async function openWith(file, { isRunning }) {
   const url = handOver(file);
-  if (isRunning) await act(async () => phone.onAddress({ url }));
+  if (isRunning) await tell(Linking, 'url', { url });
   else {
     phone.launchAddress = url;
     await launch(null);
@@ -77,11 +80,7 @@ export async function pick(name, clock) {
 /** Sends the app to the 'background', or makes it 'active' again. */
 export async function setAppState(state) {
   AppState.currentState = state;
-  const { calls, results } = AppState.addEventListener.mock;
-  const listening = calls.filter(
-    ([event], at) => event === 'change' && results[at].value.remove.mock.calls.length === 0,
-  );
-  await act(async () => listening.forEach(([, listener]) => listener(state)));
+  await tell(AppState, 'change', state);
   await wait(300);
 }
 

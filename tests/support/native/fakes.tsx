@@ -55,6 +55,10 @@ jest.mock('expo-localization/build/ExpoLocalization', () => {
   });
 });
 
+jest.mock('../../../node_modules/expo-linking/build/ExpoLinking', () =>
+  mockModule({ getLinkingURL: () => require('./phone').phone.launchAddress }),
+);
+
 jest.mock('expo-haptics', () => ({
   NotificationFeedbackType: { Success: 'success' },
   notificationAsync: async () => void require('./phone').phone.buzzes++,
