@@ -9,10 +9,7 @@ import type { Printer, PrintJob } from './types';
 
 const margins = { top: 0, right: 0, bottom: 0, left: 0 };
 
-async function makePdf(
-  html: string,
-  { name, paper }: PrintJob = { name: 'brew-sheet.pdf', paper: 'A4' },
-): Promise<File> {
+async function makePdf(html: string, { name, paper }: PrintJob): Promise<File> {
   // Without `textZoom`, Android scales the page's text by the phone's font size.
   const { uri } = await printToFileAsync({ html, ...PAPER_POINTS[paper], margins, textZoom: 100 });
   // The job is named after the file. Android reads it late, so one stays until the next.

@@ -9,7 +9,7 @@ export interface PrintJob {
 
 export interface Printer {
   /** Opens the system's print dialog on an HTML document. Cancelling it is no error. */
-  print(html: string, job?: PrintJob): Promise<void>;
+  print(html: string, job: PrintJob): Promise<void>;
   /** Null in a browser, whose print dialog is its way to a PDF. */
-  toPdf: ((html: string, job?: PrintJob) => Promise<Uint8Array>) | null;
+  toPdf: ((html: string, job: PrintJob) => Promise<Uint8Array>) | null;
 }
