@@ -8,8 +8,7 @@ import { DRAFT_LISTS, listAt, piecesOf } from './draft';
 import type { Doubt, Draft, DraftReading } from './types';
 
 const NOTED_DOUBTS = 20;
-const COUNTED_LETTERS = 4;
-const IDS_FROM_ONE = 36 ** COUNTED_LETTERS;
+const ENDINGS = Array.from({ length: 36 * 36 }, (_, at) => at.toString(36).padStart(2, '0'));
 /** The fields by which one record names another. */
 const LINKS = ['packageId', 'about'];
 
@@ -17,8 +16,8 @@ const LINKS = ['packageId', 'about'];
 export function countingIds({ newId }: Env): () => string {
   let [start, count] = ['', 0];
   return () => {
-    if (count % IDS_FROM_ONE === 0) start = newId().slice(COUNTED_LETTERS);
-    return start + (IDS_FROM_ONE + (count++ % IDS_FROM_ONE)).toString(36).slice(1);
+    if (count % ENDINGS.length === 0) start = newId().slice(2);
+    return start + ENDINGS[count++ % ENDINGS.length];
   };
 }
 
@@ -65,7 +64,9 @@ export function headingIn(draft: Draft): Fields {
 export function recordMaker(batchId: string): (given: Fields, id: string) => Fields {
   const ids = new Map<unknown, string>();
   return (given, id) => {
-    const record: Fields = { id, batchId };
+    // A ledger's records start with room for what all readings have, which saves much memory.
+    const { takenAt, sg, role } = given;
+    const record: Fields = role ? { id, batchId, takenAt, sg, role } : { id, batchId };
     for (const key in given) {
       const value = given[key];
       if (value !== undefined && key !== 'id' && key !== 'row') record[key] = value;

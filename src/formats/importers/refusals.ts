@@ -22,6 +22,13 @@ export function seemsToBe(what: string, advice = ''): Refusal {
   return new Refusal([`This seems to be ${what}.`, advice, WHAT_WE_READ].filter(Boolean).join(' '));
 }
 
+export const ROW_LIMIT = 800_000;
+
+export const tooManyRows = (): Refusal =>
+  new Refusal(
+    'This table is too large. The limit is 800,000 rows, and fewer where they are wide. Split the file, or remove columns that you do not need.',
+  );
+
 const HOW_TO_SAVE = {
   table: 'In your spreadsheet program, save it as “CSV UTF-8” or as an .xlsx workbook.',
   xml: 'Open it in a text editor and save it with the encoding UTF-8.',

@@ -48,8 +48,8 @@ function fitTexts(draft: Draft, say: Say): void {
   for (const key of OWN_TEXT_FIELDS) fit(draft as unknown as Fields, key);
   for (const [place, keys] of TEXT_FIELDS) {
     const held = listAt(draft, place) ?? [];
-    for (const record of Array.isArray(held) ? held : [held])
-      for (const key of keys) fit(record, key);
+    const records = Array.isArray(held) ? held : [held];
+    for (const key of keys) records.forEach((record) => record[key] && fit(record, key));
   }
 }
 

@@ -9,14 +9,21 @@ import { guessFields, restField } from './guess';
 import type { Row } from './rows';
 import type { Table } from './tables';
 
+const MANY = 100;
+
 function valuesAt(rows: Row[], index: number): string[] {
   const values = new Set<string>();
+  const times: string[] = [];
   let above: string | undefined;
   for (let at = 0; at < rows.length; at++) {
     const cell = rows[at]!.cells[index];
-    if (cell && cell !== above) values.add((above = cell));
+    if (!cell || cell === above) continue;
+    above = cell;
+    // A logger's times are all different, and slow to look up.
+    if (cell.length >= 16 && cell[13] === ':' && values.size > MANY) times.push(cell);
+    else values.add(cell);
   }
-  return [...values];
+  return [...values].concat(times);
 }
 
 /** The unit that a "Unit" column gives, on every row, to the column before it. */

@@ -4,11 +4,10 @@ import type { Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 
 import { type IncomingFile, readText } from '../../incoming-file';
-import { checkRoomFor } from '../../limits';
 import { remembered } from '../../remembered';
 import type { Sheet } from '../../workbook/read';
 import { COLUMN_LIMIT, tooWide } from '../../workbook/rows';
-import { notUtf8 } from '../refusals';
+import { notUtf8, tooManyRows } from '../refusals';
 
 import { titleRowOf } from './titles';
 
@@ -17,7 +16,8 @@ const SAMPLE_LENGTH = 20_000;
 /** A shorter text is a copy of its own already. */
 const SHORTEST_SLICE = 13;
 
-const CELLS_A_READING = 14;
+// What they take in memory by the time they are imported, and how much of that there is room for.
+const [ROW_BYTES, CELL_BYTES, LETTER_BYTES, MOST_BYTES] = [350, 10, 2, 425e6];
 
 type Newline = '\n' | '\r';
 
@@ -25,6 +25,7 @@ type Newline = '\n' | '\r';
 function separatorOf(text: string, newline: Newline): string {
   const sample = text.slice(0, SAMPLE_LENGTH);
   const scores = SEPARATORS.map((delimiter) => {
+    if (!sample.includes(delimiter)) return 0;
     const { data } = Papa.parse<string[]>(sample, { delimiter, newline, preview: 100 });
     const wide = data.filter((cells) => cells.length > 1 && cells.length <= COLUMN_LIMIT);
     const { score } = titleRowOf(wide.map((cells) => ({ number: 0, cells })));
@@ -40,12 +41,18 @@ function rowParser(start: string, rows: Sheet['rows']) {
   const parser = new Papa.Parser({ delimiter, newline });
   const quotedCell = new RegExp(`(^|[${delimiter}${newline}]) *("[^"]*(?:""[^"]*)*")`, 'g');
   // Equal cells share one text, and none stays a slice that would keep the whole piece in memory.
-  const shared = remembered((cell: string) => cell);
-  const kept = (cell: string): string =>
-    cell.length < SHORTEST_SLICE ? shared(cell) : ` ${cell}`.slice(1);
+  let weight = 0;
+  const shared = remembered((cell: string) => {
+    weight += 3 * CELL_BYTES;
+    return cell;
+  });
+  const kept = (cell: string): string => {
+    if (cell.length < SHORTEST_SLICE) return shared(cell);
+    weight += LETTER_BYTES * cell.length;
+    return JSON.parse(JSON.stringify(cell)) as string;
+  };
   let number = 0;
   let above: string[] = [];
-  let cellCount = 0;
 
   const parse = (piece: string, isLast: boolean): string => {
     // Papa takes a quote for text when a space comes between it and the separator.
@@ -67,11 +74,11 @@ function rowParser(start: string, rows: Sheet['rows']) {
         const cell = given[at]!;
         given[at] = cell === above[at] ? above[at]! : cell && kept(cell);
       }
-      cellCount += given.length;
+      weight += ROW_BYTES + CELL_BYTES * given.length;
       // A list that grew by pushing has room to spare, and a copy has none.
       rows.push({ number, cells: (above = given.slice()) });
     }
-    checkRoomFor({ readings: Math.max(rows.length, cellCount / CELLS_A_READING) });
+    if (weight > MOST_BYTES) throw tooManyRows();
     return text.slice(meta.cursor);
   };
   return { delimiter, parse };

@@ -1,5 +1,6 @@
 import { folded } from '@/domain/text';
 
+import { remembered } from '../../remembered';
 import type { DateOrder } from '../values/dates';
 import { type FileUnit, unitNamed } from '../values/numbers';
 import { lookup } from '../values/words';
@@ -43,7 +44,10 @@ const SUBJECT_OF_UNIT: Partial<Record<FileUnit, string>> = {
   impGal: 'volume',
 };
 
-export function headingOf(title: string): Heading {
+/** Callers share the result, so none may change it. */
+export const headingOf = remembered(readHeading);
+
+function readHeading(title: string): Heading {
   const text = folded(
     title
       .slice(0, 100)
@@ -59,7 +63,7 @@ export function headingOf(title: string): Heading {
     .replace(/\b([ofs])\. ?g\b/g, '$1g')
     .replace(/\b(us|uk|imp|imperial)\.? (gal)/g, '$1$2')
     .replace(/(\w) ?#|^#$/g, '$1 number')
-    .split(/[^\p{L}\d]+/u)
+    .split(/[^a-z\d\u00df-\u1fff\u3040-\ud7ff]+/)
     .filter(Boolean);
 
   const isUtc = words.includes('utc');

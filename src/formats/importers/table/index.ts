@@ -1,9 +1,12 @@
+import { sum } from 'd3-array';
+
 import { partOf, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 
 import { nthPartOf } from '../../pace';
 import type { Sheet } from '../../workbook/read';
 import type { Inquiry, Source } from '../inquiry';
+import { ROW_LIMIT, tooManyRows } from '../refusals';
 import { evidenceOf, settleDateOrder } from '../values/date-order';
 import type { DateOrder } from '../values/dates';
 import { quoted } from '../values/parser';
@@ -116,6 +119,7 @@ export async function openTables(
       'This file’s text was garbled when a spreadsheet opened it. Import the original CSV, or open that as UTF-8 and save it again.',
     );
   }
+  if (sum(sheets, ({ rows }) => rows.length) > ROW_LIMIT) throw tooManyRows();
   const { tables, problems } = await tablesIn(sheets, fileName, partOf(opening, 0, 0.6));
   const guessed: Column[][] = [];
   for (const [at, table] of tables.entries()) {

@@ -108,6 +108,7 @@ export async function rowsOf(
   const hasSections = captionOf(block.rows[0]?.cells) !== undefined;
   const [unmerged, isShifted] = [unmerger(headings), shiftFinder(headings)];
 
+  const isGuarded = format === 'csv';
   const rows: Row[] = [];
   let frame: Frame = start;
   const isRecord = (number: number, cells: string[]): boolean => {
@@ -132,7 +133,7 @@ export async function rowsOf(
     // In place, since a copy of every row would double what a long log takes in memory.
     for (let at = 0; at < cells.length; at++) {
       if (!isOwnRow) cells[at] = plainCell(cells[at]!, above?.[at]);
-      if (format === 'csv' && cells[at]![0] === "'") cells[at] = unguarded(cells[at]!);
+      if (isGuarded && cells[at]![0] === "'") cells[at] = unguarded(cells[at]!);
     }
     if (isOwnRow || isRecord(number, cells))
       rows.push({ frame, number, cells, isShifted: !!separator && isShifted(cells) });

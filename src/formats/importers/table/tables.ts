@@ -78,6 +78,15 @@ function namesOf(blocks: Block[], sheetName: string): string[] {
   return areNames ? captions : blocks.map(() => sheetName);
 }
 
+/** Made apart from the sheet, which every row would otherwise keep in memory. */
+function placesIn(prefix: string, problems: Problem[]): Pick<Frame, 'placeOf' | 'leaveOut'> {
+  const placeOf = (row: number): string => `${prefix} ${row}`;
+  return {
+    placeOf,
+    leaveOut: (row, what) => void problems.push({ place: placeOf(row), reason: `Left out: it is ${what}.` }),
+  };
+}
+
 /** Finds the tables in each sheet, and says which rows are no part of one. */
 export async function tablesIn(
   sheets: Sheet[],
@@ -87,10 +96,7 @@ export async function tablesIn(
   const tables = new Map<string, Table>();
   const problems: Problem[] = [];
   for (const [at, sheet] of sheets.entries()) {
-    const placeOf = (row: number): string =>
-      sheets.length > 1 ? `${sheet.name}, row ${row}` : `Row ${row}`;
-    const leaveOut = (row: number, what: string): void =>
-      void problems.push({ place: placeOf(row), reason: `Left out: it is ${what}.` });
+    const places = placesIn(sheets.length > 1 ? `${sheet.name}, row` : 'Row', problems);
     if (isSideways(sheet.rows)) {
       problems.push({ place: sheet.name, reason: SIDEWAYS });
       continue;
@@ -100,7 +106,7 @@ export async function tablesIn(
     const names = namesOf(blocks, sheet.name);
     for (const [nth, block] of blocks.entries()) {
       const name = names[nth] ?? '';
-      const frame = { name, isNameless: name === fileName, placeOf, leaveOut };
+      const frame = { name, isNameless: name === fileName, ...places };
       const part = nthPartOf(partOf(ofSheet, 0.1, 1), nth, blocks.length);
       const found = await tableIn(block, frame, sheet, part);
       const key = found.headings.map(({ title }) => title.toLowerCase()).join('\n');

@@ -6,25 +6,31 @@ import { GRAVITY_FIELDS } from './fields';
 import { headingOf, isRemark } from './heading';
 
 const TITLE_SEARCH_ROWS = 50;
+const SURE_SCORE = 4;
 
-const startsWithDigit = (cell: string): boolean => cell[0]! >= '0' && cell[0]! <= '9';
+const startsWithDigit = (cell: string): boolean => cell >= '0' && cell < ':';
 
 const isGravityTitle = (cell: string): boolean =>
   GRAVITY_FIELDS.some((field) => headingOf(cell).fields.has(field));
 
 function scoreOf(cells: string[]): number {
-  const known = cells.map(headingOf).filter(({ fields }) => fields.size > 0);
+  const words = cells.filter((cell) => cell && !startsWithDigit(cell));
+  const known = words.flatMap((cell) => [...headingOf(cell).fields.keys()].slice(0, 1));
   // "OG:, 1.050, FG:, 1.010" is a line of details above the table, not its titles.
   const values = cells.filter(startsWithDigit).length;
-  if (known.length === 0) return 0;
-  return Math.max(0.5, new Set(known.flatMap(({ fields }) => [...fields.keys()][0])).size - values);
+  return known.length === 0 ? 0 : Math.max(0.5, new Set(known).size - values);
 }
 
 /** The row among the first that names the most fields. A score of 0 means that none names any. */
 export function titleRowOf(rows: Sheet['rows']): { index: number; score: number } {
-  const scores = rows.slice(0, TITLE_SEARCH_ROWS).map(({ cells }) => scoreOf(cells));
-  const score = Math.max(0, ...scores);
-  return { index: scores.indexOf(score), score };
+  const best = { index: 0, score: 0 };
+  for (const [index, { cells }] of rows.slice(0, TITLE_SEARCH_ROWS).entries()) {
+    const score = scoreOf(cells);
+    if (score > best.score) Object.assign(best, { index, score });
+    // No line of details is mostly titles.
+    if (score >= SURE_SCORE && score * 2 > cells.length + 1) break;
+  }
+  return best;
 }
 
 /** Whether gravities stand beside their labels, as on a form, and not below a row of titles. */

@@ -114,6 +114,9 @@ export function spellingOf(cell: string): Spelling | undefined {
   );
 }
 
+const isLikelyYear = (iso: string): boolean => iso >= '1950' && iso < '2200';
+const isPlainDay = (text: string): boolean => isLikelyYear(text) && isDay(text);
+
 export function dayIn(
   { numbers, order }: Spelling,
   columnOrder: DateOrder,
@@ -123,7 +126,7 @@ export function dayIn(
   let year = Number(part('y'));
   if (part('y').length === 2) year += year + 2000 > Number(today.slice(0, 4)) + 5 ? 1900 : 2000;
   const day = `${year}-${twoDigits(part('m'))}-${twoDigits(part('d'))}`;
-  return year >= 1950 && year < 2200 && isDay(day) ? day : undefined;
+  return isPlainDay(day) ? day : undefined;
 }
 
 const offsetAt = (clock: string): string => offsetOf(withWallClock(null, clock));
@@ -166,16 +169,19 @@ export function whenParser(order: DateOrder, today: Day, offset = ''): Parser<Mo
   };
 
   // A long log has few days and few times of day, so each half is read once.
-  const dayBefore = remembered((head: string) => dayOfSpelling(spellingOf(`${head}0:00`)));
+  const dayBefore = remembered((head: string) =>
+    head.length === 11 && /[T ]$/.test(head) && isPlainDay(head.slice(0, 10)) ? head.slice(0, 10) : dayOfSpelling(spellingOf(`${head}0:00`)),
+  );
   const timeAfter = remembered((tail: string) => timeIn(spellingOf(`2000-01-01 ${tail}`)));
   return (cell) => {
+    if (cell.length === 10 && isPlainDay(cell)) return cell;
+    if (cell.length > 19 && isLikelyYear(cell) && isMoment(cell)) return cell;
     const hourAt = cell.search(/\d\d?:/);
     if (hourAt < 6) {
       const spelling = spellingOf(cell);
       return joined(dayOfSpelling(spelling), timeIn(spelling));
     }
     const day = dayBefore(cell.slice(0, hourAt));
-    if (typeof day === 'string' && isMoment(cell)) return cell;
     const tail = cell.slice(hourAt);
     return joined(day, PLAIN_TIME.test(tail) ? `T${tail}` : timeAfter(tail));
   };
