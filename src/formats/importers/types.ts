@@ -33,6 +33,8 @@ export interface Provenance {
   isNameless?: boolean;
   /** Its times are instants, so their clock is this phone's and changes when the phone travels. */
   hasInstants?: boolean;
+  /** By field, the instants behind its dates, which can fall on another day after travel. */
+  instants?: Record<string, unknown>;
   /** The file says that it is still to be brewed. */
   isPlanned?: boolean;
 }

@@ -2,13 +2,20 @@ import { readFileSync } from 'node:fs';
 
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { colourOfSrm } from '@/domain/colours';
+import { timingText } from '@/domain/ingredients';
 import { momentAt } from '@/domain/time';
+import { setZone } from '@/domain/zone';
 import { openFile } from '@/formats/importers/open';
 import { IsBackup } from '@/formats/importers/refusals';
 
 import { beerXml, brief, foreignWorkbook, imported, textRows } from '../../support/import/files';
 
+afterEach(() => setZone(null));
+
 const latin1 = (text) => strToU8(text, true);
+
+const planOf = ({ ingredients }) => ingredients.map((one) => `${one.text}: ${timingText(one)}`);
 
 describe('BeerXML', () => {
   test.each([
@@ -49,6 +56,7 @@ describe('BeerXML', () => {
       1,
       1.047,
     ],
+    ['SG that equals estimates in Plato', { OG: 1.0484, FG: 1.0104, EST_OG: '12.0 °P', EST_FG: '2.7 °P' }, '', 2, 1.048],
     ['zeros', { OG: '0.000', FG: 0, EST_OG: '1,050 SG' }, '', 0, 1.05],
   ])('with %s', async (_what, fields, readings, doubts, targetOg) => {
     const { batches, drafts, said } = await imported(
@@ -96,6 +104,56 @@ describe('BeerXML', () => {
     ]);
   });
 
+  test('keeps the recipe as the plan, and says what it leaves out', async () => {
+    const part = (tag, ...fields) =>
+      `<${tag}>${fields.map((field) => field.replace(/^(\w+) (.*)/, '<$1>$2</$1>')).join('')}</${tag}>`;
+    const hop = (use, time) => part('HOP', 'NAME Spalt', 'AMOUNT 0.025', `USE ${use}`, `TIME ${time}`);
+    const { batches, leftOut } = await imported(
+      beerXml({
+        ...{ NAME: 'Alt', DATE: '2020-06-06', OG: 1.047, EST_OG: 1.05 },
+        ...{ BOIL_TIME: '90.0', EST_COLOR: '30 EBC', TASTE_RATING: 41, CARBONATION_USED: '90 g sugar' },
+        FERMENTABLES: part('FERMENTABLE', 'NAME Munich', 'TYPE Grain', 'AMOUNT 4.536', 'DISPLAY_AMOUNT 10.00 lb'),
+        HOPS: hop('First Wort', 90) + hop('Boil', 15) + hop('Aroma', 20) + hop('Dry Hop', 4320),
+        MISCS: part('MISC', 'NAME Finings', 'AMOUNT 0.005', 'AMOUNT_IS_WEIGHT FALSE', 'USE Bottling'),
+        YEASTS: part('YEAST', 'NAME German Ale', 'PRODUCT_ID 1007'),
+        MASH: `<MASH_STEPS>${part('MASH_STEP', 'STEP_TIME 50', 'STEP_TEMP 65')}${part('MASH_STEP', 'NAME Sparge', 'STEP_TIME 15')}</MASH_STEPS>`,
+        EQUIPMENT: '<NAME>Pot</NAME><BOIL_TIME>60</BOIL_TIME>',
+      }),
+    );
+    expect(planOf(batches[0])).toEqual([
+      '10 lb Munich: In the mash',
+      '25 g Spalt, first wort: Start of the boil',
+      '25 g Spalt: Boil, 15 min left',
+      '25 g Spalt, for 20 min: After the boil',
+      '25 g Spalt, for 3 days: In the fermenter',
+      '5 mL Finings, bottling: null',
+    ]);
+    expect(batches[0]).toMatchObject({
+      yeast: 'German Ale 1007',
+      colour: colourOfSrm(15),
+      mashMinutes: 50,
+      boilMinutes: 90,
+      notes: 'Mash: 65 °C for 50 min\nPriming: 90 g sugar',
+      tastings: [{ rating: 4 }],
+    });
+    expect(leftOut).toContain('equipment');
+  });
+
+  test.each([
+    ['2021-03-20', '2021-03-20'],
+    ['2021-03-06', null],
+  ])('a brew note that ends on %s dates its FG %s', async (end, takenAt) => {
+    const BREWNOTES = `<BREWNOTE><BREWDATE>2021-03-06</BREWDATE><DATE_FERMENTED_OUT>${end}</DATE_FERMENTED_OUT><FG>1.008</FG></BREWNOTE>`;
+    const { batches } = await imported(beerXml({ NAME: 'Stout', FG: 1.015, BREWNOTES }));
+    expect(batches[0].readings).toMatchObject([{ role: 'fg', takenAt }]);
+  });
+
+  test('reads tags that lie across the pieces of a long file', async () => {
+    const names = Array.from({ length: 3000 }, (_, at) => `Märzen ${at * 7919}`);
+    const xml = beerXml(...names.map((NAME) => ({ NAME, NOTES: `<5 C ${'x'.repeat(200)}` })));
+    expect((await imported(xml)).batches.map(({ name }) => name)).toEqual(names);
+  });
+
   test('each of Brewtarget’s brew notes is a batch', async () => {
     const note = (day, og, fg) =>
       `<BREWNOTE><BREWDATE>${day}T10:00:00</BREWDATE><SG>1.040</SG><OG>${og}</OG><FG>${fg}</FG><PROJECTED_OG>1.0489</PROJECTED_OG><PROJECTED_FG>1.0151</PROJECTED_FG><VOLUME_INTO_FERMENTER>19</VOLUME_INTO_FERMENTER></BREWNOTE>`;
@@ -125,6 +183,8 @@ describe('Brewfather', () => {
   });
   const read = async (json) => (await imported(JSON.stringify(json))).batches;
 
+  beforeEach(() => setZone('Europe/Berlin'));
+
   test('takes no estimate, and no bottling that was only planned', async () => {
     const [found] = await read(batch({ measuredOg: 1.063, measuredOgSet: false }));
     expect(brief(found)).toBe('Citra 2021-07-05');
@@ -148,6 +208,54 @@ describe('Brewfather', () => {
     expect(brief(found)).toBe('Citra 2021-07-05 og 1.06 1.03 fg 1.012');
     expect(found).toMatchObject({ stage: 'packaged', packaging: { packagedAt: '2021-07-26' } });
     expect(found.readings[1]).toMatchObject({ takenAt: momentAt(time), tempC: 19.5, note: 'busy' });
+  });
+
+  test.each([
+    ['America/Los_Angeles', '2021-07-05T10:00:00-07:00'],
+    ['America/Los_Angeles', '2021-07-05T15:30:00-07:00'],
+    ['UTC', '2021-07-05T10:00:00-07:00'],
+    ['Europe/London', '2021-07-05T00:00:00+02:00'],
+    ['Australia/Sydney', '2021-07-05T09:00:00+10:00'],
+  ])('in %s, a batch of %s keeps its day', async (zone, brewed) => {
+    setZone(zone);
+    expect((await read(batch({ brewDate: Date.parse(brewed) })))[0].brewedOn).toBe('2021-07-05');
+  });
+
+  test('keeps the plan, the diary, priming and the rating', async () => {
+    const time = Date.parse('2021-07-08T09:15:00Z');
+    const [found] = await read(
+      batch({
+        ...{ status: 'Completed', carbonationType: 'Keg (Force)', tasteRating: 60, measuredMashPh: 5.3 },
+        notes: [{ timestamp: time, note: 'Roused' }, { timestamp: time, note: '' }],
+        readings: [{ time, sg: null, temp: 19, ph: 4.4 }],
+        recipe: {
+          name: 'Citra',
+          hops: [{ name: 'Citra', amount: 60, use: 'Dry Hop', time: 4, day: 7 }],
+          yeasts: [{ name: 'Safale', productId: 'US-05' }],
+        },
+      }),
+    );
+    expect(planOf(found)).toEqual(['60 g Citra, for 4 days: Fermenter, day 7']);
+    expect(found).toMatchObject({
+      yeast: 'Safale US-05',
+      packaging: { container: 'keg', priming: 'co2' },
+      tastings: [{ rating: 3, tastedOn: '2021-07-26' }],
+      journal: [
+        { takenAt: momentAt(time), tempC: 19, ph: 4.4 },
+        { takenAt: momentAt(time), note: 'Roused' },
+      ],
+    });
+    expect(found.steps[0].ph).toBe(5.3);
+  });
+
+  test('reads its readings on their own', async () => {
+    const [found] = await read([
+      { type: 'manual', time: 1_700_200_000_000, sg: 1.01, temp: 18, comment: 'bright' },
+      { type: 'manual', time: 1_700_100_000_000, sg: null, temp: 20 },
+      { type: 'manual', time: 1_700_000_000_000, sg: 1.04, temp: 19 },
+    ]);
+    expect(brief(found)).toBe('cellar 2023-11-14 1.04 1.01');
+    expect([found.journal[0].tempC, found.readings[1].note, found.style]).toEqual([20, 'bright', undefined]);
   });
 
   test('reads a list, and an account’s export', async () => {

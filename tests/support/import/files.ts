@@ -17,23 +17,24 @@ function fileOf(content, name = 'cellar.dat') {
   return fileHolding(bytes, name);
 }
 
-const inWords = (problem) => `${placesOf(problem)}: ${problem.reason}`;
-
-/** Runs a file through the whole importer, against a log that holds `log`. */
-export async function imported(
-  content,
-  { fields = {}, answers = {}, tick = false, into, log = [], name } = {},
-) {
-  const source = await openFile(fileOf(content, name), NO_PROGRESS);
-  const findings = await readSource(source, { fields, answers }, TODAY, NO_PROGRESS);
-  const known = {
+const knownIn = (log) => ({
     index: log.map((batch) => ({
       ...batch,
       brewDate: figuresOf(batch).brewDate,
       sources: (batch.origins ?? []).map(({ source }) => source),
     })),
     read: async (ids) => log.filter(({ id }) => ids.includes(id)),
-  };
+  });
+
+const inWords = (problem) => `${placesOf(problem)}: ${problem.reason}`;
+
+/** Runs a file through the whole importer, against a log that holds `log`. */
+export async function imported(
+  content,
+  { fields = {}, answers = {}, tick = false, into, log = [], known = knownIn(log), name } = {},
+) {
+  const source = await openFile(fileOf(content, name), NO_PROGRESS);
+  const findings = await readSource(source, { fields, answers }, TODAY, NO_PROGRESS);
   const options = { isTicked: () => tick, destinationOf: () => into };
   const plan = await planImport(findings.drafts, known, options, testEnv(), NO_PROGRESS);
   return {

@@ -46,17 +46,23 @@ function pairPrinter(
       : undefined;
 }
 
+/** Loggers give every file the same name, so only its readings say which beer such a file is of. */
+const isLoggersFile = ({ provenance, readings }: Draft): boolean =>
+  !!provenance.isNameless && hasTime(readings[0]?.takenAt ?? '');
+
 /** The ways to know a batch by what its file says, the surest first. */
 function waysOf(draft: Draft): (string | undefined)[] {
-  const { key = draft.id, number } = draft.provenance;
-  if (draft.id) return [printOf('key', key)];
+  const { key, number } = draft.provenance;
+  if (draft.id) return [printOf('key', draft.id)];
   const [name, date, ledger] = [plain(draft.name), dateOf(draft), gravitiesOf(draft)];
+  const start = pairPrinter(draft)(ledger[0], ledger[1]);
+  if (isLoggersFile(draft) && start) return [start];
   const og = (ledger.find(({ role }) => role === 'og') ?? ledger[0])?.sg ?? '';
   const fg = ledger.find(({ role }) => role === 'fg')?.sg ?? '';
   return [
     key && printOf('key', key),
     printOf(name, date, og, fg, number, draft.notes.join()),
-    pairPrinter(draft)(ledger[0], ledger[1]),
+    start,
     printOf(name, date, og),
     printOf(name, date),
     number && date && printOf('number', number, date),
@@ -81,9 +87,13 @@ function* earlierWaysOf(draft: Draft): Generator<string | undefined> {
   const [name, ledger, pair] = [plain(draft.name), gravitiesOf(draft), pairPrinter(draft)];
   yield pair(ledger[0]);
   for (let at = 1; at < ledger.length; at++) yield pair(ledger[at - 1], ledger[at]);
+  if (isLoggersFile(draft)) return;
   yield printOf(name, '', ledger.find(({ role }) => role === 'og')?.sg ?? '');
   yield printOf(name, '', '');
 }
+
+/** A batch that the brewer made, or that release 1 imported. */
+const NO_ORIGIN = '?';
 
 const nameAndDate = (name: string, date: Day | null): string => `${date ?? ''} ${plain(name)}`;
 
@@ -99,7 +109,9 @@ export async function matchesOf(
   const hasOwnIds = drafts.every(({ id }) => id);
   for (const { id, name, brewDate, sources } of index) {
     const known = sources.flatMap((source) => source.split(' '));
-    for (const way of new Set([`#${id}`, ...known, hasOwnIds ? '' : nameAndDate(name, brewDate)]))
+    const called = hasOwnIds ? '' : nameAndDate(name, brewDate);
+    if (sources.length === 0) known.push(`${NO_ORIGIN}${called}`);
+    for (const way of new Set([`#${id}`, ...known, called]))
       if (!holders.get(way)?.push(id)) holders.set(way, [id]);
   }
 
@@ -111,9 +123,9 @@ export async function matchesOf(
     const isFree = (id: string): boolean =>
       !claims.has(id) || (isShared && !own.some((one) => claims.get(id)!.has(one)));
     const candidates = (way && holders.get(way)) || [];
-    // Namesakes by the thousand are taken from the end, so that none is looked at twice.
-    const at = candidates.findLastIndex(isFree);
-    const [id] = at < 0 ? [] : candidates.splice(at, 1);
+    // Each is looked at once, however many namesakes there are.
+    let id = candidates.pop();
+    while (id && !isFree(id)) id = candidates.pop();
     if (!id) return false;
     matches.set(draft, id);
     claims.set(id, new Set([...(claims.get(id) ?? []), ...own]));
@@ -127,7 +139,10 @@ export async function matchesOf(
     await progress(0);
   }
   const foreign = (): Draft[] => open().filter(({ id }) => !id);
-  for (const draft of foreign()) seek(draft, nameAndDate(draft.name, dateOf(draft)), false);
+  for (const draft of foreign()) {
+    const called = nameAndDate(draft.name, dateOf(draft));
+    seek(draft, isLoggersFile(draft) ? `${NO_ORIGIN}${called}` : called, false);
+  }
   await eachPaced(
     index.some(({ sources }) => sources.length > 0) ? foreign() : [],
     progress,

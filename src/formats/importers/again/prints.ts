@@ -68,6 +68,8 @@ const IDENTITIES: Partial<Record<Place, string[]>> = {
   takings: [],
 };
 
+const TIMES = ['takenAt', 'tastedOn'];
+
 export const identityFieldsOf = (place: Place, { namedBy }: Kind): string[] =>
   IDENTITIES[place] ?? (namedBy ? [namedBy] : []);
 
@@ -79,7 +81,7 @@ export function recordPrinter(
 ): (record: Fields) => string {
   const identity = identityFieldsOf(place, kind);
   const details = Object.keys(kind.fields).filter(
-    (key) => isValue(kind.fields[key]!) && key !== 'takenAt' && !identity.includes(key),
+    (key) => isValue(kind.fields[key]!) && !TIMES.includes(key) && !identity.includes(key),
   );
   begin();
   feed(place);

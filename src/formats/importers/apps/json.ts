@@ -4,6 +4,7 @@ import { checkRoomFor } from '../../limits';
 import type { Sheet } from '../../workbook/read';
 import { COLUMN_LIMIT, tooWide } from '../../workbook/rows';
 import { tidied } from '../draft';
+import { quantityIn } from '../values/numbers';
 
 export type Json = Record<string, unknown>;
 
@@ -12,7 +13,7 @@ export const listIn = (value: unknown): Json[] => (Array.isArray(value) ? value.
 export const textIn = (value: unknown): string =>
   typeof value === 'string' || typeof value === 'number' ? tidied(String(value)) : '';
 export const numberIn = (value: unknown): number | undefined =>
-  typeof value === 'number' && Number.isFinite(value) ? value : undefined;
+  typeof value === 'number' && Number.isFinite(value) ? value : quantityIn(textIn(value))?.value;
 
 const GRAVITY_KEY = /^(sg|gravity|specific_?gravity|density|plato)$/i;
 const CELLS_A_READING = 14;

@@ -9,7 +9,7 @@ import type { Draft } from '../types';
 import { type Field, READING_FIELDS } from './fields';
 import type { Group } from './groups';
 import { noteIn } from './notes';
-import { addLedgerRows } from './readings';
+import { addLedgerRows, dateByDayCount } from './readings';
 import { placeOf } from './rows';
 
 const DOCKET_FIELDS: Field[] = [
@@ -118,6 +118,7 @@ export function draftFromGroup(group: Group, inquiry: Inquiry): Draft {
   if (stage === 'planned') draft.provenance.isPlanned = true;
   draft.packaging = packagingOf(group, draft, inquiry);
   if (isOurs) draft.steps = stepsOf(group, notes);
+  if (draft.brewedOn) dateByDayCount(group.lines, cells, draft.brewedOn);
   addLedgerRows(draft, group.lines);
   if (cells.has('laterSg'))
     draft.readings.push(...cells.laterGravities(rows, draft.brewedOn, notes));

@@ -5,7 +5,9 @@ import { eachPaced } from '../../pace';
 import type { Inquiry } from '../inquiry';
 
 import type { Cells } from './cells';
+import { cellIn } from './column';
 import { type Group, isStray, labelOf, newGroup, SHIFTED, STRAY } from './groups';
+import { noteIn } from './notes';
 import { placeOf, type Row } from './rows';
 import type { Table } from './tables';
 
@@ -43,6 +45,18 @@ function joinsItsOtherHalf(row: Row, { rows, cells }: Group): boolean {
   return true;
 }
 
+/** Takes a row with only a later date and a note into the journal of a batch that still has no FG. */
+function joinsAsEntry(row: Row, { rows, lines, cells }: Group): boolean {
+  const [from, takenAt] = [rows[0], row].map((one) => one && cells.dayIfAny('brewedOn', one));
+  const filled = cells.columns.filter((column) => cellIn(row, column));
+  const notes = filled.flatMap((column) => (column.field === 'notes' && noteIn(row, column)) || []);
+  const isOnlyNote = filled.every(({ field }) => ['name', 'brewedOn', 'notes'].includes(field));
+  if (!isOnlyNote || notes.length === 0 || !from || !takenAt || takenAt <= from) return false;
+  if (!cells.text('og', rows) || cells.text('fg', rows)) return false;
+  lines.push({ row, entry: { takenAt, note: notes.join('\n') } });
+  return true;
+}
+
 /** Gathers a table of batches: one for each row, with the rows that only complete it. */
 export async function batchRows(
   { rows, isOurs }: Table,
@@ -53,12 +67,14 @@ export async function batchRows(
   checkRoomFor({ batches: rows.length });
   const groups: Group[] = [];
   const latest = new Map<string, Group>();
+  const hasRowsOfFg = rows.some((row) => cells.text('fg', row) && !cells.text('og', row));
   await eachPaced(rows, progress, (row) => {
     const label = labelOf(row, cells);
     const above = groups.at(-1);
     const namesake = label.name ? latest.get(label.name.toLowerCase()) : above;
-    const mayJoin = !isOurs && !row.isShifted && (label.name || (label.brewedOn && !label.og));
-    if (mayJoin && namesake && joinsItsOtherHalf(row, namesake)) return;
+    const isOfNamesake = label.name || (label.brewedOn && !label.og);
+    const mayJoin = hasRowsOfFg && !isOurs && !row.isShifted && isOfNamesake;
+    if (mayJoin && namesake && (joinsItsOtherHalf(row, namesake) || joinsAsEntry(row, namesake))) return;
     if (isStray(row, cells)) {
       if (above?.rows[0]?.frame === row.frame && isMoreNotes(row, cells)) above.rows.push(row);
       else inquiry.report(placeOf(row), STRAY);

@@ -87,6 +87,8 @@ export type Field = keyof typeof FIELDS | StepKind | `${StepKind}Note`;
 export const GRAVITY_FIELDS: Field[] = ['og', 'fg', 'sg', 'laterSg'];
 /** What a table of readings says of each row. */
 export const READING_FIELDS: Field[] = ['takenAt', 'timeOfDay', 'temperature', 'ph', 'role'];
+/** A column with one of these titles holds dates, or counts the days since brewing. */
+export const DAY_TITLES = ['day', 'days', 'tag', 'dag'];
 /** Any number of columns can hold these. */
 export const SHARED_FIELDS: Field[] = ['notes', 'note', 'laterSg', 'skip'];
 export const OFFERED_FIELDS = Object.keys(FIELDS) as Field[];

@@ -7,16 +7,16 @@ import { Unreadable } from '../values/parser';
 import { parseMethod, parseStage, wordKey } from '../values/words';
 
 import { cellIn, middleOf, mostly, quantitiesOf, type Unmapped } from './column';
-import { type Field, OFFERED_FIELDS, READING_FIELDS, SHARED_FIELDS, STEP_FIELDS } from './fields';
+import { DAY_TITLES, type Field, OFFERED_FIELDS, READING_FIELDS, SHARED_FIELDS, STEP_FIELDS } from './fields';
 import type { Heading } from './heading';
-import { holdsDates, judgeColumns, namer, untangler } from './judge';
+import { holdsDates, judgeColumns } from './judge';
+import { namer, untangler } from './naming';
 import type { Row } from './rows';
 import type { Table } from './tables';
 
 /** In a table of readings these number and sort its rows, not its batches. */
 const ROW_LABELS = ['number', 'no', 'nr', 'nummer', 'type', 'typ'];
 const BATCH_ONLY: Field[] = ['og', 'fg', 'laterSg', 'brewedOn', 'style', 'volume', 'bottledOn'];
-const DAY_TITLES = ['day', 'tag', 'dag'];
 const TILT_COLOUR = /^(RED|GREEN|BLACK|PURPLE|ORANGE|BLUE|YELLOW|PINK)\b/;
 
 export const isWorkedOut = ({ title }: Heading): boolean =>

@@ -52,6 +52,7 @@ function readHeading(title: string): Heading {
     title
       .slice(0, 100)
       .replace('º', '°')
+      .replace(/pH\b/g, 'Ph')
       .replace(/([a-z])([A-Z])/g, '$1 $2'),
   );
   const words = text

@@ -9,6 +9,7 @@ import type { Inquiry, Source } from '../inquiry';
 import { ROW_LIMIT, tooManyRows } from '../refusals';
 import { evidenceOf, settleDateOrder } from '../values/date-order';
 import type { DateOrder } from '../values/dates';
+import { withoutNoise } from '../values/numbers';
 import { quoted } from '../values/parser';
 
 import { batchRows } from './batch-rows';
@@ -20,6 +21,7 @@ import { type Field, GRAVITY_FIELDS, labelOf, SHARED_FIELDS, STEP_FIELDS } from 
 import type { Group } from './groups';
 import { isWorkedOut } from './guess';
 import { holdsDates, holdsSg } from './judge';
+import { holdsLabels } from './naming';
 import { readingRows } from './reading-rows';
 import { type Table, tablesIn } from './tables';
 
@@ -74,36 +76,38 @@ function dateOrders(columns: Column[], inquiry: Inquiry): (column: Column) => Da
   return (column) => orders.get(column) ?? 'dmy';
 }
 
+/** Says where a column's field is only judged, and where one that is left out seems to matter. */
+function remarkOn(column: Column, columns: Column[], { rows }: Table, inquiry: Inquiry): void {
+  const { key, title, field, values, unit } = column;
+  const place = `Column ${quoted(title)}`;
+  const lacks = (wanted: Field): boolean => !columns.some((other) => other.field === wanted);
+  const isPlain = field === 'takenAt' || field === 'temperature' || SHARED_FIELDS.includes(field);
+  if (column.isJudged && !isPlain)
+    inquiry.remark(place, `It is read as “${labelOf(field)}”, going by its values.`);
+  if (unit === 'Bx' && !GRAVITY_FIELDS.includes(field)) {
+    const reason =
+      'Not read as gravity, because alcohol distorts a refractometer’s Brix. If these come from a hydrometer, map the column and choose Plato.';
+    inquiry.report(place, reason);
+  }
+  if (field !== 'skip' || key in inquiry.choices.fields) return;
+  const leftOut = `It is left out, but holds values such as ${quoted(values[0] ?? '')}.`;
+  if ((lacks('takenAt') && holdsDates(column)) || (holdsSg(column) && !column.qualifier))
+    inquiry.remark(place, leftOut);
+  else if (lacks('name') && lacks('number') && holdsLabels(column, rows))
+    inquiry.remark(place, `${leftOut} If they name batches, map it to “Batch name”.`);
+}
+
 function describe(table: Table, columns: Column[], inquiry: Inquiry, isOneOfMany: boolean): void {
   const [first, ...others] = table.sheets;
-  const sheet = others.length > 0 ? `${first} and ${others.length} more` : first;
+  const sheets = others.length > 0 ? `${first} and ${others.length} more` : first;
+  const sheet = isOneOfMany ? sheets : undefined;
   for (const column of columns) {
-    const { key, title, field, values, unit } = column;
+    const { key, title, field, values } = column;
     // Our own worked-out figures are worked out again, so there is nothing to choose.
-    if (values.length === 0 || (table.isOurs && isWorkedOut(column))) continue;
-    const [example = ''] = values;
-    const options = optionsFor(column);
-    inquiry.columns.push({
-      key,
-      title,
-      field,
-      example,
-      options,
-      sheet: isOneOfMany ? sheet : undefined,
-    });
-    const place = `Column ${quoted(title)}`;
-    const isPlain = field === 'takenAt' || field === 'temperature' || SHARED_FIELDS.includes(field);
-    if (column.isJudged && !isPlain)
-      inquiry.remark(place, `It is read as “${labelOf(field)}”, going by its values.`);
-    const isUndated = !columns.some((other) => other.field === 'takenAt');
-    const isMissed = (isUndated && holdsDates(column)) || (holdsSg(column) && !column.qualifier);
-    if (field === 'skip' && isMissed && !(key in inquiry.choices.fields))
-      inquiry.remark(place, `It is left out, but holds values such as ${quoted(example)}.`);
-    if (unit === 'Bx' && !GRAVITY_FIELDS.includes(field)) {
-      const reason =
-        'Not read as gravity, because alcohol distorts a refractometer’s Brix. If these come from a hydrometer, map the column and choose Plato.';
-      inquiry.report(place, reason);
-    }
+    if (!values[0] || (table.isOurs && isWorkedOut(column))) continue;
+    const example = withoutNoise(values[0]);
+    inquiry.columns.push({ key, title, field, example, options: optionsFor(column), sheet });
+    remarkOn(column, columns, table, inquiry);
   }
 }
 

@@ -1,4 +1,4 @@
-import { instantOf } from '@/domain/time';
+import { addDays, type Day, instantOf } from '@/domain/time';
 
 import { remembered } from '../../remembered';
 import { stepIn } from '../draft';
@@ -7,6 +7,8 @@ import { afterClocksWentBack } from '../values/dates';
 import { type Marker, markerIn, markerNamed } from '../values/words';
 
 import type { Cells } from './cells';
+import { cellIn } from './column';
+import { DAY_TITLES } from './fields';
 import { headingOf } from './heading';
 import { noteIn } from './notes';
 import type { Row } from './rows';
@@ -94,6 +96,16 @@ export function settleRepeatedHour(lines: LedgerRow[]): void {
     previous = afterClocksWentBack(when, previous);
     if (previous === when) continue;
     for (const record of [line.reading, line.entry]) if (record) record.takenAt = previous;
+  }
+}
+
+/** Dates the rows of a table that only counts days, where its count starts at 0 on the brew date. */
+export function dateByDayCount(lines: LedgerRow[], { columns }: Cells, brewedOn: Day): void {
+  const days = columns.find(({ field, subject }) => field === 'note' && DAY_TITLES.includes(subject));
+  for (const { row, reading, entry } of days?.values.includes('0') ? lines : []) {
+    const count = cellIn(row, days);
+    for (const record of /^\d{1,4}$/.test(count) ? [reading, entry] : [])
+      if (record) record.takenAt ??= addDays(brewedOn, Number(count));
   }
 }
 

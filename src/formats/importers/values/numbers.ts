@@ -54,7 +54,7 @@ const NUMBER =
 const PLATO_RANGE = { min: -5, max: 50 };
 
 export function quantityIn(cell: string): Quantity | undefined {
-  if (cell.length > 40 || !/\d/.test(cell)) return undefined;
+  if (cell.length > 40 || !/[\d０-９]/.test(cell)) return undefined;
   const spelt = folded(cell.replace('º', '°').replace('−', '-'));
   const [, sign, whole = '', fraction = '', exponent = '', rest = ''] = NUMBER.exec(spelt) ?? [];
   const unit = unitNamed(rest);

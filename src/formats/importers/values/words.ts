@@ -44,7 +44,7 @@ const STAGE_STEMS: [Stage, RegExp][] = [
   ],
   [
     'packaged',
-    /\b(packaged|bottle[ds]?\b|keg(ged)?\b|canned|on tap|drinking|serving|condition|carbonat|complete|finished|done|abgefullt|fertig|gebotteld|afgevuld|op fles|klaar)/,
+    /\b(packaged|bottle[ds]?\b|keg(ged)?\b|canned|on tap|drinking|serving|ready|ag(e|ing|eing)d?\b|matur|cellar|condition|carbonat|complete|finished|done|abgefullt|fertig|gebotteld|afgevuld|op fles|klaar)/,
   ],
   ['brewing', /^brewing$/],
 ];
@@ -75,7 +75,7 @@ export type Marker = Role | 'preBoil' | 'runnings';
 
 export const markerNamed = lookup<Marker>({
   og: 'og, original gravity, starting gravity, stammwürze, begin sg',
-  fg: 'fg, final gravity, terminal gravity, eind sg',
+  fg: 'fg, final, final gravity, terminal gravity, eind sg',
   preBoil: 'pre boil, before boil, before the boil, vor dem kochen, pfannevoll',
   runnings: 'first runnings, last runnings, final runnings, mash, sparge, vorderwürze',
   none: 'none',
