@@ -26,6 +26,19 @@ test('a backup gives the same CSV directly as by way of a workbook', () => {
   expect(withoutMarkers(byWorkbook)).toBe(withoutMarkers(direct));
 });
 
+test('a rise is a question, doubts are named, and labels need a packaged batch', () => {
+  const path = saved('Date,Plato\n2024-03-04,15\n2024-03-10,0\n2024-03-18,3\n2024-03-25,11');
+  expect(convert(path, '--to', 'csv')).toMatchObject({
+    status: 1,
+    errors: expect.stringContaining('--rise addition'),
+  });
+  const { errors } = convert(path, '--to', 'labels', '--rise', 'batch');
+  expect(errors).toMatch(/1\.000 in row 3 is doubtful.*nothing to label/s);
+  expect(convert(saved('Beer,OG,Bottled\nAlt,1.050,2024-03-25'), '--to', 'labels').output).toMatch(
+    /^<!doctype html>.*Alt/is,
+  );
+});
+
 test('a question stops it and names the flag, and warnings stay out of the output', () => {
   const path = saved('Nom,Date,OG,FG\nBlonde,03/04/2024,1.050,n/a');
   const unsettled = convert(path, '--to', 'html');

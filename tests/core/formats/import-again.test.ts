@@ -30,9 +30,15 @@ const table = (titles, rows) => [titles, ...rows].join('\n');
 /** Each gives a file with one reading for each moment. */
 const FILES = {
   'a logger on the wall clock': (moments) =>
-    table('Time,SG,Notes', moments.map(({ clock, sg, note }) => `${clock},${sg},${note}`).reverse()),
+    table(
+      'Time,SG,Notes',
+      moments.map(({ clock, sg, note }) => `${clock},${sg},${note}`).reverse(),
+    ),
   'a logger that counts seconds': (moments) =>
-    table('time,gravity', moments.map(({ time, sg }) => `${time / 1000},${sg}`)),
+    table(
+      'time,gravity',
+      moments.map(({ time, sg }) => `${time / 1000},${sg}`),
+    ),
   'a named log with entries': (moments) =>
     table(
       'Beer,Volume (L),Date,SG,pH,Notes',
@@ -97,7 +103,10 @@ test.each(Object.keys(FILES))(
         const log = await testLog(isAddedToOwn ? [own] : []);
         const bringIn = async (length, zone, options) => {
           setZone(zone);
-          const known = { index: await log.index(), read: async (ids) => (await log.readAll(ids)).batches };
+          const known = {
+            index: await log.index(),
+            read: async (ids) => (await log.readAll(ids)).batches,
+          };
           const file = FILES[kind](momentsOf(start, length));
           const { plan } = await imported(file, { known, name: `log (${zone}).csv`, ...options });
           if (changedBy(plan).length > 0) await log.import(changedBy(plan), NO_PROGRESS);
@@ -115,7 +124,9 @@ test.each(Object.keys(FILES))(
         const kept = grown.readings.slice(0, edited.readings.length);
         expect(others).toEqual([]);
         expect(kept.map(valuesOf)).toEqual(edited.readings.map(valuesOf));
-        expect(grown.readings.slice(kept.length).map(({ sg }) => sg)).toEqual(added.map(({ sg }) => sg));
+        expect(grown.readings.slice(kept.length).map(({ sg }) => sg)).toEqual(
+          added.map(({ sg }) => sg),
+        );
         for (const field of ['name', 'notes', 'volumeL', 'ingredients', 'tastings', 'packaging'])
           expect(grown[field] ?? null).toEqual(edited[field] ?? null);
         const entries = kind.includes('entries') ? added.filter(({ note }) => note).length : 0;

@@ -56,7 +56,13 @@ describe('BeerXML', () => {
       1,
       1.047,
     ],
-    ['SG that equals estimates in Plato', { OG: 1.0484, FG: 1.0104, EST_OG: '12.0 °P', EST_FG: '2.7 °P' }, '', 2, 1.048],
+    [
+      'SG that equals estimates in Plato',
+      { OG: 1.0484, FG: 1.0104, EST_OG: '12.0 °P', EST_FG: '2.7 °P' },
+      '',
+      2,
+      1.048,
+    ],
     ['zeros', { OG: '0.000', FG: 0, EST_OG: '1,050 SG' }, '', 0, 1.05],
   ])('with %s', async (_what, fields, readings, doubts, targetOg) => {
     const { batches, drafts, said } = await imported(
@@ -107,14 +113,32 @@ describe('BeerXML', () => {
   test('keeps the recipe as the plan, and says what it leaves out', async () => {
     const part = (tag, ...fields) =>
       `<${tag}>${fields.map((field) => field.replace(/^(\w+) (.*)/, '<$1>$2</$1>')).join('')}</${tag}>`;
-    const hop = (use, time) => part('HOP', 'NAME Spalt', 'AMOUNT 0.025', `USE ${use}`, `TIME ${time}`);
+    const hop = (use, time) =>
+      part('HOP', 'NAME Spalt', 'AMOUNT 0.025', `USE ${use}`, `TIME ${time}`);
     const { batches, leftOut } = await imported(
       beerXml({
         ...{ NAME: 'Alt', DATE: '2020-06-06', OG: 1.047, EST_OG: 1.05 },
-        ...{ BOIL_TIME: '90.0', EST_COLOR: '30 EBC', TASTE_RATING: 41, CARBONATION_USED: '90 g sugar' },
-        FERMENTABLES: part('FERMENTABLE', 'NAME Munich', 'TYPE Grain', 'AMOUNT 4.536', 'DISPLAY_AMOUNT 10.00 lb'),
+        ...{
+          BOIL_TIME: '90.0',
+          EST_COLOR: '30 EBC',
+          TASTE_RATING: 41,
+          CARBONATION_USED: '90 g sugar',
+        },
+        FERMENTABLES: part(
+          'FERMENTABLE',
+          'NAME Munich',
+          'TYPE Grain',
+          'AMOUNT 4.536',
+          'DISPLAY_AMOUNT 10.00 lb',
+        ),
         HOPS: hop('First Wort', 90) + hop('Boil', 15) + hop('Aroma', 20) + hop('Dry Hop', 4320),
-        MISCS: part('MISC', 'NAME Finings', 'AMOUNT 0.005', 'AMOUNT_IS_WEIGHT FALSE', 'USE Bottling'),
+        MISCS: part(
+          'MISC',
+          'NAME Finings',
+          'AMOUNT 0.005',
+          'AMOUNT_IS_WEIGHT FALSE',
+          'USE Bottling',
+        ),
         YEASTS: part('YEAST', 'NAME German Ale', 'PRODUCT_ID 1007'),
         MASH: `<MASH_STEPS>${part('MASH_STEP', 'STEP_TIME 50', 'STEP_TEMP 65')}${part('MASH_STEP', 'NAME Sparge', 'STEP_TIME 15')}</MASH_STEPS>`,
         EQUIPMENT: '<NAME>Pot</NAME><BOIL_TIME>60</BOIL_TIME>',
@@ -225,8 +249,16 @@ describe('Brewfather', () => {
     const time = Date.parse('2021-07-08T09:15:00Z');
     const [found] = await read(
       batch({
-        ...{ status: 'Completed', carbonationType: 'Keg (Force)', tasteRating: 60, measuredMashPh: 5.3 },
-        notes: [{ timestamp: time, note: 'Roused' }, { timestamp: time, note: '' }],
+        ...{
+          status: 'Completed',
+          carbonationType: 'Keg (Force)',
+          tasteRating: 60,
+          measuredMashPh: 5.3,
+        },
+        notes: [
+          { timestamp: time, note: 'Roused' },
+          { timestamp: time, note: '' },
+        ],
         readings: [{ time, sg: null, temp: 19, ph: 4.4 }],
         recipe: {
           name: 'Citra',
@@ -255,7 +287,11 @@ describe('Brewfather', () => {
       { type: 'manual', time: 1_700_000_000_000, sg: 1.04, temp: 19 },
     ]);
     expect(brief(found)).toBe('cellar 2023-11-14 1.04 1.01');
-    expect([found.journal[0].tempC, found.readings[1].note, found.style]).toEqual([20, 'bright', undefined]);
+    expect([found.journal[0].tempC, found.readings[1].note, found.style]).toEqual([
+      20,
+      'bright',
+      undefined,
+    ]);
   });
 
   test('reads a list, and an account’s export', async () => {

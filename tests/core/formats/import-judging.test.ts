@@ -3,6 +3,8 @@ import { ledgerOf } from '@/domain/ledger';
 import { setZone } from '@/domain/zone';
 
 import { brief, imported } from '../../support/import/files';
+import { aSeasonedBatch } from '../../support/seasoned-batch';
+import { csvOf } from '../../support/spreadsheets';
 
 afterEach(() => setZone(null));
 
@@ -66,15 +68,18 @@ describe('a column is judged by its values', () => {
     expect(remarked).toEqual([expect.stringContaining('If they name batches')]);
   });
 
-  test.each(['Reading [°P]', 'Buoy Plato', 'Gravity (°P)'])('%s settles the unit', async (title) => {
-    const text = `Date,${title}\n2023-09-14,10.50\n2023-09-18,1.25\n2023-09-20,1.15\n2023-09-22,1.00`;
-    const { batches, questions, said } = await imported(text);
-    expect([brief(batches[0]), questions, said]).toEqual([
-      'cellar 2023-09-14 1.042 1.005 1.004 1.004',
-      [],
-      [],
-    ]);
-  });
+  test.each(['Reading [°P]', 'Buoy Plato', 'Gravity (°P)'])(
+    '%s settles the unit',
+    async (title) => {
+      const text = `Date,${title}\n2023-09-14,10.50\n2023-09-18,1.25\n2023-09-20,1.15\n2023-09-22,1.00`;
+      const { batches, questions, said } = await imported(text);
+      expect([brief(batches[0]), questions, said]).toEqual([
+        'cellar 2023-09-14 1.042 1.005 1.004 1.004',
+        [],
+        [],
+      ]);
+    },
+  );
 
   test('a bare column of °F is not taken for °C', async () => {
     const { batches } = await imported('SG,Temp\n1.050,64\n1.020,68');
@@ -106,7 +111,8 @@ describe('a column is judged by its values', () => {
   });
 
   test('mapping one column changes no other', async () => {
-    const text = 'Beer,Date,OG,Racked at,FG,Hops,Yeast\nAlt,2023-09-14,1.050,1.015,1.010,Spalt,K-97';
+    const text =
+      'Beer,Date,OG,Racked at,FG,Hops,Yeast\nAlt,2023-09-14,1.050,1.015,1.010,Spalt,K-97';
     const fieldsOf = ({ columns }) => columns.map(({ field }) => field);
     const guessed = fieldsOf(await imported(text));
     for (const [at, field] of [
@@ -145,7 +151,14 @@ describe('rows', () => {
   });
 
   test('a status says whether its OG and FG were measured', async () => {
-    const statuses = ['Wish list', 'Not brewed yet', 'Aging', 'Complete', 'Ready to keg', 'On hold'];
+    const statuses = [
+      'Wish list',
+      'Not brewed yet',
+      'Aging',
+      'Complete',
+      'Ready to keg',
+      'On hold',
+    ];
     const { batches } = await imported(
       `Name,State,OG,FG\n${statuses.map((status, at) => `${at}a,${status},1.050,1.010`).join('\n')}`,
     );
@@ -207,7 +220,11 @@ describe('a ledger is looked over', () => {
     ['dropouts', ledger('Plato', 72, [12, 0, 0, 4, '0.000']), [3, 4, 6]],
     ['a cider that dries out', ledger('Plato', 72, [11, 3, 0, -0.5]), []],
     ['a mead that ends at 1.000', ledger('SG', 300, [1.1, '1.000']), []],
-    ['water before and after', ledger('SG', 3, [1.001, 1.002, 1.045, 1.04, 0.999, 1]), [2, 3, 6, 7]],
+    [
+      'water before and after',
+      ledger('SG', 3, [1.001, 1.002, 1.045, 1.04, 0.999, 1]),
+      [2, 3, 6, 7],
+    ],
     ['a glitch that would be the OG', ledger('SG', 1, [1.12, 1.05, 1.05, 1.049]), [2]],
     ['a glitch that would be the FG', ledger('SG', 1, [1.012, 1.012, 1.011, 1.09]), [5]],
     ['the future', 'Date,SG\n2026-03-20,1.050\n2026-04-20,1.010', [3]],
@@ -221,12 +238,16 @@ describe('a ledger is looked over', () => {
   });
 
   test.each([
-    [ledger('SG', 0.25, [1.05, 1.05, 1.11, 1.05, 1.05, 1.05]), 'jumps 2 times, first from 1.050 to 1.110 in row 4'],
+    [
+      ledger('SG', 0.25, [1.05, 1.05, 1.11, 1.05, 1.05, 1.05]),
+      'jumps 2 times, first from 1.050 to 1.110 in row 4',
+    ],
     [ledger('SG', 1, [1.05, 1.05, 1.015]), 'jumps from 1.050 to 1.015 in row 4'],
     ['Beer,OG,FG\nAlt,1.010,1.050', 'jumps from 1.010 to 1.050'],
     ['Date,SG\n4 Mar,1.050\n8 Mar,1.020', 'Its readings have no dates'],
+    [csvOf([aSeasonedBatch()]), 'A CSV does not hold additions'],
     ['Beer,OG\nAlt,', 'nothing but its name'],
-  ])('and %j gets a word', async (text, remark) => {
+  ])('and oddity %# gets a word', async (text, remark) => {
     const { remarked, open } = await imported(text);
     expect([remarked, open]).toEqual([[expect.stringContaining(remark)], []]);
   });

@@ -153,5 +153,10 @@ test('prints never change, since logs keep them', async () => {
   const { batches } = await imported(
     'Beer,Date,SG,°C,Notes\nAlt,2024-02-19T10:00Z,1.050,19,OG\nAlt,2024-02-20,,,roused',
   );
-  expect(batches[0].origins).toMatchObject([{ source: 'aPrLJvgjyY dklDqTWYnc YSZo15wAIj fCt02fcITB', seen: ['AVWBbAW4p4njYO2DuQJu2DmXFyq2Dm'] }]);
+  expect(batches[0].origins).toMatchObject([
+    {
+      source: 'aPrLJvgjyY dklDqTWYnc YSZo15wAIj fCt02fcITB',
+      seen: ['AVWBbAW4p4njYO2DuQJu2DmXFyq2Dm'],
+    },
+  ]);
 });

@@ -18,13 +18,13 @@ function fileOf(content, name = 'cellar.dat') {
 }
 
 const knownIn = (log) => ({
-    index: log.map((batch) => ({
-      ...batch,
-      brewDate: figuresOf(batch).brewDate,
-      sources: (batch.origins ?? []).map(({ source }) => source),
-    })),
-    read: async (ids) => log.filter(({ id }) => ids.includes(id)),
-  });
+  index: log.map((batch) => ({
+    ...batch,
+    brewDate: figuresOf(batch).brewDate,
+    sources: (batch.origins ?? []).map(({ source }) => source),
+  })),
+  read: async (ids) => log.filter(({ id }) => ids.includes(id)),
+});
 
 const inWords = (problem) => `${placesOf(problem)}: ${problem.reason}`;
 

@@ -33,7 +33,9 @@ export function newsIn(draft: Draft, seen?: Seen): News {
     return !seen?.has(print) && prints.push(print) > 0;
   };
   const newFieldsOf = (kind: Kind, record: Fields, scope: unknown): Fields => {
-    const old = valuesIn(kind, record).filter((key) => !isNew(scope, key, draft.provenance.instants?.[key] ?? record[key]));
+    const old = valuesIn(kind, record).filter(
+      (key) => !isNew(scope, key, draft.provenance.instants?.[key] ?? record[key]),
+    );
     if (old.length === 0) return record;
     return Object.fromEntries(
       Object.entries(record).filter(([key]) => {

@@ -165,7 +165,12 @@ async function draftFromBrewfather(
   const key =
     textIn(batch._id) || (batch.brewDate ? `${draft.name} ${textIn(batch.brewDate)}` : undefined);
   const instants = { brewedOn: batch.brewDate, packagedAt: batch.bottlingDate };
-  draft.provenance = { key, instants, hasInstants: true, isPlanned: status === 'planning' || undefined };
+  draft.provenance = {
+    key,
+    instants,
+    hasInstants: true,
+    isPlanned: status === 'planning' || undefined,
+  };
   draft.notes = [batch.batchNotes, recipe.notes].map(textIn).filter(Boolean);
   draft.style = textIn(objectIn(recipe.style).name) || undefined;
   draft.drink = drinkNamed(textIn(objectIn(recipe.style).type));

@@ -74,7 +74,8 @@ export async function batchRows(
     const namesake = label.name ? latest.get(label.name.toLowerCase()) : above;
     const isOfNamesake = label.name || (label.brewedOn && !label.og);
     const mayJoin = hasRowsOfFg && !isOurs && !row.isShifted && isOfNamesake;
-    if (mayJoin && namesake && (joinsItsOtherHalf(row, namesake) || joinsAsEntry(row, namesake))) return;
+    if (mayJoin && namesake && (joinsItsOtherHalf(row, namesake) || joinsAsEntry(row, namesake)))
+      return;
     if (isStray(row, cells)) {
       if (above?.rows[0]?.frame === row.frame && isMoreNotes(row, cells)) above.rows.push(row);
       else inquiry.report(placeOf(row), STRAY);

@@ -7,7 +7,14 @@ import { Unreadable } from '../values/parser';
 import { parseMethod, parseStage, wordKey } from '../values/words';
 
 import { cellIn, middleOf, mostly, quantitiesOf, type Unmapped } from './column';
-import { DAY_TITLES, type Field, OFFERED_FIELDS, READING_FIELDS, SHARED_FIELDS, STEP_FIELDS } from './fields';
+import {
+  DAY_TITLES,
+  type Field,
+  OFFERED_FIELDS,
+  READING_FIELDS,
+  SHARED_FIELDS,
+  STEP_FIELDS,
+} from './fields';
 import type { Heading } from './heading';
 import { holdsDates, judgeColumns } from './judge';
 import { namer, untangler } from './naming';

@@ -80,4 +80,3 @@ export function judgeColumns(columns: Unmapped[]): void {
     column.isJudged = true;
   });
 }
-

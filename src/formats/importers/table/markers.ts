@@ -1,13 +1,17 @@
+import type { Reading } from '@/domain/batch';
 import type { Gravity } from '@/domain/gravity';
+import { strengthOf } from '@/domain/strength';
 import type { Day, Moment } from '@/domain/time';
 
 import { addGravity, doubtOfBeerSmith, setTarget } from '../draft';
 import type { Inquiry } from '../inquiry';
 import type { Draft } from '../types';
+import { quantityIn } from '../values/numbers';
 import { quoted, Unreadable } from '../values/parser';
 import { parseStage } from '../values/words';
 
 import type { Cells } from './cells';
+import { cellIn } from './column';
 import type { Group } from './groups';
 
 type Marker = 'og' | 'fg';
@@ -57,6 +61,17 @@ function addPlans(draft: Draft, { cells, rows }: Group, inquiry: Inquiry): void 
   draft.notes.push(...fg);
 }
 
+/** Our CSV has no column for additions, so only its ABV shows that there were any. */
+function checkOwnAbv({ name, readings }: Draft, { cells, rows }: Group, inquiry: Inquiry): void {
+  const column = cells.columns.find(({ subject }) => subject === 'abv');
+  const given = rows[0] && quantityIn(cellIn(rows[0], column))?.value;
+  const [og, fg] = ['og', 'fg'].map((marker) => readings.find(({ role }) => role === marker));
+  const abv = given !== undefined && strengthOf([], og as Reading, fg as Reading).abv;
+  if (!abv || Number(abv) === given) return;
+  const reason = `The file gives ${given}% and its readings give ${abv}%. A CSV does not hold additions: mark them on the Gravity tab, or import the workbook.`;
+  inquiry.remark(quoted(name), reason, 'abv');
+}
+
 /** Reads a table's OG and FG columns into a batch that already has its other readings. */
 export function addMarkers(draft: Draft, group: Group, inquiry: Inquiry): void {
   const { cells, rows, isOurs } = group;
@@ -79,4 +94,5 @@ export function addMarkers(draft: Draft, group: Group, inquiry: Inquiry): void {
       : doubtOfStatus(draft, group);
     addGravity(draft, role, { ...gravity, takenAt: dateOf(role, group, draft.notes) }, doubt);
   }
+  if (isOurs && cells.has('sg')) checkOwnAbv(draft, group, inquiry);
 }

@@ -112,7 +112,9 @@ export function namer(columns: Unmapped[], rows: Row[], holders: Holders): Unmap
   if (!number || candidates.length === 0) return undefined;
   const numbered = runsOf(rows, [number]).length;
   return greatest(
-    candidates.slice(0, MOST_TRIED).filter((column) => runsOf(rows, [number, column]).length === numbered),
+    candidates
+      .slice(0, MOST_TRIED)
+      .filter((column) => runsOf(rows, [number, column]).length === numbered),
     ({ values }) => values.length,
   );
 }

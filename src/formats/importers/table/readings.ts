@@ -101,7 +101,9 @@ export function settleRepeatedHour(lines: LedgerRow[]): void {
 
 /** Dates the rows of a table that only counts days, where its count starts at 0 on the brew date. */
 export function dateByDayCount(lines: LedgerRow[], { columns }: Cells, brewedOn: Day): void {
-  const days = columns.find(({ field, subject }) => field === 'note' && DAY_TITLES.includes(subject));
+  const days = columns.find(
+    ({ field, subject }) => field === 'note' && DAY_TITLES.includes(subject),
+  );
   for (const { row, reading, entry } of days?.values.includes('0') ? lines : []) {
     const count = cellIn(row, days);
     for (const record of /^\d{1,4}$/.test(count) ? [reading, entry] : [])

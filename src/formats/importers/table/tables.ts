@@ -83,7 +83,8 @@ function placesIn(prefix: string, problems: Problem[]): Pick<Frame, 'placeOf' | 
   const placeOf = (row: number): string => `${prefix} ${row}`;
   return {
     placeOf,
-    leaveOut: (row, what) => void problems.push({ place: placeOf(row), reason: `Left out: it is ${what}.` }),
+    leaveOut: (row, what) =>
+      void problems.push({ place: placeOf(row), reason: `Left out: it is ${what}.` }),
   };
 }
 

@@ -170,7 +170,9 @@ export function whenParser(order: DateOrder, today: Day, offset = ''): Parser<Mo
 
   // A long log has few days and few times of day, so each half is read once.
   const dayBefore = remembered((head: string) =>
-    head.length === 11 && /[T ]$/.test(head) && isPlainDay(head.slice(0, 10)) ? head.slice(0, 10) : dayOfSpelling(spellingOf(`${head}0:00`)),
+    head.length === 11 && /[T ]$/.test(head) && isPlainDay(head.slice(0, 10))
+      ? head.slice(0, 10)
+      : dayOfSpelling(spellingOf(`${head}0:00`)),
   );
   const timeAfter = remembered((tail: string) => timeIn(spellingOf(`2000-01-01 ${tail}`)));
   return (cell) => {
