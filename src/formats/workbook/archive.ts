@@ -1,8 +1,7 @@
-import { Inflate } from 'fflate';
+import { Inflate, ZipPassThrough } from 'fflate';
 
 import { Refusal } from '@/domain/refusal';
 
-import { newChecksum } from './checksum';
 import { type ZipEntry, zipEntries } from './zip-directory';
 
 const PART_LIMIT = 2000;
@@ -25,8 +24,9 @@ export const damaged = (): Refusal =>
   new Refusal('This workbook is damaged or incomplete. Save or send it again.');
 
 function* unpack({ isStored, packed, unpackedSize, checksum }: ZipEntry): Generator<Uint8Array> {
-  // One wrong bit can still unpack, into a wrong digit.
-  const counter = newChecksum();
+  // One wrong bit can still unpack, into a wrong digit. This is where fflate keeps its CRC-32.
+  const counter = new ZipPassThrough('');
+  counter.ondata = () => {};
   let slice = packed;
   const inflate = new Inflate((unpacked) => (slice = unpacked));
   for (let at = 0, size = 0; at < packed.length; at += PACKED_SLICE) {

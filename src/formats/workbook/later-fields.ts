@@ -74,15 +74,16 @@ export const unitsOf = ({ measure }: CellField): readonly (Unit | undefined)[] =
 export const titleOf = ({ label }: CellField, unit?: Unit): string =>
   unit ? `${label} (${symbolOf(unit)})` : label;
 
-function formOf(schema: Type, { isText, measure }: Wording): CellField['form'] {
-  if (measure) return 'number';
-  if (isText || schema.allows('word')) return 'text';
+// Trying a value has arktype compile the schema, which is slow, so only plain strings are tried.
+function formOf(schema: Type, { isText }: Wording): CellField['form'] {
+  const { expression } = schema;
+  if (expression.startsWith('{')) return 'group';
+  if (expression.includes('[]')) return 'list';
+  if (expression.startsWith('number')) return 'number';
+  if (expression.endsWith('true')) return 'flag';
+  if (isText || !expression.startsWith('string') || schema.allows('word')) return 'text';
   if (schema.allows('2026-03-02T20:40:00Z')) return 'moment';
-  if (schema.allows('2026-03-02')) return 'day';
-  if (schema.allows(true)) return 'flag';
-  if (schema.allows([]) && !schema.allows({})) return 'list';
-  if (schema.allows({})) return 'group';
-  return schema.allows(1) || schema.overlaps('number') ? 'number' : 'text';
+  return schema.allows('2026-03-02') ? 'day' : 'text';
 }
 
 function fieldsIn(

@@ -1,13 +1,9 @@
-import { Zip, type ZipInputFile } from 'fflate';
+import { Zip, ZipDeflate, type ZipInputFile } from 'fflate';
 
 import { textStream } from '../pieces';
 
-import { newChecksum } from './checksum';
-import { deflated } from './deflate';
-
 // The earliest day that a zip can say, so that the same log always gives the same bytes.
 const PACKED_ON = '1980-01-01T12:00:00';
-const DEFLATE = 8;
 
 /** One file of a zip, packed as its text comes. Any number can be written side by side. */
 export interface Part {
@@ -17,18 +13,20 @@ export interface Part {
 
 export function newPart(start: string): Part {
   const pieces: Uint8Array<ArrayBuffer>[] = [];
-  const checksum = newChecksum();
-  const text = textStream((piece, isLast) => {
-    checksum.push(piece, isLast);
-    pieces.push(deflated(piece, isLast));
-  });
+  const packer = new ZipDeflate('', { level: 1, mem: 3 });
+  packer.ondata = (error, piece) => {
+    if (error) throw error;
+    pieces.push(piece);
+  };
+  const text = textStream((piece, isLast) => packer.push(piece, isLast));
   text.write(start);
   return {
     write: text.write,
     endIn(zip, filename) {
       text.end();
-      const { size, crc } = checksum;
-      const file: ZipInputFile = { filename, size, crc, compression: DEFLATE, mtime: PACKED_ON };
+      const { size, crc, compression } = packer;
+      const file: ZipInputFile = { filename, size, crc, compression, mtime: PACKED_ON };
+      // A zip that is given its files one after the other needs no turn of the event loop.
       zip.add(file);
       pieces.forEach((piece, at) => file.ondata!(null, piece, at === pieces.length - 1));
     },

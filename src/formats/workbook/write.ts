@@ -38,41 +38,47 @@ const ROWS_PER_SHEET = 1_048_576;
 const MOST_TEXT_REMEMBERED = 2_000_000;
 const WIDTHS: Partial<Record<CellStyle, number>> = { text: 12, day: 12, clock: 17 };
 
-const afterReference = (style: CellStyle): string => {
-  const isText = style === 'text' || style === 'heading';
-  return `" s="${CELL_STYLES.indexOf(style)}"${isText ? ' t="s"' : ''}><v>`;
-};
+/** Packing is most of an export's time, so a cell names no format where General will do. */
+const formatOf = (style: CellStyle): string =>
+  style === 'number' ? '"' : `" s="${CELL_STYLES.indexOf(style)}"`;
 
-/** Lists each text once, and gives the number by which cells name it. */
-function sharedText(part: Part): (text: string) => string {
-  const numbers = new Map<string, string>();
+// Under General, editing such a text would turn it into a formula, a number or a date.
+const NEEDS_TEXT_FORMAT = /^[=+\-@]|^[\d\s.,:/]+$/;
+
+/** Lists each text once, and gives what follows the reference in a cell that holds it. */
+function sharedText(part: Part): (text: string, style: CellStyle) => string {
+  const listed = new Map<string, string>();
   let [count, letters] = [0, 0];
-  return (text) => {
-    let number = numbers.get(text);
-    if (number !== undefined) return number;
+  return (text, style) => {
+    let cell = style === 'text' ? listed.get(text) : undefined;
+    if (cell !== undefined) return cell;
     letters += text.length;
     if (letters > MOST_TEXT_REMEMBERED) {
-      numbers.clear();
+      listed.clear();
       letters = 0;
     }
     const space = text.trim() === text && !text.includes('\n') ? '' : ' xml:space="preserve"';
     part.write(`<si><t${space}>${escapeUTF8(escapeCellText(text))}</t></si>`);
-    numbers.set(text, (number = String(count++)));
-    return number;
+    const isGeneral = style === 'text' && !NEEDS_TEXT_FORMAT.test(text);
+    cell = `${formatOf(isGeneral ? 'number' : style)} t="s"><v>${count++}</v></c>`;
+    if (style === 'text') listed.set(text, cell);
+    return cell;
   };
 }
 
+// A cell's reference is optional, but some viewers misplace or drop a cell that has none.
 function rowWriter<Row>(
   columns: SheetColumn<Row>[],
-  numberOfText: (text: string) => string,
+  textCell: ReturnType<typeof sharedText>,
 ): (row: Row, number: string) => string {
-  const asDay = afterReference('day');
+  const asDay = formatOf('day');
   const cells = columns.map(({ style, value, isDay }, at) => ({
+    style,
     value,
     isDay,
     isText: style === 'text' || style === 'heading',
     start: `<c r="${columnLetters(at)}`,
-    middle: afterReference(style),
+    format: formatOf(style),
   }));
   return (row, number) => {
     let xml = `<row r="${number}">`;
@@ -80,8 +86,9 @@ function rowWriter<Row>(
       const cell = cells[at]!;
       const value = cell.value(row);
       if (value == null || value === '') continue;
-      const content = cell.isText ? numberOfText(value as string) : value;
-      xml = `${xml}${cell.start}${number}${cell.isDay?.(row) ? asDay : cell.middle}${content}</v></c>`;
+      xml = cell.isText
+        ? `${xml}${cell.start}${number}${textCell(value as string, cell.style)}`
+        : `${xml}${cell.start}${number}${cell.isDay?.(row) ? asDay : cell.format}><v>${value}</v></c>`;
     }
     return `${xml}</row>`;
   };
@@ -90,7 +97,7 @@ function rowWriter<Row>(
 /** An .xlsx file that is packed as its rows come, on plain bytes and on the calling thread. */
 export function newWorkbook(rowsPerSheet = ROWS_PER_SHEET): Workbook {
   const texts = newPart(SHARED_TEXT.start);
-  const numberOfText = sharedText(texts);
+  const textCell = sharedText(texts);
   const pagesOfSheets: Page[][] = [];
 
   function newPage<Row>(name: string, columns: SheetColumn<Row>[]): Page {
@@ -102,7 +109,7 @@ export function newWorkbook(rowsPerSheet = ROWS_PER_SHEET): Workbook {
       style: 'heading',
       value: () => title,
     }));
-    const start = sheetStart(widths) + rowWriter(titles, numberOfText)(null, '1');
+    const start = sheetStart(widths) + rowWriter(titles, textCell)(null, '1');
     return { name, part: newPart(start) };
   }
 
@@ -110,7 +117,7 @@ export function newWorkbook(rowsPerSheet = ROWS_PER_SHEET): Workbook {
     sheet(name, columns, isOptional) {
       const pages = isOptional ? [] : [newPage(name, columns)];
       pagesOfSheets.push(pages);
-      const xmlOf = rowWriter(columns, numberOfText);
+      const xmlOf = rowWriter(columns, textCell);
       let rows = isOptional ? rowsPerSheet : 1;
       return (row) => {
         if (rows === rowsPerSheet) {
