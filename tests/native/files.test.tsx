@@ -12,7 +12,7 @@ import { backupText, readBackup } from '../support/backups';
 import { aBatch } from '../support/batches';
 import { fake } from '../support/fake-billing';
 import { find, findText, launch, openWith, setAppState, tap, wait } from '../support/native/app';
-import { appFiles, folder } from '../support/native/file-system';
+import { appFiles, folder, putFile } from '../support/native/file-system';
 import { phone } from '../support/native/phone';
 import { connectTo } from '../support/sqlite';
 
@@ -136,6 +136,18 @@ test('a file from another app lands on its preview, a backup after the paywall',
 });
 
 if (Platform.OS === 'android') {
+  test('a file that cannot be copied in is refused, and an address in the app is not opened', async () => {
+    phone.fullAt = 'everywhere';
+    await openWith({ name: 'brews.csv', content: TABLE }, { isRunning: false });
+    await findText(/This file could not be opened/);
+    expect(appFiles()).toEqual([]);
+
+    phone.launchAddress = putFile('file:///mock/document/log.csv', TABLE);
+    await launch(null);
+    await findText('No batches yet');
+    expect(appFiles()).toEqual([phone.launchAddress]);
+  });
+
   const backedUp = async () => {
     const [newest, ...others] = Object.values(folder.files()).reverse();
     expect(others).toEqual([]);

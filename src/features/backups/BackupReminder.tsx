@@ -55,6 +55,6 @@ function Overdue(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: space.lg, marginVertical: space.sm },
+  notice: { marginHorizontal: space.md, marginBottom: space.sm },
   line: { marginLeft: space.lg, marginRight: space.xs },
 });

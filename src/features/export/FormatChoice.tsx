@@ -22,7 +22,7 @@ interface Props {
 }
 
 const EQUALLY_TALL = { alignItems: 'stretch' } as const;
-const FILLS_ITS_LINE = { flexGrow: 1 };
+const FILLS_ITS_LINE = { flexGrow: 1, minWidth: 148, maxWidth: '100%' } as const;
 
 /** A format's own button shares it, or downloads it in a browser. A phone can also save it. */
 export function FormatChoice({

@@ -1,5 +1,6 @@
 import { File, FileMode } from 'expo-file-system';
 
+import { messageOf, Refusal } from '@/domain/refusal';
 import { type IncomingFile, PIECE_BYTES } from '@/formats/incoming-file';
 import { checkFileSize } from '@/formats/limits';
 
@@ -23,7 +24,14 @@ export async function takeIn(source: File): Promise<File> {
     throw error;
   }
   const copy = new File(emptied('inbox'), String(++arrivals));
-  await (isOurs ? source.move(copy) : source.copy(copy));
+  try {
+    await (isOurs ? source.move(copy) : source.copy(copy));
+  } catch (error) {
+    emptied('inbox');
+    throw new Refusal(
+      `This file could not be opened. It may have moved, or the storage may be full. (${messageOf(error)})`,
+    );
+  }
   return copy;
 }
 
