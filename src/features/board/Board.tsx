@@ -1,9 +1,8 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 
 import type { Summary } from '@/domain/summary';
-import type { BoardSort } from '@/store/types';
 import { Button, IconButton } from '@/ui/Button';
 import { List, type ListRef } from '@/ui/List';
 import { Footer, Page } from '@/ui/Screen';
@@ -14,7 +13,6 @@ import { EmptyState, ErrorState, Loading } from '@/ui/states';
 import { space, themed, useIsCramped } from '@/ui/theme';
 
 import { BackupReminder } from '../backups/BackupReminder';
-import { useToday } from '../display/DisplayProvider';
 import { ArrivalsNotice } from '../import/ArrivalsNotice';
 import { useStageCounts, useSummaries } from '../log/queries';
 import { useChanges } from '../log/use-changes';
@@ -26,22 +24,20 @@ import { ArchivedMatches } from './ArchivedMatches';
 import { BatchCard } from './BatchCard';
 import { GlassRow } from './GlassRow';
 import { NoMatches } from './NoMatches';
-import { type Shelf, StageChips } from './StageChips';
+import { StageChips } from './StageChips';
+import type { BoardView } from './use-board-view';
 
 const PLUS_SIZE = 52;
 
 const keyOf = ({ id }: Summary): string => id;
 const cardOf = ({ item }: { item: Summary }): ReactElement => <BatchCard summary={item} />;
 
-export function Board({ sort }: { sort: BoardSort }): ReactElement {
+export function Board({ view }: { view: BoardView }): ReactElement {
   const styles = useStyles();
   const { open } = useSheets();
-  const today = useToday();
   const isCramped = useIsCramped();
-  const [shelf, setShelf] = useState<Shelf>('active');
-  const [search, setSearch] = useState('');
-  const stage = shelf === 'ready' ? { readyBy: today } : shelf;
-  const { summaries, error, loadMore, retry } = useSummaries({ stage, search, sort });
+  const { shelf, search, sort, setShelf, setSearch } = view;
+  const { summaries, error, loadMore, retry } = useSummaries(view.query);
   const counts = useStageCounts();
   useStoreCatchUp(summaries !== undefined);
 
@@ -70,7 +66,7 @@ export function Board({ sort }: { sort: BoardSort }): ReactElement {
       </Page>
     );
   }
-  if (!summaries || !counts) return <Loading />;
+  if (!summaries || !counts || !sort) return <Loading />;
 
   if (counts.all === 0) {
     return (
