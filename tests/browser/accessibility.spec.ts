@@ -43,7 +43,10 @@ async function checkSheet(page) {
 }
 
 async function checkSheetBehind(page, name) {
-  await page.getByRole('button', { name }).first().click();
+  const opener = page.getByRole('button', { name }).first();
+  // A scroll that ends during a press cancels it.
+  await opener.scrollIntoViewIfNeeded();
+  await opener.click();
   await checkSheet(page);
 }
 
