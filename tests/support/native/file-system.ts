@@ -108,7 +108,8 @@ export const folder = {
 };
 
 /** Whatever takes up room in the app's cache and documents. */
-export const appFiles = () => urisUnder('file:///mock');
+export const appFiles = () =>
+  [shipped.cacheDirectory, shipped.documentDirectory].flatMap(urisUnder);
 
 export const resetFiles = shipped.__resetMockFileSystem;
 
