@@ -12,7 +12,7 @@ import {
   sheetPath,
 } from './parts';
 
-export type CellValue = string | number | null | undefined;
+type CellValue = string | number | null | undefined;
 
 export interface SheetColumn<Row> {
   title: string;

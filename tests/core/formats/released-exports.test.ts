@@ -6,6 +6,7 @@ import { instantOf } from '@/domain/time';
 import { RELEASED_TITLES } from '@/formats/released-titles';
 
 import { imported } from '../../support/import/files';
+import { aSeasonedBatch } from '../../support/seasoned-batch';
 import { cellsOf, csvOf, workbookOf } from '../../support/spreadsheets';
 
 // Release 1 wrote both spreadsheets from this backup, on this day. They are never written again.
@@ -63,4 +64,27 @@ test.each([
   const back = await imported(fixture(name));
   expect([back.said, back.questions]).toEqual([[], []]);
   expect(back.batches.map(held)).toEqual(batches.map(held));
+});
+
+// These follow from the declaration, where a new label or a field in the middle would change them.
+// prettier-ignore
+const VERSION_2_TITLES = {
+  Batches: 'Drink|Colour|Yeast|Fermenter|Mash minutes|Boil minutes|Brewed again from|Split from|Split into|Size (mL)|Kind of sugar|Volume primed (L)|Warmest before priming (°C)|Volumes of CO₂',
+  Measurements: 'Batch|Step|Added minutes|Temperature (°C)|pH|Gravity (SG)|Volume (L)|Batch ID',
+  Additions: 'Batch|Time|Time zone|Gravity (SG)|Addition|Volume before (L)|Volume after (L)|Rise|Batch ID',
+  Journal: 'Batch|Time|Time zone|Event|Note|Temperature (°C)|pH|Batch ID',
+  Ingredients: 'Batch|Text|When|Minutes left in the boil|Day|Added|Time zone|Batch ID|Ingredient ID',
+  Reminders: 'Batch|What|Day|Date|Put off until|Done|Time zone|About|Batch ID',
+  'More packages': 'Batch|Container|Count|Size (mL)|Priming|Priming sugar (g)|Kind of sugar|Volume primed (L)|Warmest before priming (°C)|Volumes of CO₂|Batch ID|Package ID',
+  Cellar: 'Batch|Package ID|Time|Time zone|Taken|Finished|Batch ID',
+  Tastings: 'Batch|Date|Rating|Note|Next time|Batch ID',
+};
+
+test('the columns that version 2 added keep their names and places', async () => {
+  const sheets = await cellsOf(workbookOf([aSeasonedBatch()]));
+  sheets.Batches[0].splice(0, RELEASED_TITLES.batches.length);
+  for (const [name, list] of Object.entries(VERSION_2_TITLES)) {
+    const titles = list.split('|');
+    expect([name, sheets[name][0].slice(0, titles.length)]).toEqual([name, titles]);
+  }
 });

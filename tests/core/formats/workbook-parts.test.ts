@@ -4,7 +4,7 @@ import { joined } from '@/formats/pieces';
 import { newWorkbook } from '@/formats/workbook/write';
 
 import { aLongBatch, fermentation } from '../../support/fermentations';
-import { foreignWorkbook } from '../../support/import/files';
+import { foreignWorkbook, imported } from '../../support/import/files';
 import { cellsOf, workbookOf } from '../../support/spreadsheets';
 
 const MEGABYTE = 2 ** 20;
@@ -92,4 +92,14 @@ describe('the size that a workbook declares', () => {
   test('is held to the limit of any file for another program’s', async () => {
     await expect(declaring(foreignWorkbook({ Log: '' }), 160)).rejects.toThrow('limit is 160 MB');
   });
+});
+
+test('a workbook of 140 batches with 2,000 readings each imports', async () => {
+  const readings = fermentation(2000);
+  const batches = Array.from({ length: 140 }, (_, at) =>
+    aLongBatch({ name: `No ${at}`, readings }),
+  );
+  const back = await imported(workbookOf(batches));
+  const outline = ({ id, readings: all }) => [id, all.length, all.at(-1).takenAt];
+  expect([back.said, back.batches.map(outline)]).toEqual([[], batches.map(outline)]);
 });
