@@ -29,8 +29,11 @@ export function textStream(onPiece: (piece: Uint8Array, isLast: boolean) => void
   };
 }
 
+export const sizeOf = (pieces: Uint8Array[]): number =>
+  pieces.reduce((size, { length }) => size + length, 0);
+
 export function joined(pieces: Uint8Array[]): Uint8Array {
-  const bytes = new Uint8Array(pieces.reduce((size, piece) => size + piece.length, 0));
+  const bytes = new Uint8Array(sizeOf(pieces));
   let at = 0;
   for (const piece of pieces) {
     bytes.set(piece, at);

@@ -1,8 +1,8 @@
-import { Inflate, ZipPassThrough } from 'fflate';
+import { Inflate } from 'pako';
 
 import { Refusal } from '@/domain/refusal';
 
-import { type ZipEntry, zipEntries } from './zip-directory';
+import { GZIP_HEADER, littleEndian, type ZipEntry, zipEntries } from './zip-directory';
 
 const PART_LIMIT = 2000;
 // A sheet unpacks to some twenty times this.
@@ -24,23 +24,27 @@ export const damaged = (): Refusal =>
   new Refusal('This workbook is damaged or incomplete. Save or send it again.');
 
 function* unpack({ isStored, packed, unpackedSize, checksum }: ZipEntry): Generator<Uint8Array> {
-  // One wrong bit can still unpack, into a wrong digit. This is where fflate keeps its CRC-32.
-  const counter = new ZipPassThrough('');
-  counter.ondata = () => {};
-  let slice = packed;
-  const inflate = new Inflate((unpacked) => (slice = unpacked));
-  for (let at = 0, size = 0; at < packed.length; at += PACKED_SLICE) {
+  const inflate = new Inflate();
+  const slices: Uint8Array[] = [];
+  let size = 0;
+  inflate.onData = (slice) => {
+    if ((size += slice.length) > unpackedSize) throw damaged();
+    slices.push(slice);
+  };
+  const push = (bytes: Uint8Array | number[], isLast = false): void => {
+    if (inflate.ended || !inflate.push(new Uint8Array(bytes), isLast)) throw damaged();
+  };
+
+  push(GZIP_HEADER);
+  for (let at = 0; at < packed.length; at += PACKED_SLICE) {
+    const slice = packed.subarray(at, at + PACKED_SLICE);
     const isLast = at + PACKED_SLICE >= packed.length;
-    slice = packed.subarray(at, at + PACKED_SLICE);
-    try {
-      if (!isStored) inflate.push(slice, isLast);
-    } catch {
-      throw damaged();
-    }
-    counter.push(slice, isLast);
-    size += slice.length;
-    if (size > unpackedSize || (isLast && counter.crc >>> 0 !== checksum)) throw damaged();
-    yield slice;
+    // Deflate's own header for bytes that are not packed.
+    if (isStored) push([Number(isLast), ...littleEndian(2, slice.length, ~slice.length)]);
+    push(slice);
+    // One wrong bit can still unpack, into a wrong digit, and only the checksum shows it.
+    if (isLast) push(littleEndian(4, checksum, unpackedSize), true);
+    yield* slices.splice(0);
   }
 }
 

@@ -1,12 +1,23 @@
-import { strFromU8 } from 'fflate';
+// A zip's table of contents, as PKWARE's APPNOTE lays it down.
 
-// A zip's table of contents, as PKWARE's APPNOTE lays it down. fflate reads one too, but then
-// unpacks a whole part in one go, which freezes the screen, and verifies no checksum.
-
-const SIGNATURES = { entry: 0x02014b50, end: 0x06054b50, zip64Locator: 0x07064b50 };
+export const SIGNATURES = {
+  localHeader: 0x04034b50,
+  entry: 0x02014b50,
+  end: 0x06054b50,
+  zip64Locator: 0x07064b50,
+};
 const LENGTHS = { entry: 46, end: 22, zip64Locator: 20, localHeader: 30, longestComment: 0xffff };
 const IN_ZIP64_FIELD = 0xffffffff;
 const ZIP64_FIELD = 1;
+
+// pako works out a CRC-32 only for gzip, which is a zip's packed bytes between these two. The
+// trailer is the checksum and the unpacked size.
+export const GZIP_HEADER = [0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0];
+export const GZIP_TRAILER_LENGTH = 8;
+
+/** The bytes of some numbers, each `width` long. */
+export const littleEndian = (width: 2 | 4, ...numbers: number[]): number[] =>
+  numbers.flatMap((number) => [0, 8, 16, 24].slice(0, width).map((bit) => (number >>> bit) & 0xff));
 
 export interface ZipEntry {
   path: string;
@@ -19,6 +30,7 @@ export interface ZipEntry {
 /** Throws for a zip that is cut off or points outside itself. */
 export function* zipEntries(zip: Uint8Array): Generator<ZipEntry> {
   const view = new DataView(zip.buffer, zip.byteOffset, zip.length);
+  const decoder = new TextDecoder();
   const short = (at: number): number => view.getUint16(at, true);
   const long = (at: number): number => view.getUint32(at, true);
   const huge = (at: number): number => long(at) + long(at + 4) * 2 ** 32;
@@ -36,7 +48,7 @@ export function* zipEntries(zip: Uint8Array): Generator<ZipEntry> {
   ) {
     const name = at + LENGTHS.entry;
     let field = name + short(at + 28);
-    const path = strFromU8(zip.subarray(name, field), true);
+    const path = decoder.decode(zip.subarray(name, field));
     const fieldsEnd = field + short(at + 30);
     while (field < fieldsEnd && short(field) !== ZIP64_FIELD) field += 4 + short(field + 2);
     // The Zip64 field holds, in this order, those of the three that the entry had no room for.
