@@ -65,8 +65,10 @@ export function BatchRow({ planned, isAlone, onChooseBatch }: Props): ReactEleme
   const display = useDisplay();
   const { batch, before, name, outcome } = planned;
   const { brewDate } = figuresOf(batch);
+  const oldDate = before && figuresOf(before).brewDate;
+  const moved = oldDate && oldDate !== brewDate ? ` (was ${display.day(oldDate)})` : '';
   const about = [
-    brewDate ? display.day(brewDate) : 'No brew date',
+    brewDate ? display.day(brewDate) + moved : 'No brew date',
     !before && (tallyText(changeOf(null, batch)?.added ?? {}) || 'no readings'),
     name !== batch.name && `“${name}” in the file`,
   ];
@@ -76,7 +78,7 @@ export function BatchRow({ planned, isAlone, onChooseBatch }: Props): ReactEleme
       <Column accessible gap="xs">
         <Row gap="md">
           <Glass of={batch} height={32} />
-          <Column grow>
+          <Column grow gap="xs">
             <Row wrap style={styles.apart}>
               <Text variant="strong">{batch.name}</Text>
               {outcome === 'added' && <StageBadge stage={batch.stage} />}

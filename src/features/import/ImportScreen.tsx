@@ -65,7 +65,12 @@ export function ImportScreen(): ReactElement {
 
   if (opened)
     return (
-      <PreviewScreen file={opened} onWriting={setIsWriting} onCancel={() => setOpened(undefined)} />
+      <PreviewScreen
+        file={opened}
+        isWriting={isWriting}
+        onWriting={setIsWriting}
+        onCancel={() => setOpened(undefined)}
+      />
     );
 
   const footer =

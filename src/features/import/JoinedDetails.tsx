@@ -13,7 +13,7 @@ const SHOWN_CONFLICTS = 5;
 /** What the file adds to a batch of the brewer's, and what of the file is ignored. */
 export function JoinedDetails({ planned }: { planned: Planned }): ReactElement {
   const display = useDisplay();
-  const { change, gained = [], conflicts = [], overruled = 0 } = planned;
+  const { change, gained = [], marksFigures, conflicts = [], overruled = 0 } = planned;
   const adds = [
     change && tallyText(change.added),
     ...gained.map((label) => label.replace(/^\p{Lu}(?!\p{Lu})/u, (letter) => letter.toLowerCase())),
@@ -21,6 +21,7 @@ export function JoinedDetails({ planned }: { planned: Planned }): ReactElement {
   ].filter(Boolean);
   const unlisted = conflicts.length - SHOWN_CONFLICTS;
   const ignores = [
+    marksFigures && 'Your own OG and FG stand, and are marked where they need to be.',
     ...conflicts.slice(0, SHOWN_CONFLICTS).map((conflict) => {
       const { subject, phone, file } = describeConflict(conflict, display);
       return `${subject}: keeps your ${phone}, and ignores the file’s ${file}.`;

@@ -21,16 +21,18 @@ import { type OpenedFile, usePreview } from './use-preview';
 /** Shows what a file holds and lets the brewer correct it. Nothing is written before Import. */
 export function PreviewScreen({
   file,
+  isWriting,
   onWriting,
   onCancel,
 }: {
   file: OpenedFile;
+  isWriting: boolean;
   onWriting(isWriting: boolean): void;
   onCancel(): void;
 }): ReactElement {
   const display = useDisplay();
   const hasBatches = !!useStageCounts()?.all;
-  const preview = usePreview(file);
+  const preview = usePreview(file, isWriting);
   const writing = useImport(preview);
   useEffect(() => onWriting(writing.isBusy), [onWriting, writing.isBusy]);
   const [placing, setPlacing] = useState<Planned>();

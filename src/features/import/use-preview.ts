@@ -46,7 +46,7 @@ const TRANSIENT = {
 } as const;
 
 /** What importing the file would do, worked out again whenever the brewer changes a choice. */
-export function usePreview({ source }: OpenedFile): Preview {
+export function usePreview({ source }: OpenedFile, isWriting: boolean): Preview {
   const log = useLog();
   const today = useToday();
   const [choices, setChoices] = useState(NO_CHOICES);
@@ -71,7 +71,9 @@ export function usePreview({ source }: OpenedFile): Preview {
   });
 
   // The plan is written as it stands, so it must follow any batch that changes meanwhile.
-  useChanges(({ of }) => void (of === 'batch' && setRevision((old) => old + 1)));
+  useChanges(({ of }) => {
+    if (!isWriting && (of === 'batch' || of === 'log')) setRevision((old) => old + 1);
+  });
   const plan = async (progress: Progress): Promise<Planned[]> => {
     const options = {
       isTicked: ({ key }: Doubt) => ticked.has(key),

@@ -1,10 +1,14 @@
 import type { Progress } from '@/domain/progress';
 import type { Day } from '@/domain/time';
 
+import { checkRoomFor, IMPORT_LIMIT_BYTES } from '../limits';
+
 import type { Choices, Draft, MappedColumn, Problem, Question } from './types';
 import { type Parser, quoted, Unreadable } from './values/parser';
 
 const LISTED_OF_A_KIND = 10;
+/** What each takes in a backup at the least, once imported. */
+const BYTES = { batch: 900, record: 130 };
 
 /** Lists the first few problems of each kind, and counts the rest on the last of them. */
 class ProblemList {
@@ -32,6 +36,7 @@ export class Inquiry {
   readonly problems = new ProblemList();
   readonly remarks = new ProblemList();
   readonly leftOut = new Set<string>();
+  private size = 0;
 
   constructor(
     readonly choices: Choices,
@@ -46,6 +51,12 @@ export class Inquiry {
     if (!this.questions.has(question.key))
       this.questions.set(question.key, { ...question, answer });
     return answer ?? (values[0] as Value);
+  }
+
+  /** Counts what is about to be kept, and refuses a file that would outgrow the log or the memory. */
+  makeRoom(batches: number, records: number, letters = 0): void {
+    this.size += batches * BYTES.batch + records * BYTES.record + letters;
+    if (this.size > IMPORT_LIMIT_BYTES) checkRoomFor({ readings: Infinity });
   }
 
   /** Says that something was not read. Those of one `kind` are counted. */

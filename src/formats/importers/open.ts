@@ -45,7 +45,7 @@ const SIGNATURES: [pattern: RegExp, what: string, advice?: string][] = [
 ];
 const SNIFF_BYTES = 4096;
 /** These take several times their size in memory. */
-const APP_FILE_LIMITS = { BeerXML: 100 * 1024 * 1024, JSON: 50 * 1024 * 1024 };
+const APP_FILE_LIMITS = { BeerXML: 100 * 1024 * 1024, JSON: 40 * 1024 * 1024 };
 const MARKDOWN_TABLE = /^[ |]*:?--+:? *\|/m;
 
 function checkSizeAs(kind: keyof typeof APP_FILE_LIMITS, { size }: IncomingFile): void {

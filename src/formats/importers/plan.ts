@@ -29,6 +29,8 @@ export interface Planned {
   change?: BatchChange | null;
   /** The labels of the batch's own fields that the file fills in or adds to. */
   gained?: string[];
+  /** The brewer's own OG or FG gains its marker, so that it stands. */
+  marksFigures?: boolean;
   /** Where the file differs from the log, whose values stand. */
   conflicts?: Conflict[];
   /** How many records changed in the file after the brewer had changed or deleted them. */
@@ -115,17 +117,27 @@ export async function planImport(
   ): Omit<Planned, 'key' | 'name'> => {
     const {
       batch: merged,
+      marked,
       prints,
       ...ignored
     } = joined(before, draft, { isTicked, isChosen, newId });
-    const change = merged === before ? null : changeOf(before, merged);
+    const change = merged === before ? null : changeOf(marked, merged);
     if (!change) return { ...ignored, before, batch: before, outcome: 'unchanged', newReadings: 0 };
     const batch = withOrigin({ ...merged, updatedAt: now }, sourceOf(draft), prints, newId());
     // Another batch of the file may go to the same one.
     known.set(batch.id, batch);
     const newReadings = batch.readings.length - before.readings.length;
     const gained = changeOf(batch, before)?.overwritten;
-    return { ...ignored, before, batch, change, gained, outcome: 'updated', newReadings };
+    return {
+      ...ignored,
+      before,
+      batch,
+      change,
+      gained,
+      marksFigures: marked !== before,
+      outcome: 'updated',
+      newReadings,
+    };
   };
 
   const plan: Planned[] = [];

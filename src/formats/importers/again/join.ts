@@ -27,6 +27,8 @@ export interface Joining {
 
 export interface Joined {
   batch: Batch;
+  /** The batch as it was, with a marker on any OG or FG of the brewer's that needed one to stand. */
+  marked: Batch;
   /** Where the file differs from the log, whose values stand. */
   conflicts: Conflict[];
   /** How many records changed in the file after the brewer had changed or deleted them. */
@@ -114,7 +116,7 @@ export function joined(known: Batch, given: Draft, { isTicked, isChosen, newId }
   const news = newsIn(draft, seen);
   const { lists, prints, inFile, overruled } = newRecordsIn(draft, known, seen, newId);
   if (prints.length + news.prints.length === 0)
-    return { batch: known, conflicts: [], overruled, prints: '' };
+    return { batch: known, marked: known, conflicts: [], overruled, prints: '' };
 
   const mergedWith = (phone: Batch): ReturnType<typeof mergeBatch> => {
     const file: Fields = {
@@ -165,6 +167,7 @@ export function joined(known: Batch, given: Draft, { isTicked, isChosen, newId }
       : known.stage;
   return {
     batch: { ...batch, stage },
+    marked,
     conflicts: merged.conflicts,
     overruled,
     prints: news.prints.concat(prints).join(''),

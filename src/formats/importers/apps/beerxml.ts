@@ -6,7 +6,6 @@ import type { Progress } from '@/domain/progress';
 import { type Day, dayOf } from '@/domain/time';
 
 import type { IncomingFile } from '../../incoming-file';
-import { checkRoomFor } from '../../limits';
 import { eachPaced } from '../../pace';
 import { addGravity, addTasting, doubtOfBeerSmith, newDraft, setTarget } from '../draft';
 import type { Inquiry, Source } from '../inquiry';
@@ -32,7 +31,6 @@ type Read = <Value>(
 const TOP_SCORE = 50;
 /** What BeerSmith's versions write for a beer that nobody has rated. */
 const UNRATED_SCORES = [30, 35];
-const LETTERS_A_RECORD = 100;
 const LEFT_OUT = {
   equipment: 'equipment',
   waters: 'water profile',
@@ -167,12 +165,11 @@ export async function openBeerXml(file: IncomingFile, progress: Progress): Promi
       const evidence = evidenceOf(brews.flatMap(datesOf), inquiry.today);
       const parseWhen = whenParser(settleDateOrder(evidence, [], inquiry), inquiry.today);
       const drafts: Draft[] = [];
-      let records = 0;
       await eachPaced(brews, readProgress, (brew) => {
         const draft = draftFromBrew(brew, inquiry, parseWhen);
         // Each brew note repeats its recipe, so a small file can make a large log.
-        records += draft.ingredients.length + draft.notes.join().length / LETTERS_A_RECORD;
-        checkRoomFor({ batches: drafts.push(draft), readings: records });
+        inquiry.makeRoom(1, draft.ingredients.length, draft.notes.join().length);
+        drafts.push(draft);
       });
       return drafts;
     },

@@ -10,7 +10,6 @@ import {
   wallClockOf,
 } from '@/domain/time';
 
-import { checkRoomFor } from '../../limits';
 import { eachPaced } from '../../pace';
 import { remembered } from '../../remembered';
 import { addGravity, addTasting, newDraft, setTarget, stepIn } from '../draft';
@@ -215,18 +214,19 @@ async function draftFromBrewfather(
 export function openBrewfather(json: unknown): Source | null {
   const batches = batchesIn(json);
   if (batches.length === 0) return null;
-  checkRoomFor({ batches: batches.length });
   return {
     kind: 'Brewfather',
     async read(inquiry, progress) {
       const parseWhen = whenParser('ymd', inquiry.today);
       const drafts: Draft[] = [];
-      let records = 0;
       for (const batch of batches) {
         const tick = (): Promise<void> | void => progress(drafts.length / batches.length);
         const draft = await draftFromBrewfather(batch, inquiry, parseWhen, tick);
-        records += draft.readings.length + draft.journal.length + draft.ingredients.length;
-        checkRoomFor({ batches: drafts.push(draft), readings: records });
+        inquiry.makeRoom(
+          1,
+          draft.readings.length + draft.journal.length + draft.ingredients.length,
+        );
+        drafts.push(draft);
         await tick();
       }
       return drafts;

@@ -21,9 +21,9 @@ const MOST_QUESTIONS = 12;
 const FEEDING =
   /\b(add|fed|feed|sugar|honey|fruit|juice|syrup|pur[eé]e|zucker|honig|suiker|honing)/i;
 const OPTIONS = [
-  { value: 'neither', label: 'Neither' },
   { value: 'batch', label: 'A new batch' },
   { value: 'addition', label: 'An addition' },
+  { value: 'neither', label: 'Neither' },
 ] as const;
 
 /** The readings within a spell of the one at `at`, going backwards or forwards from it. */

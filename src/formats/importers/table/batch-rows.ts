@@ -1,6 +1,7 @@
+import { sum } from 'd3-array';
+
 import type { Progress } from '@/domain/progress';
 
-import { checkRoomFor } from '../../limits';
 import { eachPaced } from '../../pace';
 import type { Inquiry } from '../inquiry';
 
@@ -10,6 +11,7 @@ import { type Group, isStray, labelOf, newGroup, SHIFTED, STRAY } from './groups
 import { noteIn } from './notes';
 import { placeOf, type Row } from './rows';
 import type { Table } from './tables';
+import { filledIn } from './titles';
 
 /** Whether a row only adds words, such as a second hop, to the notes of the batch above it. */
 const isMoreNotes = (row: Row, { columns }: Cells): boolean =>
@@ -64,7 +66,11 @@ export async function batchRows(
   inquiry: Inquiry,
   progress: Progress,
 ): Promise<Group[]> {
-  checkRoomFor({ batches: rows.length });
+  // About every second cell becomes a record or a line of notes.
+  inquiry.makeRoom(
+    rows.length,
+    isOurs ? 0 : sum(rows, ({ cells: all }) => filledIn(all).length) / 2,
+  );
   const groups: Group[] = [];
   const latest = new Map<string, Group>();
   const hasRowsOfFg = rows.some((row) => cells.text('fg', row) && !cells.text('og', row));

@@ -1,6 +1,5 @@
 import type { Progress } from '@/domain/progress';
 
-import { checkRoomFor } from '../../limits';
 import { eachPaced } from '../../pace';
 import type { Inquiry } from '../inquiry';
 import { settleRises } from '../review/rises';
@@ -69,7 +68,8 @@ export async function readingRows(
     const known = called.get(calls[0]!)?.find(([other]) => canBeOneBatch(label, other, isOurs));
     if (known) return known[1];
     const group = newGroup(label, cells, isOurs);
-    checkRoomFor({ batches: groups.push(group) });
+    inquiry.makeRoom(1, 0);
+    groups.push(group);
     for (const call of calls)
       called.set(call, [
         [label, group],
@@ -102,7 +102,12 @@ export async function readingRows(
       const label = labelOf(row, cells);
       current = { label, group: groupFor(label) };
     }
-    current?.group.lines.push(lineOf(row));
+    const line = lineOf(row);
+    const { reading, entry } = line;
+    // Our own notes were in a log already, which may have grown past the limit since its imports.
+    const letters = isOurs ? 0 : 2 * ((reading ?? entry)?.note?.length ?? 0);
+    inquiry.makeRoom(0, reading && entry ? 2 : 1, letters);
+    current?.group.lines.push(line);
   });
 
   const isBackwards = !isOurs && isNewestFirst(groups.map(({ lines }) => lines));
