@@ -4,7 +4,6 @@ const untranspiled = [
   '@?expo.*',
   '@react-navigation',
   '@shopify',
-  '@gorhom',
   'standard-navigation',
   'd3-.*',
   'internmap',

@@ -6,7 +6,7 @@ import { folded, nameSortKey } from '@/domain/text';
 import { dayNumber, instantOf } from '@/domain/time';
 
 import { agendaCellOf, RESET_AGENDA } from './agenda';
-import { type Database, numberFrom, type SqlValue } from './sql';
+import type { SqlValue } from './sql';
 
 /**
  * Raise it with any change to these tables or to what a summary holds. The next launch then rebuilds
@@ -50,12 +50,6 @@ export const RESET_SUMMARIES = `
     UPDATE stage_counts SET count = count - 1 WHERE stage = old.stage;
   END;
   ${RESET_AGENDA}`;
-
-/** 0 for a log that has none, as release 1's has not. */
-export async function summaryVersionOf(db: Database): Promise<number> {
-  const hasOne = await numberFrom(db, "SELECT 1 FROM sqlite_schema WHERE name = 'summary_version'");
-  return hasOne && numberFrom(db, 'SELECT version FROM summary_version');
-}
 
 /** How styles and yeasts are told apart: "NEIPA" and "neipa " are one. */
 export const facetKey = (text?: string | null): string | null => folded(text ?? '').trim() || null;

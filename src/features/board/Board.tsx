@@ -25,6 +25,7 @@ import { BatchCard } from './BatchCard';
 import { GlassRow } from './GlassRow';
 import { NoMatches } from './NoMatches';
 import { StageChips } from './StageChips';
+import { warmUp } from './warm-up';
 import type { BoardView } from './use-board-view';
 
 const PLUS_SIZE = 52;
@@ -39,9 +40,11 @@ export function Board({ view }: { view: BoardView }): ReactElement {
   const { shelf, search, sort, setShelf, setSearch } = view;
   const { summaries, error, loadMore, retry } = useSummaries(view.query);
   const counts = useStageCounts();
-  useStoreCatchUp(summaries !== undefined);
+  const isShown = summaries !== undefined;
+  useStoreCatchUp(isShown);
+  useEffect(() => (isShown ? warmUp() : undefined), [isShown]);
 
-  const list = useRef<ListRef<Summary>>(null);
+  const list = useRef<ListRef>(null);
   const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
   useEffect(toTop, [shelf, search, sort]);
 
@@ -66,7 +69,7 @@ export function Board({ view }: { view: BoardView }): ReactElement {
       </Page>
     );
   }
-  if (!summaries || !counts || !sort) return <Loading />;
+  if (!summaries || !counts) return <Loading />;
 
   if (counts.all === 0) {
     return (

@@ -1,17 +1,17 @@
-import { useEffect, useState } from 'react';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { BoardSort, ListQuery } from '@/store/types';
 
 import { useToday } from '../display/DisplayProvider';
 
 import type { Shelf } from './StageChips';
-import { rememberedSort, rememberSort } from './sort';
+import { rememberSort, SORT_QUERY } from './sort';
 
 export interface BoardView {
   shelf: Shelf;
   search: string;
-  /** Null until the remembered one is read. `query` meanwhile asks for the usual order. */
-  sort: BoardSort | null;
+  sort: BoardSort;
   query: ListQuery;
   setShelf(shelf: Shelf): void;
   setSearch(search: string): void;
@@ -23,19 +23,19 @@ export function useBoardView(): BoardView {
   const today = useToday();
   const [shelf, setShelf] = useState<Shelf>('active');
   const [search, setSearch] = useState('');
-  const [sort, setSort] = useState<BoardSort | null>(null);
-  useEffect(() => void rememberedSort().then((kept) => setSort((chosen) => chosen ?? kept)), []);
+  const client = useQueryClient();
+  const sort = useQuery(SORT_QUERY).data ?? 'newest';
 
   const stage = shelf === 'ready' ? { readyBy: today } : shelf;
   return {
     shelf,
     search,
     sort,
-    query: { stage, search, sort: sort ?? 'newest' },
+    query: { stage, search, sort },
     setShelf,
     setSearch,
     setSort(chosen) {
-      setSort(chosen);
+      client.setQueryData(SORT_QUERY.queryKey, chosen);
       rememberSort(chosen);
     },
   };

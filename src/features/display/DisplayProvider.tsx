@@ -18,12 +18,15 @@ import { deviceLocale } from '@/platform/locale';
 
 import { useLog } from '../log/LogProvider';
 import { SETTINGS } from '../log/refresh';
+import { useChanges } from '../log/use-changes';
 
 const DisplayContext = createContext<Display | null>(null);
 const TodayContext = createContext<Day>('');
 
 function useCurrentDay(): Day {
   const [today, setToday] = useState(() => dayOf(env.now()));
+  // Or what was saved just after midnight would lie in the future for a minute.
+  useChanges(() => setToday(dayOf(env.now())));
   useEffect(() => {
     const refresh = (): void => setToday(dayOf(env.now()));
     const timer = setInterval(refresh, MINUTE_MS);

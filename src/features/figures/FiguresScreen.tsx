@@ -1,7 +1,6 @@
 import Table from 'lucide-react-native/icons/table';
 import { type ReactElement, useRef, useState } from 'react';
 
-import type { Summary } from '@/domain/summary';
 import type { Narrowing } from '@/store/types';
 import { List, type ListRef } from '@/ui/List';
 import { Page, Screen } from '@/ui/Screen';
@@ -17,7 +16,7 @@ import { TotalsCard } from './TotalsCard';
 
 function FiguresTable(): ReactElement {
   const today = useToday();
-  const list = useRef<ListRef<Summary>>(null);
+  const list = useRef<ListRef>(null);
   const [order, setOrder] = useState<Order>({ column: 'name', descending: false });
   const [narrowing, setNarrowing] = useState<Narrowing>({});
   const { summaries, error, loadMore, retry } = useSummaries({
@@ -64,6 +63,7 @@ function FiguresTable(): ReactElement {
         data={summaries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <FiguresRow summary={item} sortedBy={order.column} />}
+        firstRows={8}
         extraData={order.column}
         ListHeaderComponent={<TotalsCard narrowing={narrowing} />}
         ListEmptyComponent={

@@ -41,7 +41,7 @@ function Insert({ children }: { children: ReactNode }): ReactElement {
 
 /** Readings and entries in time order. */
 export function Ledger({ batch, header, ...inserts }: Props): ReactElement {
-  const list = useRef<ListRef<Item>>(null);
+  const list = useRef<ListRef>(null);
   const [isNewestFirst, setIsNewestFirst] = useState(true);
   const lines = useMemo(() => journalOf(batch), [batch]);
   const items = useMemo(() => {

@@ -5,20 +5,21 @@ import type { Trouble } from '@/store/trouble';
 import type { Log } from '@/store/types';
 
 import { deviceSetup } from './setup';
-import { useOpening } from './use-opening';
+import { type ReadAhead, useOpening } from './use-opening';
 
 const LogContext = createContext<Log | null>(null);
 
 interface Props {
   /** Shown in the children's place while the log will not open. */
   fallback(props: { trouble: Trouble; setup: Setup; onRetry(): void }): ReactNode;
+  readAhead: ReadAhead;
   children: ReactNode;
 }
 
 /** Shows its children once the log is open. */
-export function LogProvider({ fallback: Fallback, children }: Props): ReactNode {
+export function LogProvider({ fallback: Fallback, readAhead, children }: Props): ReactNode {
   const [setup] = useState(deviceSetup);
-  const { log, trouble, retry } = useOpening(setup);
+  const { log, trouble, retry } = useOpening(setup, readAhead);
   if (trouble) return <Fallback trouble={trouble} setup={setup} onRetry={retry} />;
   return log && <LogContext value={log}>{children}</LogContext>;
 }

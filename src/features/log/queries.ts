@@ -1,5 +1,8 @@
 import {
+  infiniteQueryOptions,
   keepPreviousData,
+  type QueryClient,
+  queryOptions,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
@@ -11,17 +14,18 @@ import { type Batch, type Stage, STAGES } from '@/domain/batch';
 import type { Edit } from '@/domain/edits';
 import type { Summary } from '@/domain/summary';
 import { buzzSaved } from '@/platform/haptics';
-import type { ListQuery } from '@/store/types';
+import type { ListQuery, Log } from '@/store/types';
 
 import { useLog } from './LogProvider';
 import { batchKey, LISTS } from './refresh';
 
-const PAGE_SIZE = 40;
+const PAGE_SIZE = 30;
 
 /** `data` is null for a batch that does not exist. */
 export function useBatch(id: string): UseQueryResult<Batch | null> {
   const log = useLog();
-  return useQuery({ queryKey: batchKey(id), queryFn: () => log.get(id) });
+  // An edit shares what it leaves alone already, so a long ledger need not be compared for that.
+  return useQuery({ queryKey: batchKey(id), queryFn: () => log.get(id), structuralSharing: false });
 }
 
 export function useFetchBatch(): (id: string) => Promise<Batch | null> {
@@ -49,18 +53,37 @@ export interface Summaries {
   retry(): void;
 }
 
-/** While a new query loads, the last one's rows stay, so that a list never blinks. */
-export function useSummaries(query: ListQuery): Summaries {
-  const log = useLog();
-  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
+const pagesOf = (log: Log, query: ListQuery) =>
+  infiniteQueryOptions({
     queryKey: [LISTS, query],
     queryFn: ({ pageParam }) => log.list(query, { offset: pageParam, limit: PAGE_SIZE }),
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) =>
       page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
-    placeholderData: keepPreviousData,
     // A list that is no longer shown would come back stale, and with all its pages to read again.
-    gcTime: 0,
+    gcTime: 2000,
+  });
+
+const countsOf = (log: Log) =>
+  queryOptions({
+    queryKey: [LISTS, 'counts'],
+    async queryFn() {
+      const counts = await log.countByStage();
+      const all = STAGES.reduce((sum, stage) => sum + counts[stage], 0);
+      return { ...counts, all, active: all - counts.archived };
+    },
+  });
+
+/** Reads what a list's first draw needs. A failure is left for its screen to meet and show. */
+export async function readAhead(client: QueryClient, log: Log, query: ListQuery): Promise<void> {
+  await Promise.all([client.prefetchInfiniteQuery(pagesOf(log, query)), client.prefetchQuery(countsOf(log))]);
+}
+
+/** While a new query loads, the last one's rows stay, so that a list never blinks. */
+export function useSummaries(query: ListQuery): Summaries {
+  const { data, error, hasNextPage, isFetching, fetchNextPage, refetch } = useInfiniteQuery({
+    ...pagesOf(useLog(), query),
+    placeholderData: keepPreviousData,
   });
   return {
     summaries: useMemo(() => data?.pages.flat(), [data]),
@@ -72,13 +95,7 @@ export function useSummaries(query: ListQuery): Summaries {
 
 /** How many batches each of a list's filters would give. */
 export function useStageCounts(): Record<Stage | 'active' | 'all', number> | undefined {
-  const log = useLog();
-  const queryFn = async () => {
-    const counts = await log.countByStage();
-    const all = STAGES.reduce((sum, stage) => sum + counts[stage], 0);
-    return { ...counts, all, active: all - counts.archived };
-  };
-  return useQuery({ queryKey: [LISTS, 'counts'], queryFn }).data;
+  return useQuery(countsOf(useLog())).data;
 }
 
 interface Writes {

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { openLog } from '@/store/open';
@@ -6,7 +6,10 @@ import type { Setup } from '@/store/setup';
 import type { Trouble } from '@/store/trouble';
 import type { Log } from '@/store/types';
 
-import { refreshQueries } from './refresh';
+import { refreshQueries, SETTINGS } from './refresh';
+
+/** Reads what the first screen needs. */
+export type ReadAhead = (client: QueryClient, log: Log) => Promise<void>;
 
 interface Opening {
   log?: Log;
@@ -17,7 +20,7 @@ interface Opening {
 let closed: Promise<unknown> = Promise.resolve();
 
 /** Opens the log, and opens it anew on `retry`. Neither result is there while that lasts. */
-export function useOpening(setup: Setup): Opening & { retry(): void } {
+export function useOpening(setup: Setup, readAhead: ReadAhead): Opening & { retry(): void } {
   const queryClient = useQueryClient();
   const [opening, setOpening] = useState<Opening>({});
   const [attempt, setAttempt] = useState(0);
@@ -27,10 +30,14 @@ export function useOpening(setup: Setup): Opening & { retry(): void } {
     const opened = closed.then(() => openLog(setup, { onTrouble: fail }));
     opened.then(start, fail);
 
-    function start(log: Log): void {
+    async function start(log: Log): Promise<void> {
       if (isOver) return;
       log.onChange((change) => refreshQueries(queryClient, change));
-      setOpening({ log });
+      await Promise.all([
+        queryClient.prefetchQuery({ queryKey: SETTINGS, queryFn: log.settings }),
+        readAhead(queryClient, log),
+      ]);
+      if (!isOver) setOpening({ log });
     }
 
     function end(): void {
@@ -46,7 +53,7 @@ export function useOpening(setup: Setup): Opening & { retry(): void } {
     }
 
     return end;
-  }, [setup, attempt, queryClient]);
+  }, [setup, readAhead, attempt, queryClient]);
 
   function retry(): void {
     queryClient.removeQueries();

@@ -1,8 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
-import { useColorScheme } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useColorScheme, View } from 'react-native';
 
 import { SheetHost } from '@/ui/sheet/SheetHost';
 import { ColorsContext, colorsFor } from '@/ui/theme';
@@ -10,6 +9,7 @@ import { useAppFonts } from '@/ui/use-app-fonts';
 
 import { Alarms } from '../alarms/Alarms';
 import { BackupKeeper } from '../backups/BackupKeeper';
+import { readBoardAhead } from '../board/read-ahead';
 import { DisplayProvider } from '../display/DisplayProvider';
 import { LogProvider } from '../log/LogProvider';
 import { ProProvider } from '../pro/ProProvider';
@@ -26,12 +26,12 @@ export function AppShell(): ReactElement {
   const hasFonts = useAppFonts();
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.ground }}>
+    <View style={{ flex: 1, backgroundColor: colors.ground }}>
       <StatusBar style="auto" />
       <ColorsContext value={colors}>
         <QueryClientProvider client={client}>
           <ProProvider>
-            <LogProvider fallback={RecoveryScreen}>
+            <LogProvider fallback={RecoveryScreen} readAhead={readBoardAhead}>
               <Housekeeping>
                 <DisplayProvider>
                   <SheetHost>{hasFonts && <AppStack />}</SheetHost>
@@ -43,6 +43,6 @@ export function AppShell(): ReactElement {
           </ProProvider>
         </QueryClientProvider>
       </ColorsContext>
-    </GestureHandlerRootView>
+    </View>
   );
 }

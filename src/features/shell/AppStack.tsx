@@ -1,9 +1,11 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { Stack, useIsFocused } from 'expo-router';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
 import { useColors } from '@/ui/theme';
 
+import { coverLists } from '../log/refresh';
 import { ScreenCrash } from '../recovery/CrashScreen';
 
 function HiddenWhileCovered({ children }: { children: ReactNode }): ReactElement {
@@ -19,8 +21,10 @@ const screenLayout: ComponentProps<typeof Stack>['screenLayout'] = ({ children }
 );
 
 export function AppStack(): ReactElement {
+  const client = useQueryClient();
   return (
     <Stack
+      screenListeners={({ route }) => ({ focus: () => coverLists(client, route.name === 'batch/[id]') })}
       unstable_screenErrorBoundary={ScreenCrash}
       screenLayout={KEEPS_LAYOUT ? screenLayout : undefined}
       screenOptions={{

@@ -5,6 +5,7 @@ import { UNDO_MS } from '@/domain/edits/edit';
 
 import { useLog } from '../log/LogProvider';
 
+const AFTER_LAUNCH_MS = 1000;
 const IDLE_MS = 20_000;
 // The log's clock counts whole seconds.
 const PURGE_AFTER_MS = UNDO_MS + 1000;
@@ -20,7 +21,7 @@ export function Housekeeping({ children }: { children: ReactNode }): ReactElemen
   useEffect(() => {
     const purge = (): void => void log.purge().catch(leaveForNextTime);
     const snapshot = (): void => void log.takeDailySnapshot().catch(leaveForNextTime);
-    const purges = [setTimeout(purge, PURGE_AFTER_MS)];
+    const purges = [AFTER_LAUNCH_MS, PURGE_AFTER_MS].map((delay) => setTimeout(purge, delay));
     let idle = setTimeout(snapshot, IDLE_MS);
     putOffSnapshot.current = () => {
       clearTimeout(idle);
@@ -32,7 +33,6 @@ export function Housekeeping({ children }: { children: ReactNode }): ReactElemen
     const stopListening = log.onChange((change) => {
       if (change.of === 'batch' && !change.batch) purges.push(setTimeout(purge, PURGE_AFTER_MS));
     });
-    purge();
     return () => {
       [idle, ...purges].forEach((timer) => clearTimeout(timer));
       hiding.remove();

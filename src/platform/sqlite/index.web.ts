@@ -41,17 +41,16 @@ async function isHeld(handle: FileSystemFileHandle): Promise<boolean> {
 }
 
 // expo-sqlite tries the pool once, and after a refusal stays broken until the page is loaded again.
-async function awaitFreePool(): Promise<void> {
+async function awaitFreePool(pool: FileSystemFileHandle[]): Promise<void> {
   const deadline = AbortSignal.timeout(WORKER_WAIT_MS);
-  while ((await Promise.all((await pooledFiles()).map(isHeld))).includes(true)) {
+  while ((await Promise.all(pool.map(isHeld))).includes(true)) {
     if (deadline.aborted) throw elsewhere();
     await new Promise((resume) => setTimeout(resume, POLL_MS));
   }
 }
 
 // expo-sqlite fills only an empty pool, so a reload while it did so would leave one too small for good.
-async function completePool(): Promise<void> {
-  const { length } = await pooledFiles();
+async function completePool({ length }: FileSystemFileHandle[]): Promise<void> {
   for (let place = length; length > 0 && place < POOL_SIZE; place++) {
     await (await poolFolder()).getFileHandle(`spare-${place}`, { create: true });
   }
@@ -63,8 +62,9 @@ let claimed: Promise<void> | null = null;
 function claim(): Promise<void> {
   return new Promise((resolve, reject) => {
     const hold = async (): Promise<never> => {
-      await awaitFreePool();
-      await completePool();
+      const pool = await pooledFiles();
+      await awaitFreePool(pool);
+      await completePool(pool);
       // Without this the browser may evict the log when space runs low.
       void navigator.storage.persist();
       return new Promise(() => resolve());

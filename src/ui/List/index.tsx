@@ -1,35 +1,26 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useState } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 
-import { Cell } from './Cell';
+import { FIRST_ROWS, LIKE_EVERY_LIST, type ListProps } from './types';
+import { useAtTop } from './use-at-top';
 
-export type ListRef<Item> = FlashListRef<Item>;
+export type { ListRef } from './types';
 
 // A new order or a new row belongs at the top, not above whichever row is held in place.
 const FREE_TO_JUMP = { disabled: true };
-// Left alone it draws two rows at a time until the screen is full, and lays out after each pair.
-const FIRST_ROWS = { initialDrawBatchSize: 6 };
 
 /** A list of any length, which mounts only the rows on and near the screen. */
-export function List<Item>({
-  onScroll,
-  ...props
-}: FlashListProps<Item> & { ref?: Ref<ListRef<Item>> }): ReactElement {
-  // At rest at its top, where it opens and where a sort leaves it, it draws no rows in reserve.
-  const [isAtTop, setIsAtTop] = useState(true);
+export function List<Item>({ ref, firstRows = FIRST_ROWS, ...props }: ListProps<Item>): ReactElement {
+  const [isAtTop, onScroll] = useAtTop();
   return (
     <FlashList
-      CellRendererComponent={Cell}
+      ref={ref as Ref<FlashListRef<Item>>}
       drawDistance={isAtTop ? 20 : 250}
-      onScroll={(event) => {
-        setIsAtTop(event.nativeEvent.contentOffset.y <= 0);
-        onScroll?.(event);
-      }}
-      overrideProps={FIRST_ROWS}
+      onScroll={onScroll}
+      // Left alone it draws two rows at a time until the screen is full, and lays out after each pair.
+      overrideProps={{ initialDrawBatchSize: firstRows }}
       maintainVisibleContentPosition={FREE_TO_JUMP}
-      onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...LIKE_EVERY_LIST}
       {...props}
     />
   );

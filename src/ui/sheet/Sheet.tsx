@@ -1,16 +1,6 @@
-import BottomSheet, {
-  BottomSheetView,
-  type BottomSheetBackgroundProps,
-} from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, {
-  Easing,
-  interpolate,
-  useAnimatedStyle,
-  useSharedValue,
-} from 'react-native-reanimated';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { interceptBack } from '@/platform/back';
@@ -25,12 +15,10 @@ import { Pair } from '../layout';
 import { PAGE_WIDTH, space, themed, useIsCramped } from '../theme';
 import { useAnnouncement } from '../use-announcement';
 
-import { SLIDE_MS, useIsSheetClosing, useSheets } from './SheetHost';
+import { useIsSheetClosing, useSheets } from './SheetHost';
+import { useSlide } from './use-slide';
 
 export const DISCARD_QUESTION = 'Discard what you entered?';
-const HANDLE_HEIGHT = 16;
-// Quick at first, so that the sheet can be used well before it settles.
-const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.poly(4)) };
 
 interface Props {
   title: string;
@@ -41,20 +29,6 @@ interface Props {
   children: ReactNode;
 }
 
-// The library's own background and handle announce themselves to a screen reader as sliders.
-function Background({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={[style, useStyles().background]} />;
-}
-
-function Handle(): ReactElement {
-  const styles = useStyles();
-  return (
-    <View style={styles.handle}>
-      <View style={styles.grip} />
-    </View>
-  );
-}
-
 /** Open it with `useSheets().open`. It is as tall as its content, and scrolls when room is short. */
 export function Sheet({ title, footer, hasUnsavedInput, children }: Props): ReactElement {
   const styles = useStyles();
@@ -62,24 +36,24 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
   const isCramped = useIsCramped();
   const { close } = useSheets();
   const isClosing = useIsSheetClosing();
-  const sheet = useRef<BottomSheet>(null);
   const dialog = useRef<View>(null);
   useEffect(() => void (dialog.current && focusWithin(dialog.current)), []);
   const [isAsking, setIsAsking] = useState(false);
   const windowHeight = useWindowDimensions().height;
   const [room, setRoom] = useState(windowHeight);
   const keyboardIsUp = windowHeight - room > insets.top + insets.bottom + 100;
-  const index = useSharedValue(-1);
-  const fade = useAnimatedStyle(() => ({ opacity: interpolate(index.get(), [-1, 0], [0, 1]) }));
 
   useAnnouncement(isAsking && DISCARD_QUESTION);
   const requestClose = (): void => (hasUnsavedInput ? setIsAsking(true) : close());
 
-  useEffect(() => (isClosing ? sheet.current?.close() : interceptBack(requestClose)));
+  const { drop, grip } = useSlide(windowHeight, isClosing, requestClose);
+  const opacity = drop.interpolate({ inputRange: [0, windowHeight], outputRange: [1, 0] });
+
+  useEffect(() => (isClosing ? undefined : interceptBack(requestClose)));
 
   return (
     <>
-      <Animated.View style={[styles.scrim, fade]}>
+      <Animated.View style={[styles.scrim, { opacity }]}>
         <Tappable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.fill} />
       </Animated.View>
       <View
@@ -87,23 +61,7 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
         style={styles.column}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
-        <BottomSheet
-          ref={sheet}
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animatedIndex={index}
-          animationConfigs={SLIDE}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          // Otherwise it clips itself, and a browser scrolls it askew to reach a focused field.
-          detached
-          enableOverDrag={false}
-          enableContentPanningGesture={false}
-          enablePanDownToClose={!hasUnsavedInput}
-          onClose={() => isClosing || close()}
-        >
-          <BottomSheetView>
+<Animated.View style={[styles.panel, { transform: [{ translateY: drop }] }]}>
             <View
               ref={dialog}
               role="dialog"
@@ -113,11 +71,12 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
               aria-label={title}
               onAccessibilityEscape={requestClose}
               style={{
-                maxHeight: room - insets.top - HANDLE_HEIGHT - space.sm,
+                maxHeight: room - insets.top - space.sm,
                 paddingBottom: keyboardIsUp ? 0 : insets.bottom,
               }}
             >
-              <View style={styles.header}>
+              <View style={styles.header} {...grip}>
+<View style={styles.grip} />
                 <Heading
                   variant={isCramped ? 'smallStrong' : 'heading'}
                   numberOfLines={2}
@@ -146,8 +105,7 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
                 footer && <Footer>{footer}</Footer>
               )}
             </View>
-          </BottomSheetView>
-        </BottomSheet>
+          </Animated.View>
       </View>
     </>
   );
@@ -156,25 +114,28 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
 const useStyles = themed((colors) => ({
   fill: { flex: 1 },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: PAGE_WIDTH },
-  background: {
+  column: { flex: 1, justifyContent: 'flex-end', alignSelf: 'center', width: '100%', maxWidth: PAGE_WIDTH },
+  panel: {
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,
     borderTopWidth: 1,
     borderColor: colors.rule,
     backgroundColor: colors.ground,
   },
-  handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'flex-end' },
   grip: {
+    position: 'absolute',
+    top: space.sm,
+    left: '50%',
     width: 36,
     height: 4,
     borderRadius: 2,
-    marginBottom: space.xs,
+    marginLeft: -18,
     backgroundColor: colors.outline,
   },
   header: {
     flexDirection: 'row',
     alignItems: 'center',
+    paddingTop: space.lg,
     paddingLeft: space.lg,
     paddingRight: space.xs,
   },

@@ -13,7 +13,7 @@ import { rememberFocus } from '@/platform/focus';
 
 import { TapShield } from '../TapShield';
 
-export const SLIDE_MS = 180;
+import { SLIDE_MS } from './use-slide';
 
 interface Sheets {
   /** Shows an element that renders a `Sheet`, in place of any that is open. */
@@ -72,7 +72,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
     function open(sheet: ReactElement): void {
       const key = nextKey();
       Keyboard.dismiss();
-      giveFocusBack.current ??= rememberFocus();
+      giveFocusBack.current = giveFocusBack.current ?? rememberFocus();
       setShown({ key, sheet, own: { open, close: () => close(key) }, isClosing: false });
     }
     return { open, close: () => close(lastKey) };
