@@ -1,7 +1,7 @@
-/** A small Android phone with its three buttons, and an iPhone. */
+/** An iPhone, and a small Android phone with its three buttons. */
 export const PHONES = [
-  { width: 320, height: 568, top: 24, bottom: 48 },
   { width: 390, height: 844, top: 47, bottom: 34 },
+  { width: 320, height: 568, top: 24, bottom: 48 },
 ];
 
 function drawBars({ top, bottom, time }) {

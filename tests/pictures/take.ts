@@ -62,6 +62,8 @@ async function main() {
         await page.screenshot({ path: `${ALL}/${phone.width}-${colorScheme}/${name}.png` });
       }
     }
+    // A screen that opened on the small phone would stay scrolled on the large one.
+    await page.setViewportSize(PHONES[0]);
   });
   await browser.close();
   site.close();

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
 import { colourOf } from '@/domain/colours';
@@ -50,7 +50,7 @@ interface Props {
   batch: Batch;
   /** For a tab that shows the batch's label, which has its glass and its plan already. */
   isBrief?: boolean;
-  /** Elsewhere the plan gets one line, which leaves the ledger room. */
+  /** Elsewhere the plan is cut short, which leaves the ledger room. */
   hasWholePlan?: boolean;
 }
 
@@ -59,6 +59,7 @@ export function BatchHeader({ batch, isBrief, hasWholePlan }: Props): ReactEleme
   const styles = useStyles();
   const display = useDisplay();
   const today = useToday();
+  const isShort = useWindowDimensions().height < 700;
   const summary = summaryOf(batch);
   const { figures } = summary;
   const glance = glanceOf(summary, today, display);
@@ -84,7 +85,7 @@ export function BatchHeader({ batch, isBrief, hasWholePlan }: Props): ReactEleme
               <Text
                 variant={figures.latest ? 'small' : 'name'}
                 color={figures.latest ? 'muted' : 'ink'}
-                numberOfLines={hasWholePlan ? 4 : 1}
+                numberOfLines={hasWholePlan ? 4 : isShort ? 1 : 2}
                 style={styles.below}
               >
                 {plan.join(' · ')}

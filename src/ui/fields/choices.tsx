@@ -13,15 +13,11 @@ import { Field, type FieldProps } from './Field';
 
 interface ChipProps {
   label: string;
-  count?: number;
   selected: boolean;
-  /** Shares the width of its row with its neighbours. */
-  fill?: boolean;
   onPress(): void;
 }
 
-/** One of a set of choices. Put the set in a view with the role `radiogroup`. */
-export function Chip({ label, count, selected, fill, onPress }: ChipProps): ReactElement {
+function Chip({ label, selected, onPress }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <Tappable
@@ -29,16 +25,11 @@ export function Chip({ label, count, selected, fill, onPress }: ChipProps): Reac
       aria-label={label}
       aria-checked={selected}
       onPress={() => onPress()}
-      style={[styles.chip, fill && styles.fill, selected && styles.selected]}
+      style={[styles.chip, selected && styles.selected]}
     >
       <Text variant="smallStrong" color={selected ? 'ink' : 'muted'} align="center">
         {label}
       </Text>
-      {count !== undefined && (
-        <Text variant="small" color={selected ? 'accentInk' : 'muted'}>
-          {count}
-        </Text>
-      )}
     </Tappable>
   );
 }
@@ -63,7 +54,6 @@ export function ChoiceField<T extends string>({
         {(Object.keys(options) as T[]).map((option) => (
           <Chip
             key={option}
-            fill
             label={options[option]}
             selected={option === value}
             onPress={() => onChange(option)}
@@ -119,14 +109,13 @@ const useStyles = themed((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     maxWidth: '100%',
-    gap: space.sm - 2,
-    paddingHorizontal: space.md,
+    flexGrow: 1,
+    paddingHorizontal: space.sm,
     borderWidth: 1,
     borderRadius: RADIUS,
     borderColor: colors.rule,
     backgroundColor: colors.surface,
   },
-  fill: { flexGrow: 1, paddingHorizontal: space.sm },
   selected: {
     borderColor: colors.accentInk,
     backgroundColor: colors.accentWash,
