@@ -18,19 +18,19 @@ const ALARMS = 0;
 const LASTING = 1;
 const LAPSING = 2;
 
+const ADD = `INSERT INTO agenda
+  SELECT new.id, value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM json_each(new.agenda)`;
+const REMOVE = 'DELETE FROM agenda WHERE batch_id = old.id';
+
 /** A row for each alarm and each thing to do, so that the soonest are a walk along one index. */
 export const RESET_AGENDA = `
   DROP TABLE IF EXISTS agenda;
   CREATE TABLE agenda (batch_id TEXT, lane INTEGER, due INTEGER, id TEXT, json TEXT);
   CREATE INDEX agenda_by_batch ON agenda (batch_id);
   CREATE INDEX agenda_by_time ON agenda (lane, due, id);
-  CREATE TRIGGER agenda_in AFTER INSERT ON summaries WHEN new.agenda NOT NULL BEGIN
-    INSERT INTO agenda
-    SELECT new.id, value ->> 0, value ->> 1, value ->> 2, value -> 3 FROM json_each(new.agenda);
-  END;
-  CREATE TRIGGER agenda_out AFTER DELETE ON summaries WHEN old.agenda NOT NULL BEGIN
-    DELETE FROM agenda WHERE batch_id = old.id;
-  END`;
+  CREATE TRIGGER agenda_in AFTER INSERT ON summaries WHEN new.agenda NOT NULL BEGIN ${ADD}; END;
+  CREATE TRIGGER agenda_out AFTER DELETE ON summaries WHEN old.agenda NOT NULL BEGIN ${REMOVE}; END;
+  CREATE TRIGGER agenda_moved AFTER UPDATE OF agenda ON summaries BEGIN ${REMOVE}; ${ADD}; END`;
 
 /** A batch's rows, as the trigger takes them from its summary. */
 export function agendaCellOf({ id: batchId, name, agenda, brewDay }: Summary): string | null {

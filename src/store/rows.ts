@@ -9,7 +9,13 @@ import type { Moment } from '@/domain/time';
 import { jsonOf } from '@/formats/backup/json';
 
 import { chunksOf, type Database, marks, valuesOf } from './sql';
-import { RESET_SUMMARIES, standIn, SUMMARY_COLUMNS, summaryRowOf } from './summaries';
+import {
+  RESET_SUMMARIES,
+  standIn,
+  SUMMARY_COLUMNS,
+  summaryRowOf,
+  WRITE_SUMMARY,
+} from './summaries';
 
 // This table is the same in every schema version, so any log can be copied and exported.
 export const CREATE_BATCHES = `
@@ -32,8 +38,7 @@ export const CREATE_INTAKE = `
   CREATE TEMP TRIGGER take_in INSTEAD OF INSERT ON intake BEGIN
     INSERT INTO batches (id, json) VALUES (new.id, new.batch)
       ON CONFLICT (id) DO UPDATE SET json = excluded.json, deleted_at = NULL;
-    DELETE FROM summaries WHERE id = new.id;
-    INSERT INTO summaries VALUES (${SUMMARY_COLUMNS.map((column) => `new.${column}`).join()});
+    ${WRITE_SUMMARY};
     ${noteChangeAt('new.changed_at')} WHERE new.changed_at NOT NULL;
   END`;
 

@@ -19,6 +19,8 @@ export const NEWEST = 'day DESC, created DESC, id';
 export const BY_NAME = 'name_key, id';
 const FIGURES =
   'og, fg, abv, attenuation, tank_from, tank_until, year, style_key, yeast_key, litres';
+const ORDERS = 'stage, name_key, day, created, ready_from';
+const UNINDEXED = 'name, style, yeast, sources, json, search';
 
 // In the order of `summaryRowOf`.
 const COLUMNS = `id TEXT PRIMARY KEY, stage INTEGER NOT NULL, name_key TEXT, day INTEGER,
@@ -50,6 +52,18 @@ export const RESET_SUMMARIES = `
     UPDATE stage_counts SET count = count - 1 WHERE stage = old.stage;
   END;
   ${RESET_AGENDA}`;
+
+const given = (columns: string): string => columns.replace(/\w+/g, 'new.$&');
+const differsIn = (columns: string): string =>
+  `id = new.id AND (${columns}) IS NOT (${given(columns)})`;
+const updateOf = (columns: string): string =>
+  `UPDATE summaries SET (${columns}) = (${given(columns)}) WHERE ${differsIn(columns)}`;
+
+/** For a trigger. Most edits move nothing in an index, and then write none of its pages. */
+export const WRITE_SUMMARY = `
+  DELETE FROM summaries WHERE ${differsIn(ORDERS)};
+  ${[FIGURES, 'agenda', UNINDEXED].map(updateOf).join(';')};
+  INSERT INTO summaries VALUES (${given(SUMMARY_COLUMNS.join())}) ON CONFLICT DO NOTHING`;
 
 /** How styles and yeasts are told apart: "NEIPA" and "neipa " are one. */
 export const facetKey = (text?: string | null): string | null => folded(text ?? '').trim() || null;

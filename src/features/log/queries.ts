@@ -76,7 +76,10 @@ const countsOf = (log: Log) =>
 
 /** Reads what a list's first draw needs. A failure is left for its screen to meet and show. */
 export async function readAhead(client: QueryClient, log: Log, query: ListQuery): Promise<void> {
-  await Promise.all([client.prefetchInfiniteQuery(pagesOf(log, query)), client.prefetchQuery(countsOf(log))]);
+  await Promise.all([
+    client.prefetchInfiniteQuery(pagesOf(log, query)),
+    client.prefetchQuery(countsOf(log)),
+  ]);
 }
 
 /** While a new query loads, the last one's rows stay, so that a list never blinks. */

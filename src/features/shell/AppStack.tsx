@@ -24,7 +24,9 @@ export function AppStack(): ReactElement {
   const client = useQueryClient();
   return (
     <Stack
-      screenListeners={({ route }) => ({ focus: () => coverLists(client, route.name === 'batch/[id]') })}
+      screenListeners={({ route }) => ({
+        focus: () => coverLists(client, route.name === 'batch/[id]'),
+      })}
       unstable_screenErrorBoundary={ScreenCrash}
       screenLayout={KEEPS_LAYOUT ? screenLayout : undefined}
       screenOptions={{

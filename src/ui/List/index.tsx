@@ -10,7 +10,11 @@ export type { ListRef } from './types';
 const FREE_TO_JUMP = { disabled: true };
 
 /** A list of any length, which mounts only the rows on and near the screen. */
-export function List<Item>({ ref, firstRows = FIRST_ROWS, ...props }: ListProps<Item>): ReactElement {
+export function List<Item>({
+  ref,
+  firstRows = FIRST_ROWS,
+  ...props
+}: ListProps<Item>): ReactElement {
   const [isAtTop, onScroll] = useAtTop();
   return (
     <FlashList

@@ -8,7 +8,12 @@ import { useAtTop } from './use-at-top';
  * Rows in the page's own flow. A recycling list would lay the page out several times for each
  * change, and would leave its rows out of order for Tab and screen readers.
  */
-export function List<Item>({ ref, firstRows = FIRST_ROWS, getItemType: _, ...props }: ListProps<Item>): ReactElement {
+export function List<Item>({
+  ref,
+  firstRows = FIRST_ROWS,
+  getItemType: _,
+  ...props
+}: ListProps<Item>): ReactElement {
   const [isAtTop, onScroll] = useAtTop();
   return (
     <FlatList

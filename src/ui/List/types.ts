@@ -6,7 +6,10 @@ export interface ListRef {
   scrollToEnd(): void;
 }
 
-export interface ListProps<Item> extends Pick<ScrollViewProps, 'contentContainerStyle' | 'tabIndex'> {
+export interface ListProps<Item> extends Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'tabIndex'
+> {
   ref?: Ref<ListRef>;
   data: Item[];
   renderItem(row: { item: Item }): ReactElement;

@@ -61,51 +61,51 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
         style={styles.column}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
-<Animated.View style={[styles.panel, { transform: [{ translateY: drop }] }]}>
-            <View
-              ref={dialog}
-              role="dialog"
-              aria-modal
-              accessibilityViewIsModal
-              collapsable={false}
-              aria-label={title}
-              onAccessibilityEscape={requestClose}
-              style={{
-                maxHeight: room - insets.top - space.sm,
-                paddingBottom: keyboardIsUp ? 0 : insets.bottom,
-              }}
-            >
-              <View style={styles.header} {...grip}>
-<View style={styles.grip} />
-                <Heading
-                  variant={isCramped ? 'smallStrong' : 'heading'}
-                  numberOfLines={2}
-                  style={styles.fill}
-                >
-                  {title}
-                </Heading>
-                <IconButton label="Close" icon={X} onPress={requestClose} />
-              </View>
-              <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
-              {isAsking ? (
-                <Footer>
-                  <Text role="alert" variant="strong">
-                    {DISCARD_QUESTION}
-                  </Text>
-                  <Pair>
-                    <Button label="Discard" kind="danger" onPress={close} />
-                    <Button
-                      label="Keep editing"
-                      kind="secondary"
-                      onPress={() => setIsAsking(false)}
-                    />
-                  </Pair>
-                </Footer>
-              ) : (
-                footer && <Footer>{footer}</Footer>
-              )}
+        <Animated.View style={[styles.panel, { transform: [{ translateY: drop }] }]}>
+          <View
+            ref={dialog}
+            role="dialog"
+            aria-modal
+            accessibilityViewIsModal
+            collapsable={false}
+            aria-label={title}
+            onAccessibilityEscape={requestClose}
+            style={{
+              maxHeight: room - insets.top - space.sm,
+              paddingBottom: keyboardIsUp ? 0 : insets.bottom,
+            }}
+          >
+            <View style={styles.header} {...grip}>
+              <View style={styles.grip} />
+              <Heading
+                variant={isCramped ? 'smallStrong' : 'heading'}
+                numberOfLines={2}
+                style={styles.fill}
+              >
+                {title}
+              </Heading>
+              <IconButton label="Close" icon={X} onPress={requestClose} />
             </View>
-          </Animated.View>
+            <FormScroll contentContainerStyle={styles.body}>{children}</FormScroll>
+            {isAsking ? (
+              <Footer>
+                <Text role="alert" variant="strong">
+                  {DISCARD_QUESTION}
+                </Text>
+                <Pair>
+                  <Button label="Discard" kind="danger" onPress={close} />
+                  <Button
+                    label="Keep editing"
+                    kind="secondary"
+                    onPress={() => setIsAsking(false)}
+                  />
+                </Pair>
+              </Footer>
+            ) : (
+              footer && <Footer>{footer}</Footer>
+            )}
+          </View>
+        </Animated.View>
       </View>
     </>
   );
@@ -114,7 +114,13 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
 const useStyles = themed((colors) => ({
   fill: { flex: 1 },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  column: { flex: 1, justifyContent: 'flex-end', alignSelf: 'center', width: '100%', maxWidth: PAGE_WIDTH },
+  column: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: PAGE_WIDTH,
+  },
   panel: {
     borderTopLeftRadius: 16,
     borderTopRightRadius: 16,

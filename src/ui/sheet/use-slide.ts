@@ -1,5 +1,12 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { AccessibilityInfo, Animated, Easing, type GestureResponderEvent, Platform, type ViewProps } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  Easing,
+  type GestureResponderEvent,
+  Platform,
+  type ViewProps,
+} from 'react-native';
 
 export const SLIDE_MS = 180;
 const PULL_TO_CLOSE = 72;

@@ -22,6 +22,8 @@ const backupOf = async (log) => readBackup(await exportedText(log));
 const summariesIn = (log) => log.list({ stage: 'all', sort: 'newest' }, { offset: 0, limit: 99 });
 const readingIdsIn = (batches) => batches.flatMap(({ readings }) => readings.map(({ id }) => id));
 
+const AGENDA = { comingFrom: '2026-01-01', alarmsAround: 0 };
+
 async function logAfter(list, backup) {
   const setup = testSetup();
   const log = await testLog([], setup);
@@ -42,6 +44,8 @@ test('whatever a brewer does, its backup restores to identical batches and figur
       expect(after).toStrictEqual(before);
       expect(after.map(figuresOf)).toStrictEqual(before.map(figuresOf));
       expect(await summariesIn(fresh)).toEqual(await summariesIn(old));
+      expect(await fresh.totals({})).toMatchObject({ batches: (await old.totals({})).batches });
+      expect(await fresh.agenda(AGENDA)).toEqual(await old.agenda(AGENDA));
       expect(await fresh.settings()).toEqual(await old.settings());
     },
   );
