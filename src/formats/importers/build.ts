@@ -4,6 +4,8 @@ import { type Fields, isValue, type Kind } from '@/domain/records/kind';
 import { isUnset } from '@/domain/records/same';
 import { inUtc, hasTime } from '@/domain/time';
 
+import { remembered } from '../remembered';
+
 import { DRAFT_LISTS, listAt, piecesOf } from './draft';
 import type { Doubt, Draft, DraftReading } from './types';
 
@@ -44,11 +46,13 @@ export function withTicks(
   return { ...draft, readings: draft.readings.concat(ticked), notes: draft.notes.concat(notes) };
 }
 
+const valueFieldsOf = remembered(({ fields, key }: Kind) =>
+  Object.keys(fields).filter((name) => name !== key && isValue(fields[name]!)),
+);
+
 /** The fields of a record that hold something that a brewer would enter. */
-export const valuesIn = ({ fields, key }: Kind, record: Fields): string[] =>
-  Object.keys(fields).filter(
-    (name) => name !== key && isValue(fields[name]!) && !isUnset(record[name]),
-  );
+export const valuesIn = (kind: Kind, record: Fields): string[] =>
+  valueFieldsOf(kind).filter((name) => !isUnset(record[name]));
 
 /** The fields of the batch itself, apart from its notes and stage. */
 export function headingIn(draft: Draft): Fields {

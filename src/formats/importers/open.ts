@@ -1,5 +1,3 @@
-import { strFromU8 } from 'fflate';
-
 import { partOf, type Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
 import type { Day } from '@/domain/time';
@@ -123,7 +121,7 @@ export async function openFile(given: IncomingFile, progress: Progress): Promise
   const bytes = await bytesOf(given, () => progress(0));
   const file = fileHolding(bytes, given.name);
   const name = tidied(file.name.replace(/\.\w{1,5}$/, ''));
-  const head = strFromU8(bytes.subarray(0, SNIFF_BYTES), true);
+  const head = String.fromCharCode(...bytes.subarray(0, SNIFF_BYTES));
   if (head.startsWith('PK\x03\x04')) return openZip(bytes, name, progress);
 
   const start = head.replace(/^\xEF\xBB\xBF/, '').trimStart();

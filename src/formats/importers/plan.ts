@@ -97,6 +97,7 @@ export async function planImport(
   const known = new Map(
     (wanted.length > 0 ? await log.read(wanted) : []).map((batch) => [batch.id, batch]),
   );
+  const originals = new Map(known);
   const [now, newId] = [env.now(), countingIds(env)];
 
   const asNew = (whole: Draft): Omit<Planned, 'key' | 'name'> => {
@@ -115,12 +116,8 @@ export async function planImport(
     draft: Draft,
     isChosen: boolean,
   ): Omit<Planned, 'key' | 'name'> => {
-    const {
-      batch: merged,
-      marked,
-      prints,
-      ...ignored
-    } = joined(before, draft, { isTicked, isChosen, newId });
+    const joining = { isTicked, isChosen, newId, original: originals.get(before.id)! };
+    const { batch: merged, marked, prints, ...ignored } = joined(before, draft, joining);
     const change = merged === before ? null : changeOf(marked, merged);
     if (!change) return { ...ignored, before, batch: before, outcome: 'unchanged', newReadings: 0 };
     const batch = withOrigin({ ...merged, updatedAt: now }, sourceOf(draft), prints, newId());

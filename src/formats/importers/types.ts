@@ -22,7 +22,7 @@ export interface Doubt {
 }
 
 /** How the file knows a batch, which is no part of the batch. */
-export interface Provenance {
+interface Provenance {
   /** Written by Export, so that it is taken as it stands. */
   isOurs?: boolean;
   /** Another app's id for it, which no other batch anywhere has. */

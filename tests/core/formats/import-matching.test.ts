@@ -137,6 +137,16 @@ describe('a logger’s file', () => {
     expect(grown.log.map(brief)).toEqual(['Kitchen Pale 2026-03-02 1.05 1.04 1.03']);
   });
 
+  test('does not take its own earlier name’s readings for the brewer’s', async () => {
+    const own = aBatch({ packaging: { packagedAt: '2026-03-15' } });
+    const rows = ['Untitled,2026-03-02,1.050', 'Untitled,2026-03-03,1.040', 'Pin,2026-03-12,1.010'];
+    const { log } = await imported(['Beer,Date,SG', ...rows].join('\n'), {
+      log: [own],
+      into: own.id,
+    });
+    expect(figuresOf(log[0]).abv).toBe('5.3');
+  });
+
   test('can be kept apart from the batch that it matches', async () => {
     const { log } = await imported(file('02 09:00,1.050,'));
     expect((await imported(file('02 09:00,1.050,'), { log, into: null })).log).toHaveLength(2);

@@ -1,4 +1,4 @@
-import type { Batch, Reading } from '@/domain/batch';
+import type { Batch, Reading, Stage } from '@/domain/batch';
 import { laterStage, stageFromRecords } from '@/domain/edits';
 import { figuresOf } from '@/domain/figures';
 import { mergeBatch } from '@/domain/merge';
@@ -22,6 +22,8 @@ export interface Joining {
   isTicked(doubt: Doubt): boolean;
   /** The brewer chose the batch, so the file's name and date for it are beside the point. */
   isChosen: boolean;
+  /** The batch as the log has it, before any other batch of the file went into it. */
+  original: Batch;
   newId(): string;
 }
 
@@ -90,20 +92,26 @@ function docketFor(known: Batch, { packaging, provenance }: Draft, news: News): 
 }
 
 /** Marks the brewer's own OG and FG, where they count only by their place and would lose it. */
-function withOwnFiguresMarked(known: Batch, merged: Batch, inFile: Set<unknown>): Batch {
+function withOwnFiguresMarked(known: Batch, merged: Batch, isOwn: (id: string) => boolean): Batch {
   const roles = new Map<string, Reading['role']>();
   for (const role of MARKERS) {
     const own = readingFor(known, role);
-    const isOwn = own?.role === 'none' && !inFile.has(own.id);
-    if (isOwn && readingFor(merged, role)?.id !== own.id) roles.set(own.id, role);
+    const isDisplaced = own?.role === 'none' && readingFor(merged, role)?.id !== own.id;
+    if (isDisplaced && isOwn(own.id)) roles.set(own.id, role);
   }
   if (roles.size === 0) return known;
   const readings = known.readings.map((one) => ({ ...one, role: roles.get(one.id) ?? one.role }));
   return { ...known, readings };
 }
 
+function stageAfter(known: Batch, batch: Batch): Stage {
+  const reached = stageFromRecords(batch);
+  return reached === stageFromRecords(known) ? known.stage : laterStage(known.stage, reached);
+}
+
 /** The batch with what the draft adds to it. All that the brewer entered, changed or deleted stands. */
-export function joined(known: Batch, given: Draft, { isTicked, isChosen, newId }: Joining): Joined {
+export function joined(known: Batch, given: Draft, joining: Joining): Joined {
+  const { isTicked, isChosen, original, newId } = joining;
   const seen = new Seen(known);
   const printReading = recordPrinter(
     ...RECORD_LISTS.find(([place]) => place === 'readings')!,
@@ -138,7 +146,9 @@ export function joined(known: Batch, given: Draft, { isTicked, isChosen, newId }
     return mergeBatch(phone, file as Batch, 'phone');
   };
   let merged = mergedWith(known);
-  const marked = withOwnFiguresMarked(known, merged.batch, inFile);
+  const isOwn = (id: string): boolean =>
+    !inFile.has(id) && original.readings.some((one) => one.id === id);
+  const marked = withOwnFiguresMarked(known, merged.batch, isOwn);
   if (marked !== known) merged = mergedWith(marked);
 
   // A second OG or FG with no time of its own would pass for another reading, so it is a note.
@@ -158,13 +168,8 @@ export function joined(known: Batch, given: Draft, { isTicked, isChosen, newId }
   ].filter((line) => !written.has(line));
 
   const batch = withNotes({ ...merged.batch, readings }, lines, newId);
-  const isArchived = news.isNewlyArchived && !draft.provenance.isOurs;
-  const hasMoved = stageFromRecords(batch) !== stageFromRecords(known);
-  const stage = isArchived
-    ? 'archived'
-    : hasMoved
-      ? laterStage(known.stage, stageFromRecords(batch))
-      : known.stage;
+  const stage =
+    news.isNewlyArchived && !draft.provenance.isOurs ? 'archived' : stageAfter(known, batch);
   return {
     batch: { ...batch, stage },
     marked,

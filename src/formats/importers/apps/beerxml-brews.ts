@@ -11,7 +11,7 @@ import { seemsToBe } from '../refusals';
 export type Element = Map<string, string>;
 
 const PARTS = ['hop', 'fermentable', 'misc', 'yeast', 'mash_step', 'brewnote', 'style'] as const;
-export type Parts = Record<(typeof PARTS)[number], Element[]>;
+type Parts = Record<(typeof PARTS)[number], Element[]>;
 
 /** One brewing of a recipe. Brewtarget keeps a brew note for each; elsewhere there is only one. */
 export interface Brew {

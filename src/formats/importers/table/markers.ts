@@ -66,8 +66,11 @@ function checkOwnAbv({ name, readings }: Draft, { cells, rows }: Group, inquiry:
   const column = cells.columns.find(({ subject }) => subject === 'abv');
   const given = rows[0] && quantityIn(cellIn(rows[0], column))?.value;
   const [og, fg] = ['og', 'fg'].map((marker) => readings.find(({ role }) => role === marker));
-  const abv = given !== undefined && strengthOf([], og as Reading, fg as Reading).abv;
-  if (!abv || Number(abv) === given) return;
+  if (given === undefined || !og || !fg) return;
+  // Nearly all agree, and exact arithmetic is slow.
+  if (Math.abs((og.sg - fg.sg) * 131.25 - given) < 0.06) return;
+  const { abv } = strengthOf([], og as Reading, fg as Reading);
+  if (!abv) return;
   const reason = `The file gives ${given}% and its readings give ${abv}%. A CSV does not hold additions: mark them on the Gravity tab, or import the workbook.`;
   inquiry.remark(quoted(name), reason, 'abv');
 }

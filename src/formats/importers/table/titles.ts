@@ -27,8 +27,8 @@ export function titleRowOf(rows: Sheet['rows']): { index: number; score: number 
   for (const [index, { cells }] of rows.slice(0, TITLE_SEARCH_ROWS).entries()) {
     const score = scoreOf(cells);
     if (score > best.score) Object.assign(best, { index, score });
-    // No line of details is mostly titles.
-    if (score >= SURE_SCORE && score * 2 > cells.length + 1) break;
+    // No line of details has so many titles and so few values.
+    if (score >= SURE_SCORE * 2 || (score >= SURE_SCORE && score * 2 > cells.length + 1)) break;
   }
   return best;
 }
