@@ -25,6 +25,7 @@ describe('a column is judged by its values', () => {
     'Time,Logged,SG\n0,2023-06-07T09:00Z,1.048\n48,2023-06-09T09:00Z,1.020',
     'Date,Sampled,SG\n2023-06-01,2023-06-07T09:00Z,1.048\n2023-06-01,2023-06-09T09:00Z,1.020',
     'when,SG\nWed Jun 07 2023 11:00:00 GMT+0200 (Central European Summer Time),1.048\nFri Jun 09 2023 11:00:00 GMT+0200 (Central European Summer Time),1.020',
+    'seen,SG\nWed Jun  7 09:00:00 UTC 2023,1.048\nFri Jun  9 09:00:00 UTC 2023,1.020',
     '2023-06-07T09:00Z,1.048\n2023-06-09T09:00Z,1.020',
     '[{"at":1686301200000,"sg":1.02},{"at":1686128400000,"sg":1.048}]',
   ])('dates are dates in %j', async (text) => {
@@ -49,6 +50,10 @@ describe('a column is judged by its values', () => {
       'words beside a batch number': [
         'Progress,Label,Gyle,Date,SG\nDone,Mild,7,2023-09-14,1.036\nDone,Mild,7,2023-09-24,1.008\nDone,Bock,8,2023-09-15,1.066',
         ['Mild 2023-09-14 1.036 1.008', 'Bock 2023-09-15 1.066'],
+      ],
+      'words that part close readings of the same days': [
+        'Date,SG,Apple\n2023-09-14,1.050,Cox\n2023-09-14,1.048,Russet\n2023-09-24,1.010,Cox\n2023-09-24,1.009,Russet',
+        ['Cox 2023-09-14 1.05 1.01', 'Russet 2023-09-14 1.048 1.009'],
       ],
       'the first column of a list': [
         'Melomel,Started,OG\nCherry,2023-09-14,1.110',
@@ -103,6 +108,13 @@ describe('a column is judged by its values', () => {
     expect(batches[0].notes).toBe('Hops: Spalt');
   });
 
+  test('days beside an OG in Plato are in Plato, and “Brewed: no” is a plan', async () => {
+    expect(await briefs('Beer,Brewed,OG (°P),Day 5\nAlt,2023-09-14,12,5\nWit,no,11,')).toEqual([
+      'Alt 2023-09-14 og 1.048 1.02',
+      'Wit undated',
+    ]);
+  });
+
   test('days that count from 0 are dated from the brew date', async () => {
     expect(times(await imported('Brewed:,2023-09-14\nDay,SG\n0,1.050\n9,1.010'))).toEqual([
       '2023-09-14',
@@ -144,7 +156,7 @@ describe('rows', () => {
 
   test('a note can mark a reading, or give it to brew day', async () => {
     const { batches } = await imported(
-      'Date,SG,Notes\n2023-09-14,1.041,Preboil\n2023-09-14,1.052,OG; pitched\n2023-09-20,1.013,not yet FG\n2023-09-22,1.012,FG?\n2023-09-24,1.011,kegged (FG)\n2023-10-24,1.010,"flat, OG: 1.052"',
+      'Date,SG,Notes\n2023-09-14,1.041,Preboil\n2023-09-14,1.052,OG into the bucket\n2023-09-20,1.013,not yet FG\n2023-09-22,1.012,FG?\n2023-09-24,1.011,kegged (FG)\n2023-10-24,1.010,"flat, OG: 1.052"',
     );
     expect(brief(batches[0])).toBe('cellar 2023-09-14 og 1.052 1.013 1.012 fg 1.011 1.01');
     expect(batches[0].steps[2].sg).toBe(1.041);
@@ -246,6 +258,7 @@ describe('a ledger is looked over', () => {
     ['Beer,OG,FG\nAlt,1.010,1.050', 'jumps from 1.010 to 1.050'],
     ['Date,SG\n4 Mar,1.050\n8 Mar,1.020', 'Its readings have no dates'],
     [csvOf([aSeasonedBatch()]), 'A CSV does not hold additions'],
+    ['Date,SG\n2023-09-14,1.000', 'too low for an OG'],
     ['Beer,OG\nAlt,', 'nothing but its name'],
   ])('and oddity %# gets a word', async (text, remark) => {
     const { remarked, open } = await imported(text);

@@ -16,7 +16,7 @@ import {
   readingInFile,
   riseFrom,
 } from './neighbours';
-import { suspectsIn } from './suspects';
+import { suspectsIn, WATER_AT_MOST } from './suspects';
 
 type Say = (reason: string, kind?: string) => void;
 
@@ -95,6 +95,9 @@ function remarkOnLedger({ readings }: Draft, say: Say): void {
     const zigzag = `The gravity jumps ${jumps.length} times, first ${step}. If several batches are mixed here, map the column that names them.`;
     say(jumps.length > 1 ? zigzag : `The gravity jumps ${step}.`, 'jumps');
   }
+  const [start] = ledger;
+  if (start && start.role !== 'fg' && start.sg <= WATER_AT_MOST)
+    say(`Its first gravity, ${readingInFile(start)}, is too low for an OG.`, 'low');
   if (readings.length > 1 && readings.every(({ takenAt, role }) => !takenAt && role === 'none'))
     say('Its readings have no dates.');
 }

@@ -8,7 +8,7 @@ const DROPOUT = 'A sensor writes zero when it has no reading';
 const WATER = 'The hydrometer seems to have been in water, or out of the beer';
 const GLITCH = 'It jumps away from the steady readings beside it';
 
-const WATER_AT_MOST = 1.003;
+export const WATER_AT_MOST = 1.003;
 // In gravity points. A beer that is really drying out passes zero by smaller steps.
 const FALL_TO_ZERO = 6;
 const RISE_FROM_ZERO = 3;

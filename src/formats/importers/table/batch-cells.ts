@@ -5,6 +5,7 @@ import { hasTime } from '@/domain/time';
 import { newDraft, setTarget } from '../draft';
 import type { Inquiry } from '../inquiry';
 import type { Draft } from '../types';
+import { yesOrNo } from '../values/words';
 
 import { type Field, READING_FIELDS } from './fields';
 import type { Group } from './groups';
@@ -103,7 +104,9 @@ export function draftFromGroup(group: Group, inquiry: Inquiry): Draft {
   draft.yeast = cells.text('yeast', rows) || undefined;
   draft.fermenter = cells.text('fermenter', rows) || undefined;
   draft.method = cells.method(rows, notes) ?? null;
-  draft.brewedOn = cells.brewedOn(rows, notes);
+  const wasBrewed = yesOrNo(cells.text('brewedOn', rows));
+  if (wasBrewed === 'no') draft.provenance.isPlanned = true;
+  if (!wasBrewed) draft.brewedOn = cells.brewedOn(rows, notes);
   const volume = cells.volume(rows, notes);
   draft.volumeL = volume?.stored;
   draft.volumeTyped = volume?.typed;

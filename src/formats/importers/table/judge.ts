@@ -2,7 +2,7 @@ import { isEpochTime, spellingOf } from '../values/dates';
 import { quantityIn, scaleOf } from '../values/numbers';
 import { markerNamed, parseStage } from '../values/words';
 
-import { mostly, type Unmapped } from './column';
+import { middleOf, mostly, quantitiesOf, type Unmapped } from './column';
 import type { Field } from './fields';
 
 // What a column's values say of it, where its title is not one that we know.
@@ -30,6 +30,9 @@ export function daysIn({ subject }: Unmapped): number | undefined {
   return (day ?? days ?? weeks) ? Number(day ?? days ?? Number(weeks) * 7) : undefined;
 }
 
+const isBelow = (column: Unmapped, og?: Unmapped): boolean =>
+  !!og && middleOf(quantitiesOf(column)) <= middleOf(quantitiesOf(og));
+
 /** A column of "done" is about something else, but one that tells planned from brewed is a status. */
 function holdsStages(column: Unmapped): boolean {
   const stageIn = (text: string): string | undefined => {
@@ -40,7 +43,7 @@ function holdsStages(column: Unmapped): boolean {
   return mostly(column, stageIn) && stages.has('planned') && stages.size > 1;
 }
 
-function fieldJudged(column: Unmapped): Field | undefined {
+function fieldJudged(column: Unmapped, og?: Unmapped): Field | undefined {
   const { title, words, unit, subject } = column;
   const says = (pattern: RegExp): boolean => words.some((word) => pattern.test(word));
   if (says(OF_SOMETHING_ELSE)) return undefined;
@@ -56,7 +59,7 @@ function fieldJudged(column: Unmapped): Field | undefined {
   const isInSg = mostly(column, (text) => isNumber(text) && scaleOf(quantityIn(text)!) === 'SG');
   const isGravity = unit === 'P' || holdsSg(column) || (isInSg && (unit === 'SG' || says(/^grav/)));
   if (daysIn(column) !== undefined || spellingOf(title))
-    return isGravity || isInSg ? 'laterSg' : undefined;
+    return isGravity || isInSg || isBelow(column, og) ? 'laterSg' : undefined;
   if (!isGravity) return undefined;
   if (says(/^(og|original|starting|start|initial)$/)) return 'og';
   return says(/^(fg|final|finishing|end)$/) ? 'fg' : 'sg';
@@ -64,7 +67,8 @@ function fieldJudged(column: Unmapped): Field | undefined {
 
 /** Gives each column of an unknown title the field that it seems to hold, at the lowest rank. */
 export function judgeColumns(columns: Unmapped[]): void {
-  const judged = columns.map((column) => (column.fields.size ? undefined : fieldJudged(column)));
+  const og = columns.find(({ fields }) => fields.has('og'));
+  const judged = columns.map((one) => (one.fields.size ? undefined : fieldJudged(one, og)));
   const hasAny = (...fields: Field[]): boolean =>
     fields.some((field) => judged.includes(field) || columns.some((one) => one.fields.has(field)));
   // Of two nameless gravities in one unit, neither is known to be the readings.

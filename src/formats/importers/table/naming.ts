@@ -33,10 +33,9 @@ function tangleOf(
     run.forEach((row, at) => {
       const above = run[at - 1] ?? row;
       const step = points.get(cellIn(row, sg))! - points.get(cellIn(above, sg))!;
-      if (!(Math.abs(step) > CLEAR_STEP)) return;
-      if (cellIn(row, date) && cellIn(row, date) === cellIn(above, date)) clashes++;
-      else if (step > 0) rises++;
-      else falls++;
+      if (step && cellIn(row, date) && cellIn(row, date) === cellIn(above, date)) clashes++;
+      else if (step > CLEAR_STEP) rises++;
+      else if (step < -CLEAR_STEP) falls++;
     });
   }
   return Math.min(rises, falls) + clashes;
@@ -56,10 +55,16 @@ function runsOf(rows: Row[], columns: (Unmapped | undefined)[]): Row[][] {
 
 type Holders = Partial<Record<Field, Unmapped>>;
 
+/** Words that tell two readings of one beer apart. */
+const OF_A_READING = /^([ap]\.?m\.?|morning|evening|hydro\w*|refrac\w*|manual|tilt)$/i;
+
 const mayLabel = (column: Unmapped): boolean =>
   !column.field &&
   (column.fields.size === 0 || column.fields.has('fermenter')) &&
-  mostly(column, (text) => text.length <= 80 && typeof parseStage(text) !== 'string');
+  mostly(
+    column,
+    (text) => text.length <= 80 && typeof parseStage(text) !== 'string' && !OF_A_READING.test(text),
+  );
 
 /** Whether a column holds a few words over and over, as the names in a ledger would be. */
 export const holdsLabels = (column: Unmapped, rows: Row[]): boolean =>
@@ -105,7 +110,7 @@ export function namer(columns: Unmapped[], rows: Row[], holders: Holders): Unmap
     (column) =>
       mayLabel(column) &&
       column.fields.size === 0 &&
-      column.index < (gravity?.index ?? 0) &&
+      (column.index < (gravity?.index ?? 0) || (!!sg && column.values.length > 1)) &&
       mostly(column, isWords),
   );
   if (!sg) return candidates.find(({ values }) => values.length * 2 > rows.length);

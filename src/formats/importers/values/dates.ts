@@ -47,7 +47,7 @@ const monthNamed = lookup({
 const WEEKDAY =
   /^(mon|tue|wed|thu|fri|sat|sun|mo|di|mi|do|fr|sa|so|ma|wo|vr|za|zo|[a-z]+(day|tag|dag|woch)|tues|thurs?)\b[., ]*/;
 const TIME =
-  /(?:^|[t ,]+(?:at |um |om )?)(\d{1,2})(?::(\d\d)(?::(\d\d)(\.\d{1,9})?)?|(?= ?[ap]\.?m))(?: ?([ap])\.?m\.?| ?uu?h?r)? ?(z|utc|gmt|(?:utc|gmt)?[+-]\d\d(?::?\d\d)?)?$/;
+  /(?:^|[t ,_]+(?:at |um |om )?)(\d{1,2})(?::(\d\d)(?::(\d\d)(\.\d{1,9})?)?|(?= ?[ap]\.?m))(?: ?([ap])\.?m\.?| ?uu?h?r)? ?(z|utc|gmt|(?:utc|gmt)?[+-]\d\d(?::?\d\d)?)?$/;
 const NUMBERS = /^(\d{4}|\d\d?)[./ -] ?(\d\d?)[./ -] ?(\d{4}|\d\d?)\.?$/;
 const DAY_MONTH_YEAR = /^(\d\d?)(?:st|nd|rd|th)?[./ -]*(?:of )?([a-z]+)[.,/' -]*(\d{4}|\d\d)$/;
 const MONTH_DAY_YEAR = /^([a-z]+)[./ -]*(\d\d?)(?:st|nd|rd|th)?[.,/' -]+(\d{4}|\d\d)$/;
@@ -93,9 +93,10 @@ function isoOfNumber(text: string): string | undefined {
 
 export function spellingOf(cell: string): Spelling | undefined {
   if (cell.length > 100) return undefined;
-  // A browser ends a time with its zone's name.
+  // Unix puts the year last, and a browser ends a time with its zone's name.
   const text = folded(isoOfNumber(cell) ?? cell)
     .replace(WEEKDAY, '')
+    .replace(/^([a-z]+ +\d\d?) (\d\d:[\d:]+(?: utc| gmt)?) (\d{4})$/, '$1 $3 $2')
     .replace(/(\d{4}) \([a-z ]+\)$/, '$1');
   const clock = TIME.exec(text);
   const date = clock ? text.slice(0, clock.index) : text;
@@ -179,11 +180,11 @@ export function whenParser(order: DateOrder, today: Day, offset = ''): Parser<Mo
     if (cell.length === 10 && isPlainDay(cell)) return cell;
     if (cell.length > 19 && isLikelyYear(cell) && isMoment(cell)) return cell;
     const hourAt = cell.search(/\d\d?:/);
-    if (hourAt < 6) {
+    const day = hourAt < 6 ? NO_DATE : dayBefore(cell.slice(0, hourAt));
+    if (day === NO_DATE) {
       const spelling = spellingOf(cell);
       return joined(dayOfSpelling(spelling), timeIn(spelling));
     }
-    const day = dayBefore(cell.slice(0, hourAt));
     const tail = cell.slice(hourAt);
     return joined(day, PLAIN_TIME.test(tail) ? `T${tail}` : timeAfter(tail));
   };

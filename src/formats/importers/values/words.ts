@@ -81,13 +81,18 @@ export const markerNamed = lookup<Marker>({
   none: 'none',
 });
 
-/** The marker in a note such as "FG - bottled". "Not yet FG" and "FG?" have none. */
+/** "FG?", "OG: 1.050" and "FG not reached" speak of another gravity than the one beside them. */
+const OF_ANOTHER =
+  /\?|\b1[.,]?[01]\d\d|\b(not|no|target|est\w*|expect\w*|should|was|is|soon|in \d)\b/i;
+
+/** The marker that starts a clause of a note, as in "Kegged, FG reached". */
 export function markerIn(note: string): Marker | undefined {
-  for (const clause of note.slice(0, 200).split(/[,;:!()\n/]|\. | [-–—]+ /)) {
-    const named = clause.replace(/ (reading|reached|measured|sample|gravity|sg)\.? *$/i, '');
-    const marker = /[?\d]/.test(clause) ? undefined : (markerNamed(clause) ?? markerNamed(named));
-    // "OG: 1.050" only recalls another reading.
-    if (marker && marker !== 'none' && !/[of]g\W+1[.,]?\d\d/i.test(note)) return marker;
+  for (const clause of note.slice(0, 200).split(/[,;!()\n/]| [-–—]+ /)) {
+    const start = /^ *([of]\.?g|pre.?boil|\w+ (gravity|runnings))\b/i.exec(clause)?.[1] ?? '';
+    const marker = OF_ANOTHER.test(clause)
+      ? undefined
+      : (markerNamed(clause) ?? markerNamed(start));
+    if (marker && marker !== 'none') return marker;
   }
   return undefined;
 }
