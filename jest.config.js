@@ -51,7 +51,8 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/native/**/*.test.ts?(x)'],
   transform: libraryTransforms(platform),
-  resolver: 'react-native-worklets/jest/resolver',
+  // A microtask is no timer, and a module that keeps a fake one would outlive its test's clock.
+  fakeTimers: { doNotFake: ['queueMicrotask'] },
   setupFilesAfterEnv: [
     '<rootDir>/tests/support/hermes.js',
     '<rootDir>/tests/support/native/fakes.tsx',

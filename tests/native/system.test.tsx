@@ -90,6 +90,30 @@ test('the time picker has the app’s clock, and Back asks before it closes the 
   await find('New batch');
 });
 
+test('a sheet that is pulled down closes, but asks first if anything was typed', async () => {
+  const sheet = () => screen.root.findAll(({ props }) => props.role === 'dialog')[0];
+  async function pullDown(points) {
+    const at = (pageY) => ({ nativeEvent: { pageY } });
+    const grip = () => sheet().findAll(({ props }) => props.onResponderMove)[0].props;
+    await act(async () => grip().onResponderGrant(at(300)));
+    await act(async () => grip().onResponderMove(at(300 + points)));
+    await act(async () => grip().onResponderRelease(at(300 + points)));
+    await wait(300);
+  }
+  await launch();
+  await tap('New batch');
+  await pullDown(30);
+  expect(sheet()).toBeDefined();
+  await pullDown(120);
+  expect(sheet()).toBeUndefined();
+
+  await tap('New batch');
+  await type('Name', 'Porter');
+  await pullDown(120);
+  await tap('Keep editing');
+  expect(screen.getByDisplayValue('Porter')).toBeVisible();
+});
+
 test('a screen reader’s focus moves into a sheet, and back to what opened it', async () => {
   const moves = AccessibilityInfo.sendAccessibilityEvent;
   await launch();

@@ -1,6 +1,4 @@
 // Stands in for what needs a phone, below the app's own platform files. SQLite is real.
-import 'react-native-gesture-handler/jestSetup';
-
 import { resetPurchases } from '../fake-billing';
 
 import './notifications';
@@ -109,12 +107,6 @@ jest.mock('react-native-webview', () => {
   return { WebView: (props) => <View testID="web-view" {...props} /> };
 });
 
-// The real one waits for a layout that never comes here. The app mounts a sheet only while it is open.
-jest.mock('@gorhom/bottom-sheet', () => {
-  const { View } = require('react-native');
-  return { __esModule: true, default: ({ children }) => children, BottomSheetView: View };
-});
-
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height });
   return {
@@ -124,10 +116,3 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(100),
   };
 });
-
-// Reanimated's own mock, which Expo Router's test renderer installs, lacks this hook.
-jest.mock('react-native-reanimated/mock', () => ({
-  __esModule: true,
-  ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
-}));
