@@ -44,10 +44,6 @@ export function stepOf(batch: Batch, kind: StepKind): Step | undefined {
   return batch.steps.find((step) => step.kind === kind);
 }
 
-export function readingCountOf(batches: Batch[]): number {
-  return batches.reduce((sum, { readings }) => sum + readings.length, 0);
-}
-
 export function planOf(batch: Batch): Plan {
   return Object.fromEntries(PLAN_FIELDS.map((field) => [field, batch[field]])) as Plan;
 }

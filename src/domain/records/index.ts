@@ -49,6 +49,12 @@ const KIND_AT: { [At in Place]: Omit<Kind<RecordAt<At>>, 'schema'> } = {
 /** Every kind of record. Checks, merge, import, previews and search all walk this. */
 export const KINDS = Object.entries(KIND_AT) as unknown as [Place, Kind][];
 
+/** The fields by which one record of a batch names another, and which follow it to a new id. */
+export const LINKS: readonly { from: Place; field: string; to: Place }[] = [
+  { from: 'takings', field: 'packageId', to: 'packages' },
+  { from: 'reminders', field: 'about', to: 'ingredients' },
+];
+
 export const BATCH_KIND = HEADING as unknown as Kind;
 
 const NONE: Fields[] = [];

@@ -1,12 +1,13 @@
 import type { Batch } from '@/domain/batch';
 import { partOf, type Progress } from '@/domain/progress';
-import { KINDS, type Place, recordsAt, withRecordsAt } from '@/domain/records';
 import { jsonOf } from '@/formats/backup/json';
 import type { Batches } from '@/formats/backup/read';
 
 import { batchIn, eachRow, listRows, rowsById } from '../rows';
 import { chunksOf, type Database } from '../sql';
 import { standIn } from '../summaries';
+
+import { IdOwners } from './id-owners';
 
 /** A batch of the file, and the log's copy of it, where their text differs. */
 export interface Pair {
@@ -16,29 +17,6 @@ export interface Pair {
   isInLog: boolean;
   /** The file's batch, with a new id for each record whose own is taken by another batch here. */
   fitted: Batch;
-}
-
-type Owners = Map<Place, Map<unknown, string>>;
-
-const noOwners = (): Owners =>
-  new Map(KINDS.flatMap(([place]) => (place === 'packaging' ? [] : [[place, new Map()]])));
-
-/** The new id is the same each time, so that a second merge finds the record. */
-function withOwnIds(given: Batch, owners: Owners): Batch {
-  let batch = given;
-  owners.forEach((ownerOf, place) => {
-    const isTaken = ({ id }: { id?: unknown }): boolean =>
-      (ownerOf.get(id) ?? given.id) !== given.id;
-    const records = recordsAt(given, place);
-    if (ownerOf.size === 0 || !records.some(isTaken)) return;
-    const renamed = records.map((record) =>
-      isTaken(record)
-        ? { ...record, id: `${given.id.slice(-31)}-${String(record.id).slice(-32)}` }
-        : record,
-    );
-    batch = withRecordsAt(batch, place, renamed);
-  });
-  return batch;
 }
 
 interface Visitor {
@@ -55,6 +33,8 @@ export async function compare(
 ): Promise<void> {
   const listed = await listRows(db);
   const bytesOf = new Map(listed.map(({ id, bytes }) => [id, bytes]));
+  /** By id, whether the log holds a batch of the file to the letter. */
+  const isSame = new Map<string, boolean>();
   const weightOf = (batch: Batch): number => jsonOf(batch).length + (bytesOf.get(batch.id) ?? 0);
   const inChunks = async (
     report: Progress,
@@ -69,7 +49,6 @@ export async function compare(
     }
   };
 
-  const isSame = new Map<string, boolean>();
   if (listed.length > 0) {
     await inChunks(partOf(progress, 0, 0.2), (chunk) =>
       chunk.forEach(({ file, json }) => isSame.set(file.id, json === jsonOf(file))),
@@ -77,16 +56,14 @@ export async function compare(
   }
 
   // The file's ids are unique, so a batch that is the same on both sides takes none from another.
-  const owners = noOwners();
+  const owners = new IdOwners();
   const others = listed.filter(({ id }) => !isSame.get(id));
   await eachRow(
     db,
     others,
     (row) => {
       const batch = batchIn(row) ?? standIn(row.id);
-      owners.forEach((ownerOf, place) => {
-        for (const { id } of recordsAt(batch, place)) ownerOf.set(id, row.id);
-      });
+      owners.note(batch);
       if (!isSame.has(row.id)) visitor.onlyInLog?.(batch);
     },
     partOf(progress, 0.2, 0.4),
@@ -100,7 +77,7 @@ export async function compare(
           file,
           phone: json === undefined ? null : batchIn({ id: file.id, json }),
           isInLog: json !== undefined,
-          fitted: withOwnIds(file, owners),
+          fitted: owners.fitted(file),
         })),
     ),
   );
