@@ -18,7 +18,7 @@ import { Queue } from './queue';
 import { putBatch, restoreBackup } from './restore';
 import { previewRestore } from './restore/preview';
 import { listRows } from './rows';
-import type { Setup } from './setup';
+import { LOG_FILE, type Setup } from './setup';
 import { clearSnapshots, listSnapshots, removeSnapshot } from './snapshots/list';
 import { readSnapshot } from './snapshots/read';
 import { type Occasion, takeSnapshot, takeSnapshotIfDue } from './snapshots/take';
@@ -143,7 +143,12 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
         if (!(await isEmpty(db))) await takeSnapshotIfDue(setup, db, 'daily');
       }),
     removeSnapshot: (id) => changeBackups(() => removeSnapshot(setup, id)),
-    clearSnapshots: () => changeBackups(() => batches.erase().then(() => clearSnapshots(setup))),
+    clearSnapshots: () =>
+      changeBackups(async () => {
+        await batches.erase();
+        await clearSnapshots(setup);
+        await setup.disk.eraseSetAside(LOG_FILE);
+      }),
     close: () => queue.read(() => db.close()),
   };
 }

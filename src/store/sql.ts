@@ -17,6 +17,8 @@ export interface Disk {
   open(name: string): Promise<Database>;
   /** Keeps a closed file and its journal under another name, and frees the old name. */
   setAside(name: string, newName: string): Promise<void>;
+  /** Undoes `setAside`, and deletes what has taken the name since. A browser cannot. */
+  putBack?(name: string, newName: string): Promise<void>;
   /** Deletes the files that were set aside from this name. */
   eraseSetAside(name: string): Promise<void>;
 }

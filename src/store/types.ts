@@ -79,7 +79,8 @@ export interface RestorePreview {
   conflictCount: number;
 }
 
-export type SnapshotReason = 'daily' | 'migration' | 'restore' | 'import' | 'goBack' | 'salvaged';
+export type SnapshotReason =
+  'daily' | 'migration' | 'restore' | 'import' | 'goBack' | 'salvaged' | 'rescued';
 
 export interface Snapshots {
   /** Newest first. Those that hold one and the same log are listed once. */
@@ -167,7 +168,7 @@ export interface Log {
   /** Does nothing if today has one, or if nothing has changed since the last snapshot. */
   takeDailySnapshot(): Promise<void>;
   removeSnapshot(id: number): Promise<void>;
-  /** Also erases every trace of deleted batches from the log's own file. */
+  /** Also erases every trace of deleted batches from the log's file, and the files set aside. */
   clearSnapshots(): Promise<void>;
   close(): Promise<void>;
 }

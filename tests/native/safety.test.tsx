@@ -1,4 +1,4 @@
-import { readFileSync, writeFileSync } from 'node:fs';
+import { copyFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { screen } from '@testing-library/react-native';
@@ -12,6 +12,19 @@ import { phone } from '../support/native/phone';
 import { connectTo } from '../support/sqlite';
 
 const BACKUP = readFileSync('tests/fixtures/version-1-backup.json', 'utf8');
+
+test('after the upgrade from release 1, the log is whole and Pro is still unlocked', async () => {
+  copyFileSync('tests/fixtures/version-1.db', join(phone.databaseFolder, 'log.db'));
+  const asRelease1SavedIt =
+    '{"pro":true,"verifiedAt":"2026-03-20T12:00:00+01:00","source":"purchase"}';
+  fake.savedValues.set('entitlement', asRelease1SavedIt);
+  fake.billing.network = 'offline';
+  await launch('/figures');
+  for (const row of [/^Kölsch 🍺,/, /^Porter 3,/, /^Old kit,/])
+    await screen.findAllByLabelText(row);
+  await find('ABV 5.3%,');
+  expect(screen.queryByLabelText('Buy')).toBeNull();
+});
 
 test('a backup is restored from the picker, and undone', async () => {
   fake.savedValues.set('entitlement', '{"pro":true,"source":"purchase"}');
@@ -85,7 +98,7 @@ test('a log that will not open is exported from the recovery screen', async () =
   await find('Choose file');
 });
 
-test('a file is set aside with its journal', async () => {
+test('a file is set aside with its journal, and can be put back', async () => {
   const file = (name) => new File(`file://${phone.databaseFolder}`, name);
   for (const name of ['log.db', 'log.db-journal']) {
     file(name).create({ intermediates: true });
@@ -97,4 +110,8 @@ test('a file is set aside with its journal', async () => {
     'log.db',
     'log.db-journal',
   ]);
+
+  file('log.db').write('half of a new one');
+  await disk.putBack('log.db', 'old.db');
+  expect([await file('log.db').text(), file('old.db').exists]).toEqual(['log.db', false]);
 });

@@ -71,11 +71,29 @@ export function testDisk(folder = tempFolder(), { durable = false } = {}) {
         if (existsSync(path)) renameSync(path, join(folder, newName + suffix));
       }
     },
+    async putBack(name, newName) {
+      for (const suffix of ['', '-journal']) rmSync(join(folder, name + suffix), { force: true });
+      await this.setAside(newName, name);
+    },
     async eraseSetAside(name) {
       for (const file of readdirSync(folder))
         if (isSetAside(file, name)) rmSync(join(folder, file));
     },
   };
+}
+
+/** The disk, on which every write of a batch or a snapshot to one file fails for want of room. */
+export function withNoRoomIn(name, disk) {
+  const open = async (opened) => {
+    const db = await disk.open(opened);
+    const query = async (sql, values) => {
+      const isWrite = /^INSERT.* INTO (intake|copies|snapshots)/.test(sql);
+      if (opened === name && isWrite) throw new Error('database or disk is full');
+      return db.query(sql, values);
+    };
+    return { ...db, query };
+  };
+  return { ...disk, open };
 }
 
 export function testSetup({ disk = testDisk(), ...overrides } = {}) {

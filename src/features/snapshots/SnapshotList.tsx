@@ -16,6 +16,7 @@ const REASONS: Record<SnapshotReason, string> = {
   import: 'Before an import',
   goBack: 'Before going back',
   salvaged: 'Saved from damaged snapshots',
+  rescued: 'Saved from the damaged log',
 };
 
 export const lostText = (lostCount: number): string =>

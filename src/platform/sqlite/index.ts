@@ -5,20 +5,31 @@ import { type Disk, isSetAside } from '@/store/sql';
 
 import { openDatabase } from './database';
 
+// The journal goes last: SQLite discards one that it finds beside an empty file.
+const SUFFIXES = ['', '-journal'];
+
+const folder = (): Directory => new Directory(`file://${defaultDatabaseDirectory}`);
+
+async function rename(name: string, newName: string): Promise<void> {
+  for (const suffix of SUFFIXES) {
+    const file = new File(folder(), name + suffix);
+    if (file.exists) file.rename(newName + suffix);
+  }
+}
+
 export const disk: Disk = {
   open: openDatabase,
+  setAside: rename,
 
-  async setAside(name, newName) {
-    // The journal goes last: SQLite discards one that it finds beside an empty file.
-    for (const suffix of ['', '-journal']) {
-      const file = new File(`file://${defaultDatabaseDirectory}`, name + suffix);
-      if (file.exists) file.rename(newName + suffix);
+  async putBack(name, newName) {
+    for (const suffix of SUFFIXES) {
+      const file = new File(folder(), name + suffix);
+      if (file.exists) file.delete();
     }
+    await rename(newName, name);
   },
 
   async eraseSetAside(name) {
-    for (const file of new Directory(`file://${defaultDatabaseDirectory}`).list()) {
-      if (isSetAside(file.name, name)) file.delete();
-    }
+    for (const file of folder().list()) if (isSetAside(file.name, name)) file.delete();
   },
 };

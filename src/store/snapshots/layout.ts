@@ -30,11 +30,12 @@ export const CREATE = `
   CREATE INDEX copies_by_id ON copies (id);
   ${SINCE_VERSION_1}`;
 
-/** Version 1 kept the members in a table. It did not say which restores had replaced work. */
+/** Version 1 kept the members in a table. */
 export const membersInVersion1 = (snapshot: string): string =>
   `SELECT json_group_array(copy) AS members
    FROM (SELECT copy FROM members WHERE snapshot = ${snapshot} ORDER BY place)`;
-export const HELD_IN_VERSION_1 = "(reason IN ('restore', 'goBack') AND batchCount > 0)";
+// It did not say which restores had replaced work, so all are held.
+const HELD_IN_VERSION_1 = "(reason IN ('restore', 'goBack') AND batchCount > 0)";
 
 export const FROM_VERSION_1 = `
   ${SINCE_VERSION_1};

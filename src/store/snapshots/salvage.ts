@@ -8,7 +8,7 @@ import type { Setup } from '../setup';
 import { type Database, using } from '../sql';
 import { isDamage } from '../trouble';
 
-import { FILE, type Head, HELD_IN_VERSION_1, membersInVersion1 } from './layout';
+import { FILE, type Head, membersInVersion1 } from './layout';
 
 /** What could be read of a damaged file. */
 interface Saved {
@@ -17,23 +17,17 @@ interface Saved {
   texts: Shelf;
 }
 
-function keysIn(members: unknown): number[] {
-  const list = recordIn(`{"keys":${String(members)}}`)?.keys;
+function keysIn(members: string): number[] {
+  const list = recordIn(`{"keys":${members}}`)?.keys;
   return Array.isArray(list) ? (list as number[]) : [];
 }
 
-async function completed(db: Database, head: Head): Promise<Head> {
-  if ('members' in head) return { ...head, members: JSON.stringify(keysIn(head.members)) };
-  const { id } = head as Head;
-  const [held] =
-    (await attempt<Head>(db, `SELECT ${HELD_IN_VERSION_1} AS isHeld FROM snapshots WHERE id = ?`, [
-      id,
-    ])) ?? [];
-  const [listed] = (await attempt<Head>(db, membersInVersion1('?'), [id])) ?? [];
-  return { ...(head as Head), isHeld: held?.isHeld ?? 1, members: listed?.members ?? '[]' };
+/** The keys of a snapshot's copies, as JSON, from a file of either version. */
+async function membersOf(db: Database, { id, members }: Head): Promise<string> {
+  return members ?? (await attempt<Head>(db, membersInVersion1('?'), [id]))?.[0]?.members ?? '[]';
 }
 
-/** Batches whose snapshots are lost still come back: the newest copy of each, then the next newest. */
+/** Snapshots for the copies that none lists: one of each batch's newest, one of its next, and so on. */
 function straysAmong({ heads, copies }: Saved, { env, upgrades }: Setup): Head[] {
   const listed = new Set(heads.flatMap(({ members }) => keysIn(members)));
   const layers: number[][] = [];
@@ -64,7 +58,7 @@ export async function salvage(setup: Setup): Promise<Saved> {
   const read = async (db: Database): Promise<void> => {
     const heads: Head[] = [];
     await salvageTable<Head>(db, 'snapshots', (head) => heads.push(head));
-    for (const head of heads) saved.heads.push(await completed(db, head));
+    for (const head of heads) saved.heads.push({ ...head, members: await membersOf(db, head) });
     await salvageTable<Row & { key: number }>(db, 'copies', ({ key, id, json }) => {
       if (recordIn(json)?.id !== id) return;
       saved.copies.push({ key, id });
@@ -77,29 +71,25 @@ export async function salvage(setup: Setup): Promise<Saved> {
   return { ...saved, heads: [...saved.heads, ...straysAmong(saved, setup)] };
 }
 
-/** Fills a new file. A snapshot keeps its id and its count, so one that lacks batches shows it. */
-export async function refill(db: Database, saved: Saved, now: Moment): Promise<void> {
+export async function noteRepair(db: Database, now: Moment): Promise<void> {
+  // New ids count on from the clock, so that none is ever taken for that of a lost snapshot.
+  await db.query("INSERT INTO sqlite_sequence VALUES ('snapshots', ?)", [instantOf(now)]);
+  await db.query('INSERT INTO repairs VALUES (?)', [now]);
+}
+
+/**
+ * Fills a new file. A snapshot keeps its id and its count, so one that lacks batches shows it. All
+ * are held, since any may now be the last to list a batch of a held one that was lost.
+ */
+export async function refill(db: Database, saved: Saved): Promise<void> {
   const keys = new Set(saved.copies.map(({ key }) => key));
   for (const [at, { key, id }] of saved.copies.entries()) {
     await db.query('INSERT OR IGNORE INTO copies VALUES (?, ?, ?)', [key, id, saved.texts.at(at)]);
   }
-  for (const head of saved.heads) {
-    const { id, takenAt, reason, batchCount, version, settings, isHeld } = head;
-    const members = keysIn(head.members).filter((key) => keys.has(key));
-    // Without its revision it no longer stands for the log, so the next snapshot is taken afresh.
-    await db.query('INSERT OR IGNORE INTO snapshots VALUES (?, ?, ?, ?, ?, 0, ?, ?, ?)', [
-      id,
-      takenAt,
-      reason,
-      batchCount,
-      version,
-      settings,
-      JSON.stringify(members),
-      isHeld,
-    ]);
+  for (const { id, takenAt, reason, batchCount, version, settings, members } of saved.heads) {
+    const found = JSON.stringify(keysIn(members).filter((key) => keys.has(key)));
+    const values = [id, takenAt, reason, batchCount, version, settings, found];
+    // With revision 0 it no longer stands for the log, so the next snapshot is taken afresh.
+    await db.query('INSERT OR IGNORE INTO snapshots VALUES (?, ?, ?, ?, ?, 0, ?, ?, 1)', values);
   }
-  // New ids count on from the clock, so that none is ever taken for that of a lost snapshot.
-  await db.query("DELETE FROM sqlite_sequence WHERE name = 'snapshots'");
-  await db.query("INSERT INTO sqlite_sequence VALUES ('snapshots', ?)", [instantOf(now)]);
-  await db.query('INSERT INTO repairs VALUES (?)', [now]);
 }

@@ -1,11 +1,13 @@
 import { dayOf } from '@/domain/time';
 
+import type { Row } from '../rows';
 import type { Setup } from '../setup';
 import { type Database, numberFrom, transaction } from '../sql';
 import { readState } from '../state';
 import type { Snapshot, SnapshotReason } from '../types';
 
 import { withSnapshots } from './file';
+import type { Head } from './layout';
 import { thin } from './list';
 
 // Taking a snapshot goes over both files several times. The memory is freed when it is done.
@@ -86,4 +88,34 @@ export async function takeSnapshotIfDue(
     ),
   );
   if (covering === 0) await takeSnapshot(setup, log, { reason });
+}
+
+async function keyOfCopy(db: Database, { id, json }: Row): Promise<number> {
+  const key = await numberFrom(db, 'SELECT key FROM copies WHERE id = ? AND json = ?', [id, json]);
+  if (key) return key;
+  await db.query('INSERT INTO copies (id, json) VALUES (?, ?)', [id, json]);
+  return numberFrom(db, 'SELECT last_insert_rowid()');
+}
+
+/** Takes a held snapshot of rows that were read out of a log, which may be too damaged to attach. */
+export function holdRows(
+  setup: Setup,
+  { reason, version, settings }: Pick<Head, 'reason' | 'version' | 'settings'>,
+  rows: () => Iterable<Row>,
+): Promise<void> {
+  return withSnapshots(setup, (db) =>
+    transaction(db, async () => {
+      const keys: number[] = [];
+      for (const row of rows()) keys.push(await keyOfCopy(db, row));
+      const values = [
+        setup.env.now(),
+        reason,
+        keys.length,
+        version,
+        settings,
+        JSON.stringify(keys),
+      ];
+      await db.query('INSERT INTO snapshots VALUES (NULL, ?, ?, ?, ?, 0, ?, ?, 1)', values);
+    }),
+  );
 }

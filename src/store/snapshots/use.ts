@@ -60,5 +60,7 @@ export async function viewOf(
     },
   };
   const changes = await previewReplace(db, batches, progress);
-  return { batches: [...held.values()], changes, lostCount: contents.lostCount };
+  // A batch that was damaged when the snapshot was taken is as lost as one that was spoilt since.
+  const unsoundCount = contents.count - contents.spoilt.length - held.size;
+  return { batches: [...held.values()], changes, lostCount: contents.lostCount + unsoundCount };
 }

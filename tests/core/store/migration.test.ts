@@ -51,6 +51,36 @@ test.each([1, 2])('release 1’s backup reads whole under the number %i', async 
   expect(await readBackup(text)).toMatchObject({ batches, settings });
 });
 
+describe('version 2’s frozen files', () => {
+  const frozenBackup = JSON.parse(readFileSync('tests/fixtures/version-2-backup.json', 'utf8'));
+  function copied() {
+    const setup = testSetup();
+    const path = join(setup.disk.folder, 'log.db');
+    copyFileSync('tests/fixtures/version-2.db', path);
+    return { setup, path };
+  }
+
+  test('open whole', async () => {
+    const log = await openLog(copied().setup);
+    const expected = { batches: frozenBackup.batches, settings: frozenBackup.settings };
+    expect(expected.batches).toHaveLength(4);
+    expect((await readBackup(JSON.stringify(frozenBackup))).batches).toEqual(expected.batches);
+    expect(await log.readAll()).toEqual({ batches: expected.batches, damaged: [] });
+    expect(await log.settings()).toMatchObject(expected.settings);
+  });
+
+  // If this fails, raise SUMMARY_VERSION, or phones would keep the summaries that they have.
+  test('have, once opened, the summaries that this app would write', async () => {
+    const [opened, rebuilt] = [copied(), copied()];
+    connectTo(rebuilt.path).exec('UPDATE summary_version SET version = 0');
+    for (const { setup } of [opened, rebuilt]) await openLog(setup);
+    const summariesAt = (path) =>
+      connectTo(path).prepare('SELECT * FROM summaries ORDER BY id').all();
+    expect(layoutOf(opened.path)).toEqual(layoutOf(rebuilt.path));
+    expect(summariesAt(opened.path)).toEqual(summariesAt(rebuilt.path));
+  });
+});
+
 describe('release 1’s snapshots', () => {
   function withSnapshots(spoil = (bytes) => bytes) {
     const setup = frozen();

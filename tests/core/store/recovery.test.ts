@@ -8,7 +8,7 @@ import { listSnapshots } from '@/store/snapshots/list';
 
 import { readBackup, textIn } from '../../support/backups';
 import { numberedBatches } from '../../support/safety/operations';
-import { connectTo, testLog, testSetup } from '../../support/sqlite';
+import { connectTo, testLog, testSetup, withNoRoomIn } from '../../support/sqlite';
 
 async function closedLog(count = 3) {
   const setup = testSetup();
@@ -82,6 +82,40 @@ test('a damaged page is noticed in use, and the export saves the batches around 
   expect(batches).toEqual(expect.arrayContaining(saved));
 });
 
+test('going back from a damaged log keeps the newer work that could be read, in a snapshot', async () => {
+  const { setup, path } = await closedLog(100);
+  const [daily] = (await listSnapshots(setup)).list;
+  const before = await openLog(setup);
+  const newer = await before.update('batch99', changePlan({ notes: 'Since the snapshot' }));
+  await before.close();
+  const bytes = readFileSync(path);
+  const page = Math.floor(bytes.indexOf('batch50reading0') / 16_384) * 16_384;
+  writeFileSync(path, bytes.fill(255, page, page + 16_384));
+
+  await recoverFromSnapshot(setup, daily.id);
+  const log = await openLog(setup);
+  const [held] = (await log.snapshots()).list;
+  expect(held).toMatchObject({ reason: 'rescued', isHeld: true });
+  await log.bringBack(held.id, 'batch99');
+  expect(await log.get('batch99')).toEqual(newer);
+  expect((await log.readAll()).batches).toHaveLength(100);
+
+  await log.clearSnapshots();
+  expect(setAsideIn(setup)).toEqual([]);
+});
+
+test.each(['snapshots.db', 'log.db'])(
+  'a recovery with no room in %s leaves the log in its place',
+  async (name) => {
+    const { setup, batches } = await closedLog();
+    const full = { ...setup, disk: withNoRoomIn(name, setup.disk) };
+    const backup = { batches: numberedBatches(7, 1), settings: {} };
+    await expect(recoverFromBackup(full, backup)).rejects.toThrow('storage is full');
+    expect((await (await openLog(setup)).readAll()).batches).toEqual(batches);
+    expect(setAsideIn(setup)).toEqual([]);
+  },
+);
+
 test.each([
   ['cut-off JSON', 'substr(json, 1, 90)'],
   ['a bad field', "replace(json, '1.06', '9.06')"],
@@ -97,8 +131,9 @@ test.each([
   const { pieces, damaged } = await log.exportBackup();
   expect([(await readBackup(textIn(pieces))).batches, damaged]).toEqual([sound, ['Porter 1']]);
 
-  await log.restore({ batches, settings: {} }, 'keepPhones');
+  const { id } = await log.restore({ batches, settings: {} }, 'keepPhones');
   expect(await log.readAll()).toEqual({ batches, damaged: [] });
+  expect((await log.viewSnapshot(id)).lostCount).toBe(1);
 });
 
 test("a batch whose name sounds like SQLite's complaint is not taken for damage", async () => {

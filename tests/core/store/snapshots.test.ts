@@ -3,13 +3,21 @@ import { join } from 'node:path';
 
 import { changePlan } from '@/domain/edits';
 import { addDays } from '@/domain/time';
+import { listSnapshots } from '@/store/snapshots/list';
 
 import { numberedBatch, numberedBatches } from '../../support/safety/operations';
-import { connectTo, testLog, testSetup } from '../../support/sqlite';
+import { connectTo, testLog, testSetup, withNoRoomIn } from '../../support/sqlite';
 
 const listIn = async (log) => (await log.snapshots()).list;
 const batchesIn = async (log) => (await log.readAll()).batches;
 const replace = (log, batches) => log.restore({ batches, settings: {} }, 'replace');
+
+function zeroFirstPageOf(table, file) {
+  const db = connectTo(file);
+  const root = db.prepare('SELECT rootpage FROM sqlite_schema WHERE name = ?').pluck().get(table);
+  db.close();
+  writeFileSync(file, readFileSync(file).fill(0, (root - 1) * 16_384, root * 16_384));
+}
 
 async function logWithClock(batches = numberedBatches(0, 2)) {
   const setup = testSetup();
@@ -172,13 +180,7 @@ test('with the list of snapshots lost, their batches are still offered, under id
   const { log, file } = await logWithClock();
   const replaced = await batchesIn(log);
   const { id } = await replace(log, [numberedBatch(8)]);
-  const db = connectTo(file);
-  const root = db
-    .prepare("SELECT rootpage FROM sqlite_schema WHERE name = 'snapshots'")
-    .pluck()
-    .get();
-  db.close();
-  writeFileSync(file, readFileSync(file).fill(0, (root - 1) * 16_384, root * 16_384));
+  zeroFirstPageOf('snapshots', file);
 
   const { list, repairedAt } = await log.snapshots();
   expect([list, repairedAt]).toMatchObject([
@@ -186,6 +188,35 @@ test('with the list of snapshots lost, their batches are still offered, under id
     expect.any(String),
   ]);
   expect((await log.goBack(list[0].id)).id).toBeGreaterThan(Math.max(id, list[0].id));
+  expect(await batchesIn(log)).toEqual(replaced);
+});
+
+test('a spoilt list of members blocks no import, and its batches outlast the thinning', async () => {
+  const { log, editOn, file } = await logWithClock();
+  const replaced = await batchesIn(log);
+  await log.import([numberedBatch(7)]);
+  const { id } = await replace(log, [numberedBatch(8)]);
+  connectTo(file).exec(`UPDATE snapshots SET members = '[1,' || char(0, 0) WHERE id = ${id}`);
+
+  for (const batch of numberedBatches(20, 12)) await log.import([batch]);
+  for (let month = 4; month < 10; month++) await editOn(`2026-0${month}-01`, 'batch8');
+  const { list, repairedAt } = await log.snapshots();
+  expect(repairedAt).not.toBeNull();
+  await expect(log.goBack(id)).rejects.toThrow('That snapshot is damaged');
+  await log.goBack(list.at(-1).id);
+  expect(await batchesIn(log)).toEqual(replaced);
+});
+
+test('a repair that finds no room loses no snapshot, and is done once there is', async () => {
+  const { setup, log, file } = await logWithClock();
+  const replaced = await batchesIn(log);
+  const { id } = await replace(log, [numberedBatch(8)]);
+  zeroFirstPageOf('repairs', file);
+  const full = { ...setup, disk: withNoRoomIn('snapshots.db', setup.disk) };
+  await expect(listSnapshots(full)).rejects.toThrow('disk is full');
+
+  expect((await log.snapshots()).list).toMatchObject([{ id }]);
+  await log.goBack(id);
   expect(await batchesIn(log)).toEqual(replaced);
 });
 
