@@ -10,6 +10,8 @@ import { folded } from './text';
 /** For each kind of record, the ones that a new batch starts with. Null leaves it its own. */
 type Inheritance = { [At in Place]: ((records: RecordAt<At>[]) => RecordAt<At>[]) | null };
 
+const NO_VOLUME = { volumeL: undefined, volumeTyped: undefined };
+
 const all = <T>(records: T[]): T[] => records;
 
 function inherit(child: Batch, parent: Batch, inheritance: Inheritance, env: Env): Batch {
@@ -27,7 +29,7 @@ function inherit(child: Batch, parent: Batch, inheritance: Inheritance, env: Env
   }, child);
 }
 
-// A copy of an origin would make the next import of its file match two batches.
+// An origin says which imported row a batch came from. With a copy, that row would match two.
 const NEVER_PASSED_ON = { packaging: null, packages: null, takings: null, origins: null };
 
 /** The name with a suffix, cut short where it has to be. */
@@ -48,6 +50,29 @@ export function numberedName(name: string, namesInUse: string[]): string {
     if (number > highest && folded(other.trim()) === folded(withNumber(number))) highest = number;
   }
   return withNumber(highest + 1);
+}
+
+/**
+ * The batch with the volume that was brewed: its own, and that of every other half. Its ingredients
+ * are for all of that.
+ */
+export async function beforeSplits(
+  batch: Batch,
+  get: (id: string) => Promise<Batch | null>,
+): Promise<Batch> {
+  const ids = new Set([batch.id]);
+  let total = Big(0);
+  // A set's loop also visits what is added during it.
+  for (const id of ids) {
+    const half = id === batch.id ? batch : await get(id);
+    if (!half) continue;
+    // What was moved out of an unknown volume says nothing of the whole.
+    if (!half.volumeL && !half.splitFrom) return { ...batch, ...NO_VOLUME };
+    total = total.plus(half.volumeL ?? 0);
+    for (const other of [half.splitFrom, ...(half.splitInto ?? [])]) if (other) ids.add(other);
+  }
+  const isWhole = total.eq(batch.volumeL ?? 0);
+  return isWhole ? batch : { ...batch, ...NO_VOLUME, volumeL: total.toNumber() };
 }
 
 /** A new, unsaved batch with the same plan. */
@@ -87,14 +112,13 @@ export type Half = Pick<Batch, 'name' | 'volumeL' | 'volumeTyped'> & { takesTask
 
 /** A sibling with the batch's history so far, which from here on has its own. */
 export function splitOff(batch: Batch, { takesTasks, ...own }: Half, env: Env): Batch {
-  const vessel = { fermenter: undefined, volumeL: undefined, volumeTyped: undefined };
-  const plan = { ...planOf(batch), ...vessel, ...own };
+  const plan = { ...planOf(batch), fermenter: undefined, ...NO_VOLUME, ...own };
   const { stage, brewedOn, rebrewOf } = batch;
   const sibling = { ...newBatch(plan, env), stage, brewedOn, rebrewOf, splitFrom: batch.id };
   const inheritance: Inheritance = {
     ...NEVER_PASSED_ON,
     steps: all,
-    // It has yet to finish, and an FG from before its fruit would leave the fruit out of its ABV.
+    // The ABV stops at the FG, so a copied marker would leave out whatever this half is fed.
     readings: (readings) => readings.map((it) => (it.role === 'fg' ? { ...it, role: 'none' } : it)),
     tastings: all,
     journal: all,

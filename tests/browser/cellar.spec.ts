@@ -97,6 +97,7 @@ test('one half of a split is packaged, tasted and brewed again', async ({ page }
   await textbox(page, 'Next time').fill('Mash lower');
   await saveSheet(page);
   await chooseFromMenu(page, 'Brew again');
+  await expect(textbox(page, 'Volume')).toHaveValue('20');
   await saveSheet(page);
   await expect(heading(page, 'Saison #2')).toBeVisible();
   await expect(shown(page, 'Mash lower')).toBeVisible();

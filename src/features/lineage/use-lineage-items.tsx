@@ -3,7 +3,7 @@ import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
 
 import type { Batch } from '@/domain/batch';
-import { brewAgain } from '@/domain/lineage';
+import { beforeSplits, brewAgain } from '@/domain/lineage';
 import { env } from '@/platform/env';
 import type { ListRowProps } from '@/ui/ListRow';
 import { useSheets } from '@/ui/sheet/SheetHost';
@@ -21,7 +21,8 @@ export function useLineageItems(batch: Batch): ListRowProps[] {
 
   const againSheet = async (): Promise<ReactElement> => {
     const names = (await log.index()).map(({ name }) => name);
-    return <NewBatchSheet from={brewAgain(batch, names, env)} />;
+    const whole = await beforeSplits(batch, (id) => log.get(id));
+    return <NewBatchSheet from={brewAgain(whole, names, env)} />;
   };
   const again = {
     label: 'Brew again',

@@ -3,6 +3,7 @@ import { IdRegister } from '@/domain/checks/id-register';
 import { savePackaging, saveReading } from '@/domain/edits';
 import { figuresOf } from '@/domain/figures';
 import {
+  beforeSplits,
   brewAgain,
   noteSplit,
   numberedName,
@@ -123,4 +124,26 @@ test.each([
 ])('the split sheet with %j has errors in %j', (typed, fields) => {
   const values = { name: 'Cherry', volume: '', takesTasks: false, ...typed };
   expect(Object.keys(readSplit(values, fermenting(), aDisplay()).errors)).toEqual(fields);
+});
+
+describe('Brew again after a split', () => {
+  async function volumesAgain(volumeL, ...moves) {
+    const family = [{ ...fermenting(), volumeL }];
+    for (const [from, moved] of moves) {
+      const half = splitOff(family[from], { name: 'Half', volumeL: moved }, env);
+      family[from] = noteSplit(half)(family[from]);
+      family.push(half);
+    }
+    const get = async (id) => family.find((batch) => batch.id === id) ?? null;
+    const wholes = await Promise.all(family.map((batch) => beforeSplits(batch, get)));
+    return wholes.map((whole) => brewAgain(whole, [], env).volumeL);
+  }
+
+  test('has the volume that was brewed, from any half', async () => {
+    expect(await volumesAgain(23, [0, 8.1], [1, 3.3], [0, undefined])).toEqual([23, 23, 23, 23]);
+  });
+
+  test('has no volume where only what was moved is known', async () => {
+    expect(await volumesAgain(undefined, [0, 8])).toEqual([undefined, undefined]);
+  });
 });
