@@ -126,15 +126,21 @@ test('a reminder opens its batch from a cold start, once, and from behind', asyn
   screen.unmount();
   jest.setSystemTime(new Date('2026-03-06T09:05'));
   deliver();
-  tapNotification([...centre.shown.keys()][0], 'closed');
+  const [delivered] = centre.shown.values();
+  tapNotification(delivered.id, 'closed');
   await launch();
   await wait(100);
   expect(routed.getPathname()).toBe(`/batch/${batch.id}`);
   await tap('Back');
   expect(routed.getPathname()).toBe('/');
 
+  centre.shown.set(delivered.id, delivered);
   await launch();
+  await wait(100);
+  expect(centre.shown.size).toBe(1);
   await tap('Done: Dry hop');
+  await wait(100);
+  expect(centre.shown.size).toBe(0);
   expect(routed.getPathname()).toBe('/');
   await awayFor(16 * 24 * 60);
   tapNotification([...centre.shown.keys()][0], 'behind');

@@ -1,6 +1,8 @@
 import { type AgendaItem, agendaOf } from '../agenda';
-import type { Batch, Env, Reminder } from '../batch';
+import type { Batch, Entry, Env, Reminder } from '../batch';
 import { brief } from '../brief';
+import { EVENT_NAMES, EVENTS } from '../events';
+import { folded } from '../text';
 import { addDays, dayOf, type Moment } from '../time';
 
 import type { Edit } from './edit';
@@ -15,7 +17,10 @@ export interface Answer {
 
 type Subject = Pick<AgendaItem, 'kind' | 'id' | 'text'>;
 
-/** Changes the reminder, or the record that keeps the answers to one that nobody wrote. */
+/**
+ * Stores Done or Later. The brewer's own reminder holds it itself. An automatic one has no record,
+ * so it gets a reminder whose `about` names it.
+ */
 const amend =
   (item: Subject, change: Pick<Reminder, 'laterOn' | 'doneAt'>, env: Env): Edit =>
   (batch) => {
@@ -35,11 +40,16 @@ const amend =
 const setDone = (item: Subject, doneAt: Moment | undefined, env: Env): Edit =>
   item.kind === 'ingredient' ? markAdded([item.id], doneAt) : amend(item, { doneAt }, env);
 
-function journalNoteOf({ kind, id, text }: Subject, batch: Batch): string | undefined {
+/** What Done writes. Where Add note has a tap for the same thing, it writes what that would. */
+function wordsFor({ kind, id, text }: Subject, batch: Batch): Pick<Entry, 'event' | 'note'> {
+  if (kind === 'quiet') return { note: 'Checked on it' };
+  if (kind === 'ready') return { note: text };
+  if (kind === 'ingredient')
+    return { event: /dry.?hop/i.test(text) ? 'dryHop' : 'added', note: brief(text) };
   // An item holds only the start of a long text.
-  if (kind === 'reminder') return batch.reminders?.find((record) => record.id === id)?.text;
-  if (kind === 'ingredient') return `Added ${brief(text)}`;
-  return kind === 'quiet' ? 'Checked on it' : text;
+  const note = batch.reminders?.find((record) => record.id === id)?.text ?? text;
+  const event = EVENTS.find((each) => folded(EVENT_NAMES[each]) === folded(note));
+  return event ? { event } : { note };
 }
 
 function isOpen({ kind, id }: Subject, batch: Batch): boolean {
@@ -55,7 +65,7 @@ export function done(item: Subject, env: Env): Answer {
   return {
     edit(batch) {
       if (!isOpen(item, batch)) return batch;
-      const entry = { id: entryId, batchId: batch.id, takenAt, note: journalNoteOf(item, batch) };
+      const entry = { id: entryId, batchId: batch.id, takenAt, ...wordsFor(item, batch) };
       return saveRecord('journal', entry)(setDone(item, takenAt, env)(batch));
     },
     undo: (batch) => deleteRecord('journal', entryId)(setDone(item, undefined, env)(batch)),

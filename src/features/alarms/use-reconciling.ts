@@ -32,7 +32,7 @@ export function useReconciling(): void {
       });
     const stopListening = log.onChange(({ of }) => of === 'backups' || run());
     const stopFollowing = onZoneChange(run);
-    // On leaving too, which fills the places of those that rang while the app was open.
+    // Also on leaving: those that rang meanwhile have made room under iOS's limit for later ones.
     const coming = AppState.addEventListener('change', (state) => {
       if (state === 'active') void client.invalidateQueries({ queryKey: ACCESS });
       if (state !== 'inactive') run();

@@ -12,7 +12,7 @@ import { LISTS } from '../log/refresh';
 const ALARMS = [LISTS, 'alarms'];
 const STOPPED = 'stoppedAlarms';
 const MOST_STOPPED = 20;
-// A timer stands still while the device sleeps, and knows nothing of a clock that is set.
+// Timers pause while the device sleeps and ignore changes to its clock, so none waits longer.
 const LOOK_AGAIN_MS = 10_000;
 
 const readStopped = async (): Promise<string[]> =>
@@ -21,7 +21,8 @@ const readStopped = async (): Promise<string[]> =>
 /** The time, read again whenever one of the alarms starts or stops ringing. */
 function useTimeFor(alarms: Alarm[] | undefined): number {
   const [now, setNow] = useState(0);
-  // Each timer is set after a render: a hidden tab runs one set by another only once a minute.
+  // A hidden browser tab slows a chain of timers to one a minute. Setting each from a render
+  // breaks the chain.
   const [turn, nextTurn] = useReducer((count: number) => count + 1, 0);
   useEffect(() => {
     if (!alarms?.length) return;

@@ -19,7 +19,7 @@ export const SETTLE_MS = 1_500;
 export interface Tap {
   news: string;
   edit: Edit;
-  /** What the edit sets. Once something else has changed that, Undo would erase the change. */
+  /** The value that the edit sets. Undo is offered only while that value is still there. */
   valueIn(batch: Batch): unknown;
   undo(before: Batch): Edit;
 }
@@ -66,7 +66,7 @@ export function toggleAdded({ id, text, use, addedAt }: Ingredient, env: Env): E
   }
   return (batch) => {
     const entry = batch.journal?.find(
-      ({ takenAt, note }) => takenAt === addedAt && note?.endsWith(brief(text)),
+      ({ takenAt, note }) => takenAt === addedAt && note === brief(text),
     );
     return markAdded([id], undefined)(entry ? deleteRecord('journal', entry.id)(batch) : batch);
   };

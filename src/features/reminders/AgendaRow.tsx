@@ -43,7 +43,7 @@ export function AgendaRow({ batchId, item, detail, action }: AgendaRowProps): Re
       <Text variant="strong" numberOfLines={3}>
         {title}
       </Text>
-      <Text variant="small" color={isDue ? 'accentInk' : 'muted'} numberOfLines={2}>
+      <Text variant="small" color={isDue ? 'accentInk' : 'muted'}>
         {detail}
       </Text>
     </>

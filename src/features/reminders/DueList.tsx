@@ -27,7 +27,7 @@ export function DueList(): ReactElement | null {
   const rows = items.map((item) => ({
     batchId: item.batchId,
     item,
-    detail: item.on === today ? item.name : `Due ${dueWords(item.on, today)} · ${item.name}`,
+    detail: item.on === today ? item.name : `${item.name} · ${dueWords(item.on, today)}`,
     action: { verb: 'Open', run: () => router.push(`/batch/${item.batchId}`) },
   }));
   return (

@@ -14,15 +14,15 @@ export function HourField(): ReactElement {
   const { settings, time } = useDisplay();
   const changeSettings = useChangeSettings();
   // A moment shows on its own clock, so any date and offset will do.
-  const textOf = (hour: number): string =>
+  const hourText = (hour: number): string =>
     time(`2000-01-01T${String(hour).padStart(2, '0')}:00+00:00`);
   return (
-    <Fold label={`Reminders come at ${textOf(settings.reminderHour)}`}>
+    <Fold label={`Reminders come at ${hourText(settings.reminderHour)}`}>
       <Row wrap role="radiogroup" aria-label="Hour of all reminders" style={{ rowGap: 0 }}>
         {HOURS.map((hour) => (
           <Pill
             key={hour}
-            label={textOf(hour)}
+            label={hourText(hour)}
             selected={hour === settings.reminderHour}
             onPress={() => void changeSettings({ reminderHour: hour }).catch(showError)}
           />

@@ -120,6 +120,10 @@ export const notifications: Notifications = {
 
   cancel: (ids) => notifee.cancelTriggerNotifications(ids),
 
+  shownIds: async () => (await notifee.getDisplayedNotifications()).flatMap(({ id }) => id ?? []),
+
+  dismiss: (ids) => notifee.cancelDisplayedNotifications(ids),
+
   onOpen(listener) {
     hearOpen = listener;
     const stop = notifee.onForegroundEvent(hear);

@@ -15,6 +15,8 @@ export const notifications: Notifications = {
   pendingIds: async () => [],
   schedule: nothing,
   cancel: nothing,
+  shownIds: async () => [],
+  dismiss: nothing,
   onOpen: () => () => {},
 
   arm() {

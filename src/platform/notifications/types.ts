@@ -13,6 +13,9 @@ export interface Notifications {
   /** Takes the place of any with the same id. */
   schedule(pending: Pending): Promise<void>;
   cancel(ids: string[]): Promise<void>;
+  /** Those that were delivered and are still in the tray. */
+  shownIds(): Promise<string[]>;
+  dismiss(ids: string[]): Promise<void>;
   /** Hears of each tapped notification, also the one that started the app. Gives the way to stop. */
   onOpen(listener: (batchId: string) => void): () => void;
   /** Readies the sound, while an alarm is to come. Gives the way to stop. */

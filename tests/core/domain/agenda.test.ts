@@ -78,7 +78,7 @@ test('a silence reminds once, and only a newer record starts another', () => {
 
 test.each([
   ['reminder', 'Buy caps'],
-  ['ingredient', 'Added 50 g Citra'],
+  ['ingredient', '50 g Citra'],
   ['quiet', 'Checked on it'],
 ])('Done on a %s writes one entry, Later waits a day, and Undo takes each back', (kind, note) => {
   const env = testEnv('2026-03-25T08:00:00+01:00');
@@ -165,4 +165,16 @@ test("the screen shows a batch's latest alarm for fifteen minutes, until it is s
   ]);
   expect(ringing(12, ['a/720000'])).toBe(alarms[1]);
   expect(ringing(12, ['a/720000', 'b/660000'])).toBeNull();
+});
+
+test.each([
+  ['reminders', 'cold crash', ['coldCrash', undefined]],
+  ['reminders', 'Cold crash if it is done', [undefined, 'Cold crash if it is done']],
+  ['ingredients', '400 g honey', ['added', '400 g honey']],
+  ['ingredients', '80 g Galaxy dry hop', ['dryHop', '80 g Galaxy dry hop']],
+])('Done on one of the %s, "%s", writes what Add note would', (place, text, written) => {
+  const use = place === 'ingredients' ? 'fermenter' : undefined;
+  const batch = planned({ stamps: PITCH, [place]: [{ text, use, day: 3 }] });
+  const [{ event, note }] = done(agendaOf(batch)[0], testEnv()).edit(batch).journal;
+  expect([event, note]).toEqual(written);
 });

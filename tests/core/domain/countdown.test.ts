@@ -121,7 +121,7 @@ test('a fermenter addition is in the journal for as long as it is ticked', () =>
   const galaxy = ({ ingredients }) => ingredients.find(({ use }) => use === 'fermenter');
   const toggled = (batch) => toggleAdded(galaxy(batch), testEnv())(batch);
   const ticked = toggled(boiling());
-  expect(ticked.journal).toMatchObject([{ note: 'Added 80 g Galaxy' }]);
+  expect(ticked.journal).toMatchObject([{ event: 'added', note: '80 g Galaxy' }]);
   expect(toggled(ticked).journal).toEqual([]);
   expect(galaxy(toggled(ticked)).addedAt).toBeUndefined();
 });

@@ -23,7 +23,7 @@ const ZONES = ['Europe/Berlin', 'America/Los_Angeles', 'Pacific/Kiritimati', 'As
 /** A log on real SQLite, a clock, and a phone that keeps what it is told as iOS does. */
 async function aPhone(batches) {
   setZone(ZONES[0]);
-  const phone = { now: START, access: 'full', pending: new Map(), calls: 0 };
+  const phone = { now: START, access: 'full', pending: new Map(), tray: [], calls: 0 };
   const env = { ...testEnv(), now: () => momentAt(phone.now) };
   const log = await testLog([], testSetup({ env }));
   await log.import(batches);
@@ -36,6 +36,8 @@ async function aPhone(batches) {
       phone.pending.set(pending.id, { ...pending, at: momentAt(pending.at) });
       if (phone.pending.size > 64) throw new Error('Too many');
     },
+    shownIds: async () => phone.tray,
+    dismiss: async (ids) => (phone.tray = phone.tray.filter((id) => !ids.includes(id))),
     async cancel(ids) {
       phone.calls++;
       for (const id of ids) phone.pending.delete(id);
@@ -201,4 +203,22 @@ test('one that cannot be set is reported, holds up no other, and is tried again'
   expect(phone.pending.size).toBe(2);
   await phone.reconcile();
   await expectInStep(phone);
+});
+
+test('a delivered reminder stays in the tray until it is done, put off or its batch goes', async () => {
+  const batch = withPlan(aBatch({ stamps: { pitch: '2026-03-27T08:00:00+01:00' } }), 3);
+  const phone = await aPhone([batch]);
+  await phone.reconcile();
+  const delivered = [...phone.pending.keys()].slice(0, 3);
+  Object.assign(phone, { tray: delivered, now: START + 50 * HOUR_MS });
+  const trayAfter = async (change) => {
+    await change;
+    await phone.reconcile();
+    return phone.tray;
+  };
+  const answerFirst = (answer) => phone.log.update(batch.id, answering(answer)(0, phone.env));
+  expect(await trayAfter()).toEqual(delivered);
+  expect(await trayAfter(answerFirst(done))).toEqual(delivered.slice(1));
+  expect(await trayAfter(answerFirst(later))).toEqual(delivered.slice(2));
+  expect(await trayAfter(phone.log.delete(batch.id))).toEqual([]);
 });

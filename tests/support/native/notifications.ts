@@ -70,6 +70,9 @@ NativeModules.NotifeeApiModule = {
   displayNotification: async (notification) => show(notification),
   cancelAllNotificationsWithIds: (ids, type = ALL) => cancel(ids, type),
   cancelTriggerNotificationsWithIds: (ids) => cancel(ids, TRIGGER),
+  getDisplayedNotifications: async () =>
+    [...centre.shown].map(([id, notification]) => ({ id, notification })),
+  cancelDisplayedNotificationsWithIds: (ids) => cancel(ids, DISPLAYED),
   cancelTriggerNotification: (id) => cancel([id], TRIGGER),
   cancelDisplayedNotification: (id) => cancel([id], DISPLAYED),
   async getInitialNotification() {
