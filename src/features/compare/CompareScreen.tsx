@@ -2,6 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/Button';
+import { Pill } from '@/ui/Pill';
 import { Footer, Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { ErrorState, Loading } from '@/ui/states';
@@ -51,28 +52,28 @@ export function CompareScreen({ given }: { given: string[] }): ReactElement {
   const [step, setStep] = useState<'given' | 'picking' | 'picked'>(isEnough ? 'given' : 'picking');
   useOwnBack(step === 'picked', () => setStep('picking'));
 
+  if (step !== 'picking') {
+    const change = <Pill label="Change" name="Change batches" onPress={() => setStep('picking')} />;
+    return (
+      <Screen title="Compare" actions={<View style={styles.action}>{change}</View>}>
+        <Comparison ids={ids} />
+      </Screen>
+    );
+  }
   return (
     <Screen title="Compare">
-      {step === 'picking' ? (
-        <BatchPicker
-          selected={ids}
-          onChange={setIds}
-          limit={MOST}
-          header={<Text color="muted">{`Pick ${FEWEST} to ${MOST} batches.`}</Text>}
-        />
-      ) : (
-        <Comparison ids={ids} />
-      )}
+      <BatchPicker
+        selected={ids}
+        onChange={setIds}
+        limit={MOST}
+        header={<Text color="muted">{`Pick ${FEWEST} to ${MOST} batches.`}</Text>}
+      />
       <Footer>
-        {step === 'picking' ? (
-          <Button
-            label={isEnough ? `Compare ${ids.length} batches` : 'Compare'}
-            disabled={!isEnough}
-            onPress={() => setStep('picked')}
-          />
-        ) : (
-          <Button label="Change batches" kind="secondary" onPress={() => setStep('picking')} />
-        )}
+        <Button
+          label={isEnough ? `Compare ${ids.length} batches` : 'Compare'}
+          disabled={!isEnough}
+          onPress={() => setStep('picked')}
+        />
       </Footer>
     </Screen>
   );
@@ -80,5 +81,6 @@ export function CompareScreen({ given }: { given: string[] }): ReactElement {
 
 const styles = StyleSheet.create({
   page: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  action: { paddingRight: space.md },
   chart: { paddingTop: space.lg, paddingBottom: space.sm },
 });

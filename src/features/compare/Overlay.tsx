@@ -100,7 +100,7 @@ export function Overlay({ batches }: { batches: Batch[] }): ReactElement {
           </Tappable>
         ))}
       </Column>
-      {[...remarks, 'Touch the chart to read it off, or a name to single it out.'].map((remark) => (
+      {[...remarks, 'Touch the chart for values, a name for its line.'].map((remark) => (
         <Text key={remark} variant="small" color="muted">
           {remark}
         </Text>

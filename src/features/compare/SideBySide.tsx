@@ -29,7 +29,7 @@ function Values({ batches, line }: { batches: Batch[]; line: Line }): ReactEleme
       aria-label={`${line.name}: ${spoken.join(', ')}`}
       style={styles.line}
     >
-      <Text variant="caps" color="muted">
+      <Text variant="caption" color="muted">
         {line.name}
       </Text>
       <Column gap="sm" style={!areStacked && styles.columns}>
@@ -64,7 +64,7 @@ export function SideBySide({ batches }: { batches: Batch[] }): ReactElement {
       <Column gap="sm" style={styles.warnings}>
         {batches.flatMap((batch) => {
           const figures = figuresOf(batch);
-          const note = figures.abv && additionsNote(figures);
+          const note = (figures.abv ?? figures.soFar?.abv) && additionsNote(figures);
           return [...warningsOf(figures, today), ...(note ? [note] : [])].map((remark) => (
             <WarningLine key={batch.id + remark} text={`${batch.name}: ${remark}`} />
           ));

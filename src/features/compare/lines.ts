@@ -47,7 +47,14 @@ export function linesOf(batches: Batch[], display: Display, today: Day): Line[] 
     name,
     values: batches.map(valueOf),
   });
+  const soFar = (name: string, figure: 'abv' | 'attenuation'): Line =>
+    line(`${name} so far`, (_, index) => {
+      const value = figures[index]!.soFar?.[figure];
+      return value && display.percent(value);
+    });
   const others = [
+    soFar('ABV', 'abv'),
+    soFar('Attenuation', 'attenuation'),
     line('Rating', (batch) => {
       const rating = ratingOf(batch);
       return rating ? `${rating} of ${TOP_RATING}` : null;

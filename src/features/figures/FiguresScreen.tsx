@@ -4,7 +4,9 @@ import { type ReactElement, useRef, useState } from 'react';
 import type { Narrowing } from '@/store/types';
 import { List, type ListRef } from '@/ui/List';
 import { Page, Screen } from '@/ui/Screen';
+import { DoubleRule } from '@/ui/layout';
 import { EmptyState, ErrorState, Loading } from '@/ui/states';
+import { useIsCramped } from '@/ui/theme';
 
 import { useToday } from '../display/DisplayProvider';
 import { useSummaries } from '../log/queries';
@@ -12,10 +14,11 @@ import { useSummaries } from '../log/queries';
 import { FiguresHead, type Order } from './FiguresHead';
 import { FiguresRow } from './FiguresRow';
 import { Narrowers } from './Narrowers';
-import { TotalsCard } from './TotalsCard';
+import { Totals } from './Totals';
 
 function FiguresTable(): ReactElement {
   const today = useToday();
+  const isCramped = useIsCramped();
   const list = useRef<ListRef>(null);
   const [order, setOrder] = useState<Order>({ column: 'name', descending: false });
   const [narrowing, setNarrowing] = useState<Narrowing>({});
@@ -53,6 +56,8 @@ function FiguresTable(): ReactElement {
       </Page>
     );
   }
+  // The totals close the table, as in a ledger. In large text they scroll away with it instead.
+  const totals = <Totals narrowing={narrowing} />;
   return (
     <>
       <FiguresHead order={order} onChange={sort}>
@@ -65,7 +70,7 @@ function FiguresTable(): ReactElement {
         renderItem={({ item }) => <FiguresRow summary={item} sortedBy={order.column} />}
         firstRows={8}
         extraData={order.column}
-        ListHeaderComponent={<TotalsCard narrowing={narrowing} />}
+        ListHeaderComponent={isCramped ? totals : null}
         ListEmptyComponent={
           <EmptyState
             icon={Table}
@@ -75,6 +80,12 @@ function FiguresTable(): ReactElement {
         }
         onEndReached={loadMore}
       />
+      {!isCramped && (
+        <>
+          <DoubleRule />
+          {totals}
+        </>
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Facets, Narrowing } from '@/store/types';
 import { Pill } from '@/ui/Pill';
@@ -13,6 +14,8 @@ import { LISTS } from '../log/refresh';
 
 const LABELS: Record<keyof Facets, string> = { year: 'Year', style: 'Style', yeast: 'Yeast' };
 const LONGEST_LABEL = 16;
+// On a narrower screen the three would not fit beside the Name button.
+const ROOM_FOR_ARROWS = 360;
 const TIGHT = { rowGap: 0, maxWidth: '100%' } as const;
 
 interface Props {
@@ -41,6 +44,7 @@ function FacetSheet({ facet, narrowing, onChange }: Props & { facet: keyof Facet
 /** Narrows the table to one year, style or yeast. */
 export function Narrowers(props: Props): ReactElement {
   const { open } = useSheets();
+  const hasArrows = useWindowDimensions().width >= ROOM_FOR_ARROWS;
   return (
     <Row wrap gap="xs" style={TIGHT}>
       {(Object.keys(LABELS) as (keyof Facets)[]).map((facet) => {
@@ -51,7 +55,7 @@ export function Narrowers(props: Props): ReactElement {
             key={facet}
             label={label.length > LONGEST_LABEL ? `${label.slice(0, LONGEST_LABEL - 1)}…` : label}
             name={chosen ? `${LABELS[facet]}: ${chosen}` : label}
-            icon={ChevronDown}
+            icon={hasArrows ? ChevronDown : undefined}
             tone={chosen ? 'accent' : 'plain'}
             onPress={() => open(<FacetSheet facet={facet} {...props} />)}
           />

@@ -48,3 +48,14 @@ test('a line shows for whatever any batch has, and for nothing else', () => {
     'Mash temperature': '66.5 °C',
   });
 });
+
+test('a batch that still ferments is compared by its figures so far', () => {
+  const fermenting = aBatch({ readings: [{ sg: 1.05 }, { sg: 1.02 }] });
+  const finished = aBatch({ readings: [{ sg: 1.05 }, { sg: 1.01, role: 'fg' }] });
+  const lines = linesOf([fermenting, finished], aDisplay(), '2026-04-02');
+  expect(Object.fromEntries(lines.map(({ name, values }) => [name, values]))).toMatchObject({
+    ABV: ['—', '5.3%'],
+    'ABV so far': ['3.9%', undefined],
+    'Attenuation so far': ['60%', undefined],
+  });
+});
