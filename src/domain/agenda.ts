@@ -18,7 +18,7 @@ export interface AgendaItem {
 /** Something of a batch, with enough of the batch to be shown away from it. */
 export type OfBatch<T> = T & { batchId: string; name: string };
 
-/** What reminds by itself leaves the board after this, so that an old log cannot bury it. */
+/** Days until an automatic reminder leaves the board, so that an old log does not fill it. */
 export const LAPSE_DAYS = 14;
 /** The last day of a batch that anything can be set for. */
 export const LAST_DAY = 3650;
@@ -101,7 +101,7 @@ export const titleOf = ({ kind, text }: Pick<AgendaItem, 'kind' | 'text'>): stri
 
 export const canLapse = ({ kind }: AgendaItem): boolean => kind !== 'reminder';
 
-/** Whether it is worth a line in its batch: a silence is not, until it has happened. */
+/** Hides what has lapsed, and "No record for three weeks" until that is true. */
 export function isShown(item: AgendaItem, today: Day): boolean {
   const late = daysBetween(item.on, today);
   return !(canLapse(item) && late > LAPSE_DAYS) && !(item.kind === 'quiet' && late < 0);

@@ -61,7 +61,7 @@ function additionsOf(batch: Batch, kind: TimedKind, start: number, end: number):
   }));
 }
 
-/** The step that was stamped last. A countdown outlasts a step above it that is stamped late. */
+/** The step that was stamped last, except that a late stamp on Sparge does not end the boil. */
 export function stepUnderWay(batch: Batch): BrewDay | null {
   if (batch.stage !== 'brewing' && batch.stage !== 'fermenting') return null;
   const stamps = timelineOf(batch).flatMap(({ kind, stampedAt, step }) =>

@@ -1,5 +1,6 @@
 import type { Step, StepKind } from './batch';
 import type { Display } from './display';
+import { listed } from './words';
 
 export type Measured = 'tempC' | 'ph' | 'sg' | 'volumeL';
 
@@ -51,11 +52,10 @@ export function measurementsText(step: Step | undefined, display: Display): stri
   const { tempC, ph, sg, volumeL }: Partial<Record<Measured, string>> = Object.fromEntries(
     measurements.map(({ field, value }) => [field, value]),
   );
-  const listed = (...parts: unknown[]): string => parts.filter(Boolean).join(' · ');
 
   if (step.kind === 'chill') return `${volumeL} into the fermenter`;
-  if (step.kind !== 'boil') return listed(tempC, ph && `pH ${ph}`);
+  if (step.kind !== 'boil') return listed(' · ', tempC, ph && `pH ${ph}`);
   // A gravity that was corrected for its temperature no longer holds at that temperature.
-  const sample = step.hydrometer ? sg : [sg, tempC].filter(Boolean).join(' at ');
-  return `Pre-boil ${listed(sample, volumeL)}`;
+  const sample = step.hydrometer ? sg : listed(' at ', sg, tempC);
+  return `Pre-boil ${listed(' · ', sample, volumeL)}`;
 }

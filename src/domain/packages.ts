@@ -3,17 +3,14 @@ import type { Display } from './display';
 import type { Settings } from './settings';
 import { SUGAR_NAMES } from './sugars';
 import type { Unit } from './units';
-import { CONTAINER_NAMES, PRIMING_NAMES } from './words';
+import { CONTAINER_NAMES, listed, PRIMING_NAMES } from './words';
 
-/** A set of like containers. The docket's own fields describe the first, which has no id. */
+/** Containers of one kind and size. The docket's own fields describe the first, which has no id. */
 export type Package = Omit<Packaging, 'packagedAt' | 'readyOn' | 'notes'> & { id?: string };
 
 export function packagesOf({ packaging, packages }: Batch): Package[] {
   return packaging ? [packaging, ...(packages ?? [])] : [];
 }
-
-const joined = (separator: string, ...parts: unknown[]): string | null =>
-  parts.filter((part) => part != null).join(separator) || null;
 
 /** Bottles and cans hold a drink each, so they are sized, primed and labelled one by one. */
 export const isSmall = (container: Container | null): boolean =>
@@ -32,8 +29,8 @@ export function sizeText(pack: Package, display: Display): string | null {
 
 /** "Bottles × 40, 500 mL". */
 export function packageText(pack: Package, display: Display): string | null {
-  const containers = joined(' × ', pack.container && CONTAINER_NAMES[pack.container], pack.count);
-  return joined(', ', containers, sizeText(pack, display));
+  const containers = listed(' × ', pack.container && CONTAINER_NAMES[pack.container], pack.count);
+  return listed(', ', containers, sizeText(pack, display)) || null;
 }
 
 /** "Corn sugar, 129 g". */
@@ -41,5 +38,5 @@ export function primingText(pack: Package, display: Display): string | null {
   const { priming, sugar } = pack;
   if (priming && priming !== 'sugar') return PRIMING_NAMES[priming];
   const method = sugar ? SUGAR_NAMES[sugar] : priming && PRIMING_NAMES[priming];
-  return joined(', ', method, display.priming(pack));
+  return listed(', ', method, display.priming(pack)) || null;
 }

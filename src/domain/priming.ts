@@ -33,7 +33,10 @@ export function litresIn({ container, count, sizeL }: Package): number | null {
   return sizeL && containers ? Big(sizeL).times(containers).toNumber() : null;
 }
 
-/** What the sugar is for. An amount far from what was worked out was typed for another volume. */
+/**
+ * The volume that the sugar goes into. That is the calculator's, unless the amount has since been
+ * changed by over a quarter, which suggests another volume.
+ */
 function litresPrimed(pack: Package): number | null {
   const { primingInputs: inputs, primingGrams: grams, sugar } = pack;
   if (!inputs) return litresIn(pack);

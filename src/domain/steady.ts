@@ -47,7 +47,7 @@ export function holdsAddedSugar(batch: Batch): boolean {
   );
 }
 
-/** As `unchangedDaysOf`, but 0 for a stuck or sweetened drink, which "Steady" would vouch for. */
+/** As `unchangedDaysOf`, but 0 for a stuck or sweetened drink: "Steady" reads as safe to bottle. */
 export function steadyDaysOf(batch: Batch): number {
   const days = unchangedDaysOf(batch);
   return days > 0 && !lowAttenuationOf(batch) && !holdsAddedSugar(batch) ? days : 0;

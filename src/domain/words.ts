@@ -55,3 +55,7 @@ export function counted(count: number, noun: string): string {
   if (count === 1) return `1 ${noun}`;
   return `${count} ${noun.replace(/(ch)$/, '$1e').replace(/([^aeiou])y$/, '$1ie')}s`;
 }
+
+/** Joins the parts that are there, and leaves out those that are empty or false. */
+export const listed = (separator: string, ...parts: unknown[]): string =>
+  parts.filter(Boolean).join(separator);

@@ -11,7 +11,7 @@ import {
   textbox,
 } from '../support/browser';
 import { openWithPro } from '../support/pro';
-import { frozenLog, overwriteLog } from '../support/safety/browser-files';
+import { currentLog, frozenLog, overwriteLog } from '../support/safety/browser-files';
 
 const OLD_SHEET =
   'Beer;Brewed;OG;FG;Hops\nOld Stout;14.02.2019;1,058;1,014;Fuggle\nWit;03.06.2019;1,047;lost;Saaz';
@@ -76,6 +76,8 @@ async function wholeLog(page, { pale, porter, kolsch }, shoot) {
   const changed = [{ ...pale, style: 'Session IPA' }, kolsch];
   await chooseBackup(page, JSON.stringify({ schemaVersion: 2, batches: changed }));
   await shoot('restore-preview');
+  await button(page, 'Merge').click();
+  await shoot('restore-conflicts');
   await page.goto('/restore');
   await chooseBackup(page, '{"schemaVersion":1,"batches":[');
   await shoot('restore-refused');
@@ -99,6 +101,9 @@ export async function tour(page, log, shoot) {
   await page.reload();
   for (const part of [board, batches, wholeLog]) await part(page, log, shoot);
 
+  await overwriteLog(page, currentLog("UPDATE summaries SET json = '{}'"));
+  await page.goto('/');
+  await shoot('crash');
   await overwriteLog(page, frozenLog('DROP TABLE batches'));
   await page.goto('/');
   await shoot('recovery');

@@ -3,7 +3,8 @@ import type { Type } from 'arktype';
 /** A record as generic code sees it. */
 export type Fields = Record<string, unknown>;
 
-export type Measure = 'gravity' | 'temperature' | 'volume' | 'weight';
+/** A `size` is the volume of one container. */
+export type Measure = 'gravity' | 'temperature' | 'volume' | 'weight' | 'size';
 
 /** Something that the brewer entered. Where two copies of a record differ in it, they choose. */
 export interface ValueField<Key = string> {

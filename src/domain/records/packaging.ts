@@ -33,7 +33,7 @@ const contents = {
 const CONTENT_FIELDS = {
   container: { label: 'Container', names: CONTAINER_NAMES },
   count: { label: 'Count' },
-  sizeL: { label: 'Size', measure: 'volume' },
+  sizeL: { label: 'Size', measure: 'size' },
   sizeTyped: { describes: ['sizeL'] },
   priming: { label: 'Priming', names: PRIMING_NAMES },
   primingGrams: { label: 'Priming sugar', measure: 'weight', needs: 'priming' },

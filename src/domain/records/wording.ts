@@ -1,4 +1,6 @@
+import type { Container } from '../batch';
 import type { Display } from '../display';
+import { sizeUnitOf } from '../packages';
 import { isDay, isMoment } from '../time';
 import type { Typed } from '../units';
 import { UNKNOWN } from '../words';
@@ -31,6 +33,7 @@ export function valueText(kind: Kind, record: Fields, key: string, display: Disp
       temperature: tempUnit,
       volume: volumeUnit,
       weight: weightUnit,
+      size: sizeUnitOf(record.container as Container | null, display.settings),
     };
     return display.amount(value, units[measure], typedFor(kind, record, key));
   }

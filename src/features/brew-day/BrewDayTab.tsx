@@ -14,6 +14,7 @@ import { showError } from '@/ui/toast';
 import { useAnnouncement } from '@/ui/use-announcement';
 
 import { LastTime } from '../lineage/LastTime';
+import { Siblings } from '../lineage/Siblings';
 import { useFetchBatch } from '../log/queries';
 import { IngredientsSheet } from '../plan/IngredientsSheet';
 
@@ -27,7 +28,7 @@ import { useTaps } from './use-taps';
 
 const SHORT_SCREEN = 700;
 
-/** What the rows can do. It goes by the batch's id, so that they need not redraw when it changes. */
+/** Each sheet fetches the batch as it opens, so these functions outlast an edit and no row redraws. */
 function useSheetsOf(id: string): { editStep(kind: StepKind): void; editIngredients(): void } {
   const { open } = useSheets();
   const fetchBatch = useFetchBatch();
@@ -56,6 +57,7 @@ export function BrewDayTab({ batch, header }: { batch: Batch; header: ReactNode 
     <>
       <Page>
         {header}
+        <Siblings batch={batch} />
         {stage === 'planned' && lastTime}
         <Timeline
           batch={batch}

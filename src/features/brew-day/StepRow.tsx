@@ -28,6 +28,8 @@ interface Props {
   /** What the step is, or what it asks for. Whatever the brewer has entered takes its place. */
   hint: string | null;
   isOutOfOrder: boolean;
+  /** False where the stamp above is on the same day. */
+  showsDay: boolean;
   isFirst: boolean;
   isNext: boolean;
   isInSight: boolean;
@@ -91,9 +93,11 @@ export const StepRow = memo(function StepRow(props: Props): ReactElement {
             {stampedAt && (
               <Column style={!isCramped && styles.time}>
                 <Text variant="figure">{time}</Text>
-                <Text variant="small" color="muted">
-                  {day}
-                </Text>
+                {props.showsDay && (
+                  <Text variant="small" color="muted">
+                    {day}
+                  </Text>
+                )}
               </Column>
             )}
           </Tappable>

@@ -17,7 +17,7 @@ import { useDisplay } from '../display/DisplayProvider';
 import { TimeField } from '../display/date-fields';
 import { useWrites } from '../log/queries';
 
-import { readStep, stepValuesOf } from './step-form';
+import { instrumentFor, readStep, stepValuesOf } from './step-form';
 import { STEP_EXPLANATIONS } from './step-words';
 
 export function StepSheet({ batch, kind }: { batch: Batch; kind: StepKind }): ReactElement {
@@ -34,7 +34,12 @@ export function StepSheet({ batch, kind }: { batch: Batch; kind: StepKind }): Re
   const step = stepOf(batch, kind);
   const hasTime = form.values.time !== '';
   const { tempUnit, gravityUnit, volumeUnit } = display.settings;
-  const units = { tempC: tempUnit, ph: null, sg: gravityUnit, volumeL: volumeUnit };
+  const units = {
+    tempC: symbolOf(tempUnit),
+    ph: undefined,
+    sg: instrumentFor(step, display) === 'refractometer' ? '°Bx' : symbolOf(gravityUnit),
+    volumeL: symbolOf(volumeUnit),
+  };
   const typed = measurementsOf({ id: '', batchId: '', kind, ...form.draft.changes }, display);
   // A sample's temperature comes only from the reading sheet, which corrects for it.
   const hasSample = step?.tempC != null && !step.hydrometer;
@@ -53,14 +58,13 @@ export function StepSheet({ batch, kind }: { batch: Batch; kind: StepKind }): Re
         {...form.field('time', step?.stampedAt && !hasTime ? 'Save will clear this stamp.' : null)}
       />
       {measured.map(([field, label]) => {
-        const unit = units[field];
         const read = typed.find((each) => each.field === field);
         return (
           <NumberField
             key={field}
             label={label}
             placeholder="Optional"
-            unit={unit ? symbolOf(unit) : undefined}
+            unit={units[field]}
             {...form.field(field, read && `Reads as ${read.value}`)}
           />
         );

@@ -5,6 +5,7 @@ import type { Batch, StepKind } from '@/domain/batch';
 import { isTimed, plannedMinutes } from '@/domain/countdown';
 import { FIGURE_MEANINGS } from '@/domain/figure-words';
 import { ogReadingOf } from '@/domain/ledger';
+import { dayOf } from '@/domain/time';
 import {
   HOT_STEPS,
   isBeer,
@@ -81,6 +82,7 @@ export function Timeline({ batch, underWay, notice, onStamp, onEdit }: Props): R
     const { kind, step, stampedAt } = row;
     const prompt = kind === underWay ? STEP_PROMPTS[kind] : null;
     const meaning = isAhead ? STEP_MEANINGS[kind] : null;
+    const above = rows.slice(0, rows.indexOf(row)).findLast((each) => each.stampedAt)?.stampedAt;
     const needsOg =
       kind === 'pitch' && stampedAt && batch.stage === 'fermenting' && !ogReadingOf(batch);
     return (
@@ -91,6 +93,7 @@ export function Timeline({ batch, underWay, notice, onStamp, onEdit }: Props): R
         length={stampedAt ? lengthText(row) : plannedLength(row)}
         hint={(stampedAt ? prompt : meaning) ?? null}
         isOutOfOrder={row.isOutOfOrder}
+        showsDay={!!stampedAt && (!above || dayOf(above) !== dayOf(stampedAt))}
         isFirst={index === 0}
         isNext={kind === next}
         isInSight={kind === inSight}

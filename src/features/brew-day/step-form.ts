@@ -1,11 +1,10 @@
-import { type Batch, type Step, type StepKind, stepOf } from '@/domain/batch';
+import { type Batch, type Instrument, type Step, type StepKind, stepOf } from '@/domain/batch';
 import type { Display } from '@/domain/display';
 import { gravityIn } from '@/domain/gravity';
 import type { Measured } from '@/domain/measurements';
 import {
   type Errors,
   fieldText,
-  parseGravity,
   parseMoment,
   parseNote,
   parsePh,
@@ -17,6 +16,8 @@ import {
 import { type Moment, wallClockOf } from '@/domain/time';
 import { clockFor } from '@/domain/timeline';
 
+import { instrumentOf, readGravity } from '../gravity/field-rules';
+
 export type StepValues = Record<Measured | 'time' | 'note', string>;
 
 export interface StepForm {
@@ -26,16 +27,28 @@ export interface StepForm {
   now(): Moment;
 }
 
+/** The instrument that read the step's gravity, or the brewer's usual one if it has none. */
+export function instrumentFor(step: Partial<Step> | undefined, { settings }: Display): Instrument {
+  return step?.sg == null ? settings.instrument : instrumentOf(step);
+}
+
+function gravityTextOf(step: Partial<Step>, display: Display): string {
+  const { sg, refractometer } = step;
+  if (sg == null) return '';
+  const shown = refractometer?.brix.toFixed(1);
+  return display.number(shown ?? gravityIn({ ...step, sg }, display.settings.gravityUnit));
+}
+
 export function stepValuesOf({ batch, kind, display }: StepForm): StepValues {
-  const { tempUnit, gravityUnit, volumeUnit } = display.settings;
+  const { tempUnit, volumeUnit } = display.settings;
   const step: Partial<Step> = stepOf(batch, kind) ?? {};
-  const { stampedAt, sg, ph } = step;
+  const { stampedAt, ph } = step;
   return {
     time: stampedAt ? wallClockOf(stampedAt) : '',
     note: step.note ?? '',
     tempC: fieldText(step.tempC, tempUnit, step.tempTyped, display),
     ph: ph == null ? '' : display.number(ph),
-    sg: sg == null ? '' : display.number(gravityIn({ ...step, sg }, gravityUnit)),
+    sg: gravityTextOf(step, display),
     volumeL: fieldText(step.volumeL, volumeUnit, step.volumeTyped, display),
   };
 }
@@ -45,7 +58,7 @@ export function readStep(
   form: StepForm,
 ): { changes: Partial<Step>; errors: Errors<StepValues> } {
   const { batch, kind, display, now } = form;
-  const wasCorrected = !!stepOf(batch, kind)?.hydrometer;
+  const step = stepOf(batch, kind);
   const noSample = { tempC: undefined, tempTyped: undefined };
 
   return readChanges<StepValues, Step>(values, stepValuesOf(form), {
@@ -59,15 +72,13 @@ export function readStep(
     },
     ph: (text) => ({ ph: unlessBlank(text, () => parsePh(text, display)) }),
     sg(text) {
-      const gravity = unlessBlank(text, () => parseGravity(text, display));
-      // What is typed here is taken as it is, so how the old gravity was read goes with it.
-      return {
-        sg: gravity?.stored,
-        sgTyped: gravity?.typed,
-        hydrometer: undefined,
-        refractometer: undefined,
-        ...((wasCorrected || !gravity) && noSample),
-      };
+      const gravity = unlessBlank(text, () =>
+        readGravity(text, instrumentFor(step, display), display, step?.refractometer?.wortFactor),
+      );
+      const { sg, sgTyped, refractometer } = gravity ?? {};
+      // A correction for the sample's temperature was made to the old gravity, and goes with it.
+      const sample = (step?.hydrometer || !gravity) && noSample;
+      return { sg, sgTyped, refractometer, hydrometer: undefined, ...sample };
     },
     volumeL(text) {
       const volume = unlessBlank(text, () => parseVolume(text, display));

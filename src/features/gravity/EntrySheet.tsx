@@ -44,6 +44,13 @@ export function EntrySheet({ batch, entry }: { batch: Batch; entry?: Entry }): R
   );
   const { values, field, set } = form;
   const { event, instrument } = values;
+  const gravity = (side: 'before' | 'after'): ReactElement => {
+    const read = form.draft.read?.[side];
+    const hint = read && `Reads as ${display.gravity(read)}`;
+    return (
+      <GravityField label={`Gravity ${side}`} instrument={instrument} {...field(side, hint)} />
+    );
+  };
 
   return (
     <FormSheet title={entry ? 'Edit note' : 'Add note'} form={form}>
@@ -61,12 +68,11 @@ export function EntrySheet({ batch, entry }: { batch: Batch; entry?: Entry }): R
       {event === 'added' && (
         <>
           <Text variant="small" color="muted">
-            For sugar, honey, fruit or water, give the gravity either side, and the ABV allows for
-            it. With both volumes it allows for the dilution too.
+            For sugar, honey, fruit or water, give both gravities, and the ABV allows for it.
           </Text>
           <Pair>
-            <GravityField label="Gravity before" instrument={instrument} {...field('before')} />
-            <GravityField label="Gravity after" instrument={instrument} {...field('after')} />
+            {gravity('before')}
+            {gravity('after')}
           </Pair>
           <VolumeFields field={field} />
           <ChoiceField label="Measured with" options={INSTRUMENT_NAMES} {...field('instrument')} />

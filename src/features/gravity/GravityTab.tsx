@@ -11,6 +11,7 @@ import { Page } from '@/ui/Screen';
 import { Column } from '@/ui/layout';
 import { EmptyState } from '@/ui/states';
 
+import { Siblings } from '../lineage/Siblings';
 import { BatchReminders } from '../reminders/BatchReminders';
 
 import { GravityActions } from './GravityActions';
@@ -62,6 +63,7 @@ export function GravityTab({ batch, header }: { batch: Batch; header: ReactNode 
             <>
               {(!isTall || question) && curve}
               <BatchReminders batch={batch} />
+              <Siblings batch={batch} />
             </>
           }
         />

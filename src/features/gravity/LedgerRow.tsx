@@ -8,12 +8,13 @@ import type { ReactElement } from 'react';
 import type { Entry, Reading } from '@/domain/batch';
 import type { JournalEvent } from '@/domain/events';
 import { entryTitle } from '@/domain/journal';
+import { listed } from '@/domain/words';
 import type { Glyph } from '@/ui/Icon';
 
 import { useDisplay } from '../display/DisplayProvider';
 
 import { EntrySheet } from './EntrySheet';
-import { Line, listed } from './Line';
+import { Line } from './Line';
 import { useBatchSheet, useReadingSheet } from './use-reading-sheet';
 
 const EVENT_ICONS: Record<JournalEvent, Glyph> = {
@@ -46,7 +47,7 @@ export function ReadingRow({
       look={{ variant: 'figure' }}
       detail={display.change(previous, reading)}
       isAddition={!!reading.addition}
-      afterword={listed([display.correction(reading), display.dilution(reading)], ', ')}
+      afterword={listed(', ', display.correction(reading), display.dilution(reading))}
       onPress={() => openReading(reading.batchId, { reading })}
     />
   );
@@ -67,7 +68,7 @@ export function EntryRow({ entry, day }: { entry: Entry; day: number | null }): 
       subject={subject || entryTitle(entry)}
       look={{ variant: 'name', color: event ? 'accentInk' : 'muted' }}
       icon={event ? EVENT_ICONS[event] : undefined}
-      detail={listed(rest, ' · ')}
+      detail={listed(' · ', ...rest)}
       onPress={() =>
         openSheet(entry.batchId, (batch) => <EntrySheet batch={batch} entry={entry} />)
       }

@@ -5,6 +5,7 @@ import type { Entry, Reading } from '@/domain/batch';
 import { EVENT_NAMES } from '@/domain/events';
 import { isAhead } from '@/domain/figures';
 import { hasTime } from '@/domain/time';
+import { listed } from '@/domain/words';
 import { Badge } from '@/ui/Badge';
 import { type Glyph, Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
@@ -13,11 +14,6 @@ import { Column, Row } from '@/ui/layout';
 import { space, themed } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../display/DisplayProvider';
-
-type Words = (string | null | undefined | false)[];
-
-export const listed = (words: Words, separator: string): string =>
-  words.filter(Boolean).join(separator);
 
 interface LineProps {
   record: Entry | Reading;
@@ -51,7 +47,7 @@ export function Line(props: LineProps): ReactElement {
 
   return (
     <Tappable
-      aria-label={listed([props.action, ...shown, day !== null && `Day ${day}`], ', ')}
+      aria-label={listed(', ', props.action, ...shown, day !== null && `Day ${day}`)}
       onPress={props.onPress}
       style={styles.row}
     >
@@ -64,7 +60,7 @@ export function Line(props: LineProps): ReactElement {
             </Row>
             {time.some(Boolean) && (
               <Text variant="small" color="muted">
-                {listed(time, ' · ')}
+                {listed(' · ', ...time)}
               </Text>
             )}
           </Column>

@@ -4,7 +4,7 @@ import type { Batch, Reading, Role } from '@/domain/batch';
 import { SAMPLE_RANGE_C } from '@/domain/brewing-maths';
 import type { Display } from '@/domain/display';
 import { deleteReading, undeleteReading } from '@/domain/edits';
-import { INSTRUMENT_NAMES } from '@/domain/words';
+import { INSTRUMENT_NAMES, listed } from '@/domain/words';
 import { env } from '@/platform/env';
 import { Fold } from '@/ui/Fold';
 import { TextField } from '@/ui/fields/TextField';
@@ -44,8 +44,8 @@ function howItReads(values: ReadingValues, { outcome }: ReadingDraft, display: D
   const { reading, previous } = outcome;
   const change =
     previous && `${display.change(previous, reading)} from ${display.gravity(previous)}`;
-  const value = [`Reads as ${display.gravity(reading)}`, display.correction(reading)];
-  return [value.filter(Boolean).join(', '), change].filter(Boolean).join(' · ');
+  const value = listed(', ', `Reads as ${display.gravity(reading)}`, display.correction(reading));
+  return listed(' · ', value, change);
 }
 
 export function ReadingSheet({ batch, reading, role = 'none', isFromBoard }: Props): ReactElement {

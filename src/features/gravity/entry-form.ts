@@ -9,6 +9,7 @@ import { dayOf } from '@/domain/time';
 
 import {
   gravityText,
+  instrumentOf,
   type JottedValues,
   jottedValuesOf,
   readAddition,
@@ -37,10 +38,9 @@ export interface EntryForm extends SheetContext {
 export interface EntryDraft {
   errors: Errors<EntryValues>;
   edit?: Edit;
+  /** The gravities of an addition, as they will be saved. */
+  read?: Partial<Record<'before' | 'after', Gravity>>;
 }
-
-const instrumentOf = ({ refractometer }: Gravity): Instrument =>
-  refractometer ? 'refractometer' : 'hydrometer';
 
 const isOnOneDay = ({ takenAt }: Reading, other: Pick<Entry, 'takenAt'>): boolean =>
   !!takenAt && !!other.takenAt && dayOf(takenAt) === dayOf(other.takenAt);
@@ -92,8 +92,13 @@ function readAdded(values: EntryValues, entry: Entry, form: EntryForm): EntryDra
   const edit: Edit = (stored) =>
     rest(saveReading(after)(isLogged ? stored : saveReading(before)(stored)));
   try {
-    if (ogReadingOf(edit(batch)) || !after.refractometer) return { errors: volumeErrors, edit };
-    return { errors: { after: 'Brix needs the batch’s OG. Add that reading first.' } };
+    const next = edit(batch);
+    if (after.refractometer && !ogReadingOf(next)) {
+      return { errors: { after: 'Brix needs the batch’s OG. Add that reading first.' } };
+    }
+    const saved = ledgerOf(next);
+    const place = saved.findIndex((reading) => reading.id === after.id);
+    return { errors: volumeErrors, edit, read: { before: saved[place - 1], after: saved[place] } };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return { errors: { after: error.message } };

@@ -61,6 +61,9 @@ export function readJotted(
   });
 }
 
+export const instrumentOf = ({ refractometer }: Pick<Gravity, 'refractometer'>): Instrument =>
+  refractometer ? 'refractometer' : 'hydrometer';
+
 /** What the instrument showed. */
 export function gravityText(gravity: Partial<Gravity>, display: Display): string {
   const { sg, sgTyped, hydrometer, refractometer } = gravity;

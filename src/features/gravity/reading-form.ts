@@ -13,6 +13,7 @@ import { isWithin, SG_RANGE, toStored } from '@/domain/units';
 
 import {
   gravityText,
+  instrumentOf,
   type JottedValues,
   jottedValuesOf,
   readAddition,
@@ -60,12 +61,11 @@ export interface ReadingDraft {
 type Findings = Omit<ReadingDraft, 'startsAt' | 'canBePreBoil'>;
 
 export function readingValuesOf({ original, display }: ReadingForm): ReadingValues {
-  const { sg, hydrometer, refractometer, addition, nothingAdded } = original;
-  const instrument = refractometer ? 'refractometer' : 'hydrometer';
+  const { sg, hydrometer, addition, nothingAdded } = original;
   return {
     ...jottedValuesOf(original, display),
     ...volumeValuesOf(addition, display),
-    instrument: sg === undefined ? display.settings.instrument : instrument,
+    instrument: sg === undefined ? display.settings.instrument : instrumentOf(original),
     gravity: gravityText(original, display),
     isCorrected: !!hydrometer,
     role: original.role,
@@ -105,7 +105,7 @@ function correctionOf(raw: Reading, { original, display }: ReadingForm): Reading
   return sg === raw.sg ? undefined : { ...raw, sg, hydrometer: { rawSg: raw.sg, calibration } };
 }
 
-/** Until the brewer says, 12.0 can only be Brix to one who reads SG. In Plato it could be either. */
+/** The brewer's choice. Before they choose, a number such as 12.0 that cannot be SG is Brix. */
 export function ogInstrumentOf(
   { og, ogInstrument }: ReadingValues,
   { settings }: Display,

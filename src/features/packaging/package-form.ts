@@ -46,7 +46,7 @@ export function packageValuesOf(pack: Package, display: Display): PackageValues 
   };
 }
 
-/** A bottle's 500 must not become a keg's, so the size goes when its unit does. */
+/** Clears the size when its unit changes, or a 500 mL bottle would become a 500 L keg. */
 export function containerChange(from: Container | null, to: Container): Partial<PackageValues> {
   return isSmall(from) === isSmall(to) ? { container: to } : { container: to, size: '' };
 }

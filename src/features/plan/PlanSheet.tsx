@@ -64,7 +64,7 @@ function PlanSheet({ title, plan, onSave }: Props): ReactElement {
           {...field('targetOg', readAs(display.targetOg(changes)) ?? 'Starting gravity')}
         />
       </Pair>
-      <Column>
+      <Column gap="sm">
         <Fold
           label="Colour, yeast and fermenter"
           detail={details.filter(Boolean).join(' · ') || undefined}
@@ -88,7 +88,7 @@ function PlanSheet({ title, plan, onSave }: Props): ReactElement {
 }
 
 /** With `from`, a batch that is not yet saved, this is Brew again. */
-export function NewBatchSheet({ from }: { from?: Batch; plan?: PlanStart }): ReactElement {
+export function NewBatchSheet({ from }: { from?: Batch }): ReactElement {
   const { add } = useWrites();
   const create = async (edit: Edit): Promise<void> => {
     const batch = edit(from ?? newBatch(BLANK_PLAN, env));

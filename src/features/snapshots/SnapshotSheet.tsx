@@ -16,8 +16,8 @@ import { Loading } from '@/ui/states';
 import { drawingProgress } from '@/ui/use-long-action';
 
 import { BatchLine } from '../changes/BatchLine';
+import { ChangeLine } from '../changes/ChangeLine';
 import { FirstFew } from '../changes/FirstFew';
-import { changeText } from '../changes/words';
 import { useDisplay } from '../display/DisplayProvider';
 import { useLog } from '../log/LogProvider';
 
@@ -36,7 +36,6 @@ function Contents({
   view: SnapshotView;
   onBringBack: Props['onBringBack'];
 }): ReactElement {
-  const display = useDisplay();
   const { batches, changes, lostCount } = view;
   const differing = new Set(changes.map(({ id }) => id));
   const same = batches.filter(({ id }) => !differing.has(id));
@@ -49,11 +48,9 @@ function Contents({
         </Text>
         <FirstFew items={changes}>
           {(change) => (
-            <BatchLine
+            <ChangeLine
               key={change.id}
-              name={change.name}
-              detail={changeText(change, display)}
-              isLoss={change.loses}
+              change={change}
               action={
                 change.outcome !== 'removed' && (
                   <Pill

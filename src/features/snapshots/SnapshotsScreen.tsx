@@ -69,7 +69,7 @@ function Snapshots(): ReactElement {
     open(
       <ConfirmSheet
         title="Clear all snapshots?"
-        text="Your log stays as it is. Deleted batches are then gone for good, and there is nothing to go back to until the next snapshot."
+        text="Your log stays as it is. Deleted batches, and any file that a recovery set aside, are then gone for good, and there is nothing to go back to until the next snapshot."
         confirmLabel="Clear"
         danger
         onConfirm={log.clearSnapshots}

@@ -3,13 +3,13 @@ import type { Display } from '@/domain/display';
 import { EVENT_NAMES } from '@/domain/events';
 import type { JournalLine } from '@/domain/journal';
 import { symbolOf } from '@/domain/units';
-import { counted } from '@/domain/words';
+import { counted, listed } from '@/domain/words';
 
 import { type Content, html } from '../page/html';
 
 import { below, beside, type Block, cell, heading, picture } from './blocks';
 import { type Band, columnWidth, inColumns } from './columns';
-import { listed, type Page, someOf } from './page';
+import { type Page, someOf } from './page';
 import type { Sample } from './sample';
 import { BODY, type Type } from './style';
 

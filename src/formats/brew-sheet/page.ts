@@ -15,9 +15,6 @@ export interface Page {
   setterIn(type: Type): Setter;
 }
 
-export const listed = (separator: string, ...parts: unknown[]): string =>
-  parts.filter(Boolean).join(separator);
-
 /** "12 readings", or "60 of 200 readings". */
 export const someOf = (shown: number, all: number, noun: string): string =>
   `${shown < all ? `${shown} of ` : ''}${counted(all, noun)}`;

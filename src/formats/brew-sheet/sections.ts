@@ -12,12 +12,12 @@ import { packageText, primingText } from '@/domain/packages';
 import { ownRemindersOf } from '@/domain/reminders';
 import { tastingsOf } from '@/domain/tastings';
 import { HOT_STEPS, isBeer, lengthText, type TimelineRow, timelineOf } from '@/domain/timeline';
-import { STEP_NAMES, UNKNOWN } from '@/domain/words';
+import { listed, STEP_NAMES, UNKNOWN } from '@/domain/words';
 
 import { below, beside, type Block, cell, heading, paragraph, type Setter } from './blocks';
 import { columnWidth } from './columns';
 import { isShortStyle } from './head';
-import { listed, type Page, someOf } from './page';
+import { type Page, someOf } from './page';
 import type { Type } from './style';
 
 // The sections that share the two columns under the figures. Each is a heading and its blocks.

@@ -31,8 +31,7 @@ export interface CellField extends Omit<Wording, 'isText'> {
   typedKey?: string;
 }
 
-type Quantity = Measure | 'size';
-type Wording = Pick<ValueField, 'label' | 'names' | 'isText'> & { measure?: Quantity };
+type Wording = Pick<ValueField, 'label' | 'names' | 'isText' | 'measure'>;
 
 const COLOURS = Object.values(PALETTES).flat();
 
@@ -45,7 +44,6 @@ const WORDING: Record<string, Wording> = {
   rebrewOf: { label: 'Brewed again from' },
   splitFrom: { label: 'Split from' },
   splitInto: { label: 'Split into' },
-  sizeL: { label: 'Size', measure: 'size' },
   packageId: { label: 'Package ID' },
   isLast: { label: 'Finished' },
   about: { label: 'About' },
@@ -56,7 +54,7 @@ const WORDING: Record<string, Wording> = {
   'primingInputs.targetVolumes': { label: 'Volumes of CO₂' },
 };
 
-const QUANTITIES: Record<Quantity, [units: readonly Unit[], chosen: (of: Settings) => Unit]> = {
+const QUANTITIES: Record<Measure, [units: readonly Unit[], chosen: (of: Settings) => Unit]> = {
   gravity: [GRAVITY_UNITS, ({ gravityUnit }) => gravityUnit],
   temperature: [TEMP_UNITS, ({ tempUnit }) => tempUnit],
   volume: [VOLUME_UNITS, ({ volumeUnit }) => volumeUnit],

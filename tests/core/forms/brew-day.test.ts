@@ -44,6 +44,16 @@ describe('a step', () => {
     expect(saved).toMatchObject({ stage: 'planned', readings: [] });
   });
 
+  test('takes a pre-boil gravity in Brix from a brewer who uses a refractometer', () => {
+    const brix = aDisplay({ instrument: 'refractometer' });
+    const { saved, row } = fillStep(aBatch(), 'boil', { sg: '12' }, brix);
+    expect(row).toBe('Pre-boil 1.046');
+    // It stays in Brix whatever the settings are by then.
+    expect(stepValuesOf({ batch: saved, kind: 'boil', display: aDisplay() }).sg).toBe('12.0');
+    expect(fillStep(saved, 'boil', { sg: '10.4' }).row).toBe('Pre-boil 1.040');
+    expect(stepOf(fillStep(saved, 'boil', { sg: '' }).saved, 'boil').refractometer).toBeUndefined();
+  });
+
   test('refuses a measurement that is out of range', () => {
     const { errors } = fillStep(aBatch(), 'mash', { tempC: '152', ph: '54' });
     expect(Object.keys(errors)).toEqual(['tempC', 'ph']);

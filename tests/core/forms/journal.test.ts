@@ -275,3 +275,11 @@ describe('a typed time', () => {
     expect(ledgerOf(saved).map(({ sg }) => sg)).toEqual([1.05, 1.048]);
   });
 });
+
+test('an addition shows how both of its gravities were read', () => {
+  const { read } = fillEntry(cider, { event: 'added', before: '998', after: '1008' });
+  expect([read.before, read.after].map((side) => display.gravity(side))).toEqual([
+    '0.998',
+    '1.008',
+  ]);
+});

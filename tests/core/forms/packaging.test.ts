@@ -1,3 +1,5 @@
+import { PACKAGING } from '@/domain/records/packaging';
+import { valueText } from '@/domain/records/wording';
 import { containerChange } from '@/features/packaging/package-form';
 import {
   blankFurtherValues,
@@ -109,4 +111,11 @@ describe('the priming helper', () => {
       primingValuesOf({ ...pack, sugar: 'corn', primingInputs: inputs }, aDisplay(units)),
     ).toEqual({ ...beer, target: '2.8', sugar: 'corn', isAcknowledged: false });
   });
+});
+
+test.each([
+  [{ container: 'bottles', sizeL: 0.5 }, '500 mL'],
+  [{ container: 'keg', sizeL: 19 }, '19 L'],
+])('a merge shows the size of %j in the unit of its form', (pack, size) => {
+  expect(valueText(PACKAGING, pack, 'sizeL', aDisplay())).toBe(size);
 });
