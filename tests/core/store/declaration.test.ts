@@ -1,3 +1,5 @@
+import { readFileSync } from 'node:fs';
+
 import fc from 'fast-check';
 
 import { changeOf } from '@/domain/changes';
@@ -96,6 +98,14 @@ test('the migration guard stops a step that drops any field, or any kind of reco
   ];
   for (const batch of losses) {
     expect(() => upgraded(full, [{ accepts: () => true, batch }])).toThrow('would have lost it');
+  }
+});
+
+test('the backup’s manual names each field in the row of its kind', () => {
+  const rows = readFileSync('docs/backup-format.md', 'utf8').split('\n');
+  for (const [place, { fields }] of [['Batch', BATCH_KIND], ...KINDS]) {
+    const row = rows.find((line) => line.replace(/`/g, '').startsWith(`| ${place} `));
+    expect(Object.keys(fields).filter((key) => !row.includes(`\`${key}\``))).toEqual([]);
   }
 });
 
