@@ -49,7 +49,7 @@ function overlayOf(batches: Batch[], display: Display): { chart: ChartProps; rem
   return { chart, remarks };
 }
 
-/** The curves on one chart. A touch reads off each batch's nearest reading, and a name singles one out. */
+/** The curves on one chart. A touch reads off the nearest readings, and a name singles one out. */
 export function Overlay({ batches }: { batches: Batch[] }): ReactElement {
   const styles = useStyles();
   const display = useDisplay();

@@ -47,9 +47,9 @@ function SugarFields({ batch, values, draft: { pack, errors }, onChange }: Props
           value={values.sugar}
           onChange={(sugar) => onChange({ sugar })}
           hint={isRead ? facts.filter(Boolean).join('\n') : 'Needed when you prime with sugar.'}
-          error={values.sugar === '' ? null : errors.sugar}
+          // Beside the field, where the keyboard cannot hide it. It does not hold up Save.
+          error={excess || (values.sugar === '' ? null : errors.sugar)}
         />
-        {excess && <Notice tone="warning" text={excess} />}
         <Button
           label="Work out the sugar"
           kind="secondary"

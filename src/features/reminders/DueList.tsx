@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { dueWords } from '@/domain/agenda';
+import type { Due } from '@/domain/notifications';
+import type { Day } from '@/domain/time';
 import { space } from '@/ui/theme';
 
 import { useToday } from '../display/DisplayProvider';
@@ -11,6 +13,12 @@ import { useLog } from '../log/LogProvider';
 import { LISTS } from '../log/refresh';
 
 import { AgendaList } from './AgendaList';
+
+function detailOf({ kind, name, on }: Due, today: Day): string {
+  // "No record for three weeks" has a time in it already.
+  if (on === today || kind === 'quiet') return name;
+  return `${name} · ${dueWords(on, today).replaceAll(' ', '\u00A0')}`;
+}
 
 /** What is due in all batches, today's first. */
 export function DueList(): ReactElement | null {
@@ -27,7 +35,7 @@ export function DueList(): ReactElement | null {
   const rows = items.map((item) => ({
     batchId: item.batchId,
     item,
-    detail: item.on === today ? item.name : `${item.name} · ${dueWords(item.on, today)}`,
+    detail: detailOf(item, today),
     action: { verb: 'Open', run: () => router.push(`/batch/${item.batchId}`) },
   }));
   return (
