@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
+import { View } from './plain';
 import { type Colors, space, themed } from './theme';
 
 const INKS = {

@@ -1,9 +1,10 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { Column } from './layout';
+import { View } from './plain';
 import { RADIUS, space, TARGET, themed } from './theme';
 
 interface Props extends Omit<ComponentProps<typeof Tappable>, 'style' | 'children'> {

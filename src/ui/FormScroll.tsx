@@ -6,8 +6,9 @@ import {
   useLayoutEffect,
   useRef,
 } from 'react';
-import { ScrollView, type ScrollViewProps, View } from 'react-native';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 
+import { View } from './plain';
 import { space } from './theme';
 
 /** Keeps a view in sight until the function that it gives is called. */

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { View } from './plain';
 import { type Colors, useColors } from './theme';
 
 /** Import each by its own path, such as `lucide-react-native/icons/plus`: Metro bundles whole modules. */

@@ -1,9 +1,9 @@
 import type { ReactElement, Ref } from 'react';
-import { View } from 'react-native';
 
 import { type Glyph, Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { View } from './plain';
 import { type Colors, space, themed } from './theme';
 
 const INKS = {

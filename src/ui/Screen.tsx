@@ -1,7 +1,7 @@
 import { router, SplashScreen } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { IconButton } from './Button';
@@ -9,6 +9,7 @@ import { FormScroll } from './FormScroll';
 import { Text } from './Text';
 import { ToastArea, ToastsAboveFooter } from './ToastArea';
 import { Column, DoubleRule } from './layout';
+import { View } from './plain';
 import { PAGE_WIDTH, space, themed, useIsCramped } from './theme';
 
 interface Props {

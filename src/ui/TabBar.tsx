@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { type Glyph, Icon } from './Icon';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { View } from './plain';
 import { space, themed, useIsCramped } from './theme';
 
 interface Props<T extends string> {

@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { type GestureResponderEvent, View } from 'react-native';
+import { type GestureResponderEvent } from 'react-native';
+
+import { View } from './plain';
 
 const DOUBLE_TAP_MS = 450;
 const SIZE = 56;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, type TextProps } from 'react-native';
 
+import { BaseText } from './plain';
 import { type Colors, stylesFrom, themed, typeScale } from './theme';
 
 interface Props extends TextProps {
@@ -18,7 +19,7 @@ export function Text({
 }: Props): ReactElement {
   const inks = useInks();
   return (
-    <NativeText
+    <BaseText
       maxFontSizeMultiplier={2}
       style={[styles.text, styles[variant], inks[color], align && styles[align], style]}
       {...props}

@@ -10,10 +10,11 @@ import {
   useLayoutEffect,
   useState,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Tappable } from './Tappable';
 import { Text } from './Text';
+import { View } from './plain';
 import { RADIUS, space, TARGET, themed } from './theme';
 import { type Toast, useToasts } from './toast';
 

@@ -8,6 +8,8 @@ import { Notice } from './Notice';
 import { Sheet } from './sheet/Sheet';
 import { type Action, useAction } from './use-action';
 
+const QUIET_SAVE_MS = 250;
+
 interface Saving {
   isDirty: boolean;
   isValid: boolean;
@@ -43,7 +45,7 @@ export function useForm<Values extends object, Draft extends { errors: Errors<Va
   const isDirty = !isSame(values, initial);
   const draft = read(values);
   const isValid = Object.keys(draft.errors).length === 0;
-  const action = useAction(() => commit(draft));
+  const action = useAction(() => commit(draft), QUIET_SAVE_MS);
 
   const set: Form<Values, Draft>['set'] = (key, value) =>
     setEntered((old) => ({ ...old, [key]: value }));

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 
 import { Heading } from './Text';
+import { View } from './plain';
 import { RADIUS, space, stylesFrom, themed, useIsCramped } from './theme';
 
 interface Props extends ViewProps {

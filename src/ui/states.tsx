@@ -1,6 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { messageOf } from '@/domain/refusal';
 
@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { type Glyph, Icon } from './Icon';
 import { Heading, Text } from './Text';
 import { Column } from './layout';
+import { View } from './plain';
 import { space, themed, useColors } from './theme';
 
 interface EmptyProps {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
 import { colourOf } from '@/domain/colours';
@@ -11,6 +11,7 @@ import { METHOD_NAMES } from '@/domain/words';
 import { Glass } from '@/ui/Glass';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
+import { View } from '@/ui/plain';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../display/DisplayProvider';

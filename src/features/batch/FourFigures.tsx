@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Figures } from '@/domain/figures';
 import { UNKNOWN } from '@/domain/words';
 import { Text } from '@/ui/Text';
+import { View } from '@/ui/plain';
 import { space, themed, useIsCramped } from '@/ui/theme';
 
 import { useDisplay } from '../display/DisplayProvider';

@@ -2,7 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { colourOf } from '@/domain/colours';
 import type { Summary } from '@/domain/summary';
@@ -11,6 +11,7 @@ import { Pill } from '@/ui/Pill';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { Stars } from '@/ui/fields/rating';
+import { View } from '@/ui/plain';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
 import { StageBadge } from '../batch/StageBadge';

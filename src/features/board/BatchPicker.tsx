@@ -1,12 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { STAGE_NAMES } from '@/domain/words';
 import { List } from '@/ui/List';
 import { SearchField } from '@/ui/fields/TextField';
 import { Checkbox } from '@/ui/fields/choices';
 import { Column } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { EmptyState, ErrorState, Loading } from '@/ui/states';
 import { space, themed } from '@/ui/theme';
 

@@ -25,8 +25,8 @@ import { BatchCard } from './BatchCard';
 import { GlassRow } from './GlassRow';
 import { NoMatches } from './NoMatches';
 import { StageChips } from './StageChips';
-import { warmUp } from './warm-up';
 import type { BoardView } from './use-board-view';
+import { warmUp } from './warm-up';
 
 const PLUS_SIZE = 52;
 

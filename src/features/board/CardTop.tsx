@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextStyle, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 import { colourOf, inkOn } from '@/domain/colours';
 import type { Summary } from '@/domain/summary';
 import { Glass } from '@/ui/Glass';
 import { Text } from '@/ui/Text';
+import { View } from '@/ui/plain';
 import { RADIUS, space, useIsCramped } from '@/ui/theme';
 
 import type { CardWords } from './card-words';

@@ -1,10 +1,11 @@
 import { useQuery } from '@tanstack/react-query';
 import { type ComponentProps, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Stage } from '@/domain/batch';
 import { STAGE_NAMES } from '@/domain/words';
 import { Pill } from '@/ui/Pill';
+import { View } from '@/ui/plain';
 import { PAGE_WIDTH, space } from '@/ui/theme';
 
 import { useToday } from '../display/DisplayProvider';

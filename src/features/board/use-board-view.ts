@@ -1,9 +1,11 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { BoardSort, ListQuery } from '@/store/types';
 
 import { useToday } from '../display/DisplayProvider';
+import { useLog } from '../log/LogProvider';
+import { readAhead } from '../log/queries';
 
 import type { Shelf } from './StageChips';
 import { rememberSort, SORT_QUERY } from './sort';
@@ -26,13 +28,24 @@ export function useBoardView(): BoardView {
   const client = useQueryClient();
   const sort = useQuery(SORT_QUERY).data ?? 'newest';
 
-  const stage = shelf === 'ready' ? { readyBy: today } : shelf;
+  const log = useLog();
+  const queryOn = (one: Shelf): ListQuery => ({
+    stage: one === 'ready' ? { readyBy: today } : one,
+    search,
+    sort,
+  });
+  const wanted = useRef(shelf);
   return {
     shelf,
     search,
     sort,
-    query: { stage, search, sort },
-    setShelf,
+    query: queryOn(shelf),
+    // With its batches in hand first, the chip and the list change in one draw.
+    async setShelf(chosen) {
+      wanted.current = chosen;
+      await readAhead(client, log, queryOn(chosen));
+      setShelf(wanted.current);
+    },
     setSearch,
     setSort(chosen) {
       client.setQueryData(SORT_QUERY.queryKey, chosen);

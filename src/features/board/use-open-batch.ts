@@ -2,12 +2,14 @@ import { router } from 'expo-router';
 
 import { useFetchBatch } from '../log/queries';
 
-/** Props for a control that opens a batch. The batch is read while the finger is still down. */
+/** Props for a control that opens a batch. The batch is read while the finger is still down, so its
+ * screen is drawn once. */
 export function useOpenBatch(id: string): { onPressIn(): void; onPress(): void } {
   const fetchBatch = useFetchBatch();
+  // The batch's own screen says why, if it cannot be read.
+  const read = (): Promise<unknown> => fetchBatch(id).catch(() => null);
   return {
-    // The batch's own screen says why, if it cannot be read.
-    onPressIn: () => void fetchBatch(id).catch(() => null),
-    onPress: () => router.navigate(`/batch/${id}`),
+    onPressIn: () => void read(),
+    onPress: () => void read().then(() => router.navigate(`/batch/${id}`)),
   };
 }

@@ -1,8 +1,9 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 
+import { View } from '@/ui/plain';
 import { SheetHost } from '@/ui/sheet/SheetHost';
 import { ColorsContext, colorsFor } from '@/ui/theme';
 import { useAppFonts } from '@/ui/use-app-fonts';

@@ -1,8 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { Stack, useIsFocused } from 'expo-router';
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
+import { View } from '@/ui/plain';
 import { useColors } from '@/ui/theme';
 
 import { coverLists } from '../log/refresh';

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { AppState, StyleSheet } from 'react-native';
 
 import { UNDO_MS } from '@/domain/edits/edit';
+import { View } from '@/ui/plain';
 
 import { useLog } from '../log/LogProvider';
 

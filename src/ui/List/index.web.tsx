@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
 import { FlatList } from 'react-native';
 
 import { FIRST_ROWS, LIKE_EVERY_LIST, type ListProps } from './types';
@@ -14,10 +14,16 @@ export function List<Item>({
   getItemType: _,
   ...props
 }: ListProps<Item>): ReactElement {
+  const list = useRef<FlatList<Item>>(null);
   const [isAtTop, onScroll] = useAtTop();
+  useImperativeHandle(ref, () => ({
+    // Even a scroll that goes nowhere lays the page out.
+    scrollToOffset: (to) => void ((to.offset > 0 || !isAtTop) && list.current?.scrollToOffset(to)),
+    scrollToEnd: () => list.current?.scrollToEnd(),
+  }));
   return (
     <FlatList
-      ref={ref as Ref<FlatList<Item>>}
+      ref={list}
       initialNumToRender={firstRows}
       windowSize={isAtTop ? 1.1 : 2}
       updateCellsBatchingPeriod={16}

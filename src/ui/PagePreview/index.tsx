@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
+import { View } from '../plain';
 import { themed } from '../theme';
 
 import { Paper } from './Paper';

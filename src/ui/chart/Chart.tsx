@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Axis } from '@/domain/curve';
 import { useTextScale } from '@/platform/text-scale';
 
 import { Text } from '../Text';
 import { Column, Row } from '../layout';
+import { View } from '../plain';
 import { space } from '../theme';
 
 import { Plot, type PlotProps } from './Plot';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg from 'react-native-svg';
+
+import { View } from '../plain';
 
 import { Stroke } from './Stroke';
 import type { Pen } from './pens';

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { type DimensionValue, View } from 'react-native';
+import { type DimensionValue } from 'react-native';
 
 import type { Axis } from '@/domain/curve';
 
 import { Text } from '../Text';
+import { View } from '../plain';
 import { type Colors, themed } from '../theme';
 
 import { INSET } from './pens';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
 
 import { Text } from '../Text';
+import { View } from '../plain';
 import { fonts, RADIUS, space, TARGET, themed, typeScale } from '../theme';
 import { useAnnouncement } from '../use-announcement';
 

@@ -2,12 +2,13 @@ import Diff from 'lucide-react-native/icons/diff';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
 import { IconButton } from '../Button';
 import { useKeptInSight } from '../FormScroll';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { View } from '../plain';
 import { useColors } from '../theme';
 
 import { Field, type FieldProps, useFieldStyles } from './Field';

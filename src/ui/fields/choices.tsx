@@ -1,12 +1,12 @@
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { ControlRow } from '../ControlRow';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
+import { View } from '../plain';
 import { RADIUS, space, themed } from '../theme';
 
 import { Field, type FieldProps } from './Field';

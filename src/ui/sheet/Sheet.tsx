@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { interceptBack } from '@/platform/back';
@@ -12,6 +12,7 @@ import { Footer } from '../Screen';
 import { Tappable } from '../Tappable';
 import { Heading, Text } from '../Text';
 import { Pair } from '../layout';
+import { View } from '../plain';
 import { PAGE_WIDTH, space, themed, useIsCramped } from '../theme';
 import { useAnnouncement } from '../use-announcement';
 

@@ -3,15 +3,17 @@ import {
   type ReactElement,
   type ReactNode,
   useContext,
+  useDeferredValue,
   useMemo,
   useRef,
   useState,
 } from 'react';
-import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 
 import { rememberFocus } from '@/platform/focus';
 
 import { TapShield } from '../TapShield';
+import { View } from '../plain';
 
 import { SLIDE_MS } from './use-slide';
 
@@ -78,9 +80,13 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
     return { open, close: () => close(lastKey) };
   }, []);
 
+  // A browser restyles the whole app for this, so it waits until the sheet has been drawn.
+  const isOpen = shown?.isClosing === false;
+  const wasOpen = useDeferredValue(isOpen);
+
   return (
     <SheetsContext value={sheets}>
-      <View collapsable={false} style={styles.app} {...outOfReach(shown?.isClosing === false)}>
+      <View collapsable={false} style={styles.app} {...outOfReach(isOpen && wasOpen)}>
         {children}
       </View>
       {/* Always mounted: one that starts while the keyboard is up never hears of it. */}

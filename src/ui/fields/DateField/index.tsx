@@ -2,7 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import Calendar from 'lucide-react-native/icons/calendar';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
-import { Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { dayOf, momentAt, wallClockOf, withWallClock } from '@/domain/time';
 import { appleLocale } from '@/platform/locale';
@@ -12,6 +12,7 @@ import { useKeptInSight } from '../../FormScroll';
 import { Icon } from '../../Icon';
 import { Tappable } from '../../Tappable';
 import { Text } from '../../Text';
+import { View } from '../../plain';
 import { space } from '../../theme';
 import { Field, useFieldStyles } from '../Field';
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 
+import { View } from '../../plain';
 import { space, TARGET, typeScale, useColors } from '../../theme';
 import { Field, useFieldStyles } from '../Field';
 

@@ -1,0 +1,1 @@
+export { Text as BaseText, View } from 'react-native';
