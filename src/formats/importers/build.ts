@@ -1,5 +1,5 @@
 import { type Batch, type Env, fitsIn, NOTE_LIMIT, STEP_KINDS } from '@/domain/batch';
-import { BATCH_KIND, type Place } from '@/domain/records';
+import { BATCH_KIND, LINKS, type Place } from '@/domain/records';
 import { type Fields, isValue, type Kind } from '@/domain/records/kind';
 import { isUnset } from '@/domain/records/same';
 import { inUtc, hasTime } from '@/domain/time';
@@ -11,8 +11,6 @@ import type { Doubt, Draft, DraftReading } from './types';
 
 const NOTED_DOUBTS = 20;
 const ENDINGS = Array.from({ length: 36 * 36 }, (_, at) => at.toString(36).padStart(2, '0'));
-/** The fields by which one record names another. */
-const LINKS = ['packageId', 'about'];
 
 /** Ids that share a random start and count up, since drawing random bytes for each is slow. */
 export function countingIds({ newId }: Env): () => string {
@@ -77,7 +75,8 @@ export function recordMaker(batchId: string): (given: Fields, id: string) => Fie
     }
     if (given.id) ids.set(given.id, id);
     if (ids.size > 0)
-      for (const key of LINKS) if (record[key]) record[key] = ids.get(record[key]) ?? record[key];
+      for (const { field } of LINKS)
+        if (ids.has(record[field])) record[field] = ids.get(record[field]);
     return record;
   };
 }

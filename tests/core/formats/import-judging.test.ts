@@ -91,6 +91,34 @@ describe('a column is judged by its values', () => {
     expect(batches[0].readings.map(({ tempC }) => tempC)).toEqual([17.78, 20]);
   });
 
+  test('a refractometer’s SG gives an OG, but no later gravity unless it is corrected', async () => {
+    const list = (fg) => `Beer,Brewed,OG (refractometer),${fg}\nPale,2023-09-14,1.052,1.026`;
+    const { batches, said } = await imported(list('FG (refractometer)'));
+    expect([brief(batches[0]), batches[0].notes, said]).toEqual([
+      'Pale 2023-09-14 og 1.052',
+      'FG (refractometer): 1.026',
+      [expect.stringContaining('alcohol distorts')],
+    ]);
+    expect(await briefs(list('Refractometer FG corrected'))).toEqual([
+      'Pale 2023-09-14 og 1.052 fg 1.026',
+    ]);
+    expect(await briefs('Date,Refract. SG\n2023-09-14,1.052\n2023-09-24,1.026')).toEqual([]);
+    const { remarked } = await imported(
+      'Date,SG,Instrument\n2023-09-14,1.052,hydrometer\n2023-09-24,1.026,refractometer',
+    );
+    expect(remarked).toEqual([expect.stringContaining('alcohol distorts')]);
+  });
+
+  test('an SG beside a lower current one is the OG, and is not dated at the last check', async () => {
+    const { batches } = await imported(
+      'Mead,Started,SG,Current SG,Last checked\nPlain,2025-11-15,1.110,1.020,2026-01-20\nCyser,2026-01-17,1.095,1.040,2026-02-14',
+    );
+    expect(batches.map(({ name, readings: [og] }) => [name, og.role, og.sg, og.takenAt])).toEqual([
+      ['Plain', 'og', 1.11, '2025-11-15'],
+      ['Cyser', 'og', 1.095, '2026-01-17'],
+    ]);
+  });
+
   test('pH is never a gravity', async () => {
     expect(await briefs('Date,pH\n2023-09-14,5.2\n2023-09-24,4.3')).toEqual([]);
   });

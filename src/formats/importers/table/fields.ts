@@ -36,7 +36,7 @@ const FIELDS = {
   ],
   fg: [
     'FG',
-    'fg, final gravity, finishing gravity, terminal gravity, end gravity, ending gravity, final sg, end sg, fg reading, final extract, restextrakt, scheinbarer restextrakt, endextrakt, re, eind sg, sg eind, einddichtheid, eind densiteit, restextract',
+    'fg, final gravity, finishing gravity, terminal gravity, end gravity, ending gravity, final sg, end sg, fg reading, final extract, restextrakt, scheinbarer restextrakt, restextrakt scheinbar, endextrakt, re, eind sg, sg eind, einddichtheid, eind densiteit, restextract',
   ],
   fgTakenOn: ['FG date', 'fg date, date fg, final gravity date, datum fg, datum eind'],
   laterSg: ['Gravity on a later day', ''],
@@ -59,7 +59,7 @@ const FIELDS = {
   note: ['Reading note', ''],
   packagedAt: [
     'Packaging date',
-    'packaged, packaged on, packaged at, packaging date, package date, date packaged, bottled kegged, bottle keg, bottle keg date, abgefüllt, abgefüllt am, abfülldatum, abfuelldatum, abfülltag, abfüllung, afgevuld, afvuldatum',
+    'packaged, packaged on, packaged at, packaging date, package date, date packaged, bottled kegged, kegged bottled, bottle keg, bottle keg date, abgefüllt, abgefüllt am, abfülldatum, abfuelldatum, abfülltag, abfüllung, afgevuld, afvuldatum',
   ],
   bottledOn: [
     'Bottling date',

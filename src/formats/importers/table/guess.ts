@@ -66,7 +66,7 @@ function suits(column: Unmapped, field: Field): boolean {
 const gapsIn = (rows: Row[], column: Unmapped): number =>
   sum(rows, (row) => (cellIn(row, column) ? 0 : 1));
 
-/** An "SG" that never falls to the FG beside it is the starting gravity, not a run of readings. */
+/** An "SG" that never falls to the FG or "Current SG" beside it is the starting gravity. */
 function isStartingGravity(rows: Row[], sg?: Unmapped, fg?: Unmapped): boolean {
   if (!sg || !fg || !rows.some((row) => cellIn(row, sg) && cellIn(row, fg))) return false;
   const lowest = min(quantitiesOf(sg), ({ value }) => value) ?? 0;
@@ -145,7 +145,9 @@ export function guessFields(columns: Unmapped[], { isOurs, rows }: Table): void 
   assign('brewedOn');
   const date = holders.brewedOn && likeliest('takenAt');
   const datesReadings = date && !date.isJudged;
-  if (!datesReadings && isStartingGravity(rows, likeliest('sg'), holders.fg)) assign('og', 'sg');
+  const later =
+    holders.fg ?? columns.find((one) => one.fields.has('sg') && one.words[0] === 'current');
+  if (!datesReadings && isStartingGravity(rows, likeliest('sg'), later)) assign('og', 'sg');
 
   const [{ og }, label] = [holders, likeliest('name') ?? likeliest('number')];
   if (isOurs || datesReadings || !og || !areBatches(rows, og, label, likeliest('sg'))) assign('sg');

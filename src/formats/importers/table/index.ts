@@ -20,7 +20,7 @@ import { draftsOf } from './drafts';
 import { type Field, GRAVITY_FIELDS, labelOf, SHARED_FIELDS, STEP_FIELDS } from './fields';
 import type { Group } from './groups';
 import { isWorkedOut } from './guess';
-import { holdsDates, holdsSg } from './judge';
+import { holdsDates, holdsSg, isUncorrected } from './judge';
 import { holdsLabels } from './naming';
 import { readingRows } from './reading-rows';
 import { type Table, tablesIn } from './tables';
@@ -77,7 +77,12 @@ function dateOrders(columns: Column[], inquiry: Inquiry): (column: Column) => Da
 }
 
 /** Says where a column's field is only judged, and where one that is left out seems to matter. */
-function remarkOn(column: Column, columns: Column[], { rows }: Table, inquiry: Inquiry): void {
+function remarkOn(
+  column: Column,
+  columns: Column[],
+  { rows, isOurs }: Table,
+  inquiry: Inquiry,
+): void {
   const { key, title, field, values, unit } = column;
   const place = `Column ${quoted(title)}`;
   const lacks = (wanted: Field): boolean => !columns.some((other) => other.field === wanted);
@@ -88,6 +93,14 @@ function remarkOn(column: Column, columns: Column[], { rows }: Table, inquiry: I
     const reason =
       'Not read as gravity, because alcohol distorts a refractometer’s Brix. If these come from a hydrometer, map the column and choose Plato.';
     inquiry.report(place, reason);
+  } else if (isUncorrected(column.title) && holdsSg(column) && !GRAVITY_FIELDS.includes(field)) {
+    const reason =
+      'Not read as gravity, because alcohol distorts a refractometer’s reading. If these are corrected already, map the column.';
+    return inquiry.report(place, reason);
+  } else if (!isOurs && values.some((text) => text.length <= 20 && isUncorrected(text))) {
+    const reason =
+      'It speaks of a refractometer, whose readings alcohol distorts. Gravities are imported as they stand.';
+    inquiry.remark(place, reason);
   }
   if (field !== 'skip' || key in inquiry.choices.fields) return;
   const leftOut = `It is left out, but holds values such as ${quoted(values[0] ?? '')}.`;

@@ -3,7 +3,7 @@ import { quantityIn, scaleOf } from '../values/numbers';
 import { markerNamed, parseStage } from '../values/words';
 
 import { middleOf, mostly, quantitiesOf, type Unmapped } from './column';
-import type { Field } from './fields';
+import { type Field, GRAVITY_FIELDS } from './fields';
 
 // What a column's values say of it, where its title is not one that we know.
 
@@ -23,6 +23,13 @@ export const holdsDates = (column: Unmapped): boolean => mostly(column, spelling
 
 export const holdsSg = (column: Unmapped): boolean =>
   mostly(column, (text) => /^(1[.,][01]\d\d|0?[.,]99\d)/.test(text));
+
+const REFRACTOMETER = /\brefra[ck]/i;
+const CORRECTED = /corr|korr|adj/i;
+
+/** Whether a text speaks of a refractometer's reading as it stood, which alcohol raises. */
+export const isUncorrected = (text: string): boolean =>
+  REFRACTOMETER.test(text) && !CORRECTED.test(text);
 
 /** The days after brewing that a title such as "Day 7" or "Week 2" stands for. */
 export function daysIn({ subject }: Unmapped): number | undefined {
@@ -80,6 +87,7 @@ export function judgeColumns(columns: Unmapped[]): void {
   columns.forEach((column, at) => {
     const field = judged[at];
     if (!field || (field === 'sg' && !isOnlyLedger(column))) return;
+    if (field !== 'og' && GRAVITY_FIELDS.includes(field) && isUncorrected(column.title)) return;
     column.fields = new Map([[field, JUDGED_RANK]]);
     column.isJudged = true;
   });
