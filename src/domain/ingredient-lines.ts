@@ -63,6 +63,14 @@ const HEADINGS: [Use, RegExp][] = [
   ['fermenter', /^(?:fermenter|dry[ -]?hops?):?$/i],
 ];
 
+// What follows a heading in "Boil (90 min)" or "Mash at 66 °C".
+const HEADING_DETAIL = / ?[(,:–—-]? ?(?:(?:at|for|@) ?)?\d[\d.,]* ?(?:min|°|[CF]\b).*$/i;
+// These could be ingredients too, so they count as headings only where they end another.
+const PLAIN_HEADING = /^(?:yeasts?|others?|misc\.?|extras?|priming)$/i;
+
+const momentNamedBy = (line: string): Use | undefined =>
+  HEADINGS.find(([, words]) => words.test(line))?.[0];
+
 /**
  * Turns typed or pasted text into lines. One that says when it goes in ("25 g Citra at 15 min")
  * gets that moment. Any other takes the moment of the heading above it, if there is one.
@@ -76,10 +84,18 @@ export function readLines(text: string): WrittenLine[] {
 
   let heading: Use | undefined;
   return lines.flatMap((line, index) => {
-    const [named] = HEADINGS.find(([, words]) => words.test(line)) ?? [];
-    if (index < lines.length - 1 && (named || /^[^\d]+:$/.test(line))) {
-      heading = named;
-      return [];
+    if (index < lines.length - 1) {
+      const named = momentNamedBy(line);
+      if (named || /^[^\d]+:$/.test(line) || (heading && PLAIN_HEADING.test(line))) {
+        heading = named;
+        return [];
+      }
+      const detailed = momentNamedBy(line.replace(HEADING_DETAIL, ''));
+      if (detailed) {
+        heading = detailed;
+        // Its figures would be lost with it, so it stays as a line with no moment.
+        return { text: line };
+      }
     }
     const read = readLine(line);
     // Under "Mash" or "Whirlpool", minutes say how long, and not when.
