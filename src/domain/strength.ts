@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import type { Reading } from './batch';
+import { remembered } from './remembered';
 
 /** For how many of the additions the volumes were given, so that dilution is allowed for. */
 export type Additions = 'allVolumes' | 'someVolumes' | 'noVolumes';
@@ -57,13 +58,9 @@ function dropBetween(ledger: Reading[], og: Reading, end: Reading): Drop {
   };
 }
 
-/** ABV and attenuation from the OG to another reading. With no addition, the plain formulas. */
-export function strengthOf(ledger: Reading[], og?: Reading, end?: Reading): Strength {
-  if (og && og.sg <= 1) return { ...UNKNOWN, warning: 'ogTooLow' };
-  if (!og || !end || og === end) return { ...UNKNOWN, warning: null };
-  const { top, bottom, additions } = dropBetween(ledger, og, end);
+function strengthAfter({ top, bottom, additions }: Drop, endSg: number): Strength {
   if (top.lt(0)) return { ...UNKNOWN, warning: additions ? 'roseOverall' : 'fgAboveOg' };
-  const sugar = top.plus(bottom.times(end.sg)).minus(bottom);
+  const sugar = top.plus(bottom.times(endSg)).minus(bottom);
   const tenths = top.times(1312.5);
   return {
     abv: (additions ? tenths.div(bottom) : tenths).times(0.1).toFixed(1),
@@ -71,4 +68,19 @@ export function strengthOf(ledger: Reading[], og?: Reading, end?: Reading): Stre
     additions,
     warning: null,
   };
+}
+
+// A log of any size has only a few hundred pairs of gravities, and decimal arithmetic is slow.
+const plainStrength = remembered((og: number) =>
+  remembered((end: number) =>
+    strengthAfter({ top: WholeBig(og).minus(end), bottom: WholeBig(1), additions: null }, end),
+  ),
+);
+
+/** ABV and attenuation from the OG to another reading. With no addition, the plain formulas. */
+export function strengthOf(ledger: Reading[], og?: Reading, end?: Reading): Strength {
+  if (og && og.sg <= 1) return { ...UNKNOWN, warning: 'ogTooLow' };
+  if (!og || !end || og === end) return { ...UNKNOWN, warning: null };
+  if (!ledger.some(({ addition }) => addition)) return plainStrength(og.sg)(end.sg);
+  return strengthAfter(dropBetween(ledger, og, end), end.sg);
 }

@@ -1,6 +1,5 @@
+import { remembered } from '@/domain/remembered';
 import { DAY_MS, dayNumber, dayOf, type Day, hasTime, type Moment } from '@/domain/time';
-
-import { remembered } from './remembered';
 
 // A large log has a million times on a few thousand days, and `Date` is slow on a phone.
 

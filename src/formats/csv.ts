@@ -1,12 +1,12 @@
 import type { Reading } from '@/domain/batch';
 import { figuresOf } from '@/domain/figures';
 import { ledgerOf } from '@/domain/ledger';
+import { remembered } from '@/domain/remembered';
 import { hasTime, inUtc, offsetOf } from '@/domain/time';
 
 import { clockOfSeconds, secondsAheadAt, wallSecondsOf } from './clock';
 import { type LogWriter, textStream } from './pieces';
 import { RELEASED_TITLES } from './released-titles';
-import { remembered } from './remembered';
 
 // Without it Excel garbles "Kölsch".
 const BYTE_ORDER_MARK = '\uFEFF';

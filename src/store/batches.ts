@@ -6,6 +6,7 @@ import { instantOf, MINUTE_MS } from '@/domain/time';
 import { batchIn, checkedRowOf, type Row, rowsById, writeRows } from './rows';
 import { type Database, numberFrom, transaction } from './sql';
 import { noteChange } from './state';
+import type { Alongside } from './types';
 
 const GONE = 'This batch is no longer in the log.';
 const DAMAGED =
@@ -36,17 +37,21 @@ export class Batches {
     return this.inHand;
   }
 
-  async add(batch: Batch): Promise<Batch> {
+  /** Gives the batches as they now stand, the new one first. */
+  async add(batch: Batch, alongside?: Alongside): Promise<Batch[]> {
     if (await numberFrom(this.db, 'SELECT 1 FROM batches WHERE id = ?', [batch.id])) {
       throw new Refusal('This batch is already in the log.');
     }
-    return this.save(batch);
+    return this.save(
+      batch,
+      ...(alongside ? [await this.edited(alongside.id, alongside.edit)] : []),
+    );
   }
 
   async update(id: string, edit: Edit): Promise<Batch> {
-    const stored = await this.get(id);
-    if (!stored) throw new Refusal(GONE);
-    return this.save({ ...edit(stored), id, updatedAt: this.env.now() });
+    const batch = await this.edited(id, edit);
+    await this.save(batch);
+    return batch;
   }
 
   delete(id: string): Promise<null> {
@@ -83,10 +88,17 @@ export class Batches {
     await this.db.exec('DELETE FROM batches WHERE deleted_at NOT NULL; VACUUM');
   }
 
-  private async save(batch: Batch): Promise<Batch> {
-    const row = checkedRowOf(batch);
+  private async edited(id: string, edit: Edit): Promise<Batch> {
+    const stored = await this.get(id);
+    if (!stored) throw new Refusal(GONE);
+    return { ...edit(stored), id, updatedAt: this.env.now() };
+  }
+
+  private async save(...batches: Batch[]): Promise<Batch[]> {
+    const rows = batches.map((batch) => checkedRowOf(batch));
     this.forget();
-    await writeRows(this.db, [row], this.env.now());
-    return (this.inHand = batch);
+    await writeRows(this.db, rows, this.env.now());
+    this.inHand = batches[0]!;
+    return batches;
   }
 }

@@ -77,14 +77,20 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
     agenda: (query) => queue.read(() => readAgenda(db, query)),
 
     get: (id) => queue.read(() => batches.get(id)),
-    add: async (batch) => void (await changeBatch(batch.id, () => batches.add(batch), true)),
+    async add(batch, alongside) {
+      await queue.write(
+        () => batches.add(batch, alongside),
+        (saved) =>
+          saved.map((one) => ({ of: 'batch', id: one.id, batch: one, isNew: one === batch })),
+      );
+    },
     update: (id, edit) => changeBatch(id, () => batches.update(id, edit)),
     delete: async (id) => void (await changeBatch(id, () => batches.delete(id))),
     undelete: async (id) => void (await changeBatch(id, () => batches.undelete(id), true)),
     purge: () =>
       queue.write(
         () => batches.purge(),
-        () => null,
+        () => [],
       ),
 
     settings: () => queue.read(() => readSettings(db, firstSettings)),

@@ -18,13 +18,14 @@ export class Queue {
     return result;
   }
 
-  async write<T>(work: () => Promise<T>, changeOf: (result: T) => Change | null): Promise<T> {
+  async write<T>(work: () => Promise<T>, changeOf: (result: T) => Change | Change[]): Promise<T> {
     const result = await this.read(work).catch((error: unknown) => {
       throw notSaved(error);
     });
-    const change = changeOf(result);
     // A listener that throws must not make a committed write look as if it had failed.
-    if (change) [...this.listeners].forEach(async (listener) => listener(change));
+    for (const change of [changeOf(result)].flat()) {
+      [...this.listeners].forEach(async (listener) => listener(change));
+    }
     return result;
   }
 

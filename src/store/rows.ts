@@ -8,7 +8,7 @@ import { Refusal } from '@/domain/refusal';
 import type { Moment } from '@/domain/time';
 import { jsonOf } from '@/formats/backup/json';
 
-import { chunksOf, type Database, marks, valuesOf } from './sql';
+import { chunksOf, type Database, marks, type SqlValue, valuesOf } from './sql';
 import {
   RESET_SUMMARIES,
   standIn,
@@ -79,19 +79,22 @@ export function checkedRowOf(batch: Batch, ids?: IdRegister): ReadyRow {
   return readyRowOf(batch);
 }
 
+function insertionOf(ready: ReadyRow[], changedAt?: Moment): [sql: string, values: SqlValue[]] {
+  const rows = ready.map(({ id, json, batch }) => [
+    json,
+    changedAt ?? null,
+    ...summaryRowOf(batch ?? standIn(id)),
+  ]);
+  return [`INSERT INTO intake VALUES ${valuesOf(rows)}`, rows.flat()];
+}
+
 /** Adds the rows, or puts them in the place of those with their ids. `changedAt` counts a change. */
 export async function writeRows(
   db: Database,
   ready: ReadyRow[],
   changedAt?: Moment,
 ): Promise<void> {
-  if (ready.length === 0) return;
-  const rows = ready.map(({ id, json, batch }) => [
-    json,
-    changedAt ?? null,
-    ...summaryRowOf(batch ?? standIn(id)),
-  ]);
-  await db.query(`INSERT INTO intake VALUES ${valuesOf(rows)}`, rows.flat());
+  if (ready.length > 0) await db.query(...insertionOf(ready, changedAt));
 }
 
 /** Writes any number, a chunk at a time. Make the rows lazily, so that few are in memory at once. */
@@ -102,9 +105,19 @@ export async function writeAll(
   progress: Progress,
 ): Promise<void> {
   let written = 0;
-  for (const chunk of chunksOf(rows, ({ json }) => json.length)) {
-    await writeRows(db, chunk);
-    await progress((written += chunk.length) / count);
+  // SQLite has a thread of its own, so the next chunk is made while it writes the last.
+  let writing: Promise<unknown> | undefined;
+  try {
+    for (const chunk of chunksOf(rows, ({ json }) => json.length)) {
+      const insertion = insertionOf(chunk);
+      await writing;
+      writing = db.query(...insertion);
+      // Its failure is met at the next `await writing`.
+      writing.catch(() => {});
+      await progress((written += chunk.length) / count);
+    }
+  } finally {
+    await writing;
   }
 }
 

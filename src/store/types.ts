@@ -114,6 +114,12 @@ export interface ExportStatus {
   needsReminder: boolean;
 }
 
+/** An edit of another batch, which is saved with a new one or not at all. */
+export interface Alongside {
+  id: string;
+  edit: Edit;
+}
+
 /** The brewer's log. Every write has committed, or changed nothing, when its promise settles. */
 export interface Log {
   /** Hears of each change once it is committed, before its write settles. Gives the way to stop. */
@@ -128,7 +134,7 @@ export interface Log {
   agenda(query: AgendaQuery): Promise<Agenda>;
   /** Null for a batch that is deleted or never was. Rejects for a damaged one. */
   get(id: string): Promise<Batch | null>;
-  add(batch: Batch): Promise<void>;
+  add(batch: Batch, alongside?: Alongside): Promise<void>;
   /** Applies the edit to the stored batch, sets `updatedAt`, checks the result and commits it. */
   update(id: string, edit: Edit): Promise<Batch>;
   /** Hides the batch until it is undeleted or purged. */

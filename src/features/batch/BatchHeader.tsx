@@ -15,10 +15,11 @@ import { View } from '@/ui/plain';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../display/DisplayProvider';
-import { Siblings } from '../lineage/Siblings';
 
 import { FourFigures } from './FourFigures';
 import { StageBadge } from './StageBadge';
+
+const unbroken = (words: string | null): string | undefined => words?.replaceAll(' ', '\u00a0');
 
 function Current({ figures }: { figures: Figures }): ReactElement {
   const styles = useStyles();
@@ -70,8 +71,7 @@ export function BatchHeader({ batch, isBrief, hasWholePlan }: Props): ReactEleme
   const plan = [
     styleOf(batch),
     batch.method && METHOD_NAMES[batch.method],
-    display.volume(batch),
-    targetOg && `Target ${targetOg}`,
+    ...[display.volume(batch), targetOg && `Target ${targetOg}`].map(unbroken),
   ].filter(Boolean);
 
   return (
@@ -89,7 +89,7 @@ export function BatchHeader({ batch, isBrief, hasWholePlan }: Props): ReactEleme
                 numberOfLines={hasWholePlan ? 4 : isShort ? 1 : 2}
                 style={styles.below}
               >
-                {plan.join(' · ')}
+                {plan.join('\u00a0· ')}
               </Text>
             )}
           </View>
@@ -105,7 +105,6 @@ export function BatchHeader({ batch, isBrief, hasWholePlan }: Props): ReactEleme
       {warningsOf(figures, today).map((warning) => (
         <Notice key={warning} tone="warning" text={warning} />
       ))}
-      <Siblings batch={batch} />
     </View>
   );
 }

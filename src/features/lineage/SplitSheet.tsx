@@ -10,7 +10,6 @@ import { NumberField, TextField } from '@/ui/fields/TextField';
 import { Checkbox } from '@/ui/fields/choices';
 import { FormSheet, useForm } from '@/ui/form';
 import { useSheets } from '@/ui/sheet/SheetHost';
-import { showError } from '@/ui/toast';
 
 import { useDisplay } from '../display/DisplayProvider';
 import { useWrites } from '../log/queries';
@@ -20,16 +19,14 @@ import { readSplit, type SplitValues } from './split-form';
 export function SplitSheet({ batch }: { batch: Batch }): ReactElement {
   const display = useDisplay();
   const { close } = useSheets();
-  const { add, edit } = useWrites();
+  const { add } = useWrites();
   const initial: SplitValues = { name: siblingName(batch), volume: '', takesTasks: false };
   const form = useForm(
     initial,
     (values) => readSplit(values, batch, display),
     async ({ half }) => {
       const sibling = splitOff(batch, half, env);
-      await add(sibling);
-      // The sibling is saved by now, so the sheet must not offer to save it again.
-      await edit(batch.id, noteSplit(sibling)).catch(showError);
+      await add(sibling, { id: batch.id, edit: noteSplit(sibling) });
       close();
       router.push(`/batch/${sibling.id}`);
     },

@@ -14,7 +14,7 @@ import { type Batch, type Stage, STAGES } from '@/domain/batch';
 import type { Edit } from '@/domain/edits';
 import type { Summary } from '@/domain/summary';
 import { buzzSaved } from '@/platform/haptics';
-import type { ListQuery, Log } from '@/store/types';
+import type { Alongside, ListQuery, Log } from '@/store/types';
 
 import { useLog } from './LogProvider';
 import { batchKey, LISTS } from './refresh';
@@ -102,7 +102,7 @@ export function useStageCounts(): Record<Stage | 'active' | 'all', number> | und
 }
 
 interface Writes {
-  add(batch: Batch): Promise<void>;
+  add(batch: Batch, alongside?: Alongside): Promise<void>;
   edit(id: string, edit: Edit): Promise<void>;
   remove(id: string): Promise<void>;
   undelete(id: string): Promise<void>;
@@ -113,7 +113,7 @@ export function useWrites(): Writes {
   const log = useLog();
   return useMemo(
     () => ({
-      add: (batch) => log.add(batch).then(buzzSaved),
+      add: (batch, alongside) => log.add(batch, alongside).then(buzzSaved),
       edit: (id, edit) => log.update(id, edit).then(buzzSaved),
       remove: (id) => log.delete(id).then(buzzSaved),
       undelete: (id) => log.undelete(id).then(buzzSaved),

@@ -1,6 +1,7 @@
+import { remembered } from '@/domain/remembered';
+
 import { type Content, type Html, html } from '../page/html';
 import { type Face, linesOf, widthOf, withEllipsis } from '../page/measure';
-import { remembered } from '../remembered';
 
 import { BODY, type Type } from './style';
 

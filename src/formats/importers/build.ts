@@ -2,9 +2,8 @@ import { type Batch, type Env, fitsIn, NOTE_LIMIT, STEP_KINDS } from '@/domain/b
 import { BATCH_KIND, LINKS, type Place } from '@/domain/records';
 import { type Fields, isValue, type Kind } from '@/domain/records/kind';
 import { isUnset } from '@/domain/records/same';
+import { remembered } from '@/domain/remembered';
 import { inUtc, hasTime } from '@/domain/time';
-
-import { remembered } from '../remembered';
 
 import { DRAFT_LISTS, listAt, piecesOf } from './draft';
 import type { Doubt, Draft, DraftReading } from './types';

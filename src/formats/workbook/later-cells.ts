@@ -1,9 +1,8 @@
 import type { Fields } from '@/domain/records/kind';
+import { remembered } from '@/domain/remembered';
 import type { Settings } from '@/domain/settings';
 import { hasTime, isDay, isMoment, withWallClock } from '@/domain/time';
 import { fromStored, inUnit, toStored, type Typed, type Unit } from '@/domain/units';
-
-import { remembered } from '../remembered';
 
 import { type CellField, titleOf, unitOf } from './later-fields';
 import { zoneTitleOf } from './later-sheets';

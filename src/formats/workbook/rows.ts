@@ -1,8 +1,8 @@
 import { bisector } from 'd3-array';
 
 import { Refusal } from '@/domain/refusal';
+import { remembered } from '@/domain/remembered';
 
-import { remembered } from '../remembered';
 import { decoded } from '../xml';
 
 import { columnIndex } from './cells';

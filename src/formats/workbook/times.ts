@@ -1,7 +1,7 @@
+import { remembered } from '@/domain/remembered';
 import { type Day, hasTime, type Moment, offsetOf } from '@/domain/time';
 
 import { secondsAheadAt, wallSecondsOf } from '../clock';
-import { remembered } from '../remembered';
 
 import { serialOf } from './cells';
 

@@ -3,8 +3,8 @@ import { openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { Database, SqlValue } from '@/store/sql';
 
 const MOST_KEPT = 40;
-// A statement holds on to its values, so those of a bulk write are not kept.
-const MOST_VALUES_KEPT = 40;
+// A statement holds on to its values, so only the latest of those with more than this is kept.
+const MANY_VALUES = 60;
 
 export async function openDatabase(name: string): Promise<Database> {
   const db = await openDatabaseAsync(name, { useNewConnection: true });
@@ -13,11 +13,17 @@ export async function openDatabase(name: string): Promise<Database> {
   const drop = (statement: SQLiteStatement): Promise<void> =>
     statement.finalizeAsync().catch(() => {});
 
-  async function keep(sql: string, statement: SQLiteStatement): Promise<void> {
-    if (kept.set(sql, statement).size <= MOST_KEPT) return;
-    const [longestUnused] = kept;
-    kept.delete(longestUnused![0]);
-    await drop(longestUnused![1]);
+  let bulky: string | undefined;
+
+  async function forget(sql: string | undefined): Promise<void> {
+    const statement = sql && kept.get(sql);
+    if (statement && kept.delete(sql)) await drop(statement);
+  }
+
+  async function keep(sql: string, statement: SQLiteStatement, isBulky: boolean): Promise<void> {
+    if (isBulky) await forget(bulky).then(() => (bulky = sql));
+    const [longestUnused] = kept.set(sql, statement).keys();
+    if (kept.size > MOST_KEPT) await forget(longestUnused);
   }
 
   return {
@@ -29,7 +35,7 @@ export async function openDatabase(name: string): Promise<Database> {
       kept.delete(sql);
       try {
         const rows = await (await statement.executeAsync<Row>(values)).getAllAsync();
-        await (values.length <= MOST_VALUES_KEPT ? keep(sql, statement) : drop(statement));
+        await keep(sql, statement, values.length > MANY_VALUES);
         return rows;
       } catch (error) {
         await drop(statement);

@@ -17,6 +17,7 @@ import { PAGE_WIDTH, space, themed, useIsCramped } from '../theme';
 import { useAnnouncement } from '../use-announcement';
 
 import { useIsSheetClosing, useSheets } from './SheetHost';
+import { usePull } from './use-pull';
 import { useSlide } from './use-slide';
 
 export const DISCARD_QUESTION = 'Discard what you entered?';
@@ -47,14 +48,14 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
   useAnnouncement(isAsking && DISCARD_QUESTION);
   const requestClose = (): void => (hasUnsavedInput ? setIsAsking(true) : close());
 
-  const { drop, grip } = useSlide(windowHeight, isClosing, requestClose);
-  const opacity = drop.interpolate({ inputRange: [0, windowHeight], outputRange: [1, 0] });
+  const { pull, grip } = usePull(requestClose);
+  const slide = useSlide({ isClosing, pull });
 
   useEffect(() => (isClosing ? undefined : interceptBack(requestClose)));
 
   return (
     <>
-      <Animated.View style={[styles.scrim, { opacity }]}>
+      <Animated.View style={[styles.scrim, slide.scrim]}>
         <Tappable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.fill} />
       </Animated.View>
       <View
@@ -62,7 +63,7 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
         style={styles.column}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
-        <Animated.View style={[styles.panel, { transform: [{ translateY: drop }] }]}>
+        <Animated.View style={[styles.panel, slide.panel]}>
           <View
             ref={dialog}
             role="dialog"

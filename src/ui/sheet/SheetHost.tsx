@@ -15,7 +15,7 @@ import { rememberFocus } from '@/platform/focus';
 import { TapShield } from '../TapShield';
 import { View } from '../plain';
 
-import { SLIDE_MS } from './use-slide';
+import { SLIDE_MS } from './motion';
 
 interface Sheets {
   /** Shows an element that renders a `Sheet`, in place of any that is open. */

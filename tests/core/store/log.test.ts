@@ -152,6 +152,17 @@ test('a write that Restore would refuse is refused, and spoils no write beside i
   await expect(log.changeSettings({ wortFactor: 7 })).rejects.toThrow('wortFactor');
 });
 
+test('a new batch and an edit alongside it are saved together or not at all', async () => {
+  const [first, half] = [aBatch(), aBatch({ name: 'Half' })];
+  const log = await testLog([first]);
+  await expect(log.add(half, { id: first.id, edit: changePlan({ volumeL: -1 }) })).rejects.toThrow(
+    'volumeL',
+  );
+  expect(await names(log)).toEqual(['Kitchen Pale']);
+  await log.add(half, { id: first.id, edit: changePlan({ name: 'Other half' }) });
+  expect(await names(log)).toEqual(['Half', 'Other half']);
+});
+
 test('edits made at the same time all land', async () => {
   const batch = aBatch();
   const log = await testLog([batch]);

@@ -1,3 +1,4 @@
+import { remembered } from '@/domain/remembered';
 import {
   addDays,
   DAY_MS,
@@ -11,7 +12,6 @@ import {
 } from '@/domain/time';
 
 import { eachPaced } from '../../pace';
-import { remembered } from '../../remembered';
 import { addGravity, addTasting, newDraft, setTarget, stepIn } from '../draft';
 import type { Inquiry, Source } from '../inquiry';
 import type { Draft } from '../types';

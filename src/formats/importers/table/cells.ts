@@ -1,9 +1,9 @@
 import { max } from 'd3-array';
 
 import type { Gravity } from '@/domain/gravity';
+import { remembered } from '@/domain/remembered';
 import { addDays, type Day, dayOf, type Moment } from '@/domain/time';
 
-import { remembered } from '../../remembered';
 import type { Inquiry } from '../inquiry';
 import type { DraftReading } from '../types';
 import { type DateOrder, isEpochTime, offsetIn, timeOfDayIn, whenParser } from '../values/dates';

@@ -2,9 +2,9 @@ import Papa from 'papaparse';
 
 import type { Progress } from '@/domain/progress';
 import { Refusal } from '@/domain/refusal';
+import { remembered } from '@/domain/remembered';
 
 import { type IncomingFile, readText } from '../../incoming-file';
-import { remembered } from '../../remembered';
 import type { Sheet } from '../../workbook/read';
 import { COLUMN_LIMIT, tooWide } from '../../workbook/rows';
 import { notUtf8, tooManyRows } from '../refusals';
@@ -13,6 +13,7 @@ import { titleRowOf } from './titles';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 20_000;
+const LARGE_BYTES = 30e6;
 /** A shorter text is a copy of its own already. */
 const SHORTEST_SLICE = 13;
 
@@ -35,12 +36,12 @@ function separatorOf(text: string, newline: Newline): string {
 }
 
 /** Parses a text piece by piece. Each call gives back the unfinished row that the piece ends in. */
-function rowParser(start: string, rows: Sheet['rows']) {
+function rowParser(start: string, rows: Sheet['rows'], isLarge: boolean) {
   const newline = /\r\n|\n|\r/.exec(start)?.[0] === '\r' ? '\r' : '\n';
   const delimiter = separatorOf(start, newline);
   const parser = new Papa.Parser({ delimiter, newline });
   const quotedCell = new RegExp(`(^|[${delimiter}${newline}]) *("[^"]*(?:""[^"]*)*")`, 'g');
-  // Equal cells share one text, and none stays a slice that would keep the whole piece in memory.
+  // Equal cells share one text, and in a large file none stays a slice, which keeps its whole piece.
   let weight = 0;
   const shared = remembered((cell: string) => {
     weight += 3 * CELL_BYTES;
@@ -49,7 +50,7 @@ function rowParser(start: string, rows: Sheet['rows']) {
   const kept = (cell: string): string => {
     if (cell.length < SHORTEST_SLICE) return shared(cell);
     weight += LETTER_BYTES * cell.length;
-    return JSON.parse(JSON.stringify(cell)) as string;
+    return isLarge ? (JSON.parse(JSON.stringify(cell)) as string) : cell;
   };
   let number = 0;
   let above: string[] = [];
@@ -95,14 +96,14 @@ export async function readDelimited(
   const take = (text: string, fraction: number): ReturnType<Progress> => {
     pending += text;
     if (pending.length < enough) return;
-    parser ??= rowParser(pending, rows);
+    parser ??= rowParser(pending, rows, file.size > LARGE_BYTES);
     pending = parser.parse(pending, false);
     // A row that is longer than a piece is not parsed again for each further one.
     enough = pending.length * 2;
     return progress(fraction);
   };
   await readText(file, take, () => notUtf8('table'));
-  parser ??= rowParser(pending, rows);
+  parser ??= rowParser(pending, rows, file.size > LARGE_BYTES);
   parser.parse(pending, true);
   return { rows, separator: parser.delimiter };
 }

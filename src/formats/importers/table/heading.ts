@@ -1,6 +1,6 @@
+import { remembered } from '@/domain/remembered';
 import { folded } from '@/domain/text';
 
-import { remembered } from '../../remembered';
 import type { DateOrder } from '../values/dates';
 import { type FileUnit, unitNamed } from '../values/numbers';
 import { lookup } from '../values/words';

@@ -1,6 +1,6 @@
+import { remembered } from '@/domain/remembered';
 import { addDays, type Day, instantOf } from '@/domain/time';
 
-import { remembered } from '../../remembered';
 import { stepIn } from '../draft';
 import type { Draft, DraftReading, DraftRecord } from '../types';
 import { afterClocksWentBack } from '../values/dates';

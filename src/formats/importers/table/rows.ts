@@ -1,10 +1,10 @@
 import { isId } from '@/domain/ids';
 import type { Progress } from '@/domain/progress';
+import { remembered } from '@/domain/remembered';
 
 import { unguarded } from '../../csv';
 import { eachPaced } from '../../pace';
 import { RELEASED_TITLES } from '../../released-titles';
-import { remembered } from '../../remembered';
 import { tidied } from '../draft';
 import { lookup, wordKey } from '../values/words';
 

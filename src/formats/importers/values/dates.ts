@@ -1,3 +1,4 @@
+import { remembered } from '@/domain/remembered';
 import { folded } from '@/domain/text';
 import {
   addDays,
@@ -13,7 +14,6 @@ import {
   withWallClock,
 } from '@/domain/time';
 
-import { remembered } from '../../remembered';
 import { clockOfSerial } from '../../workbook/cells';
 
 import { type Parser, Unreadable } from './parser';
