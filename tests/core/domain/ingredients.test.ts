@@ -57,3 +57,15 @@ test('the list runs in the order in which things go in', () => {
   const lines = readLines('g day 7\nf day 2\ne flameout\nd 5 min\nc 60 min\nb, mash\na');
   expect(inOrderOfUse(lines).map(({ text }) => text)).toEqual([...'abcdefg']);
 });
+
+test('a heading ends at the next, also one with a length or one that names no moment', () => {
+  const list = 'Mash at 66 °C\n5 kg Pale\nBoil (90 min)\n20 g Magnum 60 min\nYeast\nUS-05';
+  expect(readLines(list)).toEqual([
+    { text: 'Mash at 66 °C' },
+    { text: '5 kg Pale', use: 'mash' },
+    { text: 'Boil (90 min)' },
+    { text: '20 g Magnum', use: 'boil', minutesLeft: 60 },
+    { text: 'US-05' },
+  ]);
+  expect(readLines('Honey\nYeast\nNutrient')).toHaveLength(3);
+});
