@@ -1,6 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { markAdded } from '@/domain/edits';
@@ -12,6 +11,7 @@ import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { Column, Row } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { PAGE_WIDTH, RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 import { showError } from '@/ui/toast';
 import { useAnnouncement } from '@/ui/use-announcement';

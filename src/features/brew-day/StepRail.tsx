@@ -5,10 +5,10 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Wheat from 'lucide-react-native/icons/wheat';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { StepKind } from '@/domain/batch';
 import { type Glyph, Icon } from '@/ui/Icon';
+import { View } from '@/ui/plain';
 import { themed } from '@/ui/theme';
 
 const RING = 36;

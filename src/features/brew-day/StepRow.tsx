@@ -1,7 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { Step, StepKind } from '@/domain/batch';
 import { measurementsText } from '@/domain/measurements';
@@ -13,6 +12,7 @@ import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { Column, Row } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { space, themed, useIsCramped } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../display/DisplayProvider';

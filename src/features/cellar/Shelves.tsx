@@ -1,6 +1,5 @@
 import Minus from 'lucide-react-native/icons/minus';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
 import { isKeg, type Stock, stocksOf, stockText } from '@/domain/cellar';
@@ -10,6 +9,7 @@ import { CONTAINER_NAMES } from '@/domain/words';
 import { Pill } from '@/ui/Pill';
 import { Text } from '@/ui/Text';
 import { Column, Row, Section } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { useSheets } from '@/ui/sheet/SheetHost';
 import { space, themed } from '@/ui/theme';
 import { showError } from '@/ui/toast';

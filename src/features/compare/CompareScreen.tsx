@@ -1,10 +1,11 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/ui/Button';
 import { Pill } from '@/ui/Pill';
 import { Footer, Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { View } from '@/ui/plain';
 import { ErrorState, Loading } from '@/ui/states';
 import { space, useIsCramped } from '@/ui/theme';
 import { useOwnBack } from '@/ui/use-own-back';

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
 import { additionsNote } from '@/domain/figure-words';
@@ -7,6 +6,7 @@ import { figuresOf, warningsOf } from '@/domain/figures';
 import { UNKNOWN } from '@/domain/words';
 import { Text } from '@/ui/Text';
 import { Column, Row } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { space, themed, useIsCramped } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../display/DisplayProvider';

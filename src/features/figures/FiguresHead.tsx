@@ -1,13 +1,14 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement, ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { type ViewStyle } from 'react-native';
 
 import type { FigureColumn } from '@/store/types';
 import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { Row } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { themed } from '@/ui/theme';
 
 import { useDisplay } from '../display/DisplayProvider';

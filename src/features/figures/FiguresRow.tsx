@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { warningsOf } from '@/domain/figures';
 import type { Summary } from '@/domain/summary';
@@ -8,6 +7,7 @@ import { UNKNOWN } from '@/domain/words';
 import type { FigureColumn } from '@/store/types';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
+import { View } from '@/ui/plain';
 import { space, themed } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../display/DisplayProvider';

@@ -1,9 +1,10 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
 import { type JournalLine, journalOf } from '@/domain/journal';
 import { List, type ListRef } from '@/ui/List';
+import { View } from '@/ui/plain';
 import { space } from '@/ui/theme';
 
 import { LedgerHead } from './LedgerHead';

@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Entry, Reading } from '@/domain/batch';
 import { EVENT_NAMES } from '@/domain/events';
@@ -11,6 +10,7 @@ import { type Glyph, Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { Column, Row } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { space, themed } from '@/ui/theme';
 
 import { useDisplay, useToday } from '../display/DisplayProvider';

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { type Batch, TOP_RATING } from '@/domain/batch';
@@ -14,6 +13,7 @@ import { Pill } from '@/ui/Pill';
 import { Text } from '@/ui/Text';
 import { Stars } from '@/ui/fields/rating';
 import { Column, Row } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
 import { useDisplay } from '../display/DisplayProvider';

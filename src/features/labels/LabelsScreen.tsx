@@ -1,5 +1,4 @@
 import { type ReactElement, useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
 
 import type { Batch } from '@/domain/batch';
 import { parseName, parseNumber, readChanges, unlessBlank } from '@/domain/parse';
@@ -16,6 +15,7 @@ import { Text } from '@/ui/Text';
 import { NumberField, TextField } from '@/ui/fields/TextField';
 import { ChoiceField } from '@/ui/fields/choices';
 import { Column } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { showError } from '@/ui/toast';
 
 import { useChangeSettings, useDisplay } from '../display/DisplayProvider';

@@ -1,6 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import type { Drink } from '@/domain/batch';
 import { colourName, inkOn, PALETTES } from '@/domain/colours';
@@ -8,6 +7,7 @@ import { Glass } from '@/ui/Glass';
 import { Tappable } from '@/ui/Tappable';
 import { Field } from '@/ui/fields/Field';
 import { Row } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { space, TARGET, themed } from '@/ui/theme';
 
 const SWATCH = TARGET - space.md;

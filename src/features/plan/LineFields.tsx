@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { type Use, USE_NAMES, USES } from '@/domain/ingredients';
 import { Pill } from '@/ui/Pill';
 import { NumberField } from '@/ui/fields/TextField';
 import { Column } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { space } from '@/ui/theme';
 
 import { useDisplay } from '../display/DisplayProvider';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { LINE_WIDTH, type Pen, PENS } from '@/ui/chart/pens';
+import { View } from '@/ui/plain';
 import { useColors } from '@/ui/theme';
 
 const CURVES: [string, Pen][] = [

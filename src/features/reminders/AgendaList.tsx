@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { Fold } from '@/ui/Fold';
+import { View } from '@/ui/plain';
 import { RADIUS, space, themed } from '@/ui/theme';
 
 import { AgendaRow, type AgendaRowProps } from './AgendaRow';

@@ -1,11 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { dueWords } from '@/domain/agenda';
 import type { Due } from '@/domain/notifications';
 import type { Day } from '@/domain/time';
+import { View } from '@/ui/plain';
 import { space } from '@/ui/theme';
 
 import { useToday } from '../display/DisplayProvider';

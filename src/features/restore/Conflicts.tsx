@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { describeConflict } from '@/domain/merge/wording';
 import { counted } from '@/domain/words';
@@ -9,6 +8,7 @@ import { List } from '@/ui/List';
 import { Footer } from '@/ui/Screen';
 import { Heading, Text } from '@/ui/Text';
 import { Column, Pair } from '@/ui/layout';
+import { View } from '@/ui/plain';
 import { space, themed } from '@/ui/theme';
 
 import { useDisplay } from '../display/DisplayProvider';
