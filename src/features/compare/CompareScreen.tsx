@@ -10,9 +10,9 @@ import { ErrorState, Loading } from '@/ui/states';
 import { space, useIsCramped } from '@/ui/theme';
 import { useOwnBack } from '@/ui/use-own-back';
 
-import { BatchPicker } from '../board/BatchPicker';
 import { useDisplay } from '../display/DisplayProvider';
 import { useBatches } from '../log/queries';
+import { BatchPicker } from '../picker/BatchPicker';
 
 import { Heads } from './Heads';
 import { Overlay } from './Overlay';

@@ -13,8 +13,8 @@ import { Card, Column, Row, Section } from '@/ui/layout';
 import { Progress } from '@/ui/states';
 import { useOwnBack } from '@/ui/use-own-back';
 
-import { BatchPicker } from '../board/BatchPicker';
 import { useStageCounts } from '../log/queries';
+import { BatchPicker } from '../picker/BatchPicker';
 
 import { FormatChoice } from './FormatChoice';
 import { useExport } from './use-export';

@@ -8,9 +8,9 @@ import { Text } from '@/ui/Text';
 import { ErrorState, Loading, Progress } from '@/ui/states';
 import { useOwnBack } from '@/ui/use-own-back';
 
-import { BatchPicker } from '../board/BatchPicker';
 import { useDisplay } from '../display/DisplayProvider';
 import { useStageCounts } from '../log/queries';
+import { BatchPicker } from '../picker/BatchPicker';
 
 import { Overview } from './Overview';
 import { SectionedList } from './SectionedList';
