@@ -169,7 +169,7 @@ test('a long board and a long ledger scroll to their ends with few rows mounted'
   for (let step = 0; step < 50; step++) {
     await page.keyboard.press('Tab');
     const place = await page.evaluate(
-      () => document.activeElement.closest('[style*=top]').offsetTop,
+      () => document.activeElement.closest('[data-index]').offsetTop,
     );
     expect(place).toBeGreaterThanOrEqual(previous);
     previous = place;

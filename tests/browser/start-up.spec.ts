@@ -6,7 +6,7 @@ import { button, card, createBatch, expect, test } from '../support/browser';
 // Text that is in the source of each part that launch must not pay for.
 const HEAVY = {
   workbook: 'xl/workbook.xml',
-  zip: 'invalid zip data',
+  zip: 'incorrect header check',
   xml: 'onopentagname',
   billing: 'stand-in-store',
 };

@@ -1,5 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { type ComponentProps, type ReactElement, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type ComponentProps,
+  type ReactElement,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Stage } from '@/domain/batch';
@@ -26,7 +33,15 @@ interface Props {
 }
 
 /** The board's filter. It scrolls sideways, and keeps the chosen chip in sight. */
-export function StageChips({ shelf, counts, onChange }: Props): ReactElement {
+export function StageChips({ shelf: listed, counts, onChange }: Props): ReactElement {
+  // The chip answers the tap at once, and the list follows when it has been read.
+  const [tap, setTap] = useState({ shelf: listed, from: listed });
+  if (tap.from !== listed) setTap({ shelf: listed, from: listed });
+  const { shelf } = tap;
+  const choose = (chosen: Shelf): void => {
+    setTap((old) => ({ ...old, shelf: chosen }));
+    onChange(chosen);
+  };
   const log = useLog();
   const today = useToday();
   const ready = useQuery({
@@ -63,7 +78,7 @@ export function StageChips({ shelf, counts, onChange }: Props): ReactElement {
             shelf={each}
             count={counts && (each === 'ready' ? ready.data : counts[each])}
             selected={each === shelf}
-            onChange={onChange}
+            onChange={choose}
           />
         ))}
       </View>

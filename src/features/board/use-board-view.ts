@@ -40,7 +40,7 @@ export function useBoardView(): BoardView {
     search,
     sort,
     query: queryOn(shelf),
-    // With its batches in hand first, the chip and the list change in one draw.
+    // With its batches in hand first, the list is drawn only once.
     async setShelf(chosen) {
       wanted.current = chosen;
       await readAhead(client, log, queryOn(chosen));

@@ -2,14 +2,12 @@ import { router } from 'expo-router';
 
 import { useFetchBatch } from '../log/queries';
 
-/** Props for a control that opens a batch. The batch is read while the finger is still down, so its
- * screen is drawn once. */
+/** Props for a control that opens a batch. The batch is read while the finger is still down. */
 export function useOpenBatch(id: string): { onPressIn(): void; onPress(): void } {
   const fetchBatch = useFetchBatch();
-  // The batch's own screen says why, if it cannot be read.
-  const read = (): Promise<unknown> => fetchBatch(id).catch(() => null);
   return {
-    onPressIn: () => void read(),
-    onPress: () => void read().then(() => router.navigate(`/batch/${id}`)),
+    // The batch's own screen says why, if it cannot be read.
+    onPressIn: () => void fetchBatch(id).catch(() => null),
+    onPress: () => router.navigate(`/batch/${id}`),
   };
 }

@@ -21,6 +21,7 @@ export function List<Item>({
       ref={ref as Ref<FlashListRef<Item>>}
       drawDistance={isAtTop ? 20 : 250}
       onScroll={onScroll}
+      onEndReachedThreshold={2}
       // Left alone it draws two rows at a time until the screen is full, and lays out after each pair.
       overrideProps={{ initialDrawBatchSize: firstRows }}
       maintainVisibleContentPosition={FREE_TO_JUMP}

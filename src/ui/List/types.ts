@@ -29,7 +29,6 @@ export interface ListProps<Item> extends Pick<
 export const FIRST_ROWS = 6;
 
 export const LIKE_EVERY_LIST = {
-  onEndReachedThreshold: 2,
   keyboardShouldPersistTaps: 'handled',
   keyboardDismissMode: 'on-drag',
 } as const;

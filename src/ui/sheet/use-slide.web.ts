@@ -22,5 +22,5 @@ export function useSlide({ isClosing, pull }: Place): Slide {
   return {
     panel: [styles.panel, held, isClosing && BELOW],
     scrim: [styles.scrim, isClosing && CLEAR],
-  } as Slide;
+  } as unknown as Slide;
 }
