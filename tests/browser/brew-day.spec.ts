@@ -44,7 +44,7 @@ test('a list is planned once, and brew day counts down to each line', async ({ p
   await expect(page.getByRole('timer')).toHaveText('Boil24:12 left');
   await expectAccessible(page);
   await button(page, 'Back').click();
-  await expect(card(page, 'Citra Pale')).toContainText('24:12 left');
+  await expect(shown(page, 'Boil · 24:12 left')).toBeVisible();
   await card(page, 'Citra Pale').click();
   await button(page, 'Added: 25 g Citra').click();
   await expect(shown(page, 'Boil, 15 min left · Added 2 Mar, 10:40')).toBeVisible();

@@ -174,6 +174,7 @@ test('Print opens the print dialog on the brew sheet', async ({ page }) => {
   });
   await openWithPro(page, cellar());
   await card(page, 'Porter 2').click();
+  await expect(heading(page, 'Porter 2')).toBeVisible();
   await chooseFromMenu(page, 'Print brew sheet');
   await expect(page.frameLocator('iframe').getByText('60 of 15000 readings')).toBeVisible();
   await expectAccessible(page);

@@ -13,6 +13,11 @@ import { useDisplay } from '../display/DisplayProvider';
 import { useLog } from '../log/LogProvider';
 import { LISTS } from '../log/refresh';
 
+const SHORT_LABELS: Record<string, string> = {
+  'Batches brewed': 'Brewed',
+  'Mean attenuation': 'Mean att.',
+};
+
 // SQLite may give 5.25 as 5.2499999999, so that error is rounded away first.
 const rounded = (mean: number | null | undefined, places: number): string | null =>
   mean == null ? null : Big(mean).round(9).toFixed(places);
@@ -27,7 +32,7 @@ export function Totals({ narrowing }: { narrowing: Narrowing }): ReactElement {
     placeholderData: keepPreviousData,
   });
   const totals = {
-    Batches: String(data?.batches ?? UNKNOWN),
+    'Batches brewed': String(data?.batches ?? UNKNOWN),
     Volume: display.volume({ volumeL: data?.volumeL }) ?? UNKNOWN,
     'Mean ABV': display.percent(rounded(data?.abv, 1)),
     'Mean attenuation': display.percent(rounded(data?.attenuation, 0)),
@@ -38,7 +43,7 @@ export function Totals({ narrowing }: { narrowing: Narrowing }): ReactElement {
         <Column key={label} accessible role="group" aria-label={`${label} ${value}`}>
           <Text variant="heading">{value}</Text>
           <Text variant="caption" color="muted">
-            {label.replace('attenuation', 'att.')}
+            {SHORT_LABELS[label] ?? label}
           </Text>
         </Column>
       ))}
