@@ -25,6 +25,8 @@ export async function salvageTable<Row>(
   table: string,
   take: (row: Row) => void,
 ): Promise<boolean> {
+  // Where the table itself is gone, asking for each row would only fail thousands of times.
+  if (!(await attempt(db, `SELECT * FROM ${table} LIMIT 0`))) return false;
   const rowsWhere = (clause: string, place: number) =>
     attempt<Row & { place: number }>(db, `SELECT rowid AS place, * FROM ${table} WHERE ${clause}`, [
       place,

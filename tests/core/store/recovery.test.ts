@@ -41,6 +41,22 @@ test.each([
   expect(setAsideIn(setup)).toEqual([spoilt.toString('latin1')]);
 });
 
+test.each([
+  ['log.db', ''],
+  ['snapshots.db', 'not a database '.repeat(400)],
+])('a %s with no table left is given up at once, not row by row', async (name, content) => {
+  const { setup, batches } = await closedLog();
+  writeFileSync(join(setup.disk.folder, name), content);
+  const statements = [];
+  const open = async (file) => {
+    const db = await setup.disk.open(file);
+    return { ...db, query: (sql, values) => statements.push(sql) && db.query(sql, values) };
+  };
+  await recoverFromBackup({ ...setup, disk: { ...setup.disk, open } }, { batches, settings: {} });
+  expect((await (await openLog(setup)).readAll()).batches).toEqual(batches);
+  expect(statements.length).toBeLessThan(100);
+});
+
 test('a log that is gone never starts empty by itself, and a backup brings it back', async () => {
   const { setup, batches, path } = await closedLog();
   rmSync(path);
