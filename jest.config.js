@@ -4,6 +4,7 @@ const untranspiled = [
   '@?expo.*',
   '@react-navigation',
   '@shopify',
+  '@lucide',
   'standard-navigation',
   'd3-.*',
   'internmap',

@@ -2,7 +2,6 @@ import {
   AccessibilityInfo,
   type GestureResponderEvent,
   type HostInstance,
-  type PressableProps,
   TextInput,
   type View,
 } from 'react-native';
@@ -36,6 +35,3 @@ export function rememberFocus(): () => void {
 export function focusWithin(view: View): void {
   moveFocus(() => TextInput.State.currentlyFocusedInput() ?? view);
 }
-
-/** Props that let the space bar work a radio button, a checkbox or a tab. */
-export const pressOnSpace = (_control: PressableProps): object => ({});

@@ -1,5 +1,4 @@
-import type { KeyboardEvent } from 'react';
-import type { GestureResponderEvent, PressableProps, View } from 'react-native';
+import type { GestureResponderEvent, View } from 'react-native';
 
 // A browser knows where its focus is.
 export function notePress(_press?: GestureResponderEvent): void {}
@@ -18,16 +17,4 @@ export function focusWithin(view: View): void {
   const element = view as unknown as HTMLElement;
   if (!element.contains(document.activeElement))
     element.querySelector('button')?.focus({ preventScroll: true });
-}
-
-// react-native-web does this for buttons alone.
-export function pressOnSpace({ role }: PressableProps): object {
-  if (role !== 'radio' && role !== 'checkbox' && role !== 'tab') return {};
-  return {
-    onKeyDown(event: KeyboardEvent<HTMLElement>): void {
-      if (event.key !== ' ') return;
-      event.preventDefault();
-      event.currentTarget.click();
-    },
-  };
 }

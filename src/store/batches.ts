@@ -8,14 +8,16 @@ import { type Database, numberFrom, transaction } from './sql';
 import { noteChange } from './state';
 import type { Alongside } from './types';
 
+const MOST_IN_HAND = 8;
+
 const GONE = 'This batch is no longer in the log.';
 const DAMAGED =
   'This batch is damaged and cannot be read. The others are safe, and a snapshot in Settings may hold a sound copy.';
 
 /** Reads and writes one batch at a time. */
 export class Batches {
-  /** The batch in hand, as it is on the disk, so that an edit need not read and check it again. */
-  private inHand: Batch | null = null;
+  /** The last few, as they are on the disk, so that an edit need not read and check one again. */
+  private readonly inHand = new Map<string, Batch>();
 
   constructor(
     private readonly db: Database,
@@ -24,17 +26,19 @@ export class Batches {
 
   /** Call it before anything else writes batches. */
   forget(): void {
-    this.inHand = null;
+    this.inHand.clear();
   }
 
   async get(id: string): Promise<Batch | null> {
-    if (this.inHand?.id === id) return this.inHand;
+    const held = this.inHand.get(id);
+    if (held) return held;
     const sql = 'SELECT id, json FROM batches WHERE id = ? AND deleted_at IS NULL';
     const [row] = await this.db.query<Row>(sql, [id]);
     if (!row) return null;
-    this.inHand = batchIn(row);
-    if (!this.inHand) throw new Refusal(DAMAGED);
-    return this.inHand;
+    const batch = batchIn(row);
+    if (!batch) throw new Refusal(DAMAGED);
+    this.hold(batch);
+    return batch;
   }
 
   /** Gives the batches as they now stand, the new one first. */
@@ -96,9 +100,14 @@ export class Batches {
 
   private async save(...batches: Batch[]): Promise<Batch[]> {
     const rows = batches.map((batch) => checkedRowOf(batch));
-    this.forget();
+    for (const { id } of batches) this.inHand.delete(id);
     await writeRows(this.db, rows, this.env.now());
-    this.inHand = batches[0]!;
+    for (const batch of batches) this.hold(batch);
     return batches;
+  }
+
+  private hold(batch: Batch): void {
+    const [oldest] = this.inHand.set(batch.id, batch).keys();
+    if (this.inHand.size > MOST_IN_HAND) this.inHand.delete(oldest!);
   }
 }

@@ -8,7 +8,7 @@ import {
 } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 
-import { View } from './plain';
+import { measureWithin, View } from './plain';
 import { space } from './theme';
 
 /** Keeps a view in sight until the function that it gives is called. */
@@ -34,8 +34,8 @@ export function FormScroll({
   const view = useRef({ top: 0, height: 0 });
 
   const reveal = (): void => {
-    if (!content.current || view.current.height === 0) return;
-    focused.current?.measureLayout(content.current, (_x, top, _width, height) => {
+    if (!focused.current || !content.current || view.current.height === 0) return;
+    measureWithin(focused.current, content.current, (_x, top, _width, height) => {
       const y = Math.min(top, top + height + space.sm - view.current.height);
       if (y > view.current.top) scroll.current?.scrollTo({ y });
     });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
 
 import { colourOf, type Pour } from '@/domain/colours';
 import { FOAM, GLASS_BOX, GLASSES } from '@/domain/glasses';
 
+import { Path, Svg } from './plain';
 import { useColors } from './theme';
 
 const VIEW_BOX = `0 0 ${GLASS_BOX.width} ${GLASS_BOX.height}`;

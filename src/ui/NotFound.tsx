@@ -1,5 +1,5 @@
+import SearchX from '@lucide/icons/icons/search-x';
 import { router } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/ui/Button';

@@ -1,5 +1,5 @@
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Info from '@lucide/icons/icons/info';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Icon } from './Icon';

@@ -1,5 +1,5 @@
+import ArrowLeft from '@lucide/icons/icons/arrow-left';
 import { router, SplashScreen } from 'expo-router';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';

@@ -1,6 +1,5 @@
 import type { ReactElement, Ref } from 'react';
 import {
-  Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
@@ -8,9 +7,10 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { notePress, pressOnSpace } from '@/platform/focus';
+import { notePress } from '@/platform/focus';
 
 import { shieldSpotOf } from './TapShield';
+import { Pressable } from './plain';
 import { TARGET } from './theme';
 
 interface Props extends Omit<PressableProps, 'style'> {
@@ -44,7 +44,6 @@ export function Tappable({
         onPress?.(press);
       }}
       style={({ pressed }) => [styles.target, style, pressed && pressedStyle]}
-      {...pressOnSpace({ role })}
       {...props}
     />
   );

@@ -1,6 +1,7 @@
 import { createContext, useContext } from 'react';
 import { Appearance, StyleSheet, type TextStyle, useWindowDimensions } from 'react-native';
 
+import { remembered } from '@/domain/remembered';
 import { FONT_SIZE_FACTOR, useTextScale } from '@/platform/text-scale';
 
 const light = {
@@ -87,10 +88,11 @@ export const useColors = (): Colors => useContext(ColorsContext);
 
 /** Builds a style sheet once for each theme, and gives the hook that picks the current one. */
 export function themed<T extends StyleSheet.NamedStyles<T>>(build: (colors: Colors) => T): () => T {
-  const inLight = StyleSheet.create(build(light));
-  const inDark = StyleSheet.create(build(dark));
+  const sheetFor = remembered((colors: Colors) => StyleSheet.create(build(colors)));
+  // Now, for the theme in use: a style that is added while drawing restyles a browser's whole page.
+  sheetFor(colorsFor(Appearance.getColorScheme()));
   return function useStyles() {
-    return useColors() === dark ? inDark : inLight;
+    return sheetFor(useColors());
   };
 }
 

@@ -2,10 +2,10 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 
+import { newQueryClient } from '@/features/log/query-client';
 import { ProProvider, usePro } from '@/features/pro/ProProvider';
 import { useCheckout, useProduct } from '@/features/pro/use-checkout';
 import { useStoreCatchUp } from '@/features/pro/use-store-catch-up';
-import { newQueryClient } from '@/features/shell/query-client';
 
 import { fake } from '../support/fake-billing';
 

@@ -1,4 +1,4 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
+import BellRing from '@lucide/icons/icons/bell-ring';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 

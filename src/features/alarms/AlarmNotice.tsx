@@ -1,5 +1,5 @@
-import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
+import Bell from '@lucide/icons/icons/bell';
+import BellOff from '@lucide/icons/icons/bell-off';
 import type { ReactElement } from 'react';
 
 import type { Access } from '@/platform/notifications/types';

@@ -1,5 +1,5 @@
+import X from '@lucide/icons/icons/x';
 import { router } from 'expo-router';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 

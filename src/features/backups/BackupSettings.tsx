@@ -1,9 +1,9 @@
+import FolderOpen from '@lucide/icons/icons/folder-open';
+import FolderSync from '@lucide/icons/icons/folder-sync';
+import History from '@lucide/icons/icons/rotate-ccw-clock';
+import Share from '@lucide/icons/icons/share';
+import X from '@lucide/icons/icons/x';
 import { router } from 'expo-router';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import FolderSync from 'lucide-react-native/icons/folder-sync';
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
-import Share from 'lucide-react-native/icons/share';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/ui/ListRow';

@@ -1,11 +1,11 @@
+import Archive from '@lucide/icons/icons/archive';
+import ArchiveRestore from '@lucide/icons/icons/archive-arrow-up';
+import Pencil from '@lucide/icons/icons/pencil';
+import Printer from '@lucide/icons/icons/printer';
+import Share from '@lucide/icons/icons/share';
+import Tags from '@lucide/icons/icons/tags';
+import Trash from '@lucide/icons/icons/trash';
 import { router } from 'expo-router';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Printer from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share';
-import Tags from 'lucide-react-native/icons/tags';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import type { Batch } from '@/domain/batch';

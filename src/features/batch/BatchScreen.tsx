@@ -1,7 +1,7 @@
-import BottleWine from 'lucide-react-native/icons/bottle-wine';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
-import Timer from 'lucide-react-native/icons/timer';
+import BottleWine from '@lucide/icons/icons/bottle-wine';
+import EllipsisVertical from '@lucide/icons/icons/ellipsis-vertical';
+import FlaskConical from '@lucide/icons/icons/flask-conical';
+import Timer from '@lucide/icons/icons/timer';
 import { type ReactElement, useState } from 'react';
 
 import type { Batch, Stage } from '@/domain/batch';

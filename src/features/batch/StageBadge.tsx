@@ -1,8 +1,8 @@
-import Archive from 'lucide-react-native/icons/archive';
-import BottleWine from 'lucide-react-native/icons/bottle-wine';
-import Bubbles from 'lucide-react-native/icons/bubbles';
-import Flame from 'lucide-react-native/icons/flame';
-import Pencil from 'lucide-react-native/icons/pencil';
+import Archive from '@lucide/icons/icons/archive';
+import BottleWine from '@lucide/icons/icons/bottle-wine';
+import Bubbles from '@lucide/icons/icons/bubbles';
+import Flame from '@lucide/icons/icons/flame';
+import Pencil from '@lucide/icons/icons/pencil';
 import type { ReactElement } from 'react';
 
 import type { Stage } from '@/domain/batch';

@@ -1,8 +1,7 @@
-import Bell from 'lucide-react-native/icons/bell';
-import Plus from 'lucide-react-native/icons/plus';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Bell from '@lucide/icons/icons/bell';
+import Plus from '@lucide/icons/icons/plus';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 
 import { colourOf } from '@/domain/colours';
 import type { Summary } from '@/domain/summary';
@@ -11,8 +10,8 @@ import { Pill } from '@/ui/Pill';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { Stars } from '@/ui/fields/rating';
-import { View } from '@/ui/plain';
-import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
+import { Pressable, View } from '@/ui/plain';
+import { RADIUS, space, TARGET, themed, useIsCramped } from '@/ui/theme';
 
 import { StageBadge } from '../batch/StageBadge';
 import { CardCountdown } from '../brew-day/CardCountdown';
@@ -123,6 +122,8 @@ const useStyles = themed((colors) => ({
   grown: { flex: 1 },
   next: { flexDirection: 'row', alignItems: 'center', width: '100%', gap: space.sm - 2 },
   countdown: {
+    justifyContent: 'center',
+    minHeight: TARGET,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderTopWidth: 1,

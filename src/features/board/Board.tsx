@@ -1,5 +1,5 @@
+import Plus from '@lucide/icons/icons/plus';
 import { router } from 'expo-router';
-import Plus from 'lucide-react-native/icons/plus';
 import { type ReactElement, useEffect, useRef } from 'react';
 
 import type { Summary } from '@/domain/summary';
@@ -26,7 +26,7 @@ import { GlassRow } from './GlassRow';
 import { NoMatches } from './NoMatches';
 import { StageChips } from './StageChips';
 import type { BoardView } from './use-board-view';
-import { warmUp } from './warm-up';
+import { useWarmUp } from './use-warm-up';
 
 const PLUS_SIZE = 52;
 
@@ -40,9 +40,8 @@ export function Board({ view }: { view: BoardView }): ReactElement {
   const { shelf, search, sort, setShelf, setSearch } = view;
   const { summaries, error, loadMore, retry } = useSummaries(view.query);
   const counts = useStageCounts();
-  const isShown = summaries !== undefined;
-  useStoreCatchUp(isShown);
-  useEffect(() => (isShown ? warmUp() : undefined), [isShown]);
+  useStoreCatchUp(summaries !== undefined);
+  useWarmUp(summaries);
 
   const list = useRef<ListRef>(null);
   const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });

@@ -1,10 +1,10 @@
+import ChartLine from '@lucide/icons/icons/chart-line';
+import FileInput from '@lucide/icons/icons/file-input';
+import RotateCcw from '@lucide/icons/icons/rotate-ccw';
+import Settings from '@lucide/icons/icons/settings';
+import Share from '@lucide/icons/icons/share';
+import Table from '@lucide/icons/icons/table';
 import { router } from 'expo-router';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import FileInput from 'lucide-react-native/icons/file-input';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import Settings from 'lucide-react-native/icons/settings';
-import Share from 'lucide-react-native/icons/share';
-import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 
 import { MenuSheet } from '@/ui/sheet/MenuSheet';

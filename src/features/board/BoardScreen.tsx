@@ -1,5 +1,5 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
-import Menu from 'lucide-react-native/icons/menu';
+import ArrowDownUp from '@lucide/icons/icons/arrow-down-up';
+import Menu from '@lucide/icons/icons/menu';
 import type { ReactElement } from 'react';
 
 import { IconButton } from '@/ui/Button';

@@ -1,4 +1,4 @@
-import BottleWine from 'lucide-react-native/icons/bottle-wine';
+import BottleWine from '@lucide/icons/icons/bottle-wine';
 import type { ReactElement, ReactNode } from 'react';
 
 import { Button } from '@/ui/Button';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
 
 import type { Sketch } from '@/domain/sketch';
+import { Path, Svg } from '@/ui/plain';
 import { useColors } from '@/ui/theme';
 
 const WIDTH = 88;

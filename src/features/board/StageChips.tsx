@@ -12,7 +12,7 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import type { Stage } from '@/domain/batch';
 import { STAGE_NAMES } from '@/domain/words';
 import { Pill } from '@/ui/Pill';
-import { View } from '@/ui/plain';
+import { measureWithin, View } from '@/ui/plain';
 import { PAGE_WIDTH, space } from '@/ui/theme';
 
 import { useToday } from '../display/DisplayProvider';
@@ -52,12 +52,14 @@ export function StageChips({ shelf: listed, counts, onChange }: Props): ReactEle
   const scroll = useRef<ScrollView>(null);
   const row = useRef<View>(null);
   const chosen = useRef<View>(null);
-  const centreChosen = (): void =>
-    chosen.current?.measureLayout(row.current!, (x, _y, chipWidth) =>
+  const centreChosen = (): void => {
+    if (!chosen.current || !row.current) return;
+    measureWithin(chosen.current, row.current, (x, _y, chipWidth) =>
       scroll.current?.scrollTo({
         x: Math.max(0, x - (Math.min(width, PAGE_WIDTH) - chipWidth) / 2),
       }),
     );
+  };
   const onChosen = useEffectEvent(centreChosen);
   useEffect(() => onChosen(), [shelf]);
 

@@ -1,4 +1,4 @@
-import Timer from 'lucide-react-native/icons/timer';
+import Timer from '@lucide/icons/icons/timer';
 import type { ReactElement } from 'react';
 
 import { type BrewDay, countdownAt } from '@/domain/countdown';

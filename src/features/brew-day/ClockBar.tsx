@@ -1,5 +1,5 @@
+import Undo2 from '@lucide/icons/icons/undo-2';
 import { useKeepAwake } from 'expo-keep-awake';
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,4 +1,4 @@
-import Plus from 'lucide-react-native/icons/plus';
+import Plus from '@lucide/icons/icons/plus';
 import type { ReactElement } from 'react';
 
 import type { Batch } from '@/domain/batch';

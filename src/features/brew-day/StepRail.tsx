@@ -1,9 +1,9 @@
-import Bubbles from 'lucide-react-native/icons/bubbles';
-import Droplets from 'lucide-react-native/icons/droplets';
-import Flame from 'lucide-react-native/icons/flame';
-import Snowflake from 'lucide-react-native/icons/snowflake';
-import Sparkles from 'lucide-react-native/icons/sparkles';
-import Wheat from 'lucide-react-native/icons/wheat';
+import Bubbles from '@lucide/icons/icons/bubbles';
+import Droplets from '@lucide/icons/icons/droplets';
+import Flame from '@lucide/icons/icons/flame';
+import Snowflake from '@lucide/icons/icons/snowflake';
+import Sparkles from '@lucide/icons/icons/sparkles';
+import Wheat from '@lucide/icons/icons/wheat';
 import type { ReactElement } from 'react';
 
 import type { StepKind } from '@/domain/batch';

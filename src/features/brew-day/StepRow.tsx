@@ -1,5 +1,5 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import ChevronRight from '@lucide/icons/icons/chevron-right';
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { memo, type ReactElement, type ReactNode } from 'react';
 
 import type { Step, StepKind } from '@/domain/batch';

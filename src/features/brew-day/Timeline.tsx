@@ -1,4 +1,4 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import FlaskConical from '@lucide/icons/icons/flask-conical';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
 import type { Batch, StepKind } from '@/domain/batch';

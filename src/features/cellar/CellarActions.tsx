@@ -1,4 +1,4 @@
-import Minus from 'lucide-react-native/icons/minus';
+import Minus from '@lucide/icons/icons/minus';
 import type { ReactElement } from 'react';
 
 import { isKeg } from '@/domain/cellar';

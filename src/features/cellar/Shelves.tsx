@@ -1,4 +1,4 @@
-import Minus from 'lucide-react-native/icons/minus';
+import Minus from '@lucide/icons/icons/minus';
 import type { ReactElement } from 'react';
 
 import type { Batch } from '@/domain/batch';

@@ -1,6 +1,6 @@
-import Archive from 'lucide-react-native/icons/archive';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileText from 'lucide-react-native/icons/file-text';
+import Archive from '@lucide/icons/icons/archive';
+import FileSpreadsheet from '@lucide/icons/icons/file-spreadsheet';
+import FileText from '@lucide/icons/icons/file-text';
 import { type ReactElement, useState } from 'react';
 
 import type { Batch } from '@/domain/batch';

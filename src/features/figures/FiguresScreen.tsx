@@ -1,4 +1,4 @@
-import Table from 'lucide-react-native/icons/table';
+import Table from '@lucide/icons/icons/table';
 import { type ReactElement, useRef, useState } from 'react';
 
 import type { Narrowing } from '@/store/types';

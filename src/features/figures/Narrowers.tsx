@@ -1,5 +1,5 @@
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import { useQuery } from '@tanstack/react-query';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 

@@ -1,6 +1,6 @@
-import Bell from 'lucide-react-native/icons/bell';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import Plus from 'lucide-react-native/icons/plus';
+import Bell from '@lucide/icons/icons/bell';
+import NotebookPen from '@lucide/icons/icons/notebook-pen';
+import Plus from '@lucide/icons/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,4 +1,4 @@
-import FlaskConical from 'lucide-react-native/icons/flask-conical';
+import FlaskConical from '@lucide/icons/icons/flask-conical';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 

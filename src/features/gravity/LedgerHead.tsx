@@ -1,4 +1,4 @@
-import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+import ArrowDownUp from '@lucide/icons/icons/arrow-down-up';
 import type { ReactElement } from 'react';
 
 import { symbolOf } from '@/domain/units';

@@ -1,8 +1,8 @@
-import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import Hop from 'lucide-react-native/icons/hop';
-import Snowflake from 'lucide-react-native/icons/snowflake';
-import ThermometerSun from 'lucide-react-native/icons/thermometer-sun';
+import ArrowRightLeft from '@lucide/icons/icons/arrow-right-left';
+import CirclePlus from '@lucide/icons/icons/circle-plus';
+import Hop from '@lucide/icons/icons/hop';
+import Snowflake from '@lucide/icons/icons/snowflake';
+import ThermometerSun from '@lucide/icons/icons/thermometer-sun';
 import type { ReactElement } from 'react';
 
 import type { Entry, Reading } from '@/domain/batch';

@@ -1,8 +1,8 @@
+import FileCode from '@lucide/icons/icons/file-code';
+import FileInput from '@lucide/icons/icons/file-input';
+import FileSpreadsheet from '@lucide/icons/icons/file-spreadsheet';
+import Thermometer from '@lucide/icons/icons/thermometer';
 import { router } from 'expo-router';
-import FileCode from 'lucide-react-native/icons/file-code';
-import FileInput from 'lucide-react-native/icons/file-input';
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import Thermometer from 'lucide-react-native/icons/thermometer';
 import { type ReactElement, useState } from 'react';
 
 import { openFile } from '@/formats/importers/open';

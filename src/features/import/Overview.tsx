@@ -1,5 +1,5 @@
+import X from '@lucide/icons/icons/x';
 import { sum } from 'd3-array';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 
 import { counted } from '@/domain/words';

@@ -1,4 +1,4 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronDown from '@lucide/icons/icons/chevron-down';
 import type { ReactElement } from 'react';
 
 import { placesOf } from '@/formats/importers/inquiry';

@@ -1,7 +1,6 @@
+import Tags from '@lucide/icons/icons/tags';
 import { router } from 'expo-router';
-import Tags from 'lucide-react-native/icons/tags';
 import type { ReactElement } from 'react';
-import Svg, { Circle, Path } from 'react-native-svg';
 
 import { type Batch, TOP_RATING } from '@/domain/batch';
 import { inkOn } from '@/domain/colours';
@@ -13,7 +12,7 @@ import { Pill } from '@/ui/Pill';
 import { Text } from '@/ui/Text';
 import { Stars } from '@/ui/fields/rating';
 import { Column, Row } from '@/ui/layout';
-import { View } from '@/ui/plain';
+import { Circle, Path, Svg, View } from '@/ui/plain';
 import { RADIUS, space, themed, useIsCramped } from '@/ui/theme';
 
 import { useDisplay } from '../display/DisplayProvider';

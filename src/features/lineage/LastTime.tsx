@@ -1,5 +1,5 @@
+import ChartLine from '@lucide/icons/icons/chart-line';
 import { router } from 'expo-router';
-import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactElement } from 'react';
 
 import { type Batch, TOP_RATING } from '@/domain/batch';

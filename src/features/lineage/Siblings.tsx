@@ -1,5 +1,5 @@
+import Split from '@lucide/icons/icons/split';
 import { router } from 'expo-router';
-import Split from 'lucide-react-native/icons/split';
 import type { ReactElement } from 'react';
 
 import type { Batch } from '@/domain/batch';

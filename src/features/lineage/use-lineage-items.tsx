@@ -1,5 +1,5 @@
-import CopyPlus from 'lucide-react-native/icons/copy-plus';
-import Split from 'lucide-react-native/icons/split';
+import CopyPlus from '@lucide/icons/icons/copy-plus';
+import Split from '@lucide/icons/icons/split';
 import type { ReactElement } from 'react';
 
 import type { Batch } from '@/domain/batch';

@@ -21,17 +21,23 @@ import { batchKey, LISTS } from './refresh';
 
 const PAGE_SIZE = 30;
 
+const batchOf = (log: Log, id: string) =>
+  queryOptions({
+    queryKey: batchKey(id),
+    queryFn: () => log.get(id),
+    // An edit shares what it leaves alone already, so a long ledger need not be compared for that.
+    structuralSharing: false,
+  });
+
 /** `data` is null for a batch that does not exist. */
 export function useBatch(id: string): UseQueryResult<Batch | null> {
-  const log = useLog();
-  // An edit shares what it leaves alone already, so a long ledger need not be compared for that.
-  return useQuery({ queryKey: batchKey(id), queryFn: () => log.get(id), structuralSharing: false });
+  return useQuery(batchOf(useLog(), id));
 }
 
 export function useFetchBatch(): (id: string) => Promise<Batch | null> {
   const log = useLog();
   const client = useQueryClient();
-  return (id) => client.fetchQuery({ queryKey: batchKey(id), queryFn: () => log.get(id) });
+  return (id) => client.fetchQuery(batchOf(log, id));
 }
 
 /** The ones that exist, in the order asked for. */

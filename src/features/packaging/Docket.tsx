@@ -1,5 +1,5 @@
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
+import Pencil from '@lucide/icons/icons/pencil';
+import Trash from '@lucide/icons/icons/trash';
 import type { ReactElement } from 'react';
 
 import type { Batch, Packaging } from '@/domain/batch';

@@ -1,4 +1,4 @@
-import Calculator from 'lucide-react-native/icons/calculator';
+import Calculator from '@lucide/icons/icons/calculator';
 import type { ReactElement } from 'react';
 
 import type { Batch } from '@/domain/batch';

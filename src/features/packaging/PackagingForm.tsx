@@ -1,5 +1,5 @@
-import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
+import Plus from '@lucide/icons/icons/plus';
+import Trash from '@lucide/icons/icons/trash';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Batch, Packaging } from '@/domain/batch';

@@ -1,4 +1,4 @@
-import SearchX from 'lucide-react-native/icons/search-x';
+import SearchX from '@lucide/icons/icons/search-x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { STAGE_NAMES } from '@/domain/words';

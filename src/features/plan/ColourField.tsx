@@ -1,9 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
+import Check from '@lucide/icons/icons/check';
 import type { ReactElement } from 'react';
 
 import type { Drink } from '@/domain/batch';
 import { colourName, inkOn, PALETTES } from '@/domain/colours';
 import { Glass } from '@/ui/Glass';
+import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Field } from '@/ui/fields/Field';
 import { Row } from '@/ui/layout';
@@ -36,7 +37,7 @@ export function ColourField({ drink, value, onChange }: Props): ReactElement {
               style={[styles.target, name === chosen && styles.chosen]}
             >
               <View aria-hidden style={[styles.swatch, { backgroundColor: hex }]}>
-                {name === chosen && <Check size={20} color={inkOn(hex)} />}
+                {name === chosen && <Icon glyph={Check} size={20} ink={inkOn(hex)} />}
               </View>
             </Tappable>
           ))}

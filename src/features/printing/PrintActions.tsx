@@ -1,5 +1,5 @@
-import Printer from 'lucide-react-native/icons/printer';
-import Share from 'lucide-react-native/icons/share';
+import Printer from '@lucide/icons/icons/printer';
+import Share from '@lucide/icons/icons/share';
 import type { ReactElement } from 'react';
 
 import { fileName } from '@/formats/file-name';

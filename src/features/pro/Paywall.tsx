@@ -1,7 +1,7 @@
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import Printer from 'lucide-react-native/icons/printer';
-import Table from 'lucide-react-native/icons/table';
+import ArchiveRestore from '@lucide/icons/icons/archive-arrow-up';
+import ChartLine from '@lucide/icons/icons/chart-line';
+import Printer from '@lucide/icons/icons/printer';
+import Table from '@lucide/icons/icons/table';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 

@@ -1,4 +1,4 @@
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import BadgeCheck from '@lucide/icons/icons/badge-check';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/ui/Button';

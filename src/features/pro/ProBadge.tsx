@@ -1,4 +1,4 @@
-import Lock from 'lucide-react-native/icons/lock';
+import Lock from '@lucide/icons/icons/lock';
 import type { ReactElement } from 'react';
 
 import { Badge } from '@/ui/Badge';

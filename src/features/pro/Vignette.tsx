@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
 
 import { LINE_WIDTH, type Pen, PENS } from '@/ui/chart/pens';
-import { View } from '@/ui/plain';
+import { Path, Svg, View } from '@/ui/plain';
 import { useColors } from '@/ui/theme';
 
 const CURVES: [string, Pen][] = [

@@ -1,5 +1,5 @@
+import TriangleAlert from '@lucide/icons/icons/triangle-exclamation-point';
 import { type ErrorBoundaryProps, router } from 'expo-router';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 
 import { messageOf } from '@/domain/refusal';

@@ -7,7 +7,6 @@ import { Page, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { SheetHost } from '@/ui/sheet/SheetHost';
 import { EmptyState } from '@/ui/states';
-import { useAppFonts } from '@/ui/use-app-fonts';
 
 import { FromBackup, FromNothing, FromSnapshot } from './Replacements';
 import { RescueExport } from './RescueExport';
@@ -20,10 +19,9 @@ interface Props {
 }
 
 /** Stands in for the whole app while the log will not open, so it needs none of its providers. */
-export function RecoveryScreen({ trouble, setup, onRetry }: Props): ReactElement | null {
+export function RecoveryScreen({ trouble, setup, onRetry }: Props): ReactElement {
   const { ways, ...explanation } = TROUBLES[trouble.kind];
   const replacing = { setup, onRecovered: onRetry };
-  if (!useAppFonts()) return null;
   return (
     <SheetHost>
       <Screen isRoot title="Batch Log">

@@ -1,5 +1,5 @@
+import FolderOpen from '@lucide/icons/icons/folder-open';
 import { useQuery } from '@tanstack/react-query';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 
 import { displayFor } from '@/domain/display';

@@ -1,5 +1,5 @@
-import FolderDown from 'lucide-react-native/icons/folder-down';
-import Share from 'lucide-react-native/icons/share';
+import FolderDown from '@lucide/icons/icons/folder-down';
+import Share from '@lucide/icons/icons/share';
 import { type ReactElement, useState } from 'react';
 
 import { dayOf } from '@/domain/time';

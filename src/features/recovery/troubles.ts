@@ -1,6 +1,6 @@
-import AppWindow from 'lucide-react-native/icons/app-window';
-import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
-import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import AppWindow from '@lucide/icons/icons/app-window';
+import CircleArrowUp from '@lucide/icons/icons/circle-arrow-up';
+import LifeBuoy from '@lucide/icons/icons/life-buoy';
 
 import type { TroubleKind } from '@/store/trouble';
 import type { Glyph } from '@/ui/Icon';

@@ -1,8 +1,8 @@
+import ArchiveRestore from '@lucide/icons/icons/archive-arrow-up';
+import CircleCheck from '@lucide/icons/icons/circle-check';
+import FolderOpen from '@lucide/icons/icons/folder-open';
+import Undo from '@lucide/icons/icons/undo-2';
 import { router } from 'expo-router';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Undo from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/ui/Button';

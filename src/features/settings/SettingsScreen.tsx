@@ -1,5 +1,5 @@
+import Pencil from '@lucide/icons/icons/pencil';
 import Constants from 'expo-constants';
-import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 
 import type { Settings } from '@/domain/settings';

@@ -1,5 +1,5 @@
+import History from '@lucide/icons/icons/rotate-ccw-clock';
 import { useQuery } from '@tanstack/react-query';
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import type { ReactElement } from 'react';
 
 import type { Progress } from '@/domain/progress';

@@ -3,6 +3,7 @@ import {
   memo,
   type ReactElement,
   useCallback,
+  useDeferredValue,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -18,6 +19,7 @@ import { useAtTop } from './use-at-top';
 
 const ROWS_IN_RESERVE = 5;
 const ROWS_BEFORE_THE_END = 12;
+const SHARE_OF_WINDOW = 0.8;
 const STACKED = { display: 'flex', flexDirection: 'column' } as const;
 
 type RowProps = Pick<ListProps<unknown>, 'renderItem' | 'extraData'> & { item: unknown };
@@ -44,6 +46,8 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   const [headerHeight, setHeaderHeight] = useState(0);
   const { width, height } = useWindowDimensions();
   const usualHeight = height / firstRows;
+  // The row below the fold is there for Tab, and can wait until those in sight have been drawn.
+  const isDrawn = useDeferredValue<Item[] | null>(data, null) === data;
 
   // eslint-disable-next-line react-hooks/incompatible-library -- So the compiler leaves this component alone.
   const rows = useVirtualizer({
@@ -56,9 +60,9 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
       observed?.borderBoxSize[0]?.blockSize ??
       measurementsCache[indexFromElement(row)]?.size ??
       usualHeight,
-    initialRect: { width, height: height - 1 },
+    initialRect: { width, height: height * SHARE_OF_WINDOW },
     scrollMargin: headerHeight,
-    overscan: isAtTop ? 1 : ROWS_IN_RESERVE,
+    overscan: isAtTop ? Number(isDrawn) : ROWS_IN_RESERVE,
   });
   useImperativeHandle(ref, () => ({
     // Even a scroll that goes nowhere lays the page out.

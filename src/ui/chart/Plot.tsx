@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import type { Axis, Point } from '@/domain/curve';
 
-import { View } from '../plain';
+import { Path, Svg, View } from '../plain';
 import { useColors } from '../theme';
 
 import { Stroke } from './Stroke';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
 
+import { G, Path } from '../plain';
 import { useColors } from '../theme';
 
 import { LINE_WIDTH, MARKS, type Pen } from './pens';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import Svg from 'react-native-svg';
 
-import { View } from '../plain';
+import { Svg, View } from '../plain';
 
 import { Stroke } from './Stroke';
 import type { Pen } from './pens';

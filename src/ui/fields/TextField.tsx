@@ -1,6 +1,6 @@
-import Diff from 'lucide-react-native/icons/diff';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
+import Diff from '@lucide/icons/icons/diff';
+import Search from '@lucide/icons/icons/search';
+import X from '@lucide/icons/icons/x';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 

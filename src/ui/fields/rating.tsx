@@ -1,7 +1,6 @@
-import Star from 'lucide-react-native/icons/star';
+import Star from '@lucide/icons/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 
 import { TOP_RATING } from '@/domain/batch';
 import { counted } from '@/domain/words';
@@ -9,6 +8,7 @@ import { counted } from '@/domain/words';
 import { Icon } from '../Icon';
 import { Tappable } from '../Tappable';
 import { Row } from '../layout';
+import { Path, Svg } from '../plain';
 import { useColors } from '../theme';
 
 import { Field, type FieldProps } from './Field';

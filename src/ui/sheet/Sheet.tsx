@@ -1,6 +1,6 @@
-import X from 'lucide-react-native/icons/x';
+import X from '@lucide/icons/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { Animated, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { interceptBack } from '@/platform/back';
@@ -18,7 +18,7 @@ import { useAnnouncement } from '../use-announcement';
 
 import { useIsSheetClosing, useSheets } from './SheetHost';
 import { usePull } from './use-pull';
-import { useSlide } from './use-slide';
+import { Sliding, useSlide } from './use-slide';
 
 export const DISCARD_QUESTION = 'Discard what you entered?';
 
@@ -55,15 +55,15 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
 
   return (
     <>
-      <Animated.View style={[styles.scrim, slide.scrim]}>
+      <Sliding style={[styles.scrim, slide.scrim]}>
         <Tappable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.fill} />
-      </Animated.View>
+      </Sliding>
       <View
         pointerEvents="box-none"
         style={styles.column}
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
-        <Animated.View style={[styles.panel, slide.panel]}>
+        <Sliding style={[styles.panel, slide.panel]}>
           <View
             ref={dialog}
             role="dialog"
@@ -107,7 +107,7 @@ export function Sheet({ title, footer, hasUnsavedInput, children }: Props): Reac
               footer && <Footer>{footer}</Footer>
             )}
           </View>
-        </Animated.View>
+        </Sliding>
       </View>
     </>
   );

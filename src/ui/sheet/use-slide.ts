@@ -3,6 +3,9 @@ import { AccessibilityInfo, Animated, Easing, useWindowDimensions } from 'react-
 
 import { type Place, type Slide, SLIDE_MS } from './motion';
 
+/** Takes the styles of a slide. */
+export const Sliding = Animated.View;
+
 let isMotionReduced = false;
 const noteMotion = (isReduced: boolean): void => void (isMotionReduced = isReduced);
 void AccessibilityInfo.isReduceMotionEnabled().then(noteMotion);

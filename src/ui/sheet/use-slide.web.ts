@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { type Place, type Slide, SLIDE_MS } from './motion';
 
+export { View as Sliding } from '../plain';
+
 const duration = matchMedia('(prefers-reduced-motion: reduce)').matches ? '0ms' : `${SLIDE_MS}ms`;
 const BELOW = { transform: 'translateY(100%)' };
 const CLEAR = { opacity: 0 };

@@ -1,6 +1,6 @@
+import Calendar from '@lucide/icons/icons/calendar';
+import X from '@lucide/icons/icons/x';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import Calendar from 'lucide-react-native/icons/calendar';
-import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
