@@ -15,7 +15,7 @@ import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { dayOf, momentAt } from '@/domain/time';
 import { readBackupFile } from '@/formats/backup/read';
 import { backupPieces } from '@/formats/backup/write';
-import { brewSheets } from '@/formats/brew-sheet';
+import { brewSheetPieces } from '@/formats/brew-sheet';
 import { csvWriter } from '@/formats/csv';
 import { NO_BATCHES } from '@/formats/importers/again/match';
 import { placesOf } from '@/formats/importers/inquiry';
@@ -57,7 +57,7 @@ const WRITERS: Record<string, (log: Contents) => Output> = {
   json: (log) => backupPieces({ ...log, exportedAt: env.now() }),
   csv: (log) => written(csvWriter(), log),
   xlsx: (log) => written(workbookWriter(today, displayOf(log.settings).settings), log),
-  html: ({ batches, settings }) => [brewSheets([...batches], displayOf(settings), today)],
+  html: ({ batches, settings }) => brewSheetPieces([...batches], displayOf(settings), today),
   labels({ batches, settings }) {
     const packaged = [...batches].filter(hasLabels);
     if (packaged.length > 0) return labelsFor(packaged, displayOf(settings));

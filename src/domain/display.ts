@@ -2,6 +2,7 @@ import Big from 'big.js';
 
 import type { Batch, Packaging, Reading } from './batch';
 import { type Gravity, gravityIn } from './gravity';
+import { remembered } from './remembered';
 import type { Settings } from './settings';
 import { type Day, dayOf, hasTime, instantOf, type Moment, wallClockOf } from './time';
 import { inUnit, symbolOf, type Typed, type Unit } from './units';
@@ -45,9 +46,12 @@ export interface Display {
 
 export function displayFor(settings: Settings, locale: Locale): Display {
   const { gravityUnit, tempUnit, volumeUnit, weightUnit } = settings;
-  const dayAndMonth = { day: 'numeric', month: 'short', timeZone: 'UTC' } as const;
-  const withoutYear = new Intl.DateTimeFormat(locale.tag, dayAndMonth);
-  const withYear = new Intl.DateTimeFormat(locale.tag, { ...dayAndMonth, year: 'numeric' });
+  const dayWriter = (year?: 'numeric'): ((day: Day) => string) => {
+    const parts = { day: 'numeric', month: 'short', year, timeZone: 'UTC' } as const;
+    const format = new Intl.DateTimeFormat(locale.tag, parts);
+    return remembered((day: Day) => format.format(instantOf(day)));
+  };
+  const [withoutYear, withYear] = [dayWriter(), dayWriter('numeric')];
 
   const number: Display['number'] = (value) =>
     String(value).replace('.', locale.decimalMark).replace('-', '−');
@@ -63,7 +67,7 @@ export function displayFor(settings: Settings, locale: Locale): Display {
   const day: Display['day'] = (when, today) => {
     const shown = dayOf(hasTime(when) ? wallClockOf(when) : when);
     const isThisYear = today?.slice(0, 4) === shown.slice(0, 4);
-    return (isThisYear ? withoutYear : withYear).format(instantOf(shown));
+    return (isThisYear ? withoutYear : withYear)(shown);
   };
 
   const time: Display['time'] = (moment) => {

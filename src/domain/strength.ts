@@ -20,6 +20,8 @@ const UNKNOWN = { abv: null, attenuation: null, additions: null };
 // Its one division rounds straight to a whole percent, which is also several times quicker.
 const WholeBig = Big();
 WholeBig.DP = 0;
+// Reading a number's digits takes longer than the sums on them.
+const exact = remembered((value: number) => WholeBig(value));
 
 /**
  * The gravity that has fermented away, as a fraction, since a dilution by a third has no decimal
@@ -35,36 +37,36 @@ interface Drop {
 const DIGITS = 60;
 
 function dropBetween(ledger: Reading[], og: Reading, end: Reading): Drop {
-  let top = WholeBig(og.sg);
-  let bottom = WholeBig(1);
+  let top = exact(og.sg);
+  let bottom = exact(1);
   const withVolumes = new Set<boolean>();
   for (let place = ledger.indexOf(og) + 1, last = ledger.lastIndexOf(end); place <= last; place++) {
     const { addition, sg } = ledger[place]!;
     if (!addition) continue;
     const { beforeL, afterL } = addition;
-    top = top.minus(bottom.times(ledger[place - 1]!.sg));
+    top = top.minus(bottom.times(exact(ledger[place - 1]!.sg)));
     if (beforeL && afterL) {
-      top = top.times(beforeL).prec(DIGITS);
-      bottom = bottom.times(afterL).prec(DIGITS);
+      top = top.times(exact(beforeL)).prec(DIGITS);
+      bottom = bottom.times(exact(afterL)).prec(DIGITS);
     }
-    top = top.plus(bottom.times(sg));
+    top = top.plus(bottom.times(exact(sg)));
     withVolumes.add(!!(beforeL && afterL));
   }
   const given = withVolumes.has(false) ? 'someVolumes' : 'allVolumes';
   return {
-    top: top.minus(bottom.times(end.sg)),
+    top: top.minus(bottom.times(exact(end.sg))),
     bottom,
     additions: withVolumes.size === 0 ? null : withVolumes.has(true) ? given : 'noVolumes',
   };
 }
 
 function strengthAfter({ top, bottom, additions }: Drop, endSg: number): Strength {
-  if (top.lt(0)) return { ...UNKNOWN, warning: additions ? 'roseOverall' : 'fgAboveOg' };
-  const sugar = top.plus(bottom.times(endSg)).minus(bottom);
-  const tenths = top.times(1312.5);
+  if (top.lt(exact(0))) return { ...UNKNOWN, warning: additions ? 'roseOverall' : 'fgAboveOg' };
+  const sugar = top.plus(bottom.times(exact(endSg))).minus(bottom);
+  const tenths = top.times(exact(1312.5));
   return {
-    abv: (additions ? tenths.div(bottom) : tenths).times(0.1).toFixed(1),
-    attenuation: sugar.gt(0) ? top.times(100).div(sugar).toFixed(0) : null,
+    abv: (additions ? tenths.div(bottom) : tenths).times(exact(0.1)).toFixed(1),
+    attenuation: sugar.gt(exact(0)) ? top.times(exact(100)).div(sugar).toFixed(0) : null,
     additions,
     warning: null,
   };
@@ -73,7 +75,7 @@ function strengthAfter({ top, bottom, additions }: Drop, endSg: number): Strengt
 // A log of any size has only a few hundred pairs of gravities, and decimal arithmetic is slow.
 const plainStrength = remembered((og: number) =>
   remembered((end: number) =>
-    strengthAfter({ top: WholeBig(og).minus(end), bottom: WholeBig(1), additions: null }, end),
+    strengthAfter({ top: exact(og).minus(exact(end)), bottom: exact(1), additions: null }, end),
   ),
 );
 

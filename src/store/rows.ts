@@ -62,10 +62,14 @@ export function recordIn(json: string): Fields | null {
   }
 }
 
+/** Null unless the record is the batch with that id, and passes every check. */
+export function soundBatch(id: string, record: Fields | null, ids?: IdRegister): Batch | null {
+  return record?.id === id && !faultIn(record, ids) ? (record as Batch) : null;
+}
+
 /** Null for a damaged row. */
 export function batchIn({ id, json }: Row, ids?: IdRegister): Batch | null {
-  const record = recordIn(json);
-  return record?.id === id && !faultIn(record, ids) ? (record as Batch) : null;
+  return soundBatch(id, recordIn(json), ids);
 }
 
 export function readyRowOf(batch: Batch): ReadyRow {
@@ -85,7 +89,7 @@ function insertionOf(ready: ReadyRow[], changedAt?: Moment): [sql: string, value
     changedAt ?? null,
     ...summaryRowOf(batch ?? standIn(id)),
   ]);
-  return [`INSERT INTO intake VALUES ${valuesOf(rows)}`, rows.flat()];
+  return [`INSERT INTO intake VALUES ${valuesOf(rows)}`, ([] as SqlValue[]).concat(...rows)];
 }
 
 /** Adds the rows, or puts them in the place of those with their ids. `changedAt` counts a change. */

@@ -13,26 +13,26 @@ function repeatIn(records: Fields[], field: string): number {
   );
 }
 
+function faultAt(place: Place, index: number, field: string, problem: string): Fault {
+  return { path: `${pathOf(place, index)}.${field}`, problem };
+}
+
 function ruleFault(batch: Batch, place: Place, kind: Kind): Fault | null {
   const records = recordsAt(batch, place);
-  const at = (index: number, field: string, problem: string): Fault => ({
-    path: `${pathOf(place, index)}.${field}`,
-    problem,
-  });
   for (let index = 0; index < records.length; index++) {
     const record = records[index]!;
     if (record.batchId !== batch.id) {
       const problem = `must be its batch's id, ${JSON.stringify(batch.id)}`;
-      return at(index, 'batchId', `${problem}, is ${shown(record.batchId)}`);
+      return faultAt(place, index, 'batchId', `${problem}, is ${shown(record.batchId)}`);
     }
     const fault = kind.faultIn?.(record);
-    if (fault) return at(index, fault.field, fault.problem);
+    if (fault) return faultAt(place, index, fault.field, fault.problem);
   }
   for (const field of records.length > 1 ? [kind.key, kind.marker] : []) {
     const index = field ? repeatIn(records, field) : -1;
     if (!field || index < 0) continue;
     const value = shown(records[index]?.[field]);
-    return at(index, field, `only one may be ${value}, and this is the second`);
+    return faultAt(place, index, field, `only one may be ${value}, and this is the second`);
   }
   return null;
 }

@@ -1,4 +1,4 @@
-import { max, sum } from 'd3-array';
+import { max } from 'd3-array';
 
 import { type Html, html } from '../page/html';
 
@@ -31,16 +31,18 @@ const whole = (block: Block): Piece => ({ block, from: 0, to: block.lines.length
 const heightOf = ({ block: { above, leading, isRuled }, from, to }: Piece): number =>
   (from === 0 ? above : 0) + (to - from) * leading + (isRuled ? RULE_HEIGHT : 0);
 
+const heightOfAll = (pieces: Piece[]): number =>
+  pieces.reduce((height, piece) => height + heightOf(piece), 0);
+
 /** Fills columns of that height, one after the other. Only a group's last text can be parted. */
-function filled(groups: Block[][], height: number): Piece[][] {
+function filled(groups: Piece[][], height: number): Piece[][] {
   const columns: Piece[][] = [[]];
   let room = height;
   let again: Block | undefined;
   for (const group of groups) {
-    if (group.length === 0) continue;
-    again = group[0]!.again ?? again;
-    let pieces = group.map(whole);
-    for (let over; (over = sum(pieces, heightOf) - room) > 0; room = height) {
+    again = group[0]!.block.again ?? again;
+    let pieces = group;
+    for (let over; (over = heightOfAll(pieces) - room) > 0; room = height) {
       const last = pieces.at(-1)!;
       const column = columns.at(-1)!;
       const to = last.to - Math.max(FEWEST_LINES_APART, Math.ceil(over / last.block.leading));
@@ -49,21 +51,22 @@ function filled(groups: Block[][], height: number): Piece[][] {
         pieces = [{ ...last, from: to }];
       } else if (column.length === 0) break;
       columns.push([]);
-      if (again && !pieces[0]!.block.again) pieces.unshift(whole(again));
+      if (again && !pieces[0]!.block.again) pieces = [whole(again), ...pieces];
     }
     columns.at(-1)!.push(...pieces);
-    room -= sum(pieces, heightOf);
+    room -= heightOfAll(pieces);
   }
   return columns;
 }
 
 /** The lowest columns of which `count` are enough. */
 function balanced(groups: Block[][], count: number): Piece[][] {
-  let best = [groups.flat().map(whole)];
-  let enough = sum(best[0]!, heightOf);
+  const wholes = groups.filter((group) => group.length > 0).map((group) => group.map(whole));
+  let best = [([] as Piece[]).concat(...wholes)];
+  let enough = heightOfAll(best[0]!);
   for (let tooLow = enough / count - 1; count > 1 && enough - tooLow > 1;) {
     const height = (tooLow + enough) / 2;
-    const columns = filled(groups, height);
+    const columns = filled(wholes, height);
     if (columns.length > count) tooLow = height;
     else [best, enough] = [columns, height];
   }
@@ -92,7 +95,7 @@ export function inColumns(groups: Block[][], count: number, type: Type, titles?:
   const width = columnWidth(count);
   const style = `gap:${GAPS[count - 1]}mm;font-size:${type.size}mm;line-height:${type.leading}mm`;
   return {
-    height: max(columns, (pieces) => sum(pieces, heightOf)) ?? 0,
+    height: max(columns, heightOfAll) ?? 0,
     draw: () =>
       html`<div class="row" style="${style}">
         ${columns.map((pieces) => html`<div style="width:${width}mm">${pieces.map(drawn)}</div>`)}

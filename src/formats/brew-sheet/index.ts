@@ -19,18 +19,19 @@ function page(batch: Batch, display: Display, today: Day): Html {
   </article>`;
 }
 
-/** A whole HTML document with one A4 page for each batch. It has no script and loads nothing. */
-export function brewSheets(batches: Batch[], display: Display, today: Day): string {
+/** An HTML document, in pieces, with one A4 page for each batch. It has no script and loads nothing. */
+export function* brewSheetPieces(
+  batches: Batch[],
+  display: Display,
+  today: Day,
+): Generator<string> {
   const title = batches.length === 1 ? `${batches[0]?.name} brew sheet` : 'Brew sheets';
-  return html`<!doctype html>
-    <html lang="en">
-      <head>
-        <meta charset="utf-8" />
-        <title>${title}</title>
-        ${TYPEFACES} ${STYLE}
-      </head>
-      <body>
-        ${batches.map((batch) => page(batch, display, today))}
-      </body>
-    </html>`.markup;
+  const head = html`<meta charset="utf-8" /><title>${title}</title>${TYPEFACES} ${STYLE}`;
+  yield `<!doctype html><html lang="en"><head>${head.markup}</head><body>`;
+  for (const batch of batches) yield page(batch, display, today).markup;
+  yield '</body></html>';
+}
+
+export function brewSheets(batches: Batch[], display: Display, today: Day): string {
+  return [...brewSheetPieces(batches, display, today)].join('');
 }

@@ -1,5 +1,7 @@
 import { escapeUTF8 } from 'entities/escape';
 
+import { remembered } from '@/domain/remembered';
+
 /** Markup that is already safe. Only `html` makes it, so a brewer's text can never become some. */
 export interface Html {
   readonly markup: string;
@@ -13,8 +15,13 @@ function markupOf(content: Content): string {
   return typeof content === 'object' ? content.markup : escapeUTF8(String(content));
 }
 
+const unindented = remembered((parts: TemplateStringsArray) =>
+  parts.map((part) => part.replace(/\s+/g, ' ')),
+);
+
 /** A template whose values are all escaped. Its own indentation is dropped. */
 export function html(parts: TemplateStringsArray, ...values: Content[]): Html {
-  const pieces = parts.map((part, index) => part.replace(/\s+/g, ' ') + markupOf(values[index]));
-  return { markup: pieces.join('') };
+  const add = (markup: string, part: string, at: number): string =>
+    markup + part + markupOf(values[at]);
+  return { markup: unindented(parts).reduce(add, '') };
 }

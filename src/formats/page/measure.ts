@@ -1,3 +1,5 @@
+import { remembered } from '@/domain/remembered';
+
 import { faces, measured } from '../../../assets/typefaces.json';
 
 export type Face = keyof typeof faces;
@@ -10,13 +12,18 @@ function unmeasuredWidth(letter: string): number {
   return letter < '\u0530' ? 750 : 1050;
 }
 
+// A page has few words that differ, and each is measured for several layouts.
+const measurerOf = remembered((face: Face) =>
+  remembered((text: string) => {
+    const { widths } = faces[face];
+    let width = 0;
+    for (const letter of text) width += widths[PLACES.get(letter) ?? -1] ?? unmeasuredWidth(letter);
+    return width / 1000;
+  }),
+);
+
 /** How wide a line of text prints, in ems. */
-export function widthOf(text: string, face: Face): number {
-  const { widths } = faces[face];
-  let width = 0;
-  for (const letter of text) width += widths[PLACES.get(letter) ?? -1] ?? unmeasuredWidth(letter);
-  return width / 1000;
-}
+export const widthOf = (text: string, face: Face): number => measurerOf(face)(text);
 
 /** The line with an ellipsis after it, shortened until both fit. */
 export function withEllipsis(line: string, face: Face, ems: number): string {

@@ -71,14 +71,17 @@ function rowWriter<Row>(
   columns: SheetColumn<Row>[],
   textCell: ReturnType<typeof sharedText>,
 ): (row: Row, number: string) => string {
-  const asDay = formatOf('day');
+  const asDay = `${formatOf('day')}><v>`;
   const cells = columns.map(({ style, value, isDay }, at) => ({
     style,
     value,
     isDay,
     isText: style === 'text' || style === 'heading',
     start: `<c r="${columnLetters(at)}`,
-    format: formatOf(style),
+    format: `${formatOf(style)}><v>`,
+    // Most cells repeat the one above.
+    above: undefined as CellValue,
+    ending: '',
   }));
   return (row, number) => {
     let xml = `<row r="${number}">`;
@@ -86,9 +89,13 @@ function rowWriter<Row>(
       const cell = cells[at]!;
       const value = cell.value(row);
       if (value == null || value === '') continue;
-      xml = cell.isText
-        ? `${xml}${cell.start}${number}${textCell(value as string, cell.style)}`
-        : `${xml}${cell.start}${number}${cell.isDay?.(row) ? asDay : cell.format}><v>${value}</v></c>`;
+      if (value !== cell.above || cell.isDay) {
+        cell.above = value;
+        cell.ending = cell.isText
+          ? textCell(value as string, cell.style)
+          : `${cell.isDay?.(row) ? asDay : cell.format}${value}</v></c>`;
+      }
+      xml = xml + cell.start + number + cell.ending;
     }
     return `${xml}</row>`;
   };

@@ -1,5 +1,6 @@
 import type { Batch } from '@/domain/batch';
 import { KINDS, LINKS, type Place, recordsAt, withRecordsAt } from '@/domain/records';
+import type { Fields } from '@/domain/records/kind';
 
 /** The same each time, so that a second merge finds the record. */
 const aliasOf = (batch: Batch, id: unknown): string =>
@@ -14,13 +15,28 @@ function withAliases(batch: Batch, place: Place, field: string, ids: Set<unknown
   return withRecordsAt(batch, place, renamed);
 }
 
-/** Which batch of the log has each record's id. */
+/** Which batch of the log has each id that the file uses. */
 export class IdOwners {
   private readonly batches = new Set<string>();
   private readonly places = KINDS.filter(([place]) => place !== 'packaging').map(([place]) => ({
     place,
-    ownerOf: new Map<unknown, string>(),
+    ownerOf: new Map<unknown, string | null>(),
   }));
+
+  /** Call it for the file's batches first. */
+  lookFor(given: Batch): void {
+    for (const { place, ownerOf } of this.places) {
+      for (const { id } of recordsAt(given, place)) ownerOf.set(id, null);
+    }
+  }
+
+  /** Whether a stored batch, which need not be sound, has any of the ids looked for. */
+  isSought(stored: Fields): boolean {
+    return this.places.some(({ place, ownerOf }) => {
+      const records = stored[place];
+      return Array.isArray(records) && records.some((record?: Fields) => ownerOf.has(record?.id));
+    });
+  }
 
   note(batch: Batch): void {
     this.batches.add(batch.id);

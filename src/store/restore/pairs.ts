@@ -3,7 +3,7 @@ import { partOf, type Progress } from '@/domain/progress';
 import { jsonOf } from '@/formats/backup/json';
 import type { Batches } from '@/formats/backup/read';
 
-import { batchIn, eachRow, listRows, rowsById } from '../rows';
+import { batchIn, eachRow, listRows, recordIn, rowsById, soundBatch } from '../rows';
 import { chunksOf, type Database } from '../sql';
 import { standIn } from '../summaries';
 
@@ -49,22 +49,29 @@ export async function compare(
     }
   };
 
+  // The file's ids are unique, so a batch that is the same on both sides takes none from another.
+  const owners = new IdOwners();
   if (listed.length > 0) {
     await inChunks(partOf(progress, 0, 0.2), (chunk) =>
-      chunk.forEach(({ file, json }) => isSame.set(file.id, json === jsonOf(file))),
+      chunk.forEach(({ file, json }) => {
+        isSame.set(file.id, json === jsonOf(file));
+        if (!isSame.get(file.id)) owners.lookFor(file);
+      }),
     );
   }
 
-  // The file's ids are unique, so a batch that is the same on both sides takes none from another.
-  const owners = new IdOwners();
   const others = listed.filter(({ id }) => !isSame.get(id));
   await eachRow(
     db,
     others,
     (row) => {
-      const batch = batchIn(row) ?? standIn(row.id);
-      owners.note(batch);
-      if (!isSame.has(row.id)) visitor.onlyInLog?.(batch);
+      const record = recordIn(row.json);
+      const isInFile = isSame.has(row.id);
+      const hasFilesIds = isInFile || (!!record && owners.isSought(record));
+      if (!hasFilesIds && !visitor.onlyInLog) return;
+      const batch = soundBatch(row.id, record) ?? standIn(row.id);
+      if (hasFilesIds) owners.note(batch);
+      if (!isInFile) visitor.onlyInLog?.(batch);
     },
     partOf(progress, 0.2, 0.4),
   );

@@ -8,6 +8,11 @@ import type { Upgrade } from '.';
 
 type Checked = { batch: Batch; fault?: undefined } | { batch?: undefined; fault: Fault };
 
+function checked(batch: unknown, ids?: IdRegister): Checked {
+  const fault = faultIn(batch, ids);
+  return fault ? { fault } : { batch: batch as Batch };
+}
+
 /** The path of the first value in `old` that `next` does not hold in the same place. */
 function firstLoss(old: unknown, next: unknown, path = ''): string | null {
   if (old == null || old === next) return null;
@@ -35,12 +40,8 @@ function stepped(old: Fields, steps: readonly Upgrade[]): Fields {
  * must come out sound and whole, or this throws. One that needs no change comes back as it is.
  */
 export function upgraded(old: unknown, steps: readonly Upgrade[], ids?: IdRegister): Checked {
-  const checked = (batch: unknown): Checked => {
-    const fault = faultIn(batch, ids);
-    return fault ? { fault } : { batch: batch as Batch };
-  };
   const [first] = steps;
-  const asItIs = steps.some((step) => step.batch) ? null : checked(old);
+  const asItIs = steps.some((step) => step.batch) ? null : checked(old, ids);
   if (asItIs && (asItIs.batch || !first || !faultIn(old))) return asItIs;
   if (!isObject(old) || !first?.accepts(old)) {
     return { fault: faultIn(old) ?? { path: '', problem: 'does not fit its data version' } };
@@ -49,5 +50,5 @@ export function upgraded(old: unknown, steps: readonly Upgrade[], ids?: IdRegist
   if (first.makeRoom && faultIn(batch)) batch = stepped(first.makeRoom(old), steps);
   const fault = faultIn(batch);
   if (fault) throw new Error(`The upgrade would have spoilt ${describeFault(fault, '', batch)}`);
-  return checked(batch);
+  return checked(batch, ids);
 }

@@ -14,13 +14,14 @@ const ALPHABET = [...'0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZabcdefghijklmnopqrstuv
 const IDENTITY_LENGTH = 7;
 const PRINT_LENGTH = 10;
 
-let [left, right] = [0, 0];
+// The hash's two halves. In plain variables each step would make a number on the heap.
+const state = new Int32Array(2);
 
 function mix(value: number): void {
-  left = Math.imul(left ^ value, 0x2c1b3c6d);
-  left ^= left >>> 15;
-  right = Math.imul(right + value + 1, 0x297a2d39);
-  right ^= right >>> 13;
+  const left = Math.imul(state[0]! ^ value, 0x2c1b3c6d);
+  const right = Math.imul(state[1]! + value + 1, 0x297a2d39);
+  state[0] = left ^ (left >>> 15);
+  state[1] = right ^ (right >>> 13);
 }
 
 function feed(value: unknown): void {
@@ -31,7 +32,7 @@ function feed(value: unknown): void {
 }
 
 function begin(): void {
-  left = right = 1;
+  state.fill(1);
 }
 
 const letter = (bits: number, nth: number): number => ALPHABET[(bits >>> (nth * 6)) & 63]!;
@@ -42,14 +43,14 @@ const spelt = (one: number, two: number): string =>
   String.fromCharCode(
     letter(one, 0), letter(one, 1), letter(one, 2), letter(one, 3), letter(one, 4),
     letter(two, 0), letter(two, 1),
-    letter(left, 0), letter(left, 1), letter(left, 2),
+    letter(state[0]!, 0), letter(state[0]!, 1), letter(state[0]!, 2),
   );
 
 /** The print of a field's value, a line of notes, or a way to know a batch. */
 export function printOf(...parts: unknown[]): string {
   begin();
   parts.forEach(feed);
-  const [one, two] = [left, right];
+  const [one, two] = [state[0]!, state[1]!];
   mix(1);
   return spelt(one, two);
 }
@@ -85,10 +86,10 @@ export function recordPrinter(
   );
   begin();
   feed(place);
-  const [startLeft, startRight] = [left, right];
+  const [left, right] = [state[0]!, state[1]!];
   return (record) => {
-    left = startLeft;
-    right = startRight;
+    state[0] = left;
+    state[1] = right;
     const when = record.takenAt as string | null | undefined;
     // An OG or FG only borrows its date, which can come later or change.
     const isBorrowed = !hasTime(when ?? '') && (record.role === 'og' || record.role === 'fg');
@@ -96,8 +97,8 @@ export function recordPrinter(
     else mix(when ? secondsOf(when, hasInstants) : 0);
     for (let at = 0; at < identity.length; at++) feed(record[identity[at]!] ?? '');
     mix(0);
-    const one = left;
-    const two = right;
+    const one = state[0];
+    const two = state[1];
     if (isBorrowed) mix(when ? 1 : 0);
     for (let at = 0; at < details.length; at++) {
       const value = record[details[at]!];
