@@ -17,7 +17,7 @@ import {
 import { Queue } from './queue';
 import { putBatch, restoreBackup } from './restore';
 import { previewRestore } from './restore/preview';
-import { listRows } from './rows';
+import { listRows, prepareToWrite } from './rows';
 import { LOG_FILE, type Setup } from './setup';
 import { clearSnapshots, listSnapshots, removeSnapshot } from './snapshots/list';
 import { readSnapshot } from './snapshots/read';
@@ -85,6 +85,7 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
       );
     },
     update: (id, edit) => changeBatch(id, () => batches.update(id, edit)),
+    prepareToSave: (sample) => queue.read(() => prepareToWrite(db, sample)),
     delete: async (id) => void (await changeBatch(id, () => batches.delete(id))),
     undelete: async (id) => void (await changeBatch(id, () => batches.undelete(id), true)),
     purge: () =>

@@ -101,6 +101,11 @@ export async function writeRows(
   if (ready.length > 0) await db.query(...insertionOf(ready, changedAt));
 }
 
+export async function prepareToWrite(db: Database, sample: Batch): Promise<void> {
+  const [sql] = insertionOf([checkedRowOf(sample)]);
+  await db.prepare?.(sql);
+}
+
 /** Writes any number, a chunk at a time. Make the rows lazily, so that few are in memory at once. */
 export async function writeAll(
   db: Database,

@@ -8,6 +8,8 @@ export interface Database {
   exec(sql: string): Promise<void>;
   /** Runs one statement, and gives its rows if it has any. */
   query<Row = never>(sql: string, values?: SqlValue[]): Promise<Row[]>;
+  /** Compiles a statement for a later `query`, where the connection keeps them. */
+  prepare?(sql: string): Promise<void>;
   close(): Promise<void>;
 }
 

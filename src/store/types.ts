@@ -137,6 +137,8 @@ export interface Log {
   add(batch: Batch, alongside?: Alongside): Promise<void>;
   /** Applies the edit to the stored batch, sets `updatedAt`, checks the result and commits it. */
   update(id: string, edit: Edit): Promise<Batch>;
+  /** Does all of a save but the write, so that the first real one finds everything compiled. */
+  prepareToSave(sample: Batch): Promise<void>;
   /** Hides the batch until it is undeleted or purged. */
   delete(id: string): Promise<void>;
   undelete(id: string): Promise<void>;

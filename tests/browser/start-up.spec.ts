@@ -50,3 +50,25 @@ test('no workbook, XML or billing code runs before the first card', async ({ pag
   const built = readdirSync(folder).map((name) => readFileSync(join(folder, name), 'utf8'));
   expect(mentionedIn(built)).toEqual(Object.keys(HEAVY));
 });
+
+test('the batch screen’s code runs while the board is idle, and none of it is shown', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await createBatch(page, 'Pale');
+  await page.addInitScript(() => {
+    const { setAttribute } = Element.prototype;
+    Element.prototype.setAttribute = function (name, value) {
+      if (value === 'Stamp Boil') window.isRendered = true;
+      setAttribute.call(this, name, value);
+    };
+    new MutationObserver(() => {
+      window.wasShown ||= !!document.querySelector('[aria-label="Stamp Boil"]');
+    }).observe(document, { subtree: true, childList: true });
+  });
+  await page.goto('/');
+  await page.waitForFunction('window.isRendered');
+  await button(page, 'Menu').click();
+  await expect(button(page, 'Settings')).toBeVisible();
+  expect(await page.evaluate('wasShown')).toBe(false);
+});

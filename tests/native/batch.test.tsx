@@ -1,7 +1,12 @@
+import { join } from 'node:path';
+
 import { screen } from '@testing-library/react-native';
+
+import { LOG_FILE } from '@/store/setup';
 
 import { find, findText, launch, pick, tap, type, wait } from '../support/native/app';
 import { phone } from '../support/native/phone';
+import { connectTo } from '../support/sqlite';
 
 async function startBatch(name) {
   await launch();
@@ -43,6 +48,37 @@ test('a batch goes from the kettle to the bottle, and is there after a restart',
   await tap(/^Kitchen Pale,.* Packaged/);
   await find('ABV 5.3%');
   await find('Attenuation 80%');
+});
+
+test('a stamp that cannot be saved shows nowhere, and Undo stays with the one before it', async () => {
+  await startBatch('Kitchen Pale');
+  await tap('Stamp Sparge');
+  const file = connectTo(join(phone.databaseFolder, LOG_FILE));
+  file.exec(`CREATE TRIGGER refuse BEFORE UPDATE ON batches BEGIN SELECT RAISE(ABORT, 'No'); END`);
+  await tap('Stamp Boil');
+  await findText(/could not be written/);
+  await find('Stamp Boil');
+
+  file.exec('DROP TRIGGER refuse');
+  await tap('Undo');
+  await find('Stamp Sparge');
+  expect(screen.queryByLabelText('Undo')).toBeNull();
+});
+
+test('the board’s warm-up leaves no trace, and a shelf that was read ahead follows a change', async () => {
+  await startBatch('Kitchen Pale');
+  await launch();
+  await wait(2000);
+  expect(phone).toMatchObject({ buzzes: 1, wakeLocks: 0 });
+  expect(screen.queryByText('Ale', { includeHiddenElements: true })).toBeNull();
+
+  await tap(/^Kitchen Pale, Planned/);
+  await tap('Stamp Boil');
+  await tap('Back');
+  await tap('Brewing');
+  await find(/^Kitchen Pale,.* Brewing/);
+  await tap('Planned');
+  expect(screen.queryByLabelText(/^Kitchen Pale/)).toBeNull();
 });
 
 test('a delete can be undone for ten seconds, and is final after them', async () => {

@@ -25,8 +25,9 @@ import { BatchCard } from './BatchCard';
 import { GlassRow } from './GlassRow';
 import { NoMatches } from './NoMatches';
 import { StageChips } from './StageChips';
+import { WarmUp } from './WarmUp';
 import type { BoardView } from './use-board-view';
-import { useWarmUp } from './use-warm-up';
+import { useReadAhead } from './use-read-ahead';
 
 const PLUS_SIZE = 52;
 
@@ -41,7 +42,7 @@ export function Board({ view }: { view: BoardView }): ReactElement {
   const { summaries, error, loadMore, retry } = useSummaries(view.query);
   const counts = useStageCounts();
   useStoreCatchUp(summaries !== undefined);
-  useWarmUp(summaries);
+  useReadAhead(summaries, view);
 
   const list = useRef<ListRef>(null);
   const toTop = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
@@ -136,6 +137,7 @@ export function Board({ view }: { view: BoardView }): ReactElement {
           />
         </Row>
       </Footer>
+      <WarmUp />
     </>
   );
 }

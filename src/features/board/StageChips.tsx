@@ -23,7 +23,7 @@ export type Shelf = Stage | 'active' | 'ready';
 
 const { archived, ...IN_USE } = STAGE_NAMES;
 const NAMES: Record<Shelf, string> = { active: 'All', ...IN_USE, ready: 'Ready', archived };
-const SHELVES = Object.keys(NAMES) as Shelf[];
+export const SHELVES = Object.keys(NAMES) as Shelf[];
 
 interface Props {
   shelf: Shelf;

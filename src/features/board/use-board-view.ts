@@ -15,6 +15,7 @@ export interface BoardView {
   search: string;
   sort: BoardSort;
   query: ListQuery;
+  queryOn(shelf: Shelf): ListQuery;
   setShelf(shelf: Shelf): void;
   setSearch(search: string): void;
   setSort(sort: BoardSort): void;
@@ -40,6 +41,7 @@ export function useBoardView(): BoardView {
     search,
     sort,
     query: queryOn(shelf),
+    queryOn,
     // With its batches in hand first, the list is drawn only once.
     async setShelf(chosen) {
       wanted.current = chosen;

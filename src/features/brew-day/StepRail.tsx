@@ -30,23 +30,29 @@ interface Props {
   isStamped: boolean;
 }
 
-/** A step's mark, on the line that runs through the day. */
+/** A step's mark, on the line that runs through the day. It stands first in its row. */
 export function StepRail({ kind, isFirst, isNext, isStamped }: Props): ReactElement {
   const styles = useStyles();
   const ink = isStamped ? 'ground' : isNext ? 'accentInk' : 'muted';
   return (
-    <View style={styles.rail}>
+    <>
       <View style={[styles.line, isFirst && styles.start, kind === 'clean' && styles.end]} />
       <View style={[styles.ring, isNext && styles.next, isStamped && styles.stamped]}>
         <Icon glyph={GLYPHS[kind]} size={19} color={ink} />
       </View>
-    </View>
+    </>
   );
 }
 
 const useStyles = themed((colors) => ({
-  rail: { width: RING, alignItems: 'center' },
-  line: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: colors.rule },
+  line: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: RING / 2 - 1,
+    width: 2,
+    backgroundColor: colors.rule,
+  },
   start: { top: RING_TOP },
   end: { bottom: undefined, height: RING_TOP },
   ring: {

@@ -18,26 +18,28 @@ export interface Taps {
 export function useTaps(batch: Batch): Taps {
   const { id } = batch;
   const { edit } = useWrites();
-  const [last, setLast] = useState<Undoing | null>(null);
+  // Noted before the save, so that a tap and its Undo show in one draw. It counts only once the
+  // stored batch has its value, and until then the tap before it stands.
+  const [taps, setTaps] = useState<Undoing[]>([]);
+  const last = taps.find((tap) => tap.isPossible(batch));
 
   useEffect(() => {
-    if (!last) return;
-    const timer = setTimeout(() => setLast(null), UNDO_MS);
+    if (taps.length === 0) return;
+    const timer = setTimeout(() => setTaps([]), UNDO_MS);
     return () => clearTimeout(timer);
-  }, [last]);
+  }, [taps, last]);
 
   const run: Taps['run'] = (tap) => {
-    const done: { undoing?: Undoing | null; after?: Batch } = {};
+    const done: { after?: Batch } = {};
     return edit(id, (before) => {
-      done.after = tap.edit(before);
-      done.undoing = undoingOf(tap, before, done.after);
-      return done.after;
+      const after = tap.edit(before);
+      const undoing = undoingOf(tap, before, after);
+      if (!undoing) return after;
+      setTaps((all) => [undoing, ...all]);
+      done.after = after;
+      return after;
     }).then(
-      () => {
-        if (!done.undoing || !done.after) return null;
-        setLast(done.undoing);
-        return done.after;
-      },
+      () => done.after ?? null,
       (error) => {
         showError(error);
         return null;
@@ -45,10 +47,10 @@ export function useTaps(batch: Batch): Taps {
     );
   };
 
-  return {
-    run,
-    undoable: last?.isPossible(batch)
-      ? { news: last.news, undo: () => void edit(id, last.edit).catch(showError) }
-      : null,
+  const undo = (tap: Undoing): void => {
+    setTaps([tap]);
+    edit(id, tap.edit).catch(showError);
   };
+
+  return { run, undoable: last ? { news: last.news, undo: () => undo(last) } : null };
 }

@@ -59,10 +59,20 @@ export interface Summaries {
   retry(): void;
 }
 
+const topOf = (log: Log, query: ListQuery) =>
+  queryOptions({
+    queryKey: [LISTS, 'top', query],
+    queryFn: () => log.list(query, { offset: 0, limit: PAGE_SIZE }),
+  });
+
 const pagesOf = (log: Log, query: ListQuery) =>
   infiniteQueryOptions({
     queryKey: [LISTS, query],
-    queryFn: ({ pageParam }) => log.list(query, { offset: pageParam, limit: PAGE_SIZE }),
+    queryFn({ pageParam: offset, client }) {
+      const ahead = client.getQueryState(topOf(log, query).queryKey);
+      if (offset === 0 && ahead?.data && !ahead.isInvalidated) return ahead.data;
+      return log.list(query, { offset, limit: PAGE_SIZE });
+    },
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) =>
       page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE,
@@ -86,6 +96,21 @@ export async function readAhead(client: QueryClient, log: Log, query: ListQuery)
     client.prefetchInfiniteQuery(pagesOf(log, query)),
     client.prefetchQuery(countsOf(log)),
   ]);
+}
+
+interface Prefetch {
+  batch(id: string): Promise<void>;
+  /** A list's first page. The list starts from it, unless the log has changed since. */
+  top(query: ListQuery): Promise<void>;
+}
+
+export function usePrefetch(): Prefetch {
+  const log = useLog();
+  const client = useQueryClient();
+  return {
+    batch: (id) => client.prefetchQuery(batchOf(log, id)),
+    top: (query) => client.prefetchQuery(topOf(log, query)),
+  };
 }
 
 /** While a new query loads, the last one's rows stay, so that a list never blinks. */

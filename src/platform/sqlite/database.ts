@@ -42,6 +42,9 @@ export async function openDatabase(name: string): Promise<Database> {
         throw error;
       }
     },
+    async prepare(sql) {
+      if (!kept.has(sql)) await keep(sql, await db.prepareAsync(sql), false);
+    },
     async close() {
       await Promise.all([...kept.values()].map(drop));
       await db.closeAsync();

@@ -8,6 +8,7 @@ const styles = cssSheet({
     boxSizing: 'border-box',
     display: 'inline',
     textAlign: 'start',
+    unicodeBidi: 'plaintext',
     whiteSpace: 'pre-wrap',
     wordWrap: 'break-word',
   },
@@ -25,7 +26,6 @@ export function BaseText(props: TextProps): ReactElement {
   const [className, inline] = cssOf([styles.text$raw, cut, style]);
   return (
     <div
-      dir="auto"
       {...attributes}
       className={className}
       style={lines ? { ...inline, WebkitLineClamp: lines } : inline}

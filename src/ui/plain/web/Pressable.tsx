@@ -13,6 +13,9 @@ const styles = cssSheet({
   enabled: { cursor: 'pointer', touchAction: 'manipulation' },
 });
 
+// As on a phone, a press leaves the focus where it is. Moving it would restyle the page twice.
+const leaveFocus = (press: MouseEvent): void => press.preventDefault();
+
 interface Props extends Pick<PressableProps, 'style' | 'disabled'> {
   onPress?(press: MouseEvent): void;
   onPressIn?(): void;
@@ -64,6 +67,7 @@ export function Pressable(props: Props): ReactElement {
       className={className}
       style={inline}
       onClick={click}
+      onMouseDown={leaveFocus}
       onPointerDown={takeHold}
       onPointerUp={letGo}
       onPointerLeave={letGo}

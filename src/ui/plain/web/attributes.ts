@@ -1,7 +1,7 @@
 import type { CSSProperties } from 'react';
 import { StyleSheet } from 'react-native';
 
-const AS_IN_HTML = /^(aria-.*|role|ref|tabIndex|inert)$/;
+const AS_IN_HTML = /^(aria-.*|role|ref|tabIndex|inert|onPointerDown)$/;
 const FOR_A_PHONE =
   /^(accessib.*|onAccessibility.*|collapsable|maxFontSizeMultiplier|ellipsizeMode)$/;
 
