@@ -19,8 +19,10 @@ export class IdRegister {
     for (const { place, ids } of this.records) {
       const records = batch[place] as Fields[] | null | undefined;
       if (!Array.isArray(records)) continue;
-      const index = records.findIndex(({ id }) => ids.size === ids.add(id).size);
-      if (index >= 0) return taken(pathOf(place, index), records[index]?.id);
+      for (let index = 0; index < records.length; index++) {
+        const { id } = records[index]!;
+        if (ids.size === ids.add(id).size) return taken(pathOf(place, index), id);
+      }
     }
     return null;
   }

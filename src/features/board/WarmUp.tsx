@@ -6,6 +6,7 @@ import { KINDS } from '@/domain/records';
 import { DAY_MS, momentAt } from '@/domain/time';
 import { env } from '@/platform/env';
 import { buzzSaved } from '@/platform/haptics';
+import { inTurns } from '@/ui/in-turns';
 import { Sheet } from '@/ui/sheet/Sheet';
 import { useSlide } from '@/ui/sheet/use-slide';
 
@@ -13,8 +14,6 @@ import { BatchScreen } from '../batch/BatchScreen';
 import { WithBatch } from '../batch/WithBatch';
 import { ReadingSheet } from '../gravity/ReadingSheet';
 import { useLog } from '../log/LogProvider';
-
-import { inTurns } from './in-turns';
 
 const planned = (): Batch => newBatch({ name: 'Ale', method: null }, env);
 const mashing = (): Batch => changeStep('mash', { stampedAt: env.now() }, env)(planned());

@@ -1,11 +1,11 @@
 import { useEffect, useEffectEvent } from 'react';
 
 import type { Summary } from '@/domain/summary';
+import { inTurns } from '@/ui/in-turns';
 
 import { usePrefetch } from '../log/queries';
 
 import { SHELVES } from './StageChips';
-import { inTurns } from './in-turns';
 import type { BoardView } from './use-board-view';
 
 const TOP_CARDS = 4;

@@ -1,8 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
+import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { counted } from '@/domain/words';
+import { workbookWriter } from '@/formats/workbook/log-writer';
 import { files } from '@/platform/files';
 import { folders } from '@/platform/files/folders';
+import { inTurns } from '@/ui/in-turns';
 import { showError, showToast } from '@/ui/toast';
 import { useLongAction } from '@/ui/use-long-action';
 
@@ -26,6 +29,9 @@ export function useExport(ids: string[] | undefined): Exporting {
   const today = useToday();
   const [damaged, setDamaged] = useState<string[]>([]);
   const [sharedRevision, setSharedRevision] = useState<number>();
+
+  // An empty workbook loads the writer's code while the brewer chooses.
+  useEffect(() => inTurns([() => workbookWriter(today, DEFAULT_SETTINGS).finish()]), [today]);
 
   const markSaved = (revision: number): void =>
     void log.markExported(revision).then(() => setSharedRevision(undefined), showError);

@@ -3,7 +3,7 @@ import FileInput from '@lucide/icons/icons/file-input';
 import FileSpreadsheet from '@lucide/icons/icons/file-spreadsheet';
 import Thermometer from '@lucide/icons/icons/thermometer';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { openFile } from '@/formats/importers/open';
 import { IsBackup } from '@/formats/importers/refusals';
@@ -14,6 +14,7 @@ import { type Feature, FeatureLine } from '@/ui/FeatureLine';
 import { Notice } from '@/ui/Notice';
 import { Page, Screen } from '@/ui/Screen';
 import { Heading, Text } from '@/ui/Text';
+import { inTurns } from '@/ui/in-turns';
 import { Column } from '@/ui/layout';
 import { Progress } from '@/ui/states';
 import { useLongAction } from '@/ui/use-long-action';
@@ -21,6 +22,7 @@ import { useLongAction } from '@/ui/use-long-action';
 import { routeWithFile, useOpenedFile } from '../incoming/opened-file';
 
 import { PreviewScreen } from './PreviewScreen';
+import { PARTS } from './parts';
 import type { OpenedFile } from './use-preview';
 
 const KINDS: Feature[] = [
@@ -61,6 +63,7 @@ export function ImportScreen(): ReactElement {
     setOpened({ name: file.name, source });
   });
 
+  useEffect(() => inTurns(PARTS), []);
   useOpenedFile(choose.run, choose.isBusy || isWriting);
 
   if (opened)

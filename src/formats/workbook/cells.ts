@@ -35,9 +35,9 @@ export function columnLetters(index: number): string {
 }
 
 /** The column of a reference such as "B7", from 0. */
-export function columnIndex(reference: string): number {
+export function columnIndex(reference: string, start = 0): number {
   let column = 0;
-  for (let at = 0; reference.charCodeAt(at) >= 65; at++) {
+  for (let at = start; reference.charCodeAt(at) >= 65; at++) {
     column = column * 26 + reference.charCodeAt(at) - 64;
   }
   return column - 1;

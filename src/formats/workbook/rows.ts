@@ -44,6 +44,13 @@ const PLAIN_CELL =
 /** What is remembered of a cell can keep all the XML around it in memory. */
 const FORGET_AFTER = 2_000_000;
 
+const CELL_START = '<c r="';
+
+function endOfCell(xml: string, from: number): number {
+  const next = xml.indexOf(CELL_START, from);
+  return next < 0 ? xml.length : next;
+}
+
 /** Reads a row without the XML parser, or gives null. Cells that are spelt alike share one text. */
 function plainRowReader({ textOf }: CellReader): (xml: string) => SheetRow | null {
   const readCell = (xml: string): string | null => {
@@ -52,18 +59,27 @@ function plainRowReader({ textOf }: CellReader): (xml: string) => SheetRow | nul
     return value && textOf(decoded(value), cell![2], cell![1]);
   };
   let [cellText, letters] = [remembered(readCell), 0];
+  const above: { spelling: string; text: string | null }[] = [];
 
   return (xml) => {
     if ((letters += xml.length) > FORGET_AFTER) [cellText, letters] = [remembered(readCell), 0];
-    const parts = xml.split('<c r="');
-    const start = PLAIN_ROW.exec(parts[0]!);
+    let at = endOfCell(xml, 0);
+    const start = PLAIN_ROW.exec(xml.slice(0, at));
     if (!start) return null;
     const cells: string[] = [];
-    for (let at = 1; at < parts.length; at++) {
-      const part = parts[at]!;
-      const text = cellText(part.slice(part.indexOf('"')));
-      if (text === null) return null;
-      if (text !== '') put(cells, columnIndex(part), text);
+    while (at < xml.length) {
+      const column = columnIndex(xml, at + CELL_START.length);
+      const from = xml.indexOf('"', at + CELL_START.length);
+      if (from < 0) return null;
+      const spelling = xml.slice(from, (at = endOfCell(xml, from)));
+      // Most cells repeat the one above, and a comparison is cheaper than a look-up.
+      const cell = (above[column] ??= { spelling: '', text: null });
+      if (spelling !== cell.spelling) {
+        cell.spelling = spelling;
+        cell.text = cellText(spelling);
+      }
+      if (cell.text === null) return null;
+      if (cell.text !== '') put(cells, column, cell.text);
     }
     return { number: Number(start[1]), cells };
   };
