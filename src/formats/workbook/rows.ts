@@ -51,6 +51,9 @@ function endOfCell(xml: string, from: number): number {
   return next < 0 ? xml.length : next;
 }
 
+/** Nearly always a time, which will not come again. */
+const isLongNumber = (cell: string): boolean => cell.length > 32 && cell.endsWith('</v></c>');
+
 /** Reads a row without the XML parser, or gives null. Cells that are spelt alike share one text. */
 function plainRowReader({ textOf }: CellReader): (xml: string) => SheetRow | null {
   const readCell = (xml: string): string | null => {
@@ -76,7 +79,7 @@ function plainRowReader({ textOf }: CellReader): (xml: string) => SheetRow | nul
       const cell = (above[column] ??= { spelling: '', text: null });
       if (spelling !== cell.spelling) {
         cell.spelling = spelling;
-        cell.text = cellText(spelling);
+        cell.text = isLongNumber(spelling) ? readCell(spelling) : cellText(spelling);
       }
       if (cell.text === null) return null;
       if (cell.text !== '') put(cells, column, cell.text);
