@@ -85,7 +85,7 @@ export function logOn(db: Database, setup: Setup, watcher: Watcher): Log {
       );
     },
     update: (id, edit) => changeBatch(id, () => batches.update(id, edit)),
-    prepareToSave: (sample) => queue.read(() => prepareToWrite(db, sample)),
+    prepareToSave: (coming) => queue.read(() => prepareToWrite(db, coming)),
     delete: async (id) => void (await changeBatch(id, () => batches.delete(id))),
     undelete: async (id) => void (await changeBatch(id, () => batches.undelete(id), true)),
     purge: () =>

@@ -8,7 +8,7 @@ import { Refusal } from '@/domain/refusal';
 import type { Moment } from '@/domain/time';
 import { jsonOf } from '@/formats/backup/json';
 
-import { chunksOf, type Database, marks, type SqlValue, valuesOf } from './sql';
+import { chunksOf, type Database, marks, rowsOfMarks, type SqlValue } from './sql';
 import {
   RESET_SUMMARIES,
   standIn,
@@ -51,6 +51,7 @@ export interface Row {
 /** A row that is ready to be written. A damaged one has no batch, and is carried as it is. */
 export interface ReadyRow extends Row {
   batch: Batch | null;
+  summary?: SqlValue[];
 }
 
 export function recordIn(json: string): Fields | null {
@@ -76,20 +77,27 @@ export function readyRowOf(batch: Batch): ReadyRow {
   return { id: batch.id, json: jsonOf(batch), batch };
 }
 
+// Batches are never changed in place, so a row that was made ahead stays true.
+const madeAhead = new WeakMap<Batch, ReadyRow>();
+
 /** Refuses what Restore would refuse, so that every stored batch can be exported. */
 export function checkedRowOf(batch: Batch, ids?: IdRegister): ReadyRow {
-  const fault = faultIn(batch, ids);
+  const row = madeAhead.get(batch);
+  const fault = row ? ids?.claim(batch) : faultIn(batch, ids);
   if (fault) throw new Refusal(`Nothing was changed. ${describeFault(fault, '', batch)}`);
-  return readyRowOf(batch);
+  return row ?? readyRowOf(batch);
 }
 
+const intakeOf = (rows: number): string =>
+  `INSERT INTO intake VALUES ${rowsOfMarks(rows, 2 + SUMMARY_COLUMNS.length)}`;
+
 function insertionOf(ready: ReadyRow[], changedAt?: Moment): [sql: string, values: SqlValue[]] {
-  const rows = ready.map(({ id, json, batch }) => [
+  const rows = ready.map(({ id, json, batch, summary }) => [
     json,
     changedAt ?? null,
-    ...summaryRowOf(batch ?? standIn(id)),
+    ...(summary ?? summaryRowOf(batch ?? standIn(id))),
   ]);
-  return [`INSERT INTO intake VALUES ${valuesOf(rows)}`, ([] as SqlValue[]).concat(...rows)];
+  return [intakeOf(rows.length), ([] as SqlValue[]).concat(...rows)];
 }
 
 /** Adds the rows, or puts them in the place of those with their ids. `changedAt` counts a change. */
@@ -101,9 +109,15 @@ export async function writeRows(
   if (ready.length > 0) await db.query(...insertionOf(ready, changedAt));
 }
 
-export async function prepareToWrite(db: Database, sample: Batch): Promise<void> {
-  const [sql] = insertionOf([checkedRowOf(sample)]);
-  await db.prepare?.(sql);
+export async function prepareToWrite(db: Database, batches: Batch[]): Promise<number> {
+  let characters = 0;
+  for (const batch of batches) {
+    const row = { ...checkedRowOf(batch), summary: summaryRowOf(batch) };
+    madeAhead.set(batch, row);
+    characters += row.json.length;
+  }
+  await db.prepare?.(intakeOf(1));
+  return characters;
 }
 
 /** Writes any number, a chunk at a time. Make the rows lazily, so that few are in memory at once. */

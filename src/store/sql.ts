@@ -37,8 +37,10 @@ export function marks(count: number): string {
 }
 
 /** Many rows to a statement, which is about nine times quicker than one each. */
-export function valuesOf(rows: SqlValue[][]): string {
-  return rows.map((row) => `(${marks(row.length)})`).join();
+export function rowsOfMarks(rows: number, columns: number): string {
+  return Array<string>(rows)
+    .fill(`(${marks(columns)})`)
+    .join();
 }
 
 const ROWS_PER_STATEMENT = 200;

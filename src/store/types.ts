@@ -137,8 +137,11 @@ export interface Log {
   add(batch: Batch, alongside?: Alongside): Promise<void>;
   /** Applies the edit to the stored batch, sets `updatedAt`, checks the result and commits it. */
   update(id: string, edit: Edit): Promise<Batch>;
-  /** Does all of a save but the write, so that the first real one finds everything compiled. */
-  prepareToSave(sample: Batch): Promise<void>;
+  /**
+   * Does all of a save but the write, so that these batches save sooner, as does any first one.
+   * Gives the characters of JSON that it holds for as long as they live.
+   */
+  prepareToSave(batches: Batch[]): Promise<number>;
   /** Hides the batch until it is undeleted or purged. */
   delete(id: string): Promise<void>;
   undelete(id: string): Promise<void>;

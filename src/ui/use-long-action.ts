@@ -4,7 +4,7 @@ import type { Progress } from '@/domain/progress';
 
 import { type Action, useAction } from './use-action';
 
-const DRAW_EVERY_MS = 250;
+const DRAW_EVERY_MS = 400;
 
 /** Now and then shows how far work has come, and pauses it so that the screen can draw. */
 export function drawingProgress(show: (fraction: number) => void): Progress {

@@ -8,6 +8,20 @@ const taken = (path: string, id: unknown): Fault => ({
   problem: `must be unique, but ${shown(id)} is used twice`,
 });
 
+const FEW = 64;
+
+/** The first id that one batch uses twice. */
+export function repeatedIdIn(batch: Fields): Fault | null {
+  // A few ids are compared in less time than they are hashed.
+  const isPlainlySound = KINDS.every(([place]) => {
+    const records = batch[place] as Fields[] | null | undefined;
+    if (!Array.isArray(records)) return true;
+    const ids = records.map(({ id }) => id);
+    return ids.length <= FEW && ids.every((id, at) => !ids.includes(id, at + 1));
+  });
+  return isPlainlySound ? null : new IdRegister().claim(batch);
+}
+
 /** The ids met so far in a log. Each may be used once among the records of its kind. */
 export class IdRegister {
   private readonly batches = new Set<unknown>();

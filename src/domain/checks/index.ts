@@ -3,7 +3,7 @@ import { batchSchema, KINDS, pathOf, type Place, recordsAt } from '../records';
 import type { Fields, Kind } from '../records/kind';
 
 import { type Fault, shown } from './fault';
-import { IdRegister } from './id-register';
+import { type IdRegister, repeatedIdIn } from './id-register';
 import { shapeFault } from './shape';
 
 function repeatIn(records: Fields[], field: string): number {
@@ -38,9 +38,9 @@ function ruleFault(batch: Batch, place: Place, kind: Kind): Fault | null {
 }
 
 /** The first thing that keeps a value from being a batch. The store and Restore both go by it. */
-export function faultIn(batch: unknown, ids = new IdRegister()): Fault | null {
+export function faultIn(batch: unknown, ids?: IdRegister): Fault | null {
   if (!batchSchema.allows(batch)) return shapeFault(batch);
-  let fault = ids.claim(batch);
+  let fault = ids ? ids.claim(batch) : repeatedIdIn(batch);
   for (const [place, kind] of KINDS) fault ??= ruleFault(batch, place, kind);
   return fault;
 }

@@ -37,7 +37,7 @@ export function WarmUp(): ReactElement | null {
   const log = useLog();
   useEffect(() => {
     // If this fails, so will the first save, which says why.
-    const prepare = (): Promise<void> => log.prepareToSave(planned()).catch(() => {});
+    const prepare = (): Promise<unknown> => log.prepareToSave([planned()]).catch(() => {});
     return inTurns([
       // A module runs when it is first named, and the checks are compiled at their second use.
       () => KINDS,

@@ -15,6 +15,7 @@ import { BatchPicker } from '../picker/BatchPicker';
 import { Overview } from './Overview';
 import { SectionedList } from './SectionedList';
 import { sectionsOf } from './sections';
+import { useHeadStart } from './use-head-start';
 import { useImport } from './use-import';
 import { type OpenedFile, usePreview } from './use-preview';
 
@@ -37,6 +38,7 @@ export function PreviewScreen({
   useEffect(() => onWriting(writing.isBusy), [onWriting, writing.isBusy]);
   const [placing, setPlacing] = useState<Planned>();
   const { findings, plan, error } = preview;
+  useHeadStart(writing.isBusy || preview.isWorking ? undefined : plan);
   useOwnBack(!!placing, () => setPlacing(undefined));
 
   if (placing) {

@@ -236,3 +236,23 @@ test('the reminder comes after 30 days of unexported changes', async () => {
   expect(await isDueOn('2027-01-01')).toBe(false);
   expect((await log.exportStatus()).exportedAt).toBe('2026-05-19T12:00:00+01:00');
 });
+
+test('batches that were prepared ahead are stored like any others, and checked like them', async () => {
+  const make = () => ['Ale', 'Bock'].map((name) => aBatch({ name, readings: [{ sg: 1.05 }] }));
+  const [log, plain, batches] = [await testLog(), await testLog(), make()];
+  const twin = { ...batches[0] };
+  await log.prepareToSave([...batches, twin]);
+  expect(await names(log)).toEqual([]);
+  await expect(log.import([...batches, twin])).rejects.toThrow('is used twice');
+
+  const unnamed = aBatch({ name: '' });
+  await expect(log.prepareToSave([unnamed])).rejects.toThrow('Nothing was changed');
+  await expect(log.import([unnamed])).rejects.toThrow('Nothing was changed');
+
+  await log.import(batches);
+  await plain.import(JSON.parse(JSON.stringify(batches)));
+  const query = { stage: 'all', sort: 'name', search: 'bock' };
+  expect(await names(log, query)).toEqual(['Bock']);
+  expect(await log.list(query, PAGE)).toEqual(await plain.list(query, PAGE));
+  expect(await log.readAll()).toEqual(await plain.readAll());
+});
