@@ -23,7 +23,14 @@ export interface Part {
 
 export function newPart(start: string): Part {
   const pieces: Uint8Array[] = [];
-  const packer = new Deflate({ gzip: true, level: 1, memLevel: 6, chunkSize: 2 ** 17 });
+  // Only the classic hash allows a small table, and the whole table is gone over for each 32 KB.
+  const packer = new Deflate({
+    gzip: true,
+    level: 1,
+    memLevel: 6,
+    legacyHash: true,
+    chunkSize: 2 ** 17,
+  });
   packer.onData = (piece) => pieces.push(piece);
   const text = textStream((piece, isLast) => {
     if (!packer.push(piece, isLast)) throw new Error(packer.msg);
