@@ -1,7 +1,11 @@
 import type { GestureResponderEvent, View } from 'react-native';
 
-// A browser knows where its focus is.
-export function notePress(_press?: GestureResponderEvent): void {}
+let wasPressedByKey = true;
+
+// A browser knows where its focus is, but after a press that left it alone, not whether to ring it.
+export function notePress(press?: GestureResponderEvent): void {
+  wasPressedByKey = !(press?.nativeEvent as UIEvent | undefined)?.detail;
+}
 
 export function rememberFocus(): () => void {
   const focused = document.activeElement as HTMLElement | null;
@@ -15,6 +19,6 @@ export function rememberFocus(): () => void {
 
 export function focusWithin(view: View): void {
   const element = view as unknown as HTMLElement;
-  if (!element.contains(document.activeElement))
-    element.querySelector('button')?.focus({ preventScroll: true });
+  const how = { preventScroll: true, focusVisible: wasPressedByKey };
+  if (!element.contains(document.activeElement)) element.querySelector('button')?.focus(how);
 }

@@ -186,3 +186,15 @@ test('a long board and a long ledger scroll to their ends with few rows mounted'
   await expect(card(page, 'Mead')).toContainText('1.019');
   expect(await page.getByRole('link').count()).toBeLessThan(40);
 });
+
+test('a sheet rings its first button for a keyboard, and not for a finger', async ({ page }) => {
+  const ringed = page.locator('button:focus-visible');
+  await page.goto('/');
+  await button(page, 'Menu').click();
+  await expect(sheet(page).locator('button:focus')).toHaveCount(1);
+  await expect(ringed).toHaveCount(0);
+
+  await page.goto('/');
+  await button(page, 'Menu').press('Enter');
+  await expect(sheet(page).locator(ringed)).toHaveCount(1);
+});
