@@ -58,9 +58,10 @@ function Labels({ batch, layout, onChoose }: Props): ReactElement {
   const points = PAPER_POINTS[paper];
   const sheets = counted(Math.ceil(count / perSheet(shape)), 'sheet');
 
-  const makeHtml = (): string => {
+  // The name is stored first, since the app may be closed from the print dialog.
+  const makeHtml = async (): Promise<string> => {
     if (brewer !== display.settings.brewerName) {
-      changeSettings({ brewerName: brewer }).catch(showError);
+      await changeSettings({ brewerName: brewer }).catch(showError);
     }
     return labelSheets({ ...shown, brewer }, count, layout);
   };

@@ -17,7 +17,7 @@ interface Props {
   /** Names the file: "Brew sheet Porter". */
   title: string;
   paper: Paper;
-  makeHtml(): string;
+  makeHtml(): string | Promise<string>;
   disabled?: boolean;
 }
 
@@ -26,11 +26,11 @@ export function PrintActions({ title, paper, makeHtml, disabled }: Props): React
   const job = { name: fileName(title, useToday(), 'pdf'), paper };
   const { run, isBusy, failure } = useAction((send: () => Promise<void>) => send());
   const { toPdf } = printer;
-  const print = (): Promise<void> => printer.print(makeHtml(), job);
+  const print = async (): Promise<void> => printer.print(await makeHtml(), job);
   const share =
     toPdf &&
     (async (): Promise<void> => {
-      const pieces = [await toPdf(makeHtml(), job)];
+      const pieces = [await toPdf(await makeHtml(), job)];
       await files.share({ name: job.name, mimeType: 'application/pdf', pieces });
     });
 
