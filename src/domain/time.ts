@@ -20,8 +20,8 @@ const MOMENT_PATTERN = new RegExp(
 
 // Engines roll 30 February over into March instead of refusing it.
 function isOnTheCalendar(text: string): boolean {
-  const isLate = text[8] === '3' || (text[8] === '2' && text[9] === '9');
-  return !isLate || new Date(dayOf(text)).getUTCDate() === Number(text.slice(8, 10));
+  const dayOfMonth = Number(text.slice(8, 10));
+  return dayOfMonth <= 28 || new Date(dayOf(text)).getUTCDate() === dayOfMonth;
 }
 
 export function isDay(text: string): boolean {

@@ -31,7 +31,7 @@ function Done({ onDone }: { onDone(): void }): null {
   return null;
 }
 
-/** Runs the code that the first taps need, by rendering a batch at each stage. Nothing of it shows. */
+/** Runs the code that the first taps need, by rendering three sample batches. Nothing of it shows. */
 export function WarmUp(): ReactElement | null {
   const [samples, setSamples] = useState<Batch[] | null>(null);
   const log = useLog();

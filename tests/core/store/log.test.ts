@@ -238,8 +238,8 @@ test('the reminder comes after 30 days of unexported changes', async () => {
 });
 
 test('batches that were prepared ahead are stored like any others, and checked like them', async () => {
-  const make = () => ['Ale', 'Bock'].map((name) => aBatch({ name, readings: [{ sg: 1.05 }] }));
-  const [log, plain, batches] = [await testLog(), await testLog(), make()];
+  const batches = ['Ale', 'Bock'].map((name) => aBatch({ name, readings: [{ sg: 1.05 }] }));
+  const [log, plain] = [await testLog(), await testLog()];
   const twin = { ...batches[0] };
   await log.prepareToSave([...batches, twin]);
   expect(await names(log)).toEqual([]);
