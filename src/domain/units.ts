@@ -1,6 +1,7 @@
 import Big from 'big.js';
 
 import { platoOf, sgOfPlato } from './brewing-maths';
+import { remembered } from './remembered';
 
 export const GRAVITY_UNITS = ['SG', 'P'] as const;
 export const TEMP_UNITS = ['C', 'F'] as const;
@@ -89,15 +90,22 @@ export function fromStored(stored: number, unit: Unit): number {
   return CONVERSIONS[unit].fromStored(Big(stored)).toNumber();
 }
 
+// A log has few values that differ, and decimal arithmetic is slow.
+const roundedIn = remembered((unit: Unit) =>
+  remembered((stored: number) => {
+    const { places, padded } = CONVERSIONS[unit];
+    const rounded = CONVERSIONS[unit].fromStored(Big(stored)).round(places);
+    return rounded.toFixed(padded ? places : undefined);
+  }),
+);
+
 /**
  * A stored value in the given unit, with a point and no symbol. What was typed in that unit comes
  * back as typed, but only while it still gives the stored value.
  */
 export function inUnit(stored: number, unit: Unit, typed?: Typed | null): string {
   if (typed?.unit === unit && toStored(typed.text, unit) === stored) return typed.text;
-  const { places, padded } = CONVERSIONS[unit];
-  const rounded = CONVERSIONS[unit].fromStored(Big(stored)).round(places);
-  return rounded.toFixed(padded ? places : undefined);
+  return roundedIn(unit)(stored);
 }
 
 export function isWithin(value: number, range: { min: number; max: number }): boolean {

@@ -62,7 +62,7 @@ function filled(groups: Piece[][], height: number): Piece[][] {
 /** The lowest columns of which `count` are enough. */
 function balanced(groups: Block[][], count: number): Piece[][] {
   const wholes = groups.filter((group) => group.length > 0).map((group) => group.map(whole));
-  let best = [([] as Piece[]).concat(...wholes)];
+  let best = filled(wholes, Infinity);
   let enough = heightOfAll(best[0]!);
   for (let tooLow = enough / count - 1; count > 1 && enough - tooLow > 1;) {
     const height = (tooLow + enough) / 2;

@@ -3,6 +3,7 @@ import { least, sum } from 'd3-array';
 import type { Batch } from '@/domain/batch';
 import type { Display } from '@/domain/display';
 import { figuresOf } from '@/domain/figures';
+import { remembered } from '@/domain/remembered';
 import type { Day } from '@/domain/time';
 
 import { type Block, heading, MOST_LINES, paragraph, setters } from './blocks';
@@ -41,10 +42,11 @@ const COLUMN_COUNTS = [1, 2, 3];
 const ROOM = PAGE.height - PAGE.footer;
 
 /** The ways in which one band can be set, from the easiest to read. */
-type Ways = Band[];
+type Ways = (() => Band)[];
 
-const lowest = (ways: Ways): Band => least(ways, ({ height }) => height)!;
-const roomLeftBy = (bands: Ways[]): number => ROOM - sum(bands, (ways) => lowest(ways).height);
+const lowest = (bands: Band[]): Band => least(bands, ({ height }) => height)!;
+const roomLeftBy = (bands: Band[]): number => ROOM - sum(bands, ({ height }) => height);
+const setEveryWay = (ways: Ways): Band[] => ways.map((set) => set());
 
 /** Lets a section run on into the next column, but never straight after its heading. */
 const parted = (section: Block[]): Block[][] => [
@@ -53,15 +55,12 @@ const parted = (section: Block[]): Block[][] => [
 ];
 
 /** The curve cannot be parted, so it goes wherever it leaves the two columns most even. */
-function sectionWays(sections: Block[][], curve: Block[], type: Type): Ways {
+function sectionBand(sections: Block[][], curve: Block[], type: Type, mayPart: boolean): Band {
   const orders = sections.map((_, after) => {
     const at = sections.length - after;
     return [...sections.slice(0, at), curve, ...sections.slice(at)];
   });
-  return [
-    lowest(orders.map((order) => inColumns(order, 2, type))),
-    lowest(orders.map((order) => inColumns(order.flatMap(parted), 2, type))),
-  ];
+  return lowest(orders.map((order) => inColumns(mayPart ? order.flatMap(parted) : order, 2, type)));
 }
 
 /** Gives each band of the page, within some limits and in any of some types. */
@@ -81,16 +80,22 @@ function composerOf(batch: Batch, display: Display, today: Day) {
     const brewDate = figures.brewDate ?? undefined;
     const page: Page = { display, brewDate, items, setterIn: (type) => setterOf(lines, type) };
     const sample = sampleOf(readings, items);
+    const sectionsIn = remembered((type: Type) => sectionsOf(batch, page, type));
     const noteCounts = lines < NO_LIMITS.lines ? [densest] : COLUMN_COUNTS;
     return [
-      [head],
-      types.flatMap((type) => sectionWays(sectionsOf(batch, page, type), curve, type)),
-      [across(ledgerHeading(batch, sample))],
+      [() => head],
+      types.flatMap((type) =>
+        [false, true].map((mayPart) => () => sectionBand(sectionsIn(type), curve, type, mayPart)),
+      ),
+      [() => across(ledgerHeading(batch, sample))],
       sample.lines.length > 0
-        ? COLUMN_COUNTS.map((count) => ledgerIn(count, sample, page))
-        : [across(paragraph({ lines: ['No readings yet.'], leading: BODY.leading }, 'quiet'))],
-      [across(heading('Notes'))],
-      types.flatMap((type) => noteCounts.map((count) => notesIn(count, type, lines))),
+        ? COLUMN_COUNTS.map((count) => () => ledgerIn(count, sample, page))
+        : [
+            () =>
+              across(paragraph({ lines: ['No readings yet.'], leading: BODY.leading }, 'quiet')),
+          ],
+      [() => across(heading('Notes'))],
+      types.flatMap((type) => noteCounts.map((count) => () => notesIn(count, type, lines))),
     ];
   };
 }
@@ -113,12 +118,17 @@ function sharedOut(fits: (limits: Limits) => boolean): Limits {
 /** The bands of one batch's page. Nothing is cut or left out while there is room for it. */
 export function bandsOf(batch: Batch, display: Display, today: Day): Band[] {
   const compose = composerOf(batch, display, today);
-  const bands = compose(NO_LIMITS, [BODY, COMPACT]);
-  if (roomLeftBy(bands) < 0) {
-    const limits = sharedOut((trial) => roomLeftBy(compose(trial, [COMPACT])) >= 0);
-    return compose(limits, [COMPACT]).map(lowest);
+  const unlimited = compose(NO_LIMITS, [BODY, COMPACT]);
+  const easiest = unlimited.map(([set]) => set!());
+  if (roomLeftBy(easiest) >= 0) return easiest;
+
+  const bands = unlimited.map(([, ...others], at) => [easiest[at]!, ...setEveryWay(others)]);
+  let spare = roomLeftBy(bands.map(lowest));
+  if (spare < 0) {
+    const densestWithin = (limits: Limits): Band[] =>
+      compose(limits, [COMPACT]).map(setEveryWay).map(lowest);
+    return densestWithin(sharedOut((trial) => roomLeftBy(densestWithin(trial)) >= 0));
   }
-  let spare = roomLeftBy(bands);
   return bands.map((ways) => {
     const needed = lowest(ways).height;
     const way = ways.find(({ height }) => height - needed <= spare)!;

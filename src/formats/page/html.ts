@@ -11,7 +11,7 @@ export type Content = Html | string | number | null | undefined | false | Conten
 
 function markupOf(content: Content): string {
   if (content == null || content === false) return '';
-  if (Array.isArray(content)) return content.map(markupOf).join('');
+  if (Array.isArray(content)) return content.reduce<string>((all, one) => all + markupOf(one), '');
   return typeof content === 'object' ? content.markup : escapeUTF8(String(content));
 }
 
@@ -21,7 +21,10 @@ const unindented = remembered((parts: TemplateStringsArray) =>
 
 /** A template whose values are all escaped. Its own indentation is dropped. */
 export function html(parts: TemplateStringsArray, ...values: Content[]): Html {
-  const add = (markup: string, part: string, at: number): string =>
-    markup + part + markupOf(values[at]);
-  return { markup: unindented(parts).reduce(add, '') };
+  return {
+    markup: unindented(parts).reduce(
+      (markup, part, at) => markup + part + markupOf(values[at]),
+      '',
+    ),
+  };
 }
