@@ -51,11 +51,9 @@ test('no workbook, XML or billing code runs before the first card', async ({ pag
   expect(mentionedIn(built)).toEqual(Object.keys(HEAVY));
 });
 
-test('the batch screen’s code runs while the board is idle, and none of it is shown', async ({
+test('the batch screen’s code runs while even an empty board is idle, and none of it is shown', async ({
   page,
 }) => {
-  await page.goto('/');
-  await createBatch(page, 'Pale');
   await page.addInitScript(() => {
     const { setAttribute } = Element.prototype;
     Element.prototype.setAttribute = function (name, value) {

@@ -25,7 +25,6 @@ import { BatchCard } from './BatchCard';
 import { GlassRow } from './GlassRow';
 import { NoMatches } from './NoMatches';
 import { StageChips } from './StageChips';
-import { WarmUp } from './WarmUp';
 import type { BoardView } from './use-board-view';
 import { useReadAhead } from './use-read-ahead';
 
@@ -137,7 +136,6 @@ export function Board({ view }: { view: BoardView }): ReactElement {
           />
         </Row>
       </Footer>
-      <WarmUp />
     </>
   );
 }

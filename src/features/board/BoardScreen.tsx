@@ -11,6 +11,7 @@ import { useStageCounts } from '../log/queries';
 import { Board } from './Board';
 import { BoardMenu } from './BoardMenu';
 import { SortSheet } from './SortSheet';
+import { WarmUp } from './WarmUp';
 import { useBoardView } from './use-board-view';
 
 export function BoardScreen(): ReactElement {
@@ -33,6 +34,7 @@ export function BoardScreen(): ReactElement {
       }
     >
       <Board view={view} />
+      <WarmUp />
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { batchSchema } from '@/domain/records';
 import { openFile } from '@/formats/importers/open';
 import { planImport } from '@/formats/importers/plan';
 import { review } from '@/formats/importers/review';
@@ -14,7 +13,6 @@ import { SectionedList } from './SectionedList';
 
 /** A module runs when it is first named. These can run while the brewer looks for the file. */
 export const PARTS = [
-  (): unknown => batchSchema,
   (): unknown => [openFile, readWorkbook, openTables, guessFields, review, planImport],
   (): unknown => [PreviewScreen, SectionedList, List, Overview, BatchRow],
 ];

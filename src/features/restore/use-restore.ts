@@ -1,13 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { partOf, type Progress } from '@/domain/progress';
-import { batchSchema } from '@/domain/records';
 import { type Backup, readBackupFile } from '@/formats/backup/read';
 import type { IncomingFile } from '@/formats/incoming-file';
 import { files } from '@/platform/files';
 import { buzzSaved } from '@/platform/haptics';
 import type { RestoreMode, RestorePreview, Snapshot } from '@/store/types';
-import { inTurns } from '@/ui/in-turns';
 import { showToast } from '@/ui/toast';
 import { useLongAction } from '@/ui/use-long-action';
 import { useOwnBack } from '@/ui/use-own-back';
@@ -49,9 +47,6 @@ export function useRestore(): Restore {
       return step(progress);
     },
   );
-
-  // The schema is built when it is first named, which can be while the brewer looks for the file.
-  useEffect(() => inTurns([() => batchSchema]), []);
 
   const work = isBusy && label ? { label, fraction } : null;
   // The result, its Undo and any error show here, so the brewer waits for them.
