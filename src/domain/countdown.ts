@@ -61,6 +61,8 @@ function additionsOf(batch: Batch, kind: TimedKind, start: number, end: number):
   }));
 }
 
+const isPitched = (batch: Batch): boolean => !!stepOf(batch, 'pitch')?.stampedAt;
+
 /** The step that was stamped last, except that a late stamp on Sparge does not end the boil. */
 export function stepUnderWay(batch: Batch): BrewDay | null {
   if (batch.stage !== 'brewing' && batch.stage !== 'fermenting') return null;
@@ -70,8 +72,7 @@ export function stepUnderWay(batch: Batch): BrewDay | null {
   const unfinished = stamps.filter(({ minute }, place) =>
     stamps.slice(place + 1).every((below) => below.minute < minute),
   );
-  const isPitched = !!stepOf(batch, 'pitch')?.stampedAt;
-  const timed = isPitched ? undefined : unfinished.findLast(({ kind }) => isTimed(kind));
+  const timed = isPitched(batch) ? undefined : unfinished.findLast(({ kind }) => isTimed(kind));
   const current = timed ?? unfinished.at(-1);
   if (!current) return null;
 
@@ -84,8 +85,9 @@ export function stepUnderWay(batch: Batch): BrewDay | null {
 
 /** For the summary. A reading makes a batch Fermenting, but does not stop its countdown. */
 export function brewDayOf(batch: Batch): BrewDay | null {
-  const underWay = stepUnderWay(batch);
-  return batch.stage === 'brewing' || underWay?.endsAt != null ? underWay : null;
+  if (batch.stage === 'brewing') return stepUnderWay(batch);
+  const underWay = isPitched(batch) ? null : stepUnderWay(batch);
+  return underWay?.endsAt != null ? underWay : null;
 }
 
 export interface StepAlarm {

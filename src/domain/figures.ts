@@ -46,11 +46,10 @@ export function dayZeroOf(batch: Batch): Day | null {
 function tankOf(batch: Batch, ledger: Reading[]): Figures['tank'] {
   const from = dayZeroOf(batch);
   if (!from) return null;
-  const endingAt = (end?: string | null): Figures['tank'] =>
-    end ? { from, until: dayOf(end) } : null;
-  if (batch.packaging || batch.stage === 'packaged') return endingAt(batch.packaging?.packagedAt);
-  if (batch.stage === 'archived') return endingAt(ledger.at(-1)?.takenAt);
-  return { from, until: null };
+  const isPackaged = !!batch.packaging || batch.stage === 'packaged';
+  if (!isPackaged && batch.stage !== 'archived') return { from, until: null };
+  const end = isPackaged ? batch.packaging?.packagedAt : ledger.at(-1)?.takenAt;
+  return end ? { from, until: dayOf(end) } : null;
 }
 
 function brewDateOf(batch: Batch, ledger: Reading[]): Day | null {

@@ -17,4 +17,7 @@ export function idMaker(randomBytes: (count: number) => Uint8Array): () => strin
 }
 
 /** Wider than what `idMaker` gives, since a restored backup brings its own ids. */
-export const isId = (text: string): boolean => /^[\w-]{1,64}$/.test(text);
+const ID = /^[\w-]+$/;
+const LONGEST_ID = 64;
+
+export const isId = (text: string): boolean => text.length <= LONGEST_ID && ID.test(text);

@@ -23,7 +23,9 @@ export function placeInTime({ takenAt, role }: Dated, offset: string): number {
 function wereEnteredInOrder(readings: Reading[]): boolean {
   return readings.every(
     ({ takenAt }, entry) =>
-      takenAt && hasTime(takenAt) && isInOrder(readings[entry - 1]?.takenAt ?? takenAt, takenAt),
+      takenAt &&
+      hasTime(takenAt) &&
+      (entry === 0 || isInOrder(readings[entry - 1]!.takenAt!, takenAt)),
   );
 }
 

@@ -17,7 +17,7 @@ export interface Summary {
   colour: string | null;
   stage: Stage;
   figures: Figures;
-  /** Days from the first to the last of the equal readings that end the ledger, or 0. */
+  /** While it ferments: days from the first to the last of the equal readings that end the ledger. */
   steadyDays: number;
   readyOn: Day | null;
   readingCount: number;
@@ -38,7 +38,7 @@ export function summaryOf(batch: Batch): Summary {
     colour: batch.colour ?? null,
     stage: batch.stage,
     figures,
-    steadyDays: steadyDaysOf(batch),
+    steadyDays: batch.stage === 'fermenting' ? steadyDaysOf(batch) : 0,
     readyOn: batch.packaging?.readyOn ?? null,
     readingCount: batch.readings.length,
     rating: ratingOf(batch),

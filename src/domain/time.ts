@@ -11,17 +11,17 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const DATE = String.raw`\d{4}-(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])`;
+const IN_NO_YEAR = '02-3|0[469]-31|11-31';
+const DATE = String.raw`\d{4}-(?!${IN_NO_YEAR})(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])`;
 const TIME = String.raw`(?:[01]\d|2[0-3]):[0-5]\d`;
 const DAY_PATTERN = new RegExp(`^${DATE}$`);
 const MOMENT_PATTERN = new RegExp(
   String.raw`^${DATE}T${TIME}(?::[0-5]\d(?:\.\d{1,9})?)?(?:Z|[+-]${TIME})$`,
 );
 
-// Engines roll 30 February over into March instead of refusing it.
+// Engines roll a 29 February that never was over into March, instead of refusing it.
 function isOnTheCalendar(text: string): boolean {
-  const dayOfMonth = Number(text.slice(8, 10));
-  return dayOfMonth <= 28 || new Date(dayOf(text)).getUTCDate() === dayOfMonth;
+  return !text.startsWith('02-29', 5) || new Date(dayOf(text)).getUTCDate() === 29;
 }
 
 export function isDay(text: string): boolean {

@@ -1,6 +1,7 @@
 import { type Batch, STAGES } from '@/domain/batch';
 import { unroundedSg } from '@/domain/gravity';
 import { searchTextOf } from '@/domain/records/search';
+import { remembered } from '@/domain/remembered';
 import { type Summary, summaryOf } from '@/domain/summary';
 import { folded, nameSortKey } from '@/domain/text';
 import { dayNumber, instantOf } from '@/domain/time';
@@ -9,7 +10,7 @@ import { agendaCellOf, RESET_AGENDA } from './agenda';
 import type { SqlValue } from './sql';
 
 /**
- * Raise it with any change to these tables or to what a summary holds. The next launch then rebuilds
+ * Raise it when these tables change, or an old summary would show wrongly. The next launch then rebuilds
  * them from the batches. It is no part of the data version, so backups do not feel it.
  */
 export const SUMMARY_VERSION = 2;
@@ -66,7 +67,7 @@ export const WRITE_SUMMARY = `
   INSERT INTO summaries VALUES (${given(SUMMARY_COLUMNS.join())}) ON CONFLICT DO NOTHING`;
 
 /** How styles and yeasts are told apart: "NEIPA" and "neipa " are one. */
-export const facetKey = (text?: string | null): string | null => folded(text ?? '').trim() || null;
+export const facetKey = remembered((text?: string | null) => folded(text ?? '').trim() || null);
 
 export function summaryRowOf(batch: Batch): SqlValue[] {
   const summary = summaryOf(batch);

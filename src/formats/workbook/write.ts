@@ -36,6 +36,8 @@ type Page = { name: string; part: Part };
 const ROWS_PER_SHEET = 1_048_576;
 /** Past this many letters, text that comes again is listed again, which bounds the memory. */
 const MOST_TEXT_REMEMBERED = 2_000_000;
+/** A longer one is a note, which is slow to look up and seldom comes again. */
+const LONGEST_REMEMBERED = 80;
 const WIDTHS: Partial<Record<CellStyle, number>> = { text: 12, day: 12, clock: 17 };
 
 /** Packing is most of an export's time, so a cell names no format where General will do. */
@@ -50,7 +52,8 @@ function sharedText(part: Part): (text: string, style: CellStyle) => string {
   const listed = new Map<string, string>();
   let [count, letters] = [0, 0];
   return (text, style) => {
-    let cell = style === 'text' ? listed.get(text) : undefined;
+    const mayComeAgain = style === 'text' && text.length <= LONGEST_REMEMBERED;
+    let cell = mayComeAgain ? listed.get(text) : undefined;
     if (cell !== undefined) return cell;
     letters += text.length;
     if (letters > MOST_TEXT_REMEMBERED) {
@@ -61,7 +64,7 @@ function sharedText(part: Part): (text: string, style: CellStyle) => string {
     part.write(`<si><t${space}>${escapeUTF8(escapeCellText(text))}</t></si>`);
     const isGeneral = style === 'text' && !NEEDS_TEXT_FORMAT.test(text);
     cell = `${formatOf(isGeneral ? 'number' : style)} t="s"><v>${count++}</v></c>`;
-    if (style === 'text') listed.set(text, cell);
+    if (mayComeAgain) listed.set(text, cell);
     return cell;
   };
 }
@@ -95,7 +98,7 @@ function rowWriter<Row>(
           ? textCell(value as string, cell.style)
           : `${cell.isDay?.(row) ? asDay : cell.format}${value}</v></c>`;
       }
-      xml = xml + cell.start + number + cell.ending;
+      xml = xml + (cell.start + number) + cell.ending;
     }
     return `${xml}</row>`;
   };
