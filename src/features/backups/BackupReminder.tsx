@@ -12,7 +12,7 @@ import { showError } from '@/ui/toast';
 import { useLog } from '../log/LogProvider';
 import { useStageCounts } from '../log/queries';
 
-import { FolderFailure, FolderOffer } from './FolderNotices';
+import { FolderDamage, FolderFailure, FolderOffer } from './FolderNotices';
 import { useExportStatus } from './use-export-status';
 import { useFolderBackup } from './use-folder-backup';
 
@@ -22,6 +22,7 @@ export function BackupReminder(): ReactElement {
   const counts = useStageCounts();
   let notice: ReactElement | undefined;
   if (backup?.failure) notice = <FolderFailure failure={backup.failure} />;
+  else if (backup?.damaged?.length) notice = <FolderDamage damaged={backup.damaged} />;
   else if (isUndecided && counts?.packaged) notice = <FolderOffer />;
   return notice ? <Column style={styles.notice}>{notice}</Column> : <Overdue />;
 }

@@ -1,8 +1,11 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/layout';
+
+import { damageText } from '../export/damage-text';
 
 import { useFolderBackup } from './use-folder-backup';
 
@@ -13,6 +16,18 @@ export function FolderFailure({ failure }: { failure: string }): ReactElement {
       <Row wrap gap="lg">
         <Button label="Try again" kind="link" busy={isBusy} onPress={retry} />
         <Button label="Choose folder" kind="link" onPress={choose} />
+      </Row>
+    </Notice>
+  );
+}
+
+export function FolderDamage({ damaged }: { damaged: string[] }): ReactElement {
+  const { retry, isBusy } = useFolderBackup();
+  return (
+    <Notice tone="warning" text={`The automatic backup is not whole. ${damageText(damaged)}`}>
+      <Row wrap gap="lg">
+        <Button label="Snapshots" kind="link" onPress={() => router.push('/snapshots')} />
+        <Button label="Try again" kind="link" busy={isBusy} onPress={retry} />
       </Row>
     </Notice>
   );

@@ -16,6 +16,8 @@ export interface FolderBackup {
   files: (SavedFile & { savedAt: Moment; isWhole: boolean })[];
   /** Of the log that the newest file holds. */
   revision?: number;
+  /** The names of the batches that it had to leave out. */
+  damaged?: string[];
   /** Why the last try failed. */
   failure?: string;
 }
@@ -48,7 +50,7 @@ async function written(log: Log, backup: FolderBackup, progress: Progress): Prom
   const stamp = `${dayOf(savedAt)}-${savedAt.slice(11, 19).replace(/:/g, '')}`;
   const { file, batchCount, damaged } = await backupFile(log, stamp, progress);
   // An empty log would push out the copies of one that was not.
-  if (batchCount === 0) return { ...backup, revision, failure: undefined };
+  if (batchCount === 0) return { ...backup, revision, damaged, failure: undefined };
   const saved = await folders!.save(folder, file);
   // The file is safe whether or not the log has the room to say so.
   await log.markExported(revision).catch(() => {});
@@ -56,7 +58,7 @@ async function written(log: Log, backup: FolderBackup, progress: Progress): Prom
   const isWhole = damaged.length === 0;
   // Files from before a batch was damaged may hold its only sound copy, so they are left for good.
   const older = backup.files.filter((one) => isWhole || !one.isWhole);
-  return { folder, revision, files: thinned([{ ...saved, savedAt, isWhole }, ...older]) };
+  return { folder, revision, damaged, files: thinned([{ ...saved, savedAt, isWhole }, ...older]) };
 }
 
 /** Writes a backup if the log has changed, and then thins the older ones. It never rejects. */

@@ -17,19 +17,10 @@ import { useStageCounts } from '../log/queries';
 import { BatchPicker } from '../picker/BatchPicker';
 
 import { FormatChoice } from './FormatChoice';
+import { damageText } from './damage-text';
 import { useExport } from './use-export';
 
-const NAMES_SHOWN = 5;
 const TIGHT = { paddingBottom: 0 };
-
-function damageText(names: string[]): string {
-  const shown = names
-    .slice(0, NAMES_SHOWN)
-    .map((name) => `“${name}”`)
-    .join(', ');
-  const list = names.length > NAMES_SHOWN ? `${shown} and more` : shown;
-  return `Left out because of damage: ${counted(names.length, 'batch')} (${list}). The file holds the rest. A snapshot in Settings may have a sound copy.`;
-}
 
 /** With `batch`, the spreadsheets come first, and start out covering only that one. */
 export function ExportScreen({ batch }: { batch?: Batch }): ReactElement {
