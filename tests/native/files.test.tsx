@@ -1,11 +1,13 @@
 import { join } from 'node:path';
 
 import { act, screen } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
 import { router } from 'expo-router';
 import { strFromU8 } from 'fflate';
 import { Platform } from 'react-native';
 
 import { FILE_LIMIT_BYTES } from '@/formats/limits';
+import { printer } from '@/platform/print';
 import { LOG_FILE } from '@/store/setup';
 
 import { backupText, readBackup } from '../support/backups';
@@ -135,6 +137,20 @@ test('a file from another app lands on its preview, a backup after the paywall',
   expect(appFiles()).toEqual([]);
 });
 
+test('Clear snapshots erases what was set aside, and the copies of what was shared and printed', async () => {
+  const setAside = new File(putFile(`file://${phone.databaseFolder}/set-aside-1-log.db`, 'Mild'));
+  await exportTable();
+  await tap('JSON');
+  await findText(/^JSON ready/);
+  await printer.print('<p>Kölsch</p>', { name: 'kolsch.pdf', paper: 'A4' });
+  expect(appFiles()).toHaveLength(2);
+  await goTo('/snapshots');
+  await tap('Clear snapshots');
+  await tap('Clear');
+  expect(appFiles()).toEqual([]);
+  expect(setAside.exists).toBe(false);
+});
+
 if (Platform.OS === 'android') {
   test('a file that cannot be copied in is refused, and an address in the app is not opened', async () => {
     phone.fullAt = 'everywhere';
@@ -163,6 +179,22 @@ if (Platform.OS === 'android') {
     await setAppState('background');
     await setAppState('active');
   }
+
+  test('the board names a batch that the automatic backup left out, until it is sound again', async () => {
+    await importTable();
+    await tap('Choose folder');
+    const change = (from, to) =>
+      connectTo(join(phone.databaseFolder, LOG_FILE)).exec(
+        `UPDATE batches SET json = replace(json, '"sg":${from}', '"sg":${to}')`,
+      );
+    change(1.036, 7.036);
+    await importAndLeave('Cider');
+    await findText(/automatic backup is not whole.*1 batch \(“Mild”\)/);
+    change(7.036, 1.036);
+    await importAndLeave('Perry');
+    await wait(300);
+    expect(screen.queryByText(/is not whole/)).toBeNull();
+  });
 
   test('a folder is offered after packaging, kept up to date, and its failures show', async () => {
     await launch();

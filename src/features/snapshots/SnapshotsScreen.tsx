@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import type { Progress } from '@/domain/progress';
 import { counted } from '@/domain/words';
+import { files } from '@/platform/files';
 import type { Snapshot } from '@/store/types';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
@@ -72,7 +73,7 @@ function Snapshots(): ReactElement {
         text="Your log stays as it is. Deleted batches, and any file that a recovery set aside, are then gone for good, and there is nothing to go back to until the next snapshot."
         confirmLabel="Clear"
         danger
-        onConfirm={log.clearSnapshots}
+        onConfirm={() => log.clearSnapshots().then(files.eraseCopies)}
       />,
     );
 

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import { writeInto } from './cache';
+import { emptied, writeInto } from './cache';
 import { incoming, takeIn } from './inbox';
 import type { Files } from './types';
 
@@ -11,6 +11,11 @@ export const files: Files = {
     // The receiving app may still be reading when the sheet closes, so a file stays until the next.
     const { uri } = await writeInto('outbox', file);
     await shareAsync(uri, { mimeType: file.mimeType, dialogTitle: file.name });
+  },
+
+  eraseCopies() {
+    emptied('outbox');
+    emptied('print');
   },
 
   async pick() {

@@ -11,6 +11,8 @@ export interface OutgoingFile {
 export interface Files {
   /** Opens the share sheet, or downloads in a browser. Neither says whether the file was saved. */
   share(file: OutgoingFile): Promise<void>;
+  /** Deletes the app's own copies of what was last shared and printed. A browser keeps none. */
+  eraseCopies?(): void;
   /** Null when the brewer closes the picker. */
   pick(): Promise<IncomingFile | null>;
 }
