@@ -78,8 +78,12 @@ function withLaterParts({ kind, read }: Source, addTo: LaterParts['addTo']): Sou
   return {
     kind,
     async read(inquiry, progress) {
-      const drafts = await read(inquiry, progress);
-      addTo(drafts, (place, reason) => inquiry.report(place, reason));
+      const drafts = await read(inquiry, partOf(progress, 0, 0.6));
+      await addTo(
+        drafts,
+        (place, reason) => inquiry.report(place, reason),
+        partOf(progress, 0.6, 1),
+      );
       return drafts;
     },
   };

@@ -1,8 +1,10 @@
 import { group } from 'd3-array';
 
+import type { Progress } from '@/domain/progress';
 import type { Fields, Kind } from '@/domain/records/kind';
 import { hasTime, instantOf } from '@/domain/time';
 
+import { eachPaced, nthPartOf } from '../pace';
 import { RELEASED_TITLES } from '../released-titles';
 import { readCell } from '../workbook/later-cells';
 import { type CellField, titleOf, unitsOf } from '../workbook/later-fields';
@@ -25,7 +27,7 @@ import type { Draft } from './types';
 
 type Report = (place: string, reason: string) => void;
 type DraftFinder = (id?: string, name?: string) => Draft | undefined;
-type Adder = (draftOf: DraftFinder, report: Report) => void;
+type Adder = (draftOf: DraftFinder, report: Report, progress: Progress) => Promise<void>;
 
 /** The brewer may have put a few lines above the titles. */
 const titleRowOf = ({ rows }: Sheet): number =>
@@ -72,18 +74,20 @@ function isWhole(kind: Kind, record: Fields): boolean {
 }
 
 /** A row is the same as a record to the second, which is all that a cell holds of a time. */
-function foundAs(record: Fields, { fields, foundBy = [] }: LaterSheet): string {
-  const values = foundBy.map((key) => {
-    const value = record[key] as string | null | undefined;
-    const isTime = fields.some((field) => field.key === key && field.form === 'moment');
-    return isTime && value && hasTime(value) ? Math.floor(instantOf(value) / 1000) : (value ?? '');
-  });
-  return values.join();
+function keyMaker({ fields, foundBy = [] }: LaterSheet): (record: Fields) => string {
+  const keyFields = fields.filter(({ key, within }) => !within && foundBy.includes(key));
+  return (record) =>
+    keyFields.reduce((found, { key, form }) => {
+      const value = (record[key] ?? '') as string;
+      const isTime = form === 'moment' && hasTime(value);
+      return `${found},${isTime ? Math.floor(instantOf(value) / 1000) : value}`;
+    }, '');
 }
 
 /** Gives what adds a row's record to its draft, and says why not where it cannot. */
 function recordAdder(layout: LaterSheet): (draft: Draft, record: Fields) => string | null {
   const { place, kind, fields, foundBy } = layout;
+  const keyOf = keyMaker(layout);
   const unclaimed = new Map<Draft, Map<string, Fields[]>>();
   return (draft, record) => {
     const records = draft[place] as Fields[];
@@ -95,13 +99,8 @@ function recordAdder(layout: LaterSheet): (draft: Draft, record: Fields) => stri
       records.push(record);
       return null;
     }
-    if (!unclaimed.has(draft)) {
-      unclaimed.set(
-        draft,
-        group(records, (each) => foundAs(each, layout)),
-      );
-    }
-    const found = unclaimed.get(draft)!.get(foundAs(record, layout))?.shift();
+    if (!unclaimed.has(draft)) unclaimed.set(draft, group(records, keyOf));
+    const found = unclaimed.get(draft)!.get(keyOf(record))?.shift();
     if (found) Object.assign(found, { ...record, ...found });
     else if (kind.key && record[kind.key]) records.push(record);
     else return `its batch has no such ${kind.noun}`;
@@ -116,19 +115,19 @@ function laterSheetAdder(sheet: Sheet, layout: LaterSheet): Adder {
   const [batchIdAt, nameAt, idAt] = keys as [number, number, number];
   const known = [...keys, ...columns.flatMap(({ at, zoneAt }) => [at, zoneAt])];
 
-  return (draftOf, report) => {
+  return (draftOf, report, progress) => {
     for (const title of titles.filter((one, at) => one && !known.includes(at))) {
       report(`${sheet.name}, column “${title}”`, 'Left out: it is not one that Export writes.');
     }
     const add = recordAdder(layout);
-    for (const row of sheet.rows.slice(titleRowOf(sheet) + 1)) {
+    return eachPaced(sheet.rows.slice(titleRowOf(sheet) + 1), progress, (row) => {
       const { [batchIdAt]: batchId, [nameAt]: name, [idAt]: id } = row.cells;
       const draft = draftOf(batchId, name);
       const fault = draft
         ? add(draft, { ...read(row, report), ...(id && { id }) })
         : 'its batch is not in the workbook';
       if (fault) report(`${sheet.name}, row ${row.number}`, `Left out: ${fault}.`);
-    }
+    });
   };
 }
 
@@ -146,8 +145,8 @@ function partedBatches(sheet: Sheet): { rest: Sheet; add: Adder } {
   );
   const [idAt, nameAt] = [titles.indexOf(BATCH_ID_TITLE), titles.indexOf('Name')];
 
-  const add: Adder = (draftOf, report) => {
-    for (const row of sheet.rows.slice(titleRow + 1)) {
+  const add: Adder = (draftOf, report, progress) =>
+    eachPaced(sheet.rows.slice(titleRow + 1), progress, (row) => {
       const [ofPlan, ofDocket] = [plan.read(row, report), docket.read(row, report)];
       const leaveOut = (fields: Fields, what: string): void => {
         if (Object.keys(fields).length === 0) return;
@@ -159,8 +158,7 @@ function partedBatches(sheet: Sheet): { rest: Sheet; add: Adder } {
       const packaging = draft?.packaging && { ...draft.packaging, ...ofDocket };
       if (packaging && isWhole(DOCKET_KIND, packaging)) draft.packaging = packaging;
       else leaveOut(ofDocket, 'its size and sugar, since its packaging is incomplete');
-    }
-  };
+    });
   return { rest: { ...sheet, rows }, add };
 }
 
@@ -190,7 +188,7 @@ function layoutOf(sheet: Sheet): LaterSheet | undefined {
 /** Takes the later sheets and columns out of our own workbook. Any other is left as it is. */
 export function takeLaterParts(sheets: Sheet[]): {
   sheets: Sheet[];
-  addTo(drafts: Draft[], report: Report): void;
+  addTo(drafts: Draft[], report: Report, progress: Progress): Promise<void>;
 } {
   const isBatches = (sheet: Sheet): boolean => hasTitles(sheet, RELEASED_TITLES.batches);
   const isOurs = sheets.some((one) => isBatches(one) || hasTitles(one, RELEASED_TITLES.readings));
@@ -207,9 +205,11 @@ export function takeLaterParts(sheets: Sheet[]): {
   });
   return {
     sheets: isOurs ? rest : sheets,
-    addTo(drafts, report) {
+    async addTo(drafts, report, progress) {
       const draftOf = finderIn(drafts);
-      for (const add of adders) add(draftOf, report);
+      for (const [at, add] of adders.entries()) {
+        await add(draftOf, report, nthPartOf(progress, at, adders.length));
+      }
     },
   };
 }
