@@ -22,22 +22,31 @@ import type { Sheet } from '../workbook/read';
 import type { SheetRow } from '../workbook/rows';
 
 import type { Draft } from './types';
+import { wordKey } from './values/words';
 
 // Reads what our workbook has gained since release 1. Its first columns are read like any table.
+
+const LONGEST_TITLE = 60;
 
 type Report = (place: string, reason: string) => void;
 type DraftFinder = (id?: string, name?: string) => Draft | undefined;
 type Adder = (draftOf: DraftFinder, report: Report, progress: Progress) => Promise<void>;
 
+/** Tells a title in any letter case or spacing. */
+function isTitle(title: string | undefined): (cell: string) => boolean {
+  const key = title && wordKey(title);
+  return (cell) => cell.length <= LONGEST_TITLE && wordKey(cell) === key;
+}
+
 /** The brewer may have put a few lines above the titles. */
 const titleRowOf = ({ rows }: Sheet): number =>
-  rows.slice(0, 10).findIndex(({ cells }) => cells.includes(BATCH_ID_TITLE));
+  rows.slice(0, 10).findIndex(({ cells }) => cells.some(isTitle(BATCH_ID_TITLE)));
 
 const titlesOf = (sheet: Sheet): string[] => sheet.rows[titleRowOf(sheet)]?.cells ?? [];
 
 function hasTitles(sheet: Sheet, wanted: string[]): boolean {
   const titles = titlesOf(sheet);
-  return wanted.every((title) => titles.includes(title));
+  return wanted.every((title) => titles.some(isTitle(title)));
 }
 
 /** Finds the columns of some fields, each in whichever unit its title names. */
@@ -45,8 +54,9 @@ function recordReader(sheet: Sheet, fields: CellField[]) {
   const titles = titlesOf(sheet);
   const columns = fields.flatMap((field) =>
     unitsOf(field).flatMap((unit) => {
-      const at = titles.lastIndexOf(titleOf(field, unit));
-      const zoneAt = field.form === 'moment' ? titles.indexOf(zoneTitleOf(field, fields)) : -1;
+      const at = titles.findLastIndex(isTitle(titleOf(field, unit)));
+      const zoneAt =
+        field.form === 'moment' ? titles.findIndex(isTitle(zoneTitleOf(field, fields))) : -1;
       return at < 0 ? [] : [{ field, unit, at, zoneAt }];
     }),
   );
@@ -111,7 +121,9 @@ function recordAdder(layout: LaterSheet): (draft: Draft, record: Fields) => stri
 function laterSheetAdder(sheet: Sheet, layout: LaterSheet): Adder {
   const titles = titlesOf(sheet);
   const { columns, read } = recordReader(sheet, layout.fields);
-  const keys = [BATCH_ID_TITLE, BATCH_TITLE, layout.idTitle].map((title) => titles.indexOf(title!));
+  const keys = [BATCH_ID_TITLE, BATCH_TITLE, layout.idTitle].map((title) =>
+    titles.findIndex(isTitle(title)),
+  );
   const [batchIdAt, nameAt, idAt] = keys as [number, number, number];
   const known = [...keys, ...columns.flatMap(({ at, zoneAt }) => [at, zoneAt])];
 
@@ -143,7 +155,8 @@ function partedBatches(sheet: Sheet): { rest: Sheet; add: Adder } {
       ? row
       : { ...row, cells: row.cells.filter((_cell, column) => !later.has(column)) },
   );
-  const [idAt, nameAt] = [titles.indexOf(BATCH_ID_TITLE), titles.indexOf('Name')];
+  const idAt = titles.findIndex(isTitle(BATCH_ID_TITLE));
+  const nameAt = titles.findIndex(isTitle('Name'));
 
   const add: Adder = (draftOf, report, progress) =>
     eachPaced(sheet.rows.slice(titleRow + 1), progress, (row) => {
@@ -177,10 +190,10 @@ function finderIn(drafts: Draft[]): DraftFinder {
 function layoutOf(sheet: Sheet): LaterSheet | undefined {
   const titles = titlesOf(sheet);
   const hasColumn = (field: CellField): boolean =>
-    unitsOf(field).some((unit) => titles.includes(titleOf(field, unit)));
+    unitsOf(field).some((unit) => titles.some(isTitle(titleOf(field, unit))));
   if (titles.length === 0) return undefined;
   return (
-    LATER_SHEETS.find(({ name }) => sheet.name.replace(/ \d+$/, '') === name) ??
+    LATER_SHEETS.find(({ name }) => isTitle(name)(sheet.name.replace(/ \d+$/, ''))) ??
     LATER_SHEETS.find(({ fields }) => fields.every(hasColumn))
   );
 }

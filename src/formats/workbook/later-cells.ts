@@ -118,13 +118,18 @@ function valueIn(text: string, { form, names }: CellField, zone: string, unit?: 
   }
 }
 
+/** A comma before three digits may mark thousands, and so stays, except in a gravity. */
+const withPoint = (number: string, unit?: Unit): string =>
+  unit !== 'SG' && /^-?[1-9]\d{0,2},\d{3}$/.test(number) ? number : number.replace(',', '.');
+
 /** Puts a cell's value in the record. False if the field cannot hold it. */
 export function readCell(
   record: Fields,
   field: CellField,
-  { text, zone, unit }: { text: string; zone: string; unit?: Unit },
+  { text: given, zone, unit }: { text: string; zone: string; unit?: Unit },
 ): boolean {
-  const { key, within, schema, typedKey } = field;
+  const { key, within, form, schema, typedKey } = field;
+  const text = form === 'number' ? withPoint(given.trim(), unit) : given;
   const value = valueIn(text, field, zone, unit);
   if (value === undefined || !schema.allows(value)) return false;
   const holder = within ? ((record[within] ??= {}) as Fields) : record;

@@ -128,6 +128,25 @@ describe('a workbook that the brewer has edited', () => {
     expect(batches[0].journal.at(-1)).toMatchObject({ takenAt: '2026-03-15', event: 'racked' });
   });
 
+  test('reads its titles in any case or spacing, and its numbers with a decimal comma', async () => {
+    const { batches, said } = await importedAfter((sheets) => {
+      for (const [name, [titles, ...rows]] of Object.entries(sheets)) {
+        sheets[name] = [
+          titles.map((title) => ` ${title.toUpperCase().replace(' (', '（').replace(')', '）')} `),
+          ...rows.map((cells) => cells.map((cell) => cell.replace(/^(\d+)\.(\d+)$/, '$1,$2'))),
+        ];
+      }
+    });
+    expect([said, held(batches[0])]).toEqual([[], held(aSeasonedBatch())]);
+  });
+
+  test('does not guess whether a comma marks thousands', async () => {
+    const { said } = await importedAfter(({ Batches }) => {
+      Batches[1][Batches[0].indexOf('Size (mL)')] = '12,000';
+    });
+    expect(said).toEqual(['Batches, row 2, Size (mL): Left out: it cannot hold that value.']);
+  });
+
   test('says what it cannot read, and keeps the rest', async () => {
     const { batches, said } = await importedAfter(({ Additions, Journal, Tastings }) => {
       Additions[1][Additions[0].indexOf('Gravity (SG)')] = '1.099';
