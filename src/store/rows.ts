@@ -120,6 +120,12 @@ export async function prepareToWrite(db: Database, batches: Batch[]): Promise<nu
   return characters;
 }
 
+/** SQLite has a thread of its own, so work goes on beside a query. A failure is met at its `await`. */
+function meanwhile<T>(query: Promise<T>): Promise<T> {
+  query.catch(() => {});
+  return query;
+}
+
 /** Writes any number, a chunk at a time. Make the rows lazily, so that few are in memory at once. */
 export async function writeAll(
   db: Database,
@@ -128,15 +134,12 @@ export async function writeAll(
   progress: Progress,
 ): Promise<void> {
   let written = 0;
-  // SQLite has a thread of its own, so the next chunk is made while it writes the last.
   let writing: Promise<unknown> | undefined;
   try {
     for (const chunk of chunksOf(rows, ({ json }) => json.length)) {
       const insertion = insertionOf(chunk);
       await writing;
-      writing = db.query(...insertion);
-      // Its failure is met at the next `await writing`.
-      writing.catch(() => {});
+      writing = meanwhile(db.query(...insertion));
       await progress((written += chunk.length) / count);
     }
   } finally {
@@ -169,20 +172,32 @@ export async function rowsById(db: Database, ids: string[]): Promise<Map<string,
   return new Map((await db.query<Row>(sql, ids)).map((row) => [row.id, row]));
 }
 
-/** Reads the rows in the order listed, a chunk at a time. */
+/** As the columns of one row, since expo-sqlite reads only the first row without being asked again. */
+async function textsOf(db: Database, chunk: Listed[]): Promise<Record<number, string>> {
+  const columns = chunk.map((_, at) => `(SELECT json FROM batches WHERE id = ?) AS "${at}"`);
+  const ids = chunk.map(({ id }) => id);
+  return (await db.query<Record<number, string>>(`SELECT ${columns.join()}`, ids))[0]!;
+}
+
+/** Reads the rows in the order listed, a chunk ahead of the one that is visited. */
 export async function eachRow(
   db: Database,
   listed: Listed[],
   visit: (row: Row) => unknown,
   progress: Progress = NO_PROGRESS,
 ): Promise<void> {
+  const chunks = [...chunksOf(listed, ({ bytes }) => bytes)];
+  const begin = (chunk?: Listed[]) => chunk && meanwhile(textsOf(db, chunk));
   let read = 0;
-  for (const chunk of chunksOf(listed, ({ bytes }) => bytes)) {
-    const rows = await rowsById(
-      db,
-      chunk.map(({ id }) => id),
-    );
-    for (const { id } of chunk) await visit(rows.get(id)!);
-    await progress((read += chunk.length) / listed.length);
+  let reading = begin(chunks[0]);
+  try {
+    for (const [nth, chunk] of chunks.entries()) {
+      const texts = await reading!;
+      reading = begin(chunks[nth + 1]);
+      for (const [at, { id }] of chunk.entries()) await visit({ id, json: texts[at]! });
+      await progress((read += chunk.length) / listed.length);
+    }
+  } finally {
+    await reading;
   }
 }
