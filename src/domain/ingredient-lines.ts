@@ -1,5 +1,9 @@
 import type { Timing, Use } from './ingredients';
 
+// The minifier cannot escape these inside a tagged template, and one would double the bundle in memory.
+const DASHES = '–—';
+const PRIMES = "'′’";
+
 export interface WrittenLine extends Timing {
   text: string;
 }
@@ -8,12 +12,12 @@ export interface WrittenLine extends Timing {
 function atEitherEnd(phrase: string): RegExp[] {
   const whole = String.raw`(?:(?:at|on|in|for) )?(?:the )?(?:${phrase})`;
   return [
-    new RegExp(String.raw`(?: ?[,;:(@–—-] ?| )${whole}\)?\.?$`, 'i'),
-    new RegExp(String.raw`^${whole}(?: ?[,:–—] ?| - )`, 'i'),
+    new RegExp(String.raw`(?: ?[,;:(@${DASHES}-] ?| )${whole}\)?\.?$`, 'i'),
+    new RegExp(String.raw`^${whole}(?: ?[,:${DASHES}] ?| - )`, 'i'),
   ];
 }
 
-const MINUTES = String.raw`(\d{1,3}) ?(?:min(?:ute)?s?\.?|['′’])(?: left)?`;
+const MINUTES = String.raw`(\d{1,3}) ?(?:min(?:ute)?s?\.?|[${PRIMES}])(?: left)?`;
 const PHRASES: [Use, RegExp[]][] = [
   ['fermenter', atEitherEnd(String.raw`(?:fermenter,? )?day (\d{1,3})|fermenter`)],
   ['afterBoil', atEitherEnd('after (?:the )?boil|flame[ -]?out|knock[ -]?out')],

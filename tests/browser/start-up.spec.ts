@@ -11,6 +11,11 @@ const HEAVY = {
   billing: 'stand-in-store',
 };
 
+function builtScripts() {
+  const folder = 'dist/web/_expo/static/js/web';
+  return readdirSync(folder).map((name) => readFileSync(join(folder, name), 'utf8'));
+}
+
 /** The source of every function that ran. Each of Metro's modules is one function. */
 function sourcesRun(coverage) {
   return coverage.flatMap(({ source, functions }) =>
@@ -46,9 +51,12 @@ test('no workbook, XML or billing code runs before the first card', async ({ pag
   expect(mentionedIn(ran)).toEqual([]);
 
   // The marks are still in the build, so the check above could have failed.
-  const folder = 'dist/web/_expo/static/js/web';
-  const built = readdirSync(folder).map((name) => readFileSync(join(folder, name), 'utf8'));
-  expect(mentionedIn(built)).toEqual(Object.keys(HEAVY));
+  expect(mentionedIn(builtScripts())).toEqual(Object.keys(HEAVY));
+});
+
+test('a browser can hold the scripts at one byte for each letter', () => {
+  const wide = builtScripts().flatMap((script) => script.match(/[\u0100-\uffff].{0,40}/g) ?? []);
+  expect(wide).toEqual([]);
 });
 
 test('the batch screen’s code runs while even an empty board is idle, and none of it is shown', async ({
