@@ -59,8 +59,8 @@ async function completePool({ length }: FileSystemFileHandle[]): Promise<void> {
 let claimed: Promise<void> | null = null;
 
 /** Only one tab can hold the files. This one keeps its claim until it closes. */
-function claim(): Promise<void> {
-  return new Promise((resolve, reject) => {
+export function claimFiles(): Promise<void> {
+  claimed ??= new Promise((resolve, reject) => {
     const hold = async (): Promise<never> => {
       const pool = await pooledFiles();
       await awaitFreePool(pool);
@@ -75,6 +75,7 @@ function claim(): Promise<void> {
       reject(error === signal.reason ? elsewhere() : error);
     });
   });
+  return claimed;
 }
 
 async function contentOf(name: string): Promise<Blob | null> {
@@ -88,7 +89,7 @@ async function contentOf(name: string): Promise<Blob | null> {
 
 export const disk: Disk = {
   async open(name) {
-    await (claimed ??= claim());
+    await claimFiles();
     return openDatabase(name);
   },
 
