@@ -5,6 +5,7 @@ import { join } from 'node:path';
 
 import Sqlite from 'better-sqlite3';
 
+import { remembered } from '@/domain/remembered';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
 import { UPGRADES } from '@/formats/backup/versions';
 import { openLog } from '@/store/open';
@@ -48,13 +49,15 @@ export function testDisk(folder = tempFolder(), { durable = false } = {}) {
     async open(name) {
       const path = join(folder, name);
       const db = connectTo(path);
+      // As the app's connection does.
+      const prepared = remembered((sql) => db.prepare(sql));
       return {
         path,
         async exec(sql) {
           db.exec(durable ? sql : sql.replace('synchronous = FULL', 'synchronous = OFF'));
         },
         async query(sql, values = []) {
-          const statement = db.prepare(sql);
+          const statement = prepared(sql);
           if (statement.reader) return statement.all(values).map((row) => ({ ...row }));
           statement.run(values);
           return [];
