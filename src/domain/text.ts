@@ -9,18 +9,20 @@ const PLAIN: Record<string, string> = {
   ı: 'i',
   ς: 'σ',
 };
-const ACCENT_OR_UNDECOMPOSED = new RegExp(`[\u0300-\u036f${Object.keys(PLAIN).join('')}]`, 'g');
+const UNDECOMPOSED = new RegExp(`[${Object.keys(PLAIN).join('')}]`, 'g');
 
 function lowerWithStraightQuotes(text: string): string {
-  return text.toLowerCase().replace(/[‘’‚‛“”„‟]/g, (quote) => ('‘’‚‛'.includes(quote) ? "'" : '"'));
+  return text
+    .toLowerCase()
+    .replace(/[‘’‚‛]/g, "'")
+    .replace(/[“”„‟]/g, '"');
 }
 
 /** Text as search and sorting see it: without case, accents or curly quotes. */
 export function folded(text: string): string {
-  return lowerWithStraightQuotes(text.normalize('NFKD')).replace(
-    ACCENT_OR_UNDECOMPOSED,
-    (found) => PLAIN[found] ?? '',
-  );
+  return lowerWithStraightQuotes(text.normalize('NFKD'))
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(UNDECOMPOSED, (letter) => PLAIN[letter] ?? letter);
 }
 
 /** Sorts byte by byte as people expect: "Porter 2" before "Porter 10", "Ärger" beside "Ale". */

@@ -194,6 +194,7 @@ export async function eachRow(
     for (const [nth, chunk] of chunks.entries()) {
       const texts = await reading!;
       reading = begin(chunks[nth + 1]);
+      // The query leaves for SQLite only during these `await`s, so a plain loop would hold it up.
       for (const [at, { id }] of chunk.entries()) await visit({ id, json: texts[at]! });
       await progress((read += chunk.length) / listed.length);
     }
