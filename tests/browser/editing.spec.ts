@@ -66,6 +66,9 @@ test('a double tap saves one reading, and a deleted one can be undone', async ({
 });
 
 test('the second tap of a double tap never reaches what the first one opened', async ({ page }) => {
+  // A real timer from an earlier tap could not be cleared by the fake clock, and would end the shield.
+  await page.clock.install();
+  await page.reload();
   await page.setViewportSize({ width: 320, height: 568 });
   await tab(page, 'Gravity').click();
   const { x, y, width, height } = await button(page, 'Add reading').boundingBox();
